@@ -1,0 +1,64 @@
+export const MAX_IMPORT_MEGABYTES = 20;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 100_000;
+export const MAX_LISTED_PROBLEMS = 1000;
+
+/** Why a row is left out. The server sends the key with this text, and the app translates it. */
+export const ROW_CAUSES = {
+  noName: 'The name is missing.',
+  noBox: 'The box number is missing.',
+  totalRow: 'This looks like a total, not a customer. It is left out.',
+  extraCells:
+    'This row has more cells than there are headings. Put quotes around text that contains "{{separator}}".',
+  runOnRow: 'A quote in this row is never closed, so the next rows ran into it. Remove the quote.',
+  cellError: 'The cell shows the spreadsheet error {{value}}. Type its value.',
+  noFormulaValue: 'The formula has no saved value. Open the file in a spreadsheet and save it.',
+  damagedNumber:
+    'The spreadsheet turned this number into {{value}} and lost digits. Format the column as text and type it again.',
+  becameDate:
+    'The spreadsheet turned this into the date {{value}}. Format the column as text and type it again.',
+  repeatedBox: 'Box {{value}} is also in row {{row}}.',
+  repeatedUsername: 'The username {{value}} belongs to another customer.',
+  tooLong: 'Use at most {{limit}} characters.',
+  notText: 'The cell holds characters that are not text. Type it again.',
+  phone: '"{{value}}" is not one phone number of 7 to 15 digits.',
+  amount: '"{{value}}" is not an amount. Type it like 1200 or 1200.50.',
+  amountMark: '"{{value}}" does not fit the decimal mark of this file, which is "{{mark}}".',
+  amountDecimals: '{{value}} has more than two decimals. Round it.',
+  amountTooLarge: '{{value}} is above the largest amount, 99,999,999.99.',
+  negativePrice: 'The price {{value}} is negative.',
+  otherPrice: 'The price {{value}} differs from {{price}}, the price of {{package}}.',
+  date: '"{{value}}" is not a real date. Type it like 2026-03-25.',
+  dateOrder: '"{{value}}" has day and month the other way round from the rest of this file.',
+  status: '"{{value}}" is not a status. Type connected or disconnected.',
+} as const;
+
+/** Why a whole file is refused, as `UNREADABLE_FILE` or `TOO_LARGE`. */
+export const FILE_CAUSES = {
+  empty: 'The file has no customers. It needs a row of headings with customers below it.',
+  noHeadings:
+    'The file has no row of headings. Add one above the customers, such as Name, Box number, Area.',
+  notRegister: 'This is not a customer list. Choose an Excel workbook (.xlsx) or a CSV file.',
+  oldWorkbook:
+    'This is an old or password-protected Excel file. In Excel, choose Save As and "Excel Workbook (.xlsx)", without a password.',
+  otherWorkbook:
+    'This kind of spreadsheet cannot be read. Open it and save it as "Excel Workbook (.xlsx)".',
+  notUtf8:
+    'The text is not UTF-8. In Excel, choose Save As and "CSV UTF-8" or "Excel Workbook (.xlsx)".',
+  damaged: 'The file is damaged. Save or download it again.',
+  openQuote: 'A quote in row {{row}} is never closed. Remove it, or add the closing quote.',
+  tooManyBytes: 'The file is larger than {{limit}} MB. Split it into smaller files.',
+  tooManyRows: 'The file has more than {{limit}} rows. Split it into smaller files.',
+  tooManyColumns: 'The file has more than {{limit}} columns. Delete those that are not needed.',
+  tooMuchInside:
+    'The file holds too much to read at once. Copy only the customers and the needed columns into a new file.',
+} as const;
+
+/** Fills the `{{placeholders}}` of a cause's text. */
+export type CauseValues = Record<string, string>;
+export type RowCause = keyof typeof ROW_CAUSES;
+export type FileCause = keyof typeof FILE_CAUSES;
+
+export function causeText(template: string, values: CauseValues): string {
+  return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => values[name] ?? '');
+}
