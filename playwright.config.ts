@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 360, height: 640 },
+    locale: 'en-IN',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+});

@@ -1,0 +1,135 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import net from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+type Settings = Record<string, string | undefined>;
+
+// Jest, Playwright and the bench all run from the project's root.
+export const SERVER_MAIN = path.resolve('dist/server/main.js');
+
+const WAIT_MS = 30_000;
+
+export async function freePort(): Promise<number> {
+  const probe = net.createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as net.AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** The built server in a process of its own, on a free port and a temporary data folder. */
+export class ServerProcess {
+  /** Everything printed so far, across restarts. */
+  output = '';
+  private child?: ChildProcess;
+
+  constructor(
+    private settings: Settings,
+    private readonly scratch: string,
+  ) {}
+
+  get url(): string {
+    return `http://127.0.0.1:${this.settings.PORT}`;
+  }
+
+  get dataDir(): string {
+    return this.settings.DATA_DIR as string;
+  }
+
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
+  /** Starts on the same port and data. Rejects with the server's output if it exits instead. */
+  async start(changes: Settings = {}): Promise<void> {
+    this.settings = { ...this.settings, ...changes };
+    // Only PATH is inherited, so a DATABASE_URL or SMTP_URL in the shell never reaches a test.
+    const child = spawn(process.execPath, [SERVER_MAIN], {
+      env: { PATH: process.env.PATH, ...this.settings },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    });
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.setEncoding('utf8').on('data', text => (this.output += text));
+    }
+    child.on('close', () => (this.child = undefined));
+    this.child = child;
+    await this.waitFor('an answer from /health', () => this.isHealthy());
+  }
+
+  /** Sends SIGTERM, and gives the exit code. The data stays. */
+  stop(): Promise<number | null> {
+    return this.end('SIGTERM');
+  }
+
+  /** Sends SIGKILL. The data stays. */
+  async kill(): Promise<void> {
+    await this.end('SIGKILL');
+  }
+
+  async restart(changes: Settings = {}): Promise<void> {
+    await this.stop();
+    await this.start(changes);
+  }
+
+  /** Ends the server and removes its temporary folder. */
+  async dispose(): Promise<void> {
+    await this.kill();
+    fs.rmSync(this.scratch, { recursive: true, force: true });
+  }
+
+  /** The first match in the output after position `from`, such as an earlier `output.length`. */
+  waitForOutput(pattern: RegExp, from = 0): Promise<RegExpMatchArray> {
+    return this.waitFor(`output matching ${pattern}`, () => this.output.slice(from).match(pattern));
+  }
+
+  private async isHealthy(): Promise<boolean> {
+    try {
+      return (await fetch(`${this.url}/health`, { method: 'HEAD' })).ok;
+    } catch {
+      return false;
+    }
+  }
+
+  private async waitFor<T>(what: string, look: () => T | Promise<T>): Promise<NonNullable<T>> {
+    const deadline = performance.now() + WAIT_MS;
+    for (;;) {
+      const found = await look();
+      if (found) {
+        return found;
+      }
+      if (!this.child || performance.now() > deadline) {
+        throw new Error(`The server never gave ${what}. It printed:\n${this.output}`);
+      }
+      await sleep(25);
+    }
+  }
+
+  private async end(signal: NodeJS.Signals): Promise<number | null> {
+    if (!this.child) {
+      return null;
+    }
+    const closed = once(this.child, 'close');
+    this.child.kill(signal);
+    const [code] = await closed;
+    return code;
+  }
+}
+
+export async function startServer(settings: Settings = {}): Promise<ServerProcess> {
+  const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
+  const server = new ServerProcess(
+    { PORT: String(await freePort()), DATA_DIR: path.join(scratch, 'data'), ...settings },
+    scratch,
+  );
+  try {
+    await server.start();
+  } catch (error) {
+    await server.dispose();
+    throw error;
+  }
+  return server;
+}

@@ -1,0 +1,66 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const here = path => fileURLToPath(new URL(path, import.meta.url));
+
+const COBALT = '#0B2E8A';
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+export default defineConfig({
+  root: here('web'),
+  base: '/app/',
+  logLevel: 'warn',
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      // Locale files require moment.js. Imports must get that copy too, not the ES module one.
+      { find: /^moment$/, replacement: here('node_modules/moment/moment.js') },
+    ],
+  },
+  build: {
+    outDir: here('dist/web'),
+    emptyOutDir: true,
+    // The content security policy allows files from the server, and no data: addresses.
+    assetsInlineLimit: 0,
+    modulePreload: false,
+    chunkSizeWarningLimit: 2500,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      // React Native libraries publish JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      // One script: a page left open across an update never asks for a chunk that is gone.
+      output: { codeSplitting: false },
+    },
+  },
+  plugins: [
+    VitePWA({
+      // This script only registers the worker. Nothing reloads a page that is in use.
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Cable Manager',
+        short_name: 'Cable Manager',
+        description: 'Customers, monthly bills and collections for a cable-TV operator',
+        display: 'standalone',
+        theme_color: COBALT,
+        background_color: COBALT,
+        icons: [
+          { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+          { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+          { src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+        ],
+      },
+      workbox: {
+        // The app's own files only. Answers from the API are never cached here.
+        globPatterns: ['**/*.{html,js,css,png,ttf,woff2}'],
+        maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,
+        // A new version takes over at once, and shows the next time that the app is opened.
+        skipWaiting: true,
+        clientsClaim: true,
+        inlineWorkboxRuntime: true,
+      },
+    }),
+  ],
+});
