@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CableManager</string>
+    <string name="app_name">Cable Manager</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="cobalt">#0B2E8A</color>
+</resources>
