@@ -23,7 +23,7 @@ const onNode = {
     ],
   },
   // Node can require these ES modules, but Jest cannot.
-  transformIgnorePatterns: transformPackages(['content-disposition', 'cookie', 'uuid']),
+  transformIgnorePatterns: transformPackages(['content-disposition', 'cookie', 'saxen', 'uuid']),
 };
 
 module.exports = {

@@ -31,6 +31,8 @@ export default defineConfig({
     rolldownOptions: {
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
+      // Their 'use client' lines mean nothing outside server rendering.
+      checks: { moduleLevelDirective: false },
       // One script: a page left open across an update never asks for a chunk that is gone.
       output: { codeSplitting: false },
     },
