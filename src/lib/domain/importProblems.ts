@@ -9,7 +9,7 @@ export const ROW_CAUSES = {
   noBox: 'The box number is missing.',
   totalRow: 'This looks like a total, not a customer. It is left out.',
   extraCells:
-    'This row has more cells than there are headings. Put quotes around text that contains "{{separator}}".',
+    'This row has more cells than there are headings. Move its values under the right headings, or put quotes around a value with a comma.',
   runOnRow: 'A quote in this row is never closed, so the next rows ran into it. Remove the quote.',
   cellError: 'The cell shows the spreadsheet error {{value}}. Type its value.',
   noFormulaValue: 'The formula has no saved value. Open the file in a spreadsheet and save it.',
@@ -46,7 +46,8 @@ export const FILE_CAUSES = {
   notUtf8:
     'The text is not UTF-8. In Excel, choose Save As and "CSV UTF-8" or "Excel Workbook (.xlsx)".',
   damaged: 'The file is damaged. Save or download it again.',
-  openQuote: 'A quote in row {{row}} is never closed. Remove it, or add the closing quote.',
+  openQuote: 'A quote in row {{row}} is out of place or never closed. Remove it.',
+  secondList: 'Row {{row}} starts a second list with other headings. Move it to a file of its own.',
   tooManyBytes: 'The file is larger than {{limit}} MB. Split it into smaller files.',
   tooManyRows: 'The file has more than {{limit}} rows. Split it into smaller files.',
   tooManyColumns: 'The file has more than {{limit}} columns. Delete those that are not needed.',

@@ -1,0 +1,8 @@
+export const SHEET_NAMES = {
+  summary: 'Summary',
+  customers: 'Customers',
+  bills: 'Bills',
+  payments: 'Payments',
+  adjustments: 'Adjustments',
+  handovers: 'Hand-overs',
+} as const;

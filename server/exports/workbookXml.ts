@@ -1,0 +1,123 @@
+// The fixed parts of an Office Open XML workbook.
+
+export interface ColumnLayout {
+  heading: string;
+  /** In characters. */
+  width: number;
+  /** The style of cells that are typed in later. A text column keeps long numbers as they are typed. */
+  style?: keyof typeof STYLE;
+}
+
+/** Positions in the style sheet's `cellXfs`. */
+export const STYLE = {
+  general: 0,
+  text: 1,
+  money: 2,
+  day: 3,
+  time: 4,
+  boldText: 5,
+  boldMoney: 6,
+} as const;
+
+const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
+const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const SPREADSHEET_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const [TEXT, MONEY, DAY, TIME] = [49, 4, 164, 165];
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+// XML cannot hold control characters. Workbooks write them as _x0007_, so text of that shape is escaped too.
+// eslint-disable-next-line no-control-regex
+const UNSAFE = /[&<>\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4}_)/g;
+
+export const WORKBOOK_TYPE = `${SPREADSHEET_TYPE}.sheet`;
+
+export function xmlText(text: string): string {
+  const safe = text.replace(
+    UNSAFE,
+    unsafe =>
+      ENTITIES[unsafe] ?? `_x${unsafe.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+  return /^\s|\s$|\n/.test(text) ? `<t xml:space="preserve">${safe}</t>` : `<t>${safe}</t>`;
+}
+
+export function sheetStart(columns: readonly ColumnLayout[]): string {
+  const widths = columns.map(
+    ({ width, style = 'general' }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${STYLE[style]}" customWidth="1"/>`,
+  );
+  const frozenHeadings =
+    '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>';
+  return `${DECLARATION}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">${frozenHeadings}</sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
+}
+
+export function sheetEnd(): string {
+  return '</sheetData></worksheet>';
+}
+
+function styles(): string {
+  const style = (format: number, font = 0): string =>
+    `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>`;
+  const font = '<sz val="11"/><name val="Calibri"/>';
+  const cellStyles = [
+    style(0),
+    style(TEXT),
+    style(MONEY),
+    style(DAY),
+    style(TIME),
+    style(TEXT, 1),
+    style(MONEY, 1),
+  ];
+  return [
+    `<styleSheet xmlns="${MAIN}">`,
+    `<numFmts count="2"><numFmt numFmtId="${DAY}" formatCode="yyyy\\-mm\\-dd"/><numFmt numFmtId="${TIME}" formatCode="yyyy\\-mm\\-dd\\ hh:mm"/></numFmts>`,
+    `<fonts count="2"><font>${font}</font><font><b/>${font}</font></fonts>`,
+    '<fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>',
+    '<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>',
+    '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>',
+    `<cellXfs count="${cellStyles.length}">${cellStyles.join('')}</cellXfs>`,
+    '<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>',
+    '</styleSheet>',
+  ].join('');
+}
+
+function links(targets: [type: string, path: string][]): string {
+  const items = targets.map(
+    ([type, path], index) =>
+      `<Relationship Id="rId${index + 1}" Type="${LINKS}/${type}" Target="${path}"/>`,
+  );
+  return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${items.join('')}</Relationships>`;
+}
+
+function contentTypes(sheetPaths: readonly string[]): string {
+  const override = (path: string, type: string): string =>
+    `<Override PartName="/xl/${path}" ContentType="${SPREADSHEET_TYPE}.${type}+xml"/>`;
+  return [
+    `<Types xmlns="${SCHEMAS}/package/2006/content-types">`,
+    '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
+    '<Default Extension="xml" ContentType="application/xml"/>',
+    override('workbook.xml', 'sheet.main'),
+    override('styles.xml', 'styles'),
+    ...sheetPaths.map(path => override(path, 'worksheet')),
+    '</Types>',
+  ].join('');
+}
+
+/** Every part but the sheets, by path. The names are the product's own, so they need no escaping. */
+export function packageParts(sheetNames: readonly string[]): Record<string, string> {
+  const paths = sheetNames.map((_, index) => `worksheets/sheet${index + 1}.xml`);
+  const tabs = sheetNames.map(
+    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  const parts = {
+    '[Content_Types].xml': contentTypes(paths),
+    '_rels/.rels': links([['officeDocument', 'xl/workbook.xml']]),
+    'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${LINKS}"><bookViews><workbookView/></bookViews><sheets>${tabs.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': links([
+      ...paths.map((path): [string, string] => ['worksheet', path]),
+      ['styles', 'styles.xml'],
+    ]),
+    'xl/styles.xml': styles(),
+  };
+  return Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, DECLARATION + xml]));
+}
