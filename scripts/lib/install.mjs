@@ -6,7 +6,7 @@ import { fromRoot } from './root.mjs';
 const packagesIn = file => JSON.parse(fs.readFileSync(file, 'utf8')).packages;
 
 // npm writes its record of node_modules last, so an interrupted install does not count.
-function isInstalled() {
+export function isInstalled() {
   const record = fromRoot('node_modules/.package-lock.json');
   if (!fs.existsSync(record)) {
     return false;
