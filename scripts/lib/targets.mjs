@@ -22,8 +22,8 @@ function serverEntries() {
   const workers = fs
     .readdirSync(fromRoot('server'), { recursive: true })
     .filter(file => file.endsWith('.worker.ts'))
-    .map(file => [path.basename(file, '.ts'), path.join('server', file)]);
-  return { main: 'server/main.ts', ...Object.fromEntries(workers) };
+    .map(file => [path.basename(file, '.ts'), fromRoot('server', file)]);
+  return { main: fromRoot('server/main.ts'), ...Object.fromEntries(workers) };
 }
 
 async function bundleForWeb(outDir) {
@@ -45,13 +45,13 @@ export const targets = {
   demo: {
     sources: SERVER_SOURCES,
     folder: 'dist/server',
-    make: folder => bundleForNode({ demo: 'server/demo/main.ts' }, folder),
+    make: folder => bundleForNode({ demo: fromRoot('server/demo/main.ts') }, folder),
   },
   // Beside the server, so that server code bundled into it finds the workers.
   bench: {
     sources: [...SERVER_SOURCES, 'bench', 'test/support'],
     folder: 'dist/server',
-    make: folder => bundleForNode({ bench: 'bench/main.ts' }, folder),
+    make: folder => bundleForNode({ bench: fromRoot('bench/main.ts') }, folder),
   },
   web: {
     sources: ['App.tsx', 'app.json', 'assets', 'patches', 'src', 'web', 'vite.config.mjs'],
