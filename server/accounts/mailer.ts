@@ -1,0 +1,38 @@
+import { createTransport } from 'nodemailer';
+import type { CodeDelivery } from '../../src/lib/domain/types/accounts';
+import type { Log } from '../services';
+import type { Settings } from '../settings';
+
+// Each well below the 15 seconds after which the app gives up.
+const TIMEOUTS = {
+  connectionTimeout: 5000,
+  greetingTimeout: 5000,
+  socketTimeout: 8000,
+  dnsTimeout: 4000,
+};
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer extends CodeDelivery {
+  send(mail: Mail): Promise<void>;
+}
+
+export function createMailer({ smtp }: Settings, log: Log): Mailer {
+  if (!smtp) {
+    return {
+      delivery: 'console',
+      send: async mail => log(`Mail to ${mail.to}: ${mail.text.split('\n')[0]}`),
+    };
+  }
+  const transport = createTransport({ url: smtp.url, ...TIMEOUTS });
+  return {
+    delivery: 'email',
+    send: async mail => {
+      await transport.sendMail({ ...mail, from: smtp.from, to: { name: '', address: mail.to } });
+    },
+  };
+}

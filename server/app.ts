@@ -1,0 +1,39 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { guardRoutes } from './http/access';
+import { acceptJson, MAX_BODY_BYTES } from './http/bodies';
+import { answerErrors, refuseBadUrl } from './http/errors';
+import { addHeaders } from './http/headers';
+import { serveWebApp } from './http/webApp';
+import { ROUTES } from './routes';
+import type { Services } from './services';
+
+const SLOWEST_UPLOAD_MS = 120_000;
+
+export async function buildApp(services: Services, webRoot?: string): Promise<FastifyInstance> {
+  const { trustedProxies } = services.settings;
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // Only the addresses that our own proxies appended count. A client can write the earlier ones.
+    trustProxy: trustedProxies > 0 && ((_address, hop) => hop < trustedProxies),
+    frameworkErrors: refuseBadUrl,
+    return503OnClosing: false,
+  });
+  await addHeaders(app);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 2048,
+    globalDecompression: false,
+  });
+  acceptJson(app);
+  answerErrors(app, services.log);
+  guardRoutes(app, services);
+  for (const addRoutes of ROUTES) {
+    app.register(async part => addRoutes(part, services));
+  }
+  if (webRoot) {
+    serveWebApp(app, webRoot);
+  }
+  return app;
+}

@@ -1,0 +1,150 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { toAmount, type Money } from '../../src/lib/domain/money';
+import type { Page } from '../../src/lib/domain/types/http';
+import type { Customer, CustomerFilter } from '../../src/lib/domain/types/records';
+import { previousBalance } from '../bills/figures';
+import type { Db } from '../db/database';
+import { keyOf, matches } from '../db/expressions';
+import { byName, countRows, pageOf, type PageRequest } from '../db/paging';
+import { flag, type Flag } from '../db/tables';
+import type { Scope } from '../scope';
+import { balance, chosen, inScope, isSearch } from './scoping';
+
+type Amounts = 'monthly_price' | 'old_balance' | 'balance';
+
+interface Row
+  extends
+    Omit<Customer, Amounts | 'company_id' | 'status' | 'last_bill' | 'has_portal_password'>,
+    Record<Amounts, Money> {
+  connected: Flag;
+  has_portal_password: Flag;
+  bill_amount: Money | null;
+  previous_balance: Money;
+  later_charges: Money;
+}
+
+function present(scope: Scope, row: Row): Customer {
+  const { connected, bill_amount, previous_balance, later_charges, ...shown } = row;
+  return {
+    ...shown,
+    company_id: scope.companyId,
+    status: connected ? 'connected' : 'disconnected',
+    has_portal_password: row.has_portal_password === 1,
+    monthly_price: toAmount(row.monthly_price),
+    old_balance: toAmount(row.old_balance),
+    balance: toAmount(row.balance),
+    last_bill:
+      bill_amount === null
+        ? null
+        : {
+            amount: toAmount(bill_amount),
+            previous_balance: toAmount(previous_balance),
+            later_charges: toAmount(later_charges),
+          },
+  };
+}
+
+/** The customers in scope that a condition on `s` picks, in the order they were added. */
+export async function loadCustomers(
+  db: Db,
+  scope: Scope,
+  condition: RawBuilder<SqlBool>,
+): Promise<Customer[]> {
+  const rows = await db
+    .selectFrom('subscriptions as s')
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .innerJoin('areas', 'areas.key', 's.area_key')
+    .innerJoin('agents', 'agents.key', 's.agent_key')
+    .innerJoin('packages', 'packages.key', 's.package_key')
+    .leftJoin('bills as b', join =>
+      join.onRef('b.run_key', '=', 's.last_run_key').onRef('b.customer_key', '=', 's.customer_key'),
+    )
+    .select([
+      'c.id',
+      'c.name',
+      'c.phone',
+      'c.address',
+      'c.id_number',
+      'c.box_number',
+      'c.portal_username',
+      'c.status_changed_at',
+      'c.created_at',
+    ])
+    .select([
+      'areas.id as area_id',
+      'areas.name as area_name',
+      'agents.id as agent_id',
+      'packages.id as package_id',
+      'packages.monthly_price',
+    ])
+    .select([
+      's.connected',
+      's.old_balance',
+      's.first_period',
+      's.registration_date',
+      's.last_paid_at',
+      'b.amount as bill_amount',
+    ])
+    .select([
+      balance.as('balance'),
+      previousBalance.as('previous_balance'),
+      sql<Money>`s.debits - b.debits_before - b.amount`.as('later_charges'),
+      sql<Flag>`case when c.portal_password is null then 0 else 1 end`.as('has_portal_password'),
+    ])
+    .where(inScope(scope))
+    .where(condition)
+    .orderBy('s.customer_key')
+    .execute();
+  return rows.map(row => present(scope, row));
+}
+
+export async function findCustomer(
+  db: Db,
+  scope: Scope,
+  id: string,
+): Promise<Customer | undefined> {
+  const [customer] = await loadCustomers(
+    db,
+    scope,
+    sql`s.customer_key = ${keyOf('customers', scope, id)}`,
+  );
+  return customer;
+}
+
+function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
+  const conditions = [
+    chosen(scope, filter),
+    filter.status && sql`s.connected = ${flag(filter.status === 'connected')}`,
+    filter.state && (filter.state === 'pending' ? sql`${balance} > 0` : sql`${balance} <= 0`),
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+export async function listCustomers(
+  db: Db,
+  scope: Scope,
+  request: CustomerFilter & PageRequest,
+): Promise<Page<Customer>> {
+  const subscriptions = db.selectFrom('subscriptions as s').where(passing(scope, request));
+  const query = subscriptions
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .select(['c.key', 'c.id'])
+    .where('c.company_key', '=', scope.companyKey)
+    .where(matches('c.search_text', request.q));
+  const page = await pageOf(query, {
+    order: byName('c'),
+    request,
+    present: row => row,
+    count: isSearch(request.q) ? undefined : () => countRows(subscriptions),
+  });
+  if (page.items.length === 0) {
+    return { ...page, items: [] };
+  }
+  const customers = await loadCustomers(
+    db,
+    scope,
+    sql`s.customer_key in (${sql.join(page.items.map(row => row.key))})`,
+  );
+  const byId = new Map(customers.map(customer => [customer.id, customer]));
+  return { ...page, items: page.items.map(row => byId.get(row.id) as Customer) };
+}

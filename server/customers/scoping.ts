@@ -1,0 +1,65 @@
+// Conditions and figures on `subscriptions as s`, shared by every query that reaches customers.
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Money } from '../../src/lib/domain/money';
+import { searchTerms } from '../../src/lib/domain/search';
+import type { Db } from '../db/database';
+import { keyOf, matches } from '../db/expressions';
+import type { Scope } from '../scope';
+
+type Link = 'agent_key' | 'area_key' | 'package_key';
+
+export interface CustomerChoice {
+  area_id?: string;
+  agent_id?: string;
+  customer_id?: string;
+}
+
+export const balance = sql<Money>`(s.old_balance + s.debits - s.credits)`;
+
+/** The company's customers for the administrator, and their own for an agent. */
+export function inScope({ companyKey, agentKey }: Scope): RawBuilder<SqlBool> {
+  return agentKey === null
+    ? sql`s.company_key = ${companyKey}`
+    : sql`s.company_key = ${companyKey} and s.agent_key = ${agentKey}`;
+}
+
+/** The customers in scope whom the filters choose. */
+export function chosen(scope: Scope, choice: CustomerChoice): RawBuilder<SqlBool> {
+  const conditions = [
+    inScope(scope),
+    choice.area_id && sql`s.area_key = ${keyOf('areas', scope, choice.area_id)}`,
+    choice.agent_id && sql`s.agent_key = ${keyOf('agents', scope, choice.agent_id)}`,
+    choice.customer_id && sql`s.customer_key = ${keyOf('customers', scope, choice.customer_id)}`,
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+export function isSearch(query: string | undefined): query is string {
+  return searchTerms(query ?? '').length > 0;
+}
+
+/** A subquery: the keys of the company's customers that a search finds. */
+export function keysFound(scope: Scope, query: string): RawBuilder<number> {
+  return sql`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', query)})`;
+}
+
+/** A subquery: how many customers in scope point to the record whose key is in `column`. */
+export function customerCount(scope: Scope, link: Link, column: string): RawBuilder<number> {
+  return sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
+}
+
+export async function hasCustomers(
+  db: Db,
+  scope: Scope,
+  link: Link,
+  key: number,
+): Promise<boolean> {
+  const any = await db
+    .selectFrom('subscriptions as s')
+    .select('s.customer_key')
+    .where(inScope(scope))
+    .where(`s.${link}`, '=', key)
+    .limit(1)
+    .executeTakeFirst();
+  return any !== undefined;
+}

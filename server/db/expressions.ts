@@ -1,0 +1,35 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Money } from '../../src/lib/domain/money';
+import { searchTerms } from '../../src/lib/domain/search';
+import type { Scope } from '../scope';
+
+type RecordTable = 'agents' | 'areas' | 'customers' | 'bill_runs';
+
+export const rowCount = sql<number>`count(*)`;
+
+export function countWhere(condition: Expression<SqlBool>): RawBuilder<number> {
+  return sql`count(*) filter (where ${condition})`;
+}
+
+export function sumOf(
+  amount: Expression<unknown>,
+  condition?: Expression<SqlBool>,
+): RawBuilder<Money> {
+  return condition
+    ? sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`
+    : sql`coalesce(sum(${amount}), 0)`;
+}
+
+/** The key of the company's record with this id. Any other id gives null, which matches nothing. */
+export function keyOf(table: RecordTable, scope: Scope, id: string): RawBuilder<number> {
+  return sql`(select key from ${sql.table(table)} where company_key = ${scope.companyKey} and id = ${id})`;
+}
+
+/** Whether a `search_text` column holds what was typed. */
+export function matches(column: string, query: string | undefined): RawBuilder<SqlBool> {
+  const tests = searchTerms(query ?? '').map(term => {
+    const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+    return sql`${sql.ref(column)} like ${pattern} escape '\\'`;
+  });
+  return tests.length > 0 ? sql`(${sql.join(tests, sql` or `)})` : sql`true`;
+}

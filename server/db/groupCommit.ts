@@ -1,0 +1,104 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import type Sqlite from 'better-sqlite3';
+import type { Db, Work } from './database';
+import { isBusy } from './faults';
+
+// Below the app's own 15 seconds, so that it hears why.
+const LOCK_PATIENCE_MS = 12_000;
+const LOCK_POLL_MS = 5;
+const MAX_GROUP_MS = 25;
+
+interface Job {
+  work: Work<unknown>;
+  resolve(value: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** Waits for another connection's lock while the event loop goes on. */
+export async function whenUnlocked(attempt: () => void): Promise<void> {
+  const deadline = performance.now() + LOCK_PATIENCE_MS;
+  for (;;) {
+    try {
+      return attempt();
+    } catch (error) {
+      if (!isBusy(error) || performance.now() > deadline) {
+        throw error;
+      }
+      await sleep(LOCK_POLL_MS);
+    }
+  }
+}
+
+/**
+ * Writes that arrive together share one SQLite transaction, and so one sync to disk. Each has its
+ * own savepoint, and none is answered before the commit.
+ */
+export class GroupCommit {
+  private readonly waiting: Job[] = [];
+  private running: Promise<void> | null = null;
+
+  constructor(
+    private readonly connection: Sqlite.Database,
+    private readonly db: Db,
+  ) {}
+
+  add<T>(work: Work<T>): Promise<T> {
+    return new Promise<T>((resolve, reject) => {
+      this.waiting.push({ work, resolve, reject });
+      this.running ??= this.drain();
+    });
+  }
+
+  async idle(): Promise<void> {
+    await this.running;
+  }
+
+  private async drain(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await nextTurn();
+      try {
+        await whenUnlocked(() => this.connection.exec('begin immediate'));
+        await this.commitGroup();
+      } catch (error) {
+        this.waiting.splice(0).forEach(job => job.reject(error));
+      }
+    }
+    this.running = null;
+  }
+
+  private async commitGroup(): Promise<void> {
+    const closesAt = performance.now() + MAX_GROUP_MS;
+    const group: Job[] = [];
+    const answers: (() => void)[] = [];
+    try {
+      while (this.waiting.length > 0 && (group.length === 0 || performance.now() < closesAt)) {
+        const job = this.waiting.shift() as Job;
+        group.push(job);
+        answers.push(await this.attempt(job));
+      }
+      this.connection.exec('commit');
+      answers.forEach(answer => answer());
+    } catch (error) {
+      group.forEach(job => job.reject(error));
+      if (this.connection.inTransaction) {
+        this.connection.exec('rollback');
+      }
+    }
+  }
+
+  private async attempt(job: Job): Promise<() => void> {
+    this.connection.exec('savepoint job');
+    try {
+      const value = await job.work(this.db);
+      this.connection.exec('release job');
+      return () => job.resolve(value);
+    } catch (error) {
+      // A full disk makes SQLite undo the whole transaction, the earlier jobs included.
+      if (!this.connection.inTransaction) {
+        throw error;
+      }
+      this.connection.exec('rollback to job; release job');
+      return () => job.reject(error);
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import type { Database } from './database';
+import { GroupCommit, whenUnlocked } from './groupCommit';
+import { kyselyOver } from './sqliteDialect';
+
+export function sqliteFileIn(dataDir: string): string {
+  return path.join(dataDir, 'cable-manager.sqlite');
+}
+
+// SQLite gives its -wal and -shm files the mode of this one.
+function createOwnerOnly(file: string): void {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  // Closing any descriptor of a database that this process has open would drop its locks.
+  if (!existsSync(file)) {
+    closeSync(openSync(file, 'a', 0o600));
+  }
+}
+
+/** One connection writes and another reads, so a read never sees what is not yet on disk. */
+export async function openSqlite(file: string): Promise<Database> {
+  createOwnerOnly(file);
+  // SQLite's own wait for a lock would block the thread.
+  const writer = new Sqlite(file, { timeout: 0 });
+  await whenUnlocked(() => {
+    writer.pragma('journal_mode = WAL');
+    // In WAL mode the default syncs nothing on commit.
+    writer.pragma('synchronous = FULL');
+  });
+  writer.pragma('fullfsync = ON');
+  writer.pragma('temp_store = MEMORY');
+  writer.pragma('journal_size_limit = 67108864');
+  const reader = new Sqlite(file);
+  reader.pragma('query_only = ON');
+
+  const read = kyselyOver(reader);
+  const commits = new GroupCommit(writer, kyselyOver(writer));
+  return {
+    kind: 'sqlite',
+    read,
+    snapshot: work => read.transaction().execute(work),
+    write: work => commits.add(work),
+    close: async () => {
+      await commits.idle();
+      reader.close();
+      writer.close();
+    },
+  };
+}

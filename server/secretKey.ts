@@ -1,0 +1,70 @@
+import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Database } from './db/database';
+import { lockSetup } from './db/migrate';
+import type { Settings } from './settings';
+import { StartupError } from './startupError';
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+export function keyFileIn(dataDir: string): string {
+  return path.join(dataDir, 'secret.key');
+}
+
+export function keyedDigest(key: Buffer, text: string): string {
+  return createHmac('sha256', key).update(text).digest('hex');
+}
+
+export function encrypt(key: Buffer, text: string): string {
+  const nonce = randomBytes(NONCE_BYTES);
+  const cipher = createCipheriv(CIPHER, key, nonce);
+  const body = Buffer.concat([cipher.update(text, 'utf8'), cipher.final()]);
+  return Buffer.concat([nonce, body, cipher.getAuthTag()]).toString('base64');
+}
+
+export function decrypt(key: Buffer, sealed: string): string {
+  const bytes = Buffer.from(sealed, 'base64');
+  const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, NONCE_BYTES));
+  decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
+  const body = bytes.subarray(NONCE_BYTES, -TAG_BYTES);
+  return Buffer.concat([decipher.update(body), decipher.final()]).toString('utf8');
+}
+
+function generateKeyFile(file: string): void {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  writeFileSync(`${file}.new`, `${randomBytes(32).toString('hex')}\n`, {
+    mode: 0o600,
+    flush: true,
+  });
+  renameSync(`${file}.new`, file);
+}
+
+/** The database remembers which key it was first started with, and accepts no other. */
+export function loadSecretKey(database: Database, settings: Settings): Promise<Buffer> {
+  const file = keyFileIn(settings.dataDir);
+  return database.write(async tx => {
+    await lockSetup(tx, database.kind);
+    const known = await tx.selectFrom('key_check').select('digest').executeTakeFirst();
+    if (!settings.secretKey && !existsSync(file)) {
+      if (known) {
+        throw new StartupError(`This database needs its key. Set SECRET_KEY, or put back ${file}.`);
+      }
+      generateKeyFile(file);
+    }
+    const key = Buffer.from(settings.secretKey ?? readFileSync(file, 'utf8').trim(), 'hex');
+    const digest = keyedDigest(key, 'key check');
+    if (key.length !== 32 || (known && known.digest !== digest)) {
+      const source = settings.secretKey ? 'SECRET_KEY' : `The SECRET_KEY in ${file}`;
+      throw new StartupError(
+        `${source} does not fit this database. Use the key that it was made with.`,
+      );
+    }
+    if (!known) {
+      await tx.insertInto('key_check').values({ digest }).execute();
+    }
+    return key;
+  });
+}

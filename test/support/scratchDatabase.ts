@@ -1,0 +1,37 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { Client } from 'pg';
+
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export const onPostgres = Boolean(POSTGRES_URL);
+
+async function runOnPostgres(statement: string) {
+  const client = new Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Settings for an empty database: a schema of its own when TEST_DATABASE_URL is set, else SQLite. */
+export async function scratchDatabase() {
+  const folder = mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
+  const schema = `test_${randomBytes(8).toString('hex')}`;
+  const environment: { DATA_DIR: string; DATABASE_URL?: string } = {
+    DATA_DIR: path.join(folder, 'data'),
+  };
+  if (POSTGRES_URL) {
+    await runOnPostgres(`create schema ${schema}`);
+    const url = new URL(POSTGRES_URL);
+    url.searchParams.set('options', `-csearch_path=${schema}`);
+    environment.DATABASE_URL = url.href;
+  }
+  const remove = async () => {
+    rmSync(folder, { recursive: true, force: true });
+    if (POSTGRES_URL) {
+      await runOnPostgres(`drop schema ${schema} cascade`);
+    }
+  };
+  return { environment, remove };
+}
