@@ -7,7 +7,9 @@ import { billRoutes } from './bills/routes';
 import { cashRoutes } from './cash/routes';
 import { companyRoutes } from './companies/routes';
 import { customerRoutes } from './customers/routes';
+import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './http/health';
+import { importRoutes } from './imports/routes';
 import { packageRoutes } from './packages/routes';
 import { paymentRoutes } from './payments/routes';
 import { reviewRoutes } from './reviews/routes';
@@ -29,4 +31,6 @@ export const ROUTES: ((app: FastifyInstance, services: Services) => void | Promi
   reviewRoutes,
   cashRoutes,
   adjustmentRoutes,
+  importRoutes,
+  exportRoutes,
 ];

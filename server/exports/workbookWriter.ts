@@ -2,6 +2,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 import type { Day } from '../../src/lib/domain/calendar';
 import { toAmount, type Money } from '../../src/lib/domain/money';
+import { invalid } from '../refusal';
 import { columnLetters } from './columnLetters';
 import { serialOfDay } from './serialDay';
 import {
@@ -21,7 +22,14 @@ const MINUTES_A_DAY = 1440;
 // The last row that a spreadsheet can show.
 const MAX_ROWS = 1_048_576;
 
-export class SheetFull extends Error {}
+export function requireRoom(rowsBelowHeadings: number): void {
+  if (rowsBelowHeadings >= MAX_ROWS) {
+    throw invalid(
+      'from',
+      'These dates hold more rows than a spreadsheet can show. Choose fewer months.',
+    );
+  }
+}
 
 function cellXml(address: string, value: Value, isBold: boolean): string {
   if (value === null || value === '') {
@@ -57,10 +65,8 @@ export class SheetWriter {
   }
 
   addRow(values: readonly Value[], { isBold = false } = {}): void {
+    requireRoom(this.rowCount);
     const row = ++this.rowCount;
-    if (row > MAX_ROWS) {
-      throw new SheetFull();
-    }
     let cells = '';
     values.forEach((value, column) => {
       cells += cellXml((this.letters[column] ??= columnLetters(column)) + row, value, isBold);

@@ -1,5 +1,5 @@
+import { textColumn } from '../exports/columns';
 import { WorkbookWriter, type Value } from '../exports/workbookWriter';
-import type { ColumnLayout } from '../exports/workbookXml';
 import { problemOf } from './answer';
 import { cellText, type Cell } from './files/sheet';
 import type { Plan } from './plan';
@@ -25,8 +25,8 @@ export function problemRowsWorkbook(reading: Reading, plan: Plan): Buffer {
   };
   const workbook = new WorkbookWriter([SHEET]);
   const sheet = workbook.sheet(SHEET, [
-    ...table.headings.map((heading): ColumnLayout => ({ heading, width: 22, style: 'text' })),
-    { heading: problemHeading(conventions), width: 100, style: 'text' },
+    ...table.headings.map(heading => textColumn(heading)),
+    textColumn(problemHeading(conventions), 100),
   ]);
   for (const toFix of plan.toFix) {
     const { row } = toFix;

@@ -18,7 +18,7 @@ export const UNANSWERED: Record<ImportQuestion, string> = {
 
 export function agentChooser(options: ImportOptions): (area: PlannedArea) => string | undefined {
   const agents = byUniqueKey(options.area_agents);
-  return area => agents.get(area.key) ?? options.agent_id;
+  return area => agents.get(area.key)?.toLowerCase() ?? options.agent_id;
 }
 
 export function openQuestions(

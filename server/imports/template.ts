@@ -1,20 +1,15 @@
+import { dateColumn, moneyColumn, textColumn } from '../exports/columns';
 import { SHEET_NAMES } from '../exports/sheetNames';
 import { WorkbookWriter } from '../exports/workbookWriter';
-import type { ColumnLayout } from '../exports/workbookXml';
 
-const COLUMNS: ColumnLayout[] = [
-  { heading: 'Name', width: 28, style: 'text' },
-  { heading: 'Box number', width: 24, style: 'text' },
-  { heading: 'Phone', width: 18, style: 'text' },
-  { heading: 'Address', width: 36, style: 'text' },
-  { heading: 'Area', width: 20, style: 'text' },
-  { heading: 'Package', width: 20, style: 'text' },
-  { heading: 'Monthly price', width: 15, style: 'money' },
-  { heading: 'Old balance', width: 15, style: 'money' },
-  { heading: 'Registration date', width: 18, style: 'day' },
-  { heading: 'Status', width: 15, style: 'text' },
-  { heading: 'ID number', width: 20, style: 'text' },
-  { heading: 'Username', width: 20, style: 'text' },
+const COLUMNS = [
+  ...['Name', 'Box number', 'Phone', 'Address', 'Area', 'Package'].map(heading =>
+    textColumn(heading, 24),
+  ),
+  moneyColumn('Monthly price'),
+  moneyColumn('Old balance'),
+  dateColumn('Registration date'),
+  ...['Status', 'ID number', 'Username'].map(heading => textColumn(heading, 18)),
 ];
 
 /** Headings only: a sample customer would be imported by whoever forgot to delete it. */

@@ -4,17 +4,28 @@ import {
   type CauseValues,
   type FileCause,
 } from '../../../src/lib/domain/importProblems';
+import type { ImportRefusal } from '../../../src/lib/domain/types/imports';
+import { Refusal } from '../../refusal';
+
+const OVER_A_LIMIT: FileCause[] = [
+  'tooManyBytes',
+  'tooManyRows',
+  'tooManyColumns',
+  'tooMuchInside',
+];
 
 /** A file that is not read at all. */
-export class FileRefusal extends Error {
-  constructor(
-    readonly reason: FileCause,
-    readonly values: CauseValues = {},
-  ) {
-    super(causeText(FILE_CAUSES[reason], values));
+export class FileRefusal extends Refusal {
+  constructor(cause: FileCause, values: CauseValues = {}) {
+    super(
+      OVER_A_LIMIT.includes(cause) ? 'TOO_LARGE' : 'UNREADABLE_FILE',
+      causeText(FILE_CAUSES[cause], values),
+    );
+    const body: ImportRefusal = { ...this.body, cause, values };
+    this.body = body;
   }
 }
 
-export function overLimit(reason: FileCause, limit: number): FileRefusal {
-  return new FileRefusal(reason, { limit: limit.toLocaleString('en-US') });
+export function overLimit(cause: FileCause, limit: number): FileRefusal {
+  return new FileRefusal(cause, { limit: limit.toLocaleString('en-US') });
 }

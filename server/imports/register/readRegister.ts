@@ -6,6 +6,7 @@ import {
   type DateOrder,
   type ImportOptions,
 } from '../../../src/lib/domain/types/imports';
+import { invalid } from '../../refusal';
 import type { Row } from '../files/sheet';
 import type { Convention } from './convention';
 import { namesCustomers, type ColumnIndexes } from './headings';
@@ -34,21 +35,11 @@ export interface CompanyDay {
   timeZone: string;
 }
 
-/** An option names a heading or a sheet that the file does not have. */
-export class NotInFile extends Error {
-  constructor(
-    readonly option: 'columns' | 'sheet',
-    name: string,
-  ) {
-    super(`The file has no ${option === 'sheet' ? 'sheet' : 'column'} "${name}".`);
-  }
-}
-
 function columnOf(headings: readonly string[], heading: string): number {
   const exact = headings.indexOf(heading);
   const column = exact >= 0 ? exact : headings.map(uniqueKey).indexOf(uniqueKey(heading));
   if (column < 0) {
-    throw new NotInFile('columns', heading);
+    throw invalid('columns', `The file has no column "${heading}".`);
   }
   return column;
 }
@@ -82,7 +73,7 @@ export async function readRegister(
 ): Promise<Reading> {
   const register = await openRegister(file, options.sheet);
   if (options.sheet !== undefined && options.sheet !== register.sheet) {
-    throw new NotInFile('sheet', options.sheet);
+    throw invalid('sheet', `The file has no sheet "${options.sheet}".`);
   }
   const columns = chosenColumns(register.table, options.columns);
   const { date_order, decimal_mark } = options;

@@ -18,7 +18,6 @@ export const ROW_CAUSES = {
   becameDate:
     'The spreadsheet turned this into the date {{value}}. Format the column as text and type it again.',
   repeatedBox: 'Box {{value}} is also in row {{row}}.',
-  repeatedUsername: 'The username {{value}} belongs to another customer.',
   tooLong: 'Use at most {{limit}} characters.',
   notText: 'The cell holds characters that are not text. Type it again.',
   phone: '"{{value}}" is not one phone number of 7 to 15 digits.',

@@ -66,15 +66,18 @@ test.each<[string, string, () => string | Buffer]>([
     'tooMuchInside',
     () => workbook({ List: [...LIST, ['a'.repeat(3_000_000)]] }),
   ],
-])('%s is refused as %s', async (_, reason, file) => {
-  await expect(preview(file())).rejects.toMatchObject({ reason });
+])('%s is refused as %s', async (_, cause, file) => {
+  await expect(preview(file())).rejects.toMatchObject({ body: { cause } });
 });
 
 test('a workbook that says it unpacks to too much is refused unread', async () => {
   const file = workbook({ List: LIST }, { parts: { 'xl/sharedStrings.xml': '<sst/>' } });
   // The part's name stands last in the zip's directory, 22 bytes after its unpacked size.
   file.writeUInt32LE(900_000_000, file.lastIndexOf('xl/sharedStrings.xml') - 22);
-  await expect(preview(file)).rejects.toMatchObject({ reason: 'tooMuchInside' });
+  await expect(preview(file)).rejects.toMatchObject({
+    status: 413,
+    body: { cause: 'tooMuchInside' },
+  });
 });
 
 test('the last allowed row is read, and the list of problems is cut off', async () => {

@@ -1,0 +1,96 @@
+import type { InferResult } from 'kysely';
+import { periodOf } from '../../src/lib/domain/calendar';
+import { ZERO } from '../../src/lib/domain/money';
+import { inScope } from '../customers/scoping';
+import { balancesAt } from './balances';
+import { dateColumn, moneyColumn, textColumn } from './columns';
+import { eachRow, PAGE, type Extract } from './extract';
+import { SHEET_NAMES } from './sheetNames';
+import type { MonthlyTotals } from './summarySheet';
+import type { WorkbookWriter } from './workbookWriter';
+
+/** Each customer's name, box number and area, by key, as the ledger's sheets repeat them. */
+export type CustomerLabels = Map<number, [string, string, string]>;
+
+// Headings that the importer knows, so that this sheet imports as it stands.
+const COLUMNS = [
+  textColumn('Name', 28),
+  textColumn('Box number'),
+  textColumn('Phone', 16),
+  textColumn('Address', 36),
+  textColumn('Area'),
+  textColumn('Agent'),
+  textColumn('Package'),
+  moneyColumn('Monthly price'),
+  moneyColumn('Balance'),
+  dateColumn('Registration date'),
+  textColumn('Status', 14),
+  textColumn('ID number'),
+  textColumn('Username'),
+];
+
+export async function writeCustomers(
+  workbook: WorkbookWriter,
+  extract: Extract,
+  totals: MonthlyTotals,
+): Promise<CustomerLabels> {
+  const { db, scope, start, end, shown } = extract;
+  const balances = await balancesAt(extract, end);
+  const labels: CustomerLabels = new Map();
+  const sheet = workbook.sheet(SHEET_NAMES.customers, COLUMNS);
+  const customers = db
+    .selectFrom('subscriptions as s')
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .innerJoin('areas as a', 'a.key', 's.area_key')
+    .innerJoin('packages as p', 'p.key', 's.package_key')
+    .innerJoin('users as u', 'u.key', 's.agent_key')
+    .select([
+      'c.key',
+      'c.name',
+      'box_number',
+      'phone',
+      'address',
+      'id_number',
+      'portal_username',
+      'c.created_at',
+    ])
+    .select([
+      'a.name as area',
+      'u.name as agent',
+      'p.name as package',
+      'monthly_price',
+      'old_balance',
+      'registration_date',
+      'connected',
+    ])
+    .where(inScope(scope))
+    .orderBy('s.customer_key')
+    .limit(PAGE);
+  await eachRow<InferResult<typeof customers>[number]>(
+    last => customers.where('s.customer_key', '>', last?.key ?? 0).execute(),
+    customer => {
+      const { key, name, box_number, area, created_at } = customer;
+      labels.set(key, [name, box_number, area]);
+      if (created_at >= start.at && created_at < end.at) {
+        totals.add(periodOf(shown(created_at).day), 'broughtIn', customer.old_balance);
+      }
+      sheet.addRow([
+        name,
+        box_number,
+        customer.phone,
+        customer.address,
+        area,
+        customer.agent,
+        customer.package,
+        { money: customer.monthly_price },
+        { money: balances.get(key) ?? ZERO },
+        { day: customer.registration_date },
+        customer.connected ? 'Connected' : 'Disconnected',
+        customer.id_number,
+        customer.portal_username,
+      ]);
+    },
+  );
+  sheet.end();
+  return labels;
+}

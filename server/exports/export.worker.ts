@@ -1,0 +1,7 @@
+import { booksWorkbook } from './books';
+import type { DayRange } from './extract';
+import { serveJob } from './serveJob';
+
+void serveJob<DayRange, Uint8Array>((database, { scope, input }) =>
+  database.snapshot(db => booksWorkbook(db, scope, input)),
+);

@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import * as field from '../../src/lib/domain/fields';
+import { scopeOf } from '../http/access';
+import { queryOf } from '../http/input';
+import { invalid } from '../refusal';
+import type { Services } from '../services';
+import { workbookDownload } from './download';
+import type { DayRange } from './extract';
+import { runJob } from './jobs';
+
+const rangeQuery = object({
+  from: field.day.defined('required'),
+  to: field.day.defined('required'),
+});
+
+export function exportRoutes(app: FastifyInstance, services: Services): void {
+  app.get('/export', async (request, reply) => {
+    const { from, to } = queryOf(request, rangeQuery);
+    if (to < from) {
+      throw invalid('to', 'The last day cannot be before the first.');
+    }
+    const bytes = await runJob<DayRange, Uint8Array>('export', services, scopeOf(request), {
+      from,
+      to,
+    });
+    return workbookDownload(reply, `books-${from}-to-${to}`, bytes);
+  });
+}

@@ -1,0 +1,4 @@
+import { serveJob } from '../exports/serveJob';
+import { runImport } from './service';
+
+void serveJob(runImport);

@@ -1,0 +1,37 @@
+import multipart from '@fastify/multipart';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ImportAnswer } from '../../src/lib/domain/types/imports';
+import { workbookDownload } from '../exports/download';
+import { isOutOfMemory, runJob } from '../exports/jobs';
+import { scopeOf } from '../http/access';
+import type { Services } from '../services';
+import { FileRefusal } from './files/refusal';
+import type { ImportTask } from './service';
+import { templateWorkbook } from './template';
+import { UPLOAD_LIMITS, uploadOf } from './upload';
+
+export async function importRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  await app.register(multipart, { limits: UPLOAD_LIMITS });
+
+  async function inWorker<Result>(
+    request: FastifyRequest,
+    wanted: ImportTask['wanted'],
+  ): Promise<Result> {
+    const scope = scopeOf(request);
+    const upload = await uploadOf(request);
+
+    try {
+      return await runJob<ImportTask, Result>('import', services, scope, { ...upload, wanted });
+    } catch (error) {
+      throw isOutOfMemory(error) ? new FileRefusal('tooMuchInside') : error;
+    }
+  }
+
+  app.post('/customers/import', request => inWorker<ImportAnswer>(request, 'answer'));
+  app.post('/customers/import/problems', async (request, reply) =>
+    workbookDownload(reply, 'rows-to-fix', await inWorker(request, 'problemRows')),
+  );
+  app.get('/customers/import/template', async (_request, reply) =>
+    workbookDownload(reply, 'customers-template', templateWorkbook()),
+  );
+}
