@@ -1,0 +1,102 @@
+import { Client } from '../support/client';
+import { newAddress, openCompany, PASSWORD, signUp, unique } from '../support/company';
+import { serverForFile, startTestServer } from '../support/server';
+
+const server = serverForFile();
+const visitor = () => server().anonymous.from(newAddress());
+const times = (count, attempt) =>
+  Promise.all(Array.from({ length: count }, (_, index) => attempt(index)));
+const limited = outcomes => outcomes.filter(outcome => outcome === '429 RATE_LIMITED').length;
+const login = (client, email, password = 'a wrong guess') =>
+  client.outcome('POST', '/auth/admin/login', { email, password });
+
+test('ten failures lock one account from one address for 15 minutes, across servers', async () => {
+  const { email } = await signUp(server());
+  const twin = await startTestServer(server().environment);
+  const address = newAddress();
+  const [here, there] = [server(), twin].map(each => each.anonymous.from(address));
+  const outcomes = await times(14, index => login(index % 2 ? here : there, email)).finally(
+    twin.dispose,
+  );
+  expect(limited(outcomes)).toBe(4);
+
+  server().passMinutes(5);
+  const refused = await here.send('POST', '/auth/admin/login', { email, password: PASSWORD });
+  expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, '600']);
+  expect(await login(visitor(), email, PASSWORD)).toBe('200');
+  server().passMinutes(10);
+  expect(await login(here, email, PASSWORD)).toBe('200');
+});
+
+test('an address gets 100 failures, whichever accounts it tries', async () => {
+  const stranger = visitor();
+  expect(
+    limited(
+      await times(103, () =>
+        stranger.outcome('POST', '/auth/agent/login', {
+          username: unique('nobody'),
+          password: 'a guess',
+        }),
+      ),
+    ),
+  ).toBe(3);
+});
+
+test('twenty agents behind one address mistype and sign in as usual', async () => {
+  const { addAgent } = await openCompany(server());
+  const office = visitor();
+  const outcomes = await times(20, async () => {
+    const { credentials } = await addAgent();
+    await office.send('POST', '/auth/agent/login', { ...credentials, password: 'mistyped' });
+    return office.outcome('POST', '/auth/agent/login', credentials);
+  });
+  expect(outcomes).toEqual(Array(20).fill('200'));
+});
+
+test('sign-ins that succeed are not counted', async () => {
+  const { email } = await signUp(server());
+  const owner = visitor();
+  for (let count = 0; count < 12; count++) {
+    expect(await login(owner, email, PASSWORD)).toBe('200');
+  }
+});
+
+test('an email gets 5 codes an hour, and an address 30 sign-ups', async () => {
+  const email = `${unique('owner')}@example.com`;
+  expect(
+    limited(await times(7, () => visitor().outcome('POST', '/auth/admin/forgot', { email }))),
+  ).toBe(2);
+  expect(await visitor().outcome('POST', '/auth/admin/signup', { email, password: PASSWORD })).toBe(
+    '429 RATE_LIMITED',
+  );
+  server().passMinutes(60);
+  expect(await visitor().outcome('POST', '/auth/admin/signup', { email, password: PASSWORD })).toBe(
+    '202',
+  );
+
+  const busy = visitor();
+  expect(
+    limited(
+      await times(32, index =>
+        busy.outcome('POST', '/auth/admin/signup', { email: index + email, password: PASSWORD }),
+      ),
+    ),
+  ).toBe(2);
+});
+
+test('a forwarded address counts only as far as TRUST_PROXY says', async () => {
+  const proxy = newAddress();
+  expect(
+    limited(
+      await times(11, () =>
+        login(server().anonymous.from(`${newAddress()}, ${proxy}`), 'a@example.com'),
+      ),
+    ),
+  ).toBe(1);
+
+  const direct = await startTestServer({ TRUST_PROXY: 'false' });
+  const outcomes = await times(11, () =>
+    login(new Client(direct.url).from(newAddress()), 'a@example.com'),
+  ).finally(direct.dispose);
+  expect(limited(outcomes)).toBe(1);
+});
