@@ -1,0 +1,205 @@
+import { createStore } from 'zustand/vanilla';
+import { host } from '../lib/device/host';
+import { isInBackground, watchForeground, watchNetwork } from '../lib/device/network';
+import { joinTabs } from '../lib/device/tabs';
+import type { DisabledSignIn } from '../lib/domain/types/accounts';
+import { createQueue } from '../lib/queue';
+import { keysUnder, type Stores } from '../lib/storage';
+import * as accounts from './accounts';
+import { createClient } from './client';
+import { refusalOf, type Failure } from './failure';
+import { NO_SETTINGS, readSettings, writeSettings, type Session, type Settings } from './settings';
+import { Workspace } from './sync/workspace';
+
+const REFRESH_EVERY_MS = 60_000;
+
+export interface DeviceState extends Settings {
+  phase: 'loading' | 'ready' | 'unreadable';
+  workspace: Workspace | null;
+  hasNetwork: boolean;
+  /** Whether the last request reached the server. */
+  answering: boolean;
+  /** Set when the server, and not the user, ended the session. */
+  expired: boolean;
+}
+
+/** The app on this device: its settings, who is signed in, and what wakes their workspace. */
+export class Device {
+  readonly state = createStore<DeviceState>(() => ({
+    ...NO_SETTINGS,
+    phase: 'loading',
+    workspace: null,
+    hasNetwork: true,
+    answering: true,
+    expired: false,
+  }));
+  /** For calls without a token. Its 401 signs nobody out. */
+  readonly guest = createClient({ address: () => this.address });
+  private readonly inTurn = createQueue();
+  private readonly tabs = joinTabs('session', () => this.load());
+  private readonly timer = setInterval(() => isInBackground() || this.refresh(), REFRESH_EVERY_MS);
+  private readonly unwatchForeground = watchForeground(() => this.refresh());
+  private unwatchNetwork?: () => void;
+
+  constructor(private readonly stores: Stores) {}
+
+  get address(): string {
+    return host.fixedAddress ?? this.state.getState().serverAddress ?? '';
+  }
+
+  load(): Promise<void> {
+    return this.inTurn(async () => {
+      const { session, ...settings } = await readSettings(this.stores.settings);
+      this.state.setState(settings);
+      this.watchNetwork();
+      await this.open(session);
+      this.state.setState({ phase: 'ready' });
+    }).catch(() => this.state.setState({ phase: 'unreadable' }));
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.timer);
+    this.unwatchForeground();
+    this.tabs.close();
+    await this.inTurn(async () => {
+      this.unwatchNetwork?.();
+      await this.state.getState().workspace?.close();
+    });
+  }
+
+  async remember(changes: Partial<Settings>): Promise<void> {
+    this.state.setState(changes);
+    await writeSettings(this.stores.settings, changes);
+    this.tabs.announce();
+  }
+
+  async chooseServer(serverAddress: string): Promise<void> {
+    await accounts.checkServer(this.guest, serverAddress);
+    await this.remember({ serverAddress });
+    this.watchNetwork();
+  }
+
+  async signIn(route: accounts.SignInRoute, credentials: object): Promise<void> {
+    const session = await accounts
+      .signIn(this.guest, route, credentials)
+      .catch(thrown => this.disabledSession(thrown));
+    await this.inTurn(async () => {
+      await this.open(session);
+      await this.remember({
+        session,
+        companyCode: session.company_code ?? this.state.getState().companyCode,
+      });
+    });
+    host.askToKeepStorage();
+  }
+
+  async updateSession(changes: Partial<Session>): Promise<void> {
+    const { session } = this.state.getState();
+    if (session) {
+      await this.remember({ session: { ...session, ...changes } });
+      this.refresh();
+    }
+  }
+
+  /** Keeps the outbox for when this user returns. */
+  signOut(): Promise<void> {
+    const token = this.state.getState().session?.token;
+    // Nobody waits for this: offline, the token is forgotten here and expires on the server.
+    accounts.signOut(createClient({ address: () => this.address, token })).catch(() => undefined);
+    return this.endSession(token, false);
+  }
+
+  private refresh(): void {
+    const { session, workspace } = this.state.getState();
+    if (session?.disabled) {
+      workspace?.sender.wake();
+    } else if (session?.company_id) {
+      workspace?.refresh();
+    }
+  }
+
+  private watchNetwork(): void {
+    this.unwatchNetwork?.();
+    this.unwatchNetwork = !this.address
+      ? undefined
+      : watchNetwork(this.address, hasNetwork => {
+          const reconnected = hasNetwork && !this.state.getState().hasNetwork;
+          this.state.setState({ hasNetwork });
+          if (reconnected) {
+            this.refresh();
+          }
+        });
+  }
+
+  private async open(session: Session | null): Promise<void> {
+    const current = this.state.getState();
+    if (current.session?.token === session?.token) {
+      this.state.setState({ session });
+      return;
+    }
+    await current.workspace?.close();
+    const workspace =
+      session &&
+      new Workspace({
+        userId: session.user_id,
+        role: session.role,
+        token: session.token,
+        stores: this.stores,
+        address: () => this.address,
+        onOutcome: failure => this.hear(session.token, failure),
+      });
+    await workspace?.load();
+    this.state.setState({ session, workspace, answering: true, expired: false });
+    this.refresh();
+  }
+
+  /** A deactivated agent gets in only if they have payments to hand in. */
+  private async disabledSession(thrown: unknown): Promise<Session> {
+    const refusal = refusalOf(thrown) as DisabledSignIn | null;
+    if (
+      refusal?.code !== 'ACCOUNT_DISABLED' ||
+      (await keysUnder(this.stores.outbox, `${refusal.user_id}/`)).length === 0
+    ) {
+      throw thrown;
+    }
+    const { token, user_id } = refusal;
+    return {
+      token,
+      user_id,
+      role: 'agent',
+      name: '',
+      company_id: null,
+      company_code: null,
+      agent_id: null,
+      disabled: true,
+    };
+  }
+
+  private hear(token: string, failure: Failure | null): void {
+    const { session, answering } = this.state.getState();
+    const reached = failure?.kind !== 'unreachable';
+    const code = failure?.kind === 'refused' ? failure.error.code : null;
+    if (reached !== answering) {
+      this.state.setState({ answering: reached });
+    }
+    if (code === 'UNAUTHENTICATED') {
+      this.endSession(token, true);
+    } else if (code === 'ACCOUNT_DISABLED' && !session?.disabled) {
+      this.updateSession({ disabled: true });
+    }
+  }
+
+  private endSession(token: string | undefined, expired: boolean): Promise<void> {
+    return this.inTurn(async () => {
+      const { session, workspace } = this.state.getState();
+      if (session?.token !== token || !workspace) {
+        return;
+      }
+      await workspace.close();
+      await Promise.allSettled([workspace.outbox.blankPasswords()]);
+      await Promise.allSettled([this.stores.cache.clear()]);
+      this.state.setState({ session: null, workspace: null, expired });
+      await this.remember({ session: null });
+    });
+  }
+}

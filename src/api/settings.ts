@@ -1,0 +1,37 @@
+import type { SignIn } from '../lib/domain/types/accounts';
+import { parseStored, type Store } from '../lib/storage';
+
+export interface Session extends SignIn {
+  /** A deactivated agent stays signed in only to hand their payments in for review. */
+  disabled?: boolean;
+}
+
+/** What this device remembers. Only `session` ends at sign-out. */
+export interface Settings {
+  session: Session | null;
+  serverAddress: string | null;
+  companyCode: string | null;
+  language: string | null;
+}
+
+export const NO_SETTINGS: Settings = {
+  session: null,
+  serverAddress: null,
+  companyCode: null,
+  language: null,
+};
+
+export async function readSettings(store: Store): Promise<Settings> {
+  const stored = await store.getMany(Object.keys(NO_SETTINGS));
+  const values = Object.entries(stored).map(([name, text]) => [name, parseStored(text) ?? null]);
+  return { ...NO_SETTINGS, ...Object.fromEntries(values) };
+}
+
+/** With a full disk the change still holds until the app closes. */
+export async function writeSettings(store: Store, changes: Partial<Settings>): Promise<void> {
+  await Promise.allSettled(
+    Object.entries(changes).map(([name, value]) =>
+      value === null ? store.removeItem(name) : store.setItem(name, JSON.stringify(value)),
+    ),
+  );
+}

@@ -1,0 +1,122 @@
+import { naturalKey } from '../../lib/domain/search';
+import type { Role } from '../../lib/domain/types/accounts';
+import type { Customer } from '../../lib/domain/types/records';
+import { changesSince, isAnswered, markOf, type Change } from './changes';
+import { customerIdOf } from './effects';
+import {
+  inheritedFields,
+  withAnswer,
+  withEntry,
+  type CustomerRow,
+  type Lookups,
+} from './overlay/customers';
+import type { RoundState } from './round';
+import type { SyncState } from './state';
+
+/** The customers as every screen shows them: the round, with this device's writes on top. */
+export interface Book {
+  /** True when these are all the customers in the user's scope. */
+  whole: boolean;
+  /** By name for the administrator, and in the order of the walk for an agent. */
+  rows: readonly CustomerRow[];
+  find(id: string): CustomerRow | undefined;
+}
+
+interface Sorted {
+  rows: Customer[];
+  byId: Map<string, Customer>;
+}
+
+const sortedPages = new WeakMap<RoundState['pages'], Sorted>();
+
+function sortKey(role: Role, customer: Customer): string {
+  const parts = role === 'admin' ? [customer.name] : [customer.area_name, customer.address];
+  return `${parts.map(naturalKey).join('\n')}\n${customer.box_number}`;
+}
+
+function sorted<T extends Customer>(role: Role, customers: readonly T[]): T[] {
+  return customers
+    .map(customer => ({ customer, key: sortKey(role, customer) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ customer }) => customer);
+}
+
+/** Sorting is the costly step, so it happens once per download and not once per payment. */
+function sortPages(role: Role, pages: RoundState['pages']): Sorted {
+  let result = sortedPages.get(pages);
+  if (!result) {
+    const rows = sorted(
+      role,
+      pages.flatMap(({ items }) => items),
+    );
+    result = { rows, byId: new Map(rows.map(row => [row.id, row])) };
+    sortedPages.set(pages, result);
+  }
+  return result;
+}
+
+function insertInOrder(role: Role, rows: CustomerRow[], row: CustomerRow): void {
+  const key = sortKey(role, row);
+  let [low, high] = [0, rows.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] =
+      sortKey(role, rows[middle] as CustomerRow) < key ? [middle + 1, high] : [low, middle];
+  }
+  rows.splice(low, 0, row);
+}
+
+export function openBook(role: Role, round: RoundState, sync: SyncState, lookups: Lookups): Book {
+  const base = sortPages(role, round.pages);
+  const changed = new Map<string, CustomerRow>(
+    round.singles.map(({ customer }) => [customer.id, customer]),
+  );
+  const singleSeen = new Map(round.singles.map(({ customer, seen }) => [customer.id, seen]));
+  const roundSeen = round.index?.seen ?? 0;
+  const find = (id: string): CustomerRow | undefined => changed.get(id) ?? base.byId.get(id);
+  const lacks = (id: string, change: Change): boolean =>
+    !isAnswered(change) || change.serial > (singleSeen.get(id) ?? roundSeen);
+
+  for (const change of changesSince({ seen: Math.min(roundSeen, ...singleSeen.values()) }, sync)) {
+    const id = customerIdOf(change.write);
+    if (id === undefined) {
+      for (const row of [...new Set([...base.byId.keys(), ...changed.keys()])].flatMap(
+        key => find(key) ?? [],
+      )) {
+        const fields = lacks(row.id, change) && inheritedFields(row, change.write);
+        if (fields) {
+          changed.set(row.id, { ...row, ...fields, sync: row.sync ?? markOf(change) });
+        }
+      }
+    } else if (lacks(id, change)) {
+      const row = isAnswered(change)
+        ? withAnswer(find(id), change)
+        : withEntry(find(id), change, lookups);
+      if (row) {
+        changed.set(id, row);
+      }
+    }
+  }
+
+  let rows: CustomerRow[] | undefined;
+  const listRows = (): CustomerRow[] => {
+    const moved = [...changed.values()].filter(row => {
+      const before = base.byId.get(row.id);
+      return !before || sortKey(role, before) !== sortKey(role, row);
+    });
+    const movedIds = new Set(moved.map(({ id }) => id));
+    const list: CustomerRow[] = base.rows
+      .filter(({ id }) => !movedIds.has(id))
+      .map(row => changed.get(row.id) ?? row);
+    moved.forEach(row => insertInOrder(role, list, row));
+    return list;
+  };
+  return {
+    whole: round.index?.whole ?? false,
+    find,
+    get rows() {
+      rows ??= listRows();
+      return rows;
+    },
+  };
+}

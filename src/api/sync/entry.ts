@@ -1,0 +1,74 @@
+import { number, object, string } from 'yup';
+import type { Instant } from '../../lib/domain/calendar';
+import { instant } from '../../lib/domain/fields';
+import type { Amount } from '../../lib/domain/money';
+import type { ReviewState } from '../../lib/domain/types/cash';
+import type { ErrorCode } from '../../lib/domain/types/http';
+import { balanceEffect } from './effects';
+import { isPayment, type Write } from './writes';
+
+export const ENTRY_FORMAT = 1;
+
+/** A write as a screen hands it over. */
+export interface Draft {
+  /** Made when the form opens, so that a double tap or a retry is the same entry. */
+  key: string;
+  write: Write;
+  /** The customer's or record's name, for the sync list. */
+  label: string;
+}
+
+export interface Refusal {
+  code: ErrorCode | 'PASSWORD_NEEDED';
+  field?: string;
+}
+
+export interface Entry extends Draft {
+  format: typeof ENTRY_FORMAT;
+  order: number;
+  savedAt: Instant;
+  attempts: number;
+  serverErrors: number;
+  /**
+   * Set from an attempt until its answer, while the server may or may not hold the write.
+   * It keeps the customer's balance from before, because a newer one might already include it.
+   */
+  doubt?: { balance?: Amount };
+  refusal?: Refusal;
+  /** Set once a refused payment is on the administrator's list. */
+  review?: { state: ReviewState; reason: string | null };
+}
+
+const storedEntry = object({
+  format: number().required().oneOf([ENTRY_FORMAT]),
+  key: string().required(),
+  label: string().defined(),
+  order: number().required(),
+  savedAt: instant.required(),
+  attempts: number().required(),
+  write: object({
+    resource: string().required(),
+    action: string().required(),
+    id: string().required(),
+  }).required(),
+});
+
+/** Null for an entry that is damaged, or from a newer app. */
+export function readEntry(text: string): Entry | null {
+  try {
+    const entry = JSON.parse(text) as Entry;
+    storedEntry.validateSync(entry, { strict: true });
+    // Every screen reads a waiting entry's amount and time, so these must not throw there.
+    balanceEffect(entry.write);
+    return isPayment(entry.write) && Number.isNaN(Date.parse(entry.write.body.paid_at))
+      ? null
+      : entry;
+  } catch {
+    return null;
+  }
+}
+
+/** True until the server holds the entry, as a record or in its review list. */
+export function isUnsent(entry: Entry): boolean {
+  return !entry.review;
+}

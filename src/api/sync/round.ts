@@ -1,0 +1,161 @@
+import { createStore } from 'zustand/vanilla';
+import { MAX_ROUND } from '../../lib/domain/limits';
+import type { Customer } from '../../lib/domain/types/records';
+import { createQueue } from '../../lib/queue';
+import type { Client } from '../client';
+import { fetchCustomer, fetchRoundPage } from '../customers';
+import { refusalOf } from '../failure';
+import { vantageNow, type Vantage } from './changes';
+import type { Shelf } from './shelf';
+import type { SyncStore } from './state';
+
+const ROUND = 'round/';
+const MOST_SINGLES = 1000;
+
+interface StoredPage {
+  version: string;
+  items: Customer[];
+}
+
+interface RoundIndex extends Vantage {
+  readAt: number;
+  versions: string[];
+  /** False for a company with more customers than a phone keeps. */
+  whole: boolean;
+}
+
+/** A customer read apart from the round, and later than it. */
+export interface Single extends Vantage {
+  customer: Customer;
+  readAt: number;
+}
+
+export interface RoundState {
+  /** Null until the first download. */
+  index: RoundIndex | null;
+  pages: readonly StoredPage[];
+  singles: readonly Single[];
+}
+
+/** Every customer in the user's scope, kept on the phone. Unchanged pages are not downloaded again. */
+export class Round {
+  readonly state = createStore<RoundState>(() => ({ index: null, pages: [], singles: [] }));
+  private readonly inTurn = createQueue();
+  private nextRefresh: Promise<void> | null = null;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly client: Client,
+    private readonly sync: SyncStore,
+  ) {}
+
+  async load(): Promise<void> {
+    const stored = await this.shelf.read<unknown>(ROUND);
+    const index = stored.get('index') as RoundIndex | undefined;
+    const pages = (index?.versions ?? []).map(
+      (_, at) => stored.get(`page/${at}`) as StoredPage | undefined,
+    );
+    if (
+      index &&
+      pages.every((page, at): page is StoredPage => page?.version === index.versions[at])
+    ) {
+      this.state.setState({
+        index,
+        pages,
+        singles: (stored.get('singles') as Single[] | undefined) ?? [],
+      });
+    }
+  }
+
+  /** Callers share a download only if it has not begun, because a running one may predate their change. */
+  refresh(): Promise<void> {
+    this.nextRefresh ??= this.inTurn(() => {
+      this.nextRefresh = null;
+      return this.download();
+    });
+    return this.nextRefresh;
+  }
+
+  async refreshCustomer(id: string): Promise<void> {
+    const start = vantageNow(this.sync.getState());
+    try {
+      const customer = await fetchCustomer(this.client, id);
+      this.keep([customer], { ...start, readAt: Date.now() });
+    } catch (thrown) {
+      if (refusalOf(thrown)?.code !== 'NOT_FOUND') {
+        throw thrown;
+      }
+      this.state.setState(({ singles }) => ({
+        singles: singles.filter(single => single.customer.id !== id),
+      }));
+      await this.refresh();
+    }
+  }
+
+  /** Takes in customers that were read apart from the round, unless it has later copies. */
+  keep(customers: readonly Customer[], { seen, readAt }: Omit<Single, 'customer'>): void {
+    const { index, singles: before } = this.state.getState();
+    const known = new Map(before.map(single => [single.customer.id, single]));
+    const roundReadAt = index?.whole ? index.readAt : 0;
+    const newer = customers.filter(({ id }) => readAt > (known.get(id)?.readAt ?? roundReadAt));
+    if (newer.length === 0) {
+      return;
+    }
+    newer.forEach(({ id }) => known.delete(id));
+    const singles = [
+      ...known.values(),
+      ...newer.map(customer => ({ customer, seen, readAt })),
+    ].slice(-MOST_SINGLES);
+    this.state.setState({ singles });
+    this.shelf.write({ [`${ROUND}singles`]: singles });
+  }
+
+  /** The serial of the answers that the whole round has seen. */
+  seenByAll(): number {
+    return this.state.getState().index?.seen ?? 0;
+  }
+
+  private async download(): Promise<void> {
+    const start = vantageNow(this.sync.getState());
+    const readAt = Date.now();
+    const before = this.state.getState();
+    const pages: StoredPage[] = [];
+    let cursor: string | undefined;
+    let whole: boolean;
+    do {
+      const known = before.pages[pages.length];
+      const { version, items, total, next_cursor } = await fetchRoundPage(this.client, {
+        cursor,
+        version: known?.version,
+      });
+      whole = total <= MAX_ROUND;
+      pages.push(known && items === null ? known : { version, items: items ?? [] });
+      cursor = next_cursor ?? undefined;
+    } while (cursor && whole);
+
+    const changed =
+      pages.length !== before.pages.length || pages.some((page, at) => page !== before.pages[at]);
+    const outdated = new Set(whole ? before.singles : []);
+    const singles = this.state.getState().singles.filter(single => !outdated.has(single));
+    const index = { ...start, readAt, whole, versions: pages.map(({ version }) => version) };
+    this.state.setState({ index, singles, pages: changed ? pages : before.pages });
+    await this.store(before.pages);
+  }
+
+  private async store(earlier: readonly StoredPage[]): Promise<void> {
+    const { index, pages, singles } = this.state.getState();
+    const values: Record<string, unknown> = {
+      [`${ROUND}index`]: index,
+      [`${ROUND}singles`]: singles,
+    };
+    // The disk is asked what it holds, because a write may have failed or come from another tab.
+    const stored = (await this.shelf.read<RoundIndex>(`${ROUND}index`)).get('');
+    pages.forEach((page, at) => {
+      if (page.version !== stored?.versions[at] || page !== earlier[at]) {
+        values[`${ROUND}page/${at}`] = page;
+      }
+    });
+    await this.shelf.write(values);
+    await this.shelf.remove(earlier.map((_, at) => `${ROUND}page/${at}`).slice(pages.length));
+  }
+}

@@ -1,0 +1,189 @@
+import type { Tabs } from '../../lib/device/tabs';
+import type { Amount } from '../../lib/domain/money';
+import type { ErrorBody, ErrorCode } from '../../lib/domain/types/http';
+import type { Client } from '../client';
+import { failureOf, type Failure } from '../failure';
+import { handIn } from '../reviews';
+import { dependentsOf, waitsFor } from './dependencies';
+import { balanceEffect } from './effects';
+import type { Entry } from './entry';
+import type { Outbox } from './outbox';
+import { callFor, isPayment } from './writes';
+
+const INLINE_CODES: readonly ErrorCode[] = ['INVALID', 'DUPLICATE', 'OVER_LIMIT'];
+const SERVER_ERRORS_BEFORE_PASSING = 3;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
+
+export interface SenderParts {
+  outbox: Outbox;
+  client: Client;
+  tabs: Tabs;
+  signal: AbortSignal;
+  /** A customer's balance as the server last gave it, without waiting entries. */
+  confirmedBalance(customerId: string): Amount | undefined;
+  /** `moved` means that the server's customers differ from the phone's in ways that no answer shows. */
+  onProgress(moved: boolean): void;
+}
+
+/** `held` keeps back only the entries that wait for this one; `stop` ends the pass. */
+type Step = 'done' | 'held' | 'stop';
+
+/** Sends the outbox in order, one entry at a time. It never drops an entry. */
+export class Sender {
+  private readonly forms = new Map<string, (failure: Failure) => void>();
+  private running: Promise<void> | null = null;
+  private wanted = false;
+  private retryMs = FIRST_RETRY_MS;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private pass = { progressed: false, moved: false, delayed: false };
+
+  constructor(private readonly parts: SenderParts) {
+    parts.signal.addEventListener('abort', () => clearTimeout(this.timer));
+  }
+
+  /** While a form watches its entry, it hears of delays, and of refusals that it can show inline. */
+  watch(key: string, onFailure: (failure: Failure) => void): () => void {
+    this.forms.set(key, onFailure);
+    return () => this.forms.delete(key);
+  }
+
+  /** Resolves when everything that can go now has been tried. */
+  wake(): Promise<void> {
+    this.wanted = true;
+    this.running ??= this.run();
+    return this.running;
+  }
+
+  private async run(): Promise<void> {
+    const { outbox, tabs, signal, onProgress } = this.parts;
+    await Promise.resolve();
+    while (this.wanted && !signal.aborted) {
+      this.wanted = false;
+      clearTimeout(this.timer);
+      this.pass = { progressed: false, moved: false, delayed: false };
+      if (outbox.entries.length > 0) {
+        await tabs.exclusively(() => this.sendAll()).catch(() => this.delay({ kind: 'storage' }));
+      }
+      if (this.pass.progressed && !signal.aborted) {
+        onProgress(this.pass.moved);
+      }
+    }
+    this.running = null;
+    if (this.pass.delayed && !signal.aborted) {
+      this.timer = setTimeout(() => this.wake(), this.retryMs);
+    }
+    this.retryMs = this.pass.delayed
+      ? Math.min(this.retryMs * 2, LONGEST_RETRY_MS)
+      : FIRST_RETRY_MS;
+  }
+
+  private async sendAll(): Promise<void> {
+    const { outbox } = this.parts;
+    await outbox.load();
+    const held: Entry[] = [];
+    for (const { key } of outbox.entries) {
+      const entry = outbox.find(key);
+      if (!entry) {
+        continue;
+      }
+      const blocked = entry.refusal || held.some(earlier => waitsFor(entry, earlier));
+      const step = blocked ? 'held' : await this.send(entry);
+      if (step === 'stop') {
+        return;
+      }
+      if (step === 'held') {
+        held.push(outbox.find(key) ?? entry);
+      }
+    }
+    await this.handInRefused();
+  }
+
+  private async send(entry: Entry): Promise<Step> {
+    const { outbox, client, signal, confirmedBalance } = this.parts;
+    const customerId = balanceEffect(entry.write)?.customerId;
+    const doubt = entry.doubt ?? { balance: customerId && confirmedBalance(customerId) };
+    await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
+    try {
+      const record = await client<object | ''>(callFor(entry.write));
+      return await this.settle(entry, record || null);
+    } catch (thrown) {
+      const failure = failureOf(thrown);
+      if (signal.aborted) {
+        return 'stop';
+      }
+      return failure.kind === 'refused'
+        ? this.refuse(entry, failure.error)
+        : this.postpone(entry, failure);
+    }
+  }
+
+  private async settle(entry: Entry, record: object | null): Promise<Step> {
+    await this.parts.outbox.settle(entry, record);
+    this.pass.progressed = true;
+    return 'done';
+  }
+
+  private async refuse(entry: Entry, error: ErrorBody): Promise<Step> {
+    const { outbox } = this.parts;
+    const { code, field } = error;
+    if (code === 'UNAUTHENTICATED') {
+      return 'stop';
+    }
+    if (code === 'NOT_FOUND' && entry.write.action === 'delete') {
+      return this.settle(entry, null);
+    }
+    this.pass.progressed = true;
+    this.pass.moved ||= isPayment(entry.write);
+    const form = this.forms.get(entry.key);
+    const isInline = entry.attempts === 0 && INLINE_CODES.includes(code);
+    if (form && isInline && dependentsOf(entry, outbox.entries).length === 0) {
+      await outbox.withdraw(entry.key);
+      form({ kind: 'refused', error });
+      return 'done';
+    }
+    await outbox.update(entry.key, { doubt: undefined, refusal: { code, field } });
+    return 'held';
+  }
+
+  private async postpone(entry: Entry, failure: Failure): Promise<Step> {
+    this.delay(failure);
+    if (failure.kind !== 'busy' || failure.status < 500) {
+      return 'stop';
+    }
+    const serverErrors = entry.serverErrors + 1;
+    await this.parts.outbox.update(entry.key, { serverErrors });
+    return serverErrors >= SERVER_ERRORS_BEFORE_PASSING ? 'held' : 'stop';
+  }
+
+  private delay(failure: Failure): void {
+    this.pass.delayed = true;
+    this.forms.forEach(form => form(failure));
+  }
+
+  /** Puts refused payments on the administrator's list, and asks after those that are on it. */
+  private async handInRefused(): Promise<void> {
+    const { outbox, client } = this.parts;
+    for (const { key, write, refusal, review } of outbox.entries) {
+      if (!refusal || !isPayment(write) || (review && review.state !== 'open')) {
+        continue;
+      }
+      try {
+        const answer = await handIn(client, { ...write.body, id: write.id, reason: refusal.code });
+        if (answer.state !== review?.state) {
+          await outbox.update(key, {
+            review: { state: answer.state, reason: answer.decision_reason },
+          });
+          this.pass.progressed = true;
+          this.pass.moved ||= answer.state === 'accepted';
+        }
+      } catch (thrown) {
+        const { kind } = failureOf(thrown);
+        this.pass.delayed ||= !review;
+        if (kind === 'unreachable') {
+          return;
+        }
+      }
+    }
+  }
+}

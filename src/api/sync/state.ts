@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Draft, Entry } from './entry';
+
+/** A write that the server accepted. It is kept until everything cached is newer. */
+export interface Answered extends Draft {
+  /** Counts up with each answer on this device. */
+  serial: number;
+  savedAt: string;
+  /** The record that the server answered with; null for a delete. */
+  record: object | null;
+}
+
+export interface SyncState {
+  /** The outbox, in the order of saving. */
+  entries: readonly Entry[];
+  /** The text of stored entries that cannot be read. They stay on the disk. */
+  damaged: readonly string[];
+  answered: readonly Answered[];
+}
+
+export type SyncStore = StoreApi<SyncState>;
+
+export function createSyncStore(): SyncStore {
+  return createStore<SyncState>(() => ({ entries: [], damaged: [], answered: [] }));
+}
+
+export function latestSerial({ answered }: SyncState): number {
+  return answered[answered.length - 1]?.serial ?? 0;
+}

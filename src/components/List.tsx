@@ -1,0 +1,75 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import type { LoadedList } from '../lib/loading';
+import { Message, Unloaded, type MessageProps } from './Message';
+
+const NOTHING: never[] = [];
+const STAY_AT_OFFSET = { disabled: true };
+
+function usePull(refresh: () => Promise<void>): { refreshing: boolean; onRefresh(): void } {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = (): void => {
+    setRefreshing(true);
+    refresh().finally(() => setRefreshing(false));
+  };
+  return { refreshing, onRefresh };
+}
+
+interface Props<T> {
+  list: LoadedList<T>;
+  renderRow(item: T): ReactElement;
+  empty: MessageProps;
+  header?: ReactElement;
+  /** The list goes back to its top when this changes. */
+  resetOn?: unknown;
+}
+
+/** A list with its loading, empty and failed states. It mounts only the rows in view. */
+export function List<T extends { id: string }>({
+  list,
+  renderRow,
+  empty,
+  header,
+  resetOn,
+}: Props<T>): ReactElement {
+  const view = useRef<FlashListRef<T>>(null);
+  useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [resetOn]);
+  return (
+    <FlashList
+      ref={view}
+      data={list.data ?? NOTHING}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        list.data && !list.failed ? <Message {...empty} /> : <Unloaded {...list} />
+      }
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...usePull(list.refresh)}
+    />
+  );
+}
+
+/** A short page that can be pulled to refresh. */
+export function Page({
+  refresh,
+  children,
+}: {
+  refresh(): Promise<void>;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...usePull(refresh)} />}
+    >
+      {children}
+    </ScrollView>
+  );
+}

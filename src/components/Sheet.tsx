@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { colors, size, space } from '../lib/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A menu that rises from the bottom, within reach of the thumb. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.place}
+        contentContainerStyle={styles.sheet}
+      >
+        <View style={styles.top}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView>{children}</ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { justifyContent: 'flex-end' },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    maxHeight: '90%',
+    backgroundColor: colors.white,
+  },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    padding: space.xs,
+    borderTopWidth: 6,
+    borderColor: colors.yellow,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, tones } from '../../lib/theme';
+import { Text } from '../Text';
+
+export interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above, and its error or hint below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" variant="label" color={tones.bad.ink}>
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="detail">{hint}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

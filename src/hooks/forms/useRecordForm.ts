@@ -1,0 +1,81 @@
+import type { FormikValues } from 'formik';
+import { useState } from 'react';
+import type { Schema } from 'yup';
+import { refusalText } from '../../api/failureText';
+import { recordFields } from '../../api/sync/overlay/records';
+import type { RecordInputs, RecordResource, RecordWrite } from '../../api/sync/writes';
+import type { FormControl } from '../../lib/formControl';
+import { newId } from '../../lib/ids';
+import { useWorkspace } from '../WorkspaceProvider';
+import { useWriteForm } from './useWriteForm';
+
+interface RecordFormOptions<R extends RecordResource, Stored, Values> {
+  resource: R;
+  /** Undefined for a new record. */
+  record: Stored | undefined;
+  schemas: { create: Schema; change: Schema };
+  toValues(record: Stored | undefined): Values;
+  toInput(values: Values): Partial<RecordInputs[R]>;
+  prepare?(values: Values): Promise<boolean>;
+  onDone(): void;
+}
+
+/** Only what the user changed is sent, so that an edit made elsewhere meanwhile survives. */
+function changedFields(before: Record<string, unknown>, after: Record<string, unknown>): object {
+  // The server refills the agent of a customer who moves, unless the request names one.
+  const isNamed = (field: string): boolean =>
+    field === 'agent_id' && before.area_id !== after.area_id;
+  return Object.fromEntries(
+    Object.entries(after).filter(([field, value]) => value !== before[field] || isNamed(field)),
+  );
+}
+
+/** Adds a record, edits one, or corrects the write of it that the server refused. */
+export function useRecordForm<
+  R extends RecordResource,
+  Stored extends { id: string; name: string; agent_id?: string },
+  Values extends FormikValues,
+>(options: RecordFormOptions<R, Stored, Values>): FormControl<Values> & { isNew: boolean } {
+  const { resource, schemas, toValues, toInput, prepare, onDone } = options;
+  const workspace = useWorkspace();
+  const [{ record, refused, id, entryKey }] = useState(() => {
+    const entry = workspace.outbox.entries.find(
+      ({ write, refusal }) =>
+        refusal && write.id === options.record?.id && ['create', 'update'].includes(write.action),
+    );
+    return {
+      record: options.record,
+      refused: entry,
+      id: options.record?.id ?? newId(),
+      entryKey: entry?.key ?? newId(),
+    };
+  });
+  const isNew = !record || refused?.write.action === 'create';
+
+  const form = useWriteForm({
+    entryKey,
+    initialValues: toValues(record && { ...record, ...recordFields(refused?.write.body ?? {}) }),
+    schema: isNew ? schemas.create : schemas.change,
+    toBody: toInput,
+    prepare,
+    onDone,
+    toDraft: input => {
+      const label = input.name ?? '';
+      if (isNew) {
+        return {
+          label,
+          write: { resource, action: 'create', id, body: input as object } as RecordWrite,
+        };
+      }
+      const body = changedFields(toInput(toValues(record)), input);
+      const formerAgentId = resource === 'areas' ? record.agent_id : undefined;
+      // An empty edit still replaces a refused one.
+      return Object.keys(body).length > 0 || workspace.outbox.find(entryKey)
+        ? { label, write: { resource, action: 'update', id, body, formerAgentId } as RecordWrite }
+        : null;
+    },
+  });
+  const earlierRefusal =
+    refused?.refusal && form.formik.submitCount === 0 ? refusalText(refused.refusal) : undefined;
+  return { ...form, isNew, problem: form.problem ?? earlierRefusal };
+}

@@ -1,0 +1,97 @@
+import { useFormik, type FormikErrors, type FormikProps, type FormikValues } from 'formik';
+import { useEffect, useRef, useState } from 'react';
+import type { Schema } from 'yup';
+import { failureOf, type Failure } from '../../api/failure';
+import { failureText } from '../../api/failureText';
+import type { ErrorCode } from '../../lib/domain/types/http';
+import type { FormControl, FormPhase } from '../../lib/formControl';
+import { hideToast } from '../../lib/toast';
+import { problemsIn } from '../../lib/validation';
+import { toastFailure } from '../useOnlineCall';
+
+const FIELD_OF_CODE: Partial<Record<ErrorCode, string>> = {
+  OVER_LIMIT: 'amount',
+  INVALID_CODE: 'code',
+};
+
+export interface FormRules<Values, Body> {
+  initialValues: Values;
+  /** The request's schema, which the server checks as well. */
+  schema: Schema;
+  toBody(values: Values): Body;
+  /** Problems that only this screen can know, such as a customer's limit. */
+  check?(body: Body): FormikErrors<Values>;
+  onDone?(): void;
+}
+
+export interface SchemaForm<Values> extends FormControl<Values> {
+  setPhase(phase: FormPhase): void;
+  /** Unlocks the form and shows the failure beside its field, or as a retry toast. */
+  fail(failure: Failure): void;
+}
+
+/** What all forms share. `send` sets the phase that it reaches. */
+export function useSchemaForm<Values extends FormikValues, Body>(
+  { initialValues, schema, toBody, check, onDone }: FormRules<Values, Body>,
+  send: (body: Body, values: Values) => Promise<void>,
+): SchemaForm<Values> {
+  const [phase, showPhase] = useState<FormPhase>('editing');
+  const [problem, setProblem] = useState<string>();
+  // A second tap can arrive before the next render.
+  const current = useRef(phase);
+  const setPhase = (next: FormPhase): void => {
+    current.current = next;
+    if (next !== 'delayed' && next !== 'editing') {
+      hideToast();
+    }
+    showPhase(next);
+  };
+
+  const formik: FormikProps<Values> = useFormik<Values>({
+    initialValues,
+    validateOnBlur: false,
+    validate: values => {
+      const problems = problemsIn(schema, toBody(values));
+      return Object.keys(problems).length > 0 ? problems : check?.(toBody(values));
+    },
+    onSubmit: async values => {
+      if (current.current === 'editing') {
+        setPhase('saving');
+        setProblem(undefined);
+        await send(toBody(values), values).catch(thrown => fail(failureOf(thrown)));
+      }
+    },
+  });
+
+  function fail(failure: Failure): void {
+    setPhase('editing');
+    const field =
+      failure.kind === 'refused' && (failure.error.field ?? FIELD_OF_CODE[failure.error.code]);
+    if (field && field in initialValues) {
+      formik.setFieldError(field, failureText(failure));
+    } else if (failure.kind === 'refused' || failure.kind === 'storage') {
+      setProblem(failureText(failure));
+    } else {
+      toastFailure(failure, formik.submitForm);
+    }
+  }
+
+  // After the render, so that the guard against losing typed text is off when the screen closes.
+  const finished = useRef(onDone);
+  finished.current = onDone;
+  useEffect(() => {
+    if (phase === 'done') {
+      finished.current?.();
+    }
+  }, [phase]);
+
+  return {
+    formik,
+    phase,
+    problem,
+    submit: formik.submitForm,
+    finish: () => setPhase('done'),
+    setPhase,
+    fail,
+  };
+}

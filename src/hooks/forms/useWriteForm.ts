@@ -1,0 +1,95 @@
+import type { FormikValues } from 'formik';
+import { useEffect, useRef } from 'react';
+import type { Failure } from '../../api/failure';
+import { blockerOf } from '../../api/sync/dependencies';
+import type { Draft } from '../../api/sync/entry';
+import { balanceEffect } from '../../api/sync/effects';
+import type { ErrorBody } from '../../lib/domain/types/http';
+import type { FormControl } from '../../lib/formControl';
+import { showToast } from '../../lib/toast';
+import { refusalText } from '../../api/failureText';
+import i18next from 'i18next';
+import { useDeviceState } from '../DeviceProvider';
+import { toastFailure } from '../useOnlineCall';
+import { useSyncState, useWorkspace } from '../WorkspaceProvider';
+import { useSchemaForm, type FormRules } from './useSchemaForm';
+
+export interface WriteFormOptions<Values, Body> extends FormRules<Values, Body> {
+  /** The outbox key, fixed when the form opens. */
+  entryKey: string;
+  /** Runs before anything is stored. False goes back to editing. */
+  prepare?(values: Values): Promise<boolean>;
+  /** Null if there is nothing to save. */
+  toDraft(body: Body): Omit<Draft, 'key'> | null;
+  /** Called with true once the write is on the disk, and with false if the server then refuses it. */
+  onStored?(stored: boolean): void;
+}
+
+/** A form that saves through the outbox, and stays open only while an answer may still change it. */
+export function useWriteForm<Values extends FormikValues, Body>(
+  options: WriteFormOptions<Values, Body>,
+): FormControl<Values> {
+  const { entryKey, prepare, toDraft, onStored } = options;
+  const workspace = useWorkspace();
+  const hasNetwork = useDeviceState(state => state.hasNetwork);
+  const { entries, answered } = useSyncState();
+
+  const form = useSchemaForm(options, async (body, values) => {
+    if (prepare && !(await prepare(values))) {
+      form.setPhase('editing');
+      return;
+    }
+    const draft = toDraft(body);
+    if (draft) {
+      await workspace.save({ ...draft, key: entryKey });
+      onStored?.(true);
+    }
+    form.setPhase(draft && hasNetwork ? 'waiting' : 'done');
+  });
+
+  const isQueued = form.phase === 'waiting' || form.phase === 'delayed';
+  const retry = (): void => {
+    form.setPhase('waiting');
+    workspace.sender.wake();
+  };
+
+  const hear = (failure: Failure): void => {
+    if (failure.kind === 'refused') {
+      onStored?.(false);
+      form.fail(failure);
+    } else if (form.phase === 'waiting') {
+      form.setPhase('delayed');
+      toastFailure(failure, retry);
+    }
+  };
+  const listener = useRef(hear);
+  listener.current = hear;
+  useEffect(
+    () => workspace.sender.watch(entryKey, failure => listener.current(failure)),
+    [workspace, entryKey],
+  );
+
+  // The outbox is followed, not the sender, because another browser tab may be the one that sends.
+  useEffect(() => {
+    const entry = entries.find(({ key }) => key === entryKey);
+    if (!isQueued) {
+      return;
+    }
+    if (entry?.refusal && balanceEffect(entry.write)) {
+      onStored?.(false);
+      form.setPhase('done');
+      showToast({
+        message: i18next.t('sync.keptForReview', { reason: refusalText(entry.refusal) }),
+      });
+    } else if (entry?.refusal) {
+      form.fail({ kind: 'refused', error: entry.refusal as ErrorBody });
+    } else if (
+      answered.some(({ key }) => key === entryKey) ||
+      (entry && blockerOf(entry, entries))
+    ) {
+      form.setPhase('done');
+    }
+  });
+
+  return { ...form, submit: isQueued ? retry : form.submit };
+}

@@ -1,0 +1,64 @@
+import { useCallback, useState } from 'react';
+import {
+  collectionsQuery,
+  handoversQuery,
+  receiveCash,
+  voidHandover,
+  type DayCollections,
+} from '../api/cash';
+import type { Change } from '../api/sync/changes';
+import { withCollectionChanges } from '../api/sync/overlay/figures';
+import { handoverSchema } from '../lib/domain/schemas';
+import type { Collection, Handover } from '../lib/domain/types/cash';
+import type { FormControl } from '../lib/formControl';
+import { newId } from '../lib/ids';
+import type { LoadedList } from '../lib/loading';
+import { typedAmount } from '../lib/validation';
+import { useOnlineForm } from './forms/useOnlineForm';
+import { useCompany, useToday } from './useCompany';
+import { useOnlineCall } from './useOnlineCall';
+import { asRead, usePagedRead, useRead } from './useRead';
+import { useSession, useWorkspace } from './WorkspaceProvider';
+
+/** Today's takings and the cash held, for each collector that the user may see. */
+export function useCollections(): LoadedList<Collection> {
+  const today = useToday();
+  const { agent_id: agentId } = useSession();
+  const timeZone = useCompany().time_zone;
+  const overlay = useCallback(
+    (read: DayCollections, changes: readonly Change[]) =>
+      withCollectionChanges(read, changes, { today, agentId, timeZone }),
+    [today, agentId, timeZone],
+  );
+  return useRead(collectionsQuery(today), overlay);
+}
+
+export function useHandovers(
+  agentId: string,
+): LoadedList<Handover> & { voidOne(id: string, reason: string): void } {
+  const { call } = useOnlineCall({ rereads: true });
+  return {
+    ...usePagedRead<Handover, Handover>(handoversQuery(agentId), asRead),
+    voidOne: (id, reason) => call(client => voidHandover(client, id, reason)),
+  };
+}
+
+export function useHandoverForm(
+  agentId: string,
+  onDone: (recorded: Handover) => void,
+): FormControl<{ amount: string; note: string }> {
+  const workspace = useWorkspace();
+  const [id] = useState(newId);
+  const [recorded, setRecorded] = useState<Handover>();
+  return useOnlineForm({
+    // Never prefilled: the amount is what was counted.
+    initialValues: { amount: '', note: '' },
+    schema: handoverSchema,
+    toBody: ({ amount, note }) => ({ id, agent_id: agentId, amount: typedAmount(amount), note }),
+    send: async body => setRecorded(await receiveCash(workspace.client, body)),
+    onDone: () => {
+      workspace.reread();
+      onDone(recorded as Handover);
+    },
+  });
+}

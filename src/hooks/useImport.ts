@@ -1,0 +1,140 @@
+import i18next from 'i18next';
+import { useState } from 'react';
+import { failureOf } from '../api/failure';
+import { failureText, refusalText } from '../api/failureText';
+import { fetchProblemRows, importCustomers } from '../api/spreadsheets';
+import { pickFile, saveFile, type PickedFile } from '../lib/device/files';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../lib/domain/importProblems';
+import type { ImportAnswer, ImportOptions, ImportQuestion } from '../lib/domain/types/imports';
+import { useOnlineCall } from './useOnlineCall';
+import { useWorkspace } from './WorkspaceProvider';
+
+export type ImportStep = 'columns' | 'questions' | 'preview' | 'done';
+
+export interface ImportJob {
+  file: PickedFile;
+  step: ImportStep;
+  options: ImportOptions;
+  answer: ImportAnswer;
+  /** Every question asked so far, so that an answered one can still be changed. */
+  asked: ImportQuestion[];
+}
+
+export interface Importer {
+  job: ImportJob | null;
+  /** The share of the file that is sent, while a request runs. At 1 the server is working. */
+  progress: number | null;
+  problem: string | null;
+  pick(): void;
+  choose(options: ImportOptions): void;
+  /** Reads the file again with these options, staying on the columns. */
+  reread(options: ImportOptions): void;
+  next(): void;
+  back(): void;
+  saveProblemRows(): void;
+}
+
+const COLUMN_QUESTIONS: ImportQuestion[] = ['sheet', 'columns'];
+
+function stepAfter(answer: ImportAnswer, options: ImportOptions): ImportStep {
+  if (options.commit) {
+    return 'done';
+  }
+  if (answer.questions.some(question => COLUMN_QUESTIONS.includes(question))) {
+    return 'columns';
+  }
+  return answer.questions.length > 0 ? 'questions' : 'preview';
+}
+
+/** The server keeps nothing between steps, so each one sends the file with the answers so far. */
+export function useImport(): Importer {
+  const workspace = useWorkspace();
+  const download = useOnlineCall();
+  const [job, setJob] = useState<ImportJob | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  async function send(
+    file: PickedFile,
+    options: ImportOptions,
+    asked: ImportQuestion[],
+    step?: ImportStep,
+  ): Promise<void> {
+    setProblem(null);
+    setProgress(0);
+    try {
+      // The file may name an agent, area or package that still waits in the outbox.
+      await workspace.sender.wake();
+      const answer = await importCustomers(workspace.client, file, options, setProgress);
+      const open = answer.questions.filter(question => !COLUMN_QUESTIONS.includes(question));
+      if (
+        !step &&
+        job?.step === stepAfter(answer, options) &&
+        open.every(question => asked.includes(question))
+      ) {
+        setProblem(i18next.t('import.stillOpen'));
+      }
+      setJob({
+        file,
+        options,
+        answer,
+        step: step ?? stepAfter(answer, options),
+        asked: [...new Set([...asked, ...open])],
+      });
+    } catch (thrown) {
+      setProblem(failureText(failureOf(thrown)));
+    } finally {
+      setProgress(null);
+      if (options.commit) {
+        workspace.reread();
+      }
+    }
+  }
+
+  async function pick(): Promise<void> {
+    const file = await pickFile();
+    if (file && file.size > MAX_IMPORT_BYTES) {
+      setProblem(
+        refusalText({
+          code: 'TOO_LARGE',
+          cause: 'tooManyBytes',
+          values: { limit: String(MAX_IMPORT_MEGABYTES) },
+        }),
+      );
+    } else if (file) {
+      await send(file, {}, [], 'columns');
+    }
+  }
+
+  function back(current: ImportJob): ImportJob | null {
+    if (current.step === 'columns' || current.step === 'done') {
+      return null;
+    }
+    return {
+      ...current,
+      step: current.step === 'preview' && current.asked.length > 0 ? 'questions' : 'columns',
+    };
+  }
+
+  return {
+    job,
+    progress: download.busy ? 1 : progress,
+    problem,
+    pick,
+    choose: options =>
+      setJob(current => current && { ...current, options: { ...current.options, ...options } }),
+    reread: options => job && send(job.file, options, [], 'columns'),
+    next: () =>
+      job && send(job.file, { ...job.options, commit: job.step === 'preview' }, job.asked),
+    back: () => {
+      setProblem(null);
+      setJob(job && back(job));
+    },
+    saveProblemRows: () =>
+      job &&
+      download.call(
+        client => fetchProblemRows(client, job.file, { ...job.options, commit: false }),
+        workbook => saveFile('rows-to-fix.xlsx', workbook),
+      ),
+  };
+}

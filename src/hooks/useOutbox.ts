@@ -1,0 +1,65 @@
+import { refusalText } from '../api/failureText';
+import { blockerOf, canDiscard } from '../api/sync/dependencies';
+import { balanceEffect } from '../api/sync/effects';
+import { isUnsent, type Entry } from '../api/sync/entry';
+import { isPayment } from '../api/sync/writes';
+import { hundredths, type Money } from '../lib/domain/money';
+import { useSyncState, useWorkspace } from './WorkspaceProvider';
+
+export interface OutboxCounts {
+  waiting: number;
+  /** Refused, damaged or decided: someone should look. */
+  needsAttention: number;
+  inReview: number;
+  /** What only this device holds. */
+  unsent: number;
+}
+
+export interface OutboxItem extends Entry {
+  amount: Money | null;
+  reason: string | null;
+  /** The name of the refused entry that this one waits for. */
+  waitsFor: string | null;
+  canRetry: boolean;
+  canDiscard: boolean;
+}
+
+export function useOutboxCounts(): OutboxCounts {
+  const { entries, damaged } = useSyncState();
+  const waiting = entries.filter(({ refusal }) => !refusal).length;
+  const inReview = entries.filter(({ review }) => review?.state === 'open').length;
+  return {
+    waiting,
+    inReview,
+    needsAttention: entries.length - waiting - inReview + damaged.length,
+    unsent: entries.filter(isUnsent).length + damaged.length,
+  };
+}
+
+export function useOutbox(): {
+  items: OutboxItem[];
+  damaged: readonly string[];
+  retry(key: string): void;
+  discard(key: string): void;
+} {
+  const workspace = useWorkspace();
+  const { entries, damaged } = useSyncState();
+  const items = entries.map(entry => {
+    const { write, refusal } = entry;
+    const effect = balanceEffect(write);
+    return {
+      ...entry,
+      amount: effect && hundredths(Math.abs(effect.by)),
+      reason: refusal ? refusalText(refusal) : null,
+      waitsFor: blockerOf(entry, entries)?.label ?? null,
+      canRetry: refusal !== undefined && refusal.code !== 'PASSWORD_NEEDED' && !isPayment(write),
+      canDiscard: canDiscard(entry, entries),
+    };
+  });
+  return {
+    items,
+    damaged,
+    retry: key => workspace.retry(key),
+    discard: key => workspace.discard(key),
+  };
+}

@@ -1,0 +1,119 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import type { PagedQuery, Query } from '../api/query';
+import type { Cache, Snapshot } from '../api/sync/cache';
+import { changesSince, type Change } from '../api/sync/changes';
+import type { Page } from '../lib/domain/types/http';
+import type { Loaded, LoadedList } from '../lib/loading';
+import { useSyncState, useWorkspace } from './WorkspaceProvider';
+
+/** Lays this device's later writes over what was read. It must be a stable function. */
+type Overlay<Read, Shown> = (data: Read, changes: readonly Change[]) => Shown;
+type Cursor = string | undefined;
+
+export function asRead<T>(data: T): T {
+  return data;
+}
+
+/** A screen under another one reads nothing until it is shown again. */
+function useIsShown(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', onChange),
+        navigation?.addListener('blur', onChange),
+      ];
+      return () => stops.forEach(stop => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+export function useRefresh(): () => Promise<void> {
+  const workspace = useWorkspace();
+  return useCallback(() => workspace.refresh(), [workspace]);
+}
+
+/** `whenUnread` stands in for a read that failed with nothing cached, and must be stable too. */
+export function useRead<Read, Shown>(
+  query: Query<Read>,
+  overlay: Overlay<Read, Shown>,
+  whenUnread?: Read,
+): Loaded<Shown> & { fresh: boolean } {
+  const { cache } = useWorkspace();
+  const sync = useSyncState();
+  const { isError, isFetching, errorUpdateCount } = useQuery({
+    queryKey: [query.key],
+    queryFn: () => cache.read(query),
+    structuralSharing: false,
+    notifyOnChangeProps: ['data', 'isError', 'isFetching'],
+    subscribed: useIsShown(),
+  });
+  const snapshot = cache.get(query);
+  const unread = errorUpdateCount > 0 ? whenUnread : undefined;
+  const data = useMemo(() => {
+    const read = snapshot?.data ?? unread;
+    return read === undefined
+      ? undefined
+      : overlay(read, changesSince(snapshot ?? { seen: 0 }, sync));
+  }, [snapshot, unread, overlay, sync]);
+  return { data, failed: isError, fresh: !isError && !isFetching, refresh: useRefresh() };
+}
+
+function cachedPages<T>(
+  cache: Cache,
+  query: PagedQuery<T>,
+): InfiniteData<Snapshot<Page<T>>, Cursor> | undefined {
+  const first = cache.get(query());
+  return first && { pages: [first], pageParams: [undefined] };
+}
+
+export interface PagedRead<T> extends Omit<LoadedList<T>, 'data'> {
+  pages: readonly Snapshot<Page<T>>[] | undefined;
+}
+
+export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> {
+  const { cache } = useWorkspace();
+  const { data, isError, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['pages', query().key],
+    queryFn: ({ pageParam }) =>
+      cache.read(query(pageParam)).catch(thrown => {
+        // Offline, the later pages that were loaded before can still be scrolled to.
+        const kept = pageParam && cache.get(query(pageParam));
+        return kept || Promise.reject(thrown);
+      }),
+    initialPageParam: undefined as Cursor,
+    getNextPageParam: last => last.data.next_cursor,
+    initialData: () => cachedPages(cache, query),
+    initialDataUpdatedAt: 0,
+    structuralSharing: false,
+    enabled,
+    subscribed: useIsShown(),
+  });
+  return {
+    pages: data?.pages,
+    total: data?.pages[0]?.data.total,
+    failed: isError,
+    refresh: useRefresh(),
+    loadMore: hasNextPage && !isFetching ? () => fetchNextPage() : undefined,
+  };
+}
+
+/** For lists whose rows are matched by id, so that a change that a later page already holds does no harm. */
+export function usePagedRead<Read, Shown>(
+  query: PagedQuery<Read>,
+  overlay: Overlay<readonly Read[], readonly Shown[]>,
+  whenUnread?: readonly Read[],
+): LoadedList<Shown> {
+  const { pages, ...list } = usePages(query);
+  const sync = useSyncState();
+  const unread = list.failed ? whenUnread : undefined;
+  const data = useMemo(() => {
+    const items = pages?.flatMap(page => page.data.items) ?? unread;
+    return items && overlay(items, changesSince(pages?.[0] ?? { seen: 0 }, sync));
+  }, [pages, unread, overlay, sync]);
+  return { ...list, data };
+}

@@ -1,0 +1,62 @@
+import { useCallback, useMemo } from 'react';
+import { agentsQuery, setAgentPassword, signOutAgent } from '../api/agents';
+import { areasQuery } from '../api/areas';
+import { packagesQuery } from '../api/packages';
+import type { Query } from '../api/query';
+import type { Change, Marked } from '../api/sync/changes';
+import { withRecordChanges, type Records } from '../api/sync/overlay/records';
+import type { Agent, Area, Package } from '../lib/domain/types/records';
+import type { LoadedList } from '../lib/loading';
+import { useBook } from './useCustomers';
+import { useOnlineCall } from './useOnlineCall';
+import { useRead } from './useRead';
+
+export type { Marked };
+
+function useRecords<R extends keyof Records>(
+  resource: R,
+  query: Query<Records[R][]>,
+): LoadedList<Marked<Records[R]>> {
+  const overlay = useCallback(
+    (records: Records[R][], changes: readonly Change[]) =>
+      withRecordChanges(resource, records, changes),
+    [resource],
+  );
+  return useRead(query, overlay);
+}
+
+export function usePackages(): LoadedList<Marked<Package>> {
+  return useRecords('packages', packagesQuery);
+}
+
+export function useAgents(): LoadedList<Marked<Agent>> {
+  return useRecords('agents', agentsQuery);
+}
+
+export function useAreas(): LoadedList<Marked<Area>> {
+  return useRecords('areas', areasQuery);
+}
+
+/** Counted on the phone where it has every customer, so that waiting ones count too. */
+export function useCustomerCount(
+  field: 'package_id' | 'agent_id' | 'area_id',
+): (record: Package | Agent | Area) => number {
+  const book = useBook();
+  return useMemo(() => {
+    const counts = new Map<string, number>();
+    book.rows.forEach(row => counts.set(row[field], (counts.get(row[field]) ?? 0) + 1));
+    return record => (book.whole ? (counts.get(record.id) ?? 0) : record.customer_count);
+  }, [book, field]);
+}
+
+export function useAgentAccess(id: string): {
+  setPassword(password: string, onDone: () => void): void;
+  signOutPhones(onDone: () => void): void;
+} {
+  const { call } = useOnlineCall();
+  return {
+    setPassword: (password, onDone) =>
+      call(client => setAgentPassword(client, id, password), onDone),
+    signOutPhones: onDone => call(client => signOutAgent(client, id), onDone),
+  };
+}

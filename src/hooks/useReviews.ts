@@ -1,0 +1,28 @@
+import { refusalText } from '../api/failureText';
+import { acceptReview, rejectReview, reviewsQuery } from '../api/reviews';
+import type { PaymentReview, ReviewState } from '../lib/domain/types/cash';
+import type { LoadedList } from '../lib/loading';
+import { useOnlineCall } from './useOnlineCall';
+import { asRead, usePagedRead } from './useRead';
+
+export function useReviews(state: ReviewState): LoadedList<PaymentReview> {
+  return usePagedRead<PaymentReview, PaymentReview>(reviewsQuery(state), asRead);
+}
+
+export function useReviewDecisions(): {
+  busy: boolean;
+  accept(id: string): void;
+  reject(id: string, reason: string): void;
+} {
+  const { busy, call } = useOnlineCall({ rereads: true });
+  return {
+    busy,
+    accept: id => call(client => acceptReview(client, id)),
+    reject: (id, reason) => call(client => rejectReview(client, id, reason)),
+  };
+}
+
+/** The app hands in an error code, so that each reader gets the reason in their language. */
+export function reviewReason({ reason }: PaymentReview): string {
+  return /^[A-Z_]+$/.test(reason) ? refusalText({ code: reason, field: 'customer_id' }) : reason;
+}

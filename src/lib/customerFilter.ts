@@ -1,0 +1,28 @@
+import { toMoney } from './domain/money';
+import { searchTerms, searchText } from './domain/search';
+import type { Customer, CustomerFilter } from './domain/types/records';
+
+const searchTexts = new WeakMap<Customer, string>();
+
+function textOf(customer: Customer): string {
+  const text = searchTexts.get(customer) ?? searchText(customer);
+  searchTexts.set(customer, text);
+  return text;
+}
+
+/** The phone's twin of the server's customer filter. */
+export function customerMatcher({
+  q = '',
+  status,
+  area_id,
+  agent_id,
+  state,
+}: CustomerFilter): (customer: Customer) => boolean {
+  const terms = searchTerms(q);
+  return customer =>
+    (!status || customer.status === status) &&
+    (!area_id || customer.area_id === area_id) &&
+    (!agent_id || customer.agent_id === agent_id) &&
+    (!state || toMoney(customer.balance) > 0 === (state === 'pending')) &&
+    (terms.length === 0 || terms.some(term => textOf(customer).includes(term)));
+}

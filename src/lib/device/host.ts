@@ -1,0 +1,19 @@
+/** What differs between the phone app and the page that the server serves. */
+export interface Host {
+  /** Null where the user chooses the server. */
+  fixedAddress: string | null;
+  allowsPlainHttp: boolean;
+  /** False where the app cannot open without a network. */
+  opensOffline: boolean;
+  /** The page's path, where there is a browser history to keep. */
+  pagePath: string | null;
+  askToKeepStorage(): void;
+}
+
+export const host: Host = {
+  fixedAddress: null,
+  allowsPlainHttp: __DEV__,
+  opensOffline: true,
+  pagePath: null,
+  askToKeepStorage: () => undefined,
+};

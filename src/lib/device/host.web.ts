@@ -1,0 +1,13 @@
+import type { Host } from './host';
+
+export const host: Host = {
+  fixedAddress: window.location.origin,
+  allowsPlainHttp: true,
+  opensOffline: window.isSecureContext,
+  pagePath: window.location.pathname,
+  askToKeepStorage: () => {
+    if (window.isSecureContext) {
+      navigator.storage.persist();
+    }
+  },
+};

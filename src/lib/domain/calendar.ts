@@ -1,0 +1,106 @@
+import moment from 'moment';
+
+/** YYYY-MM-DD */
+export type Day = string;
+/** YYYY-MM */
+export type Period = string;
+/** ISO 8601 in UTC */
+export type Instant = string;
+
+const DAY = 'YYYY-MM-DD';
+const PERIOD = 'YYYY-MM';
+const INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const QUARTER_HOUR = 15 * 60_000;
+
+export const MAX_MONTHS_AHEAD = 12;
+
+export function isPeriod(text: string): boolean {
+  return /^(19|2\d)\d\d-(0[1-9]|1[0-2])$/.test(text);
+}
+
+export function isDay(text: string): boolean {
+  return (
+    /^.{7}-\d\d$/.test(text) &&
+    isPeriod(periodOf(text)) &&
+    new Date(`${text}T00:00Z`).getUTCDate() === Number(text.slice(8))
+  );
+}
+
+export function isInstant(text: string): boolean {
+  const day = INSTANT.exec(text)?.[1];
+  return day !== undefined && isDay(day) && !Number.isNaN(Date.parse(text));
+}
+
+export function periodOf(day: Day): Period {
+  return day.slice(0, 7);
+}
+
+export function firstDayOf(period: Period): Day {
+  return `${period}-01`;
+}
+
+export function lastDayOf(period: Period): Day {
+  return moment.utc(period, PERIOD).endOf('month').format(DAY);
+}
+
+export function addMonths(period: Period, months: number): Period {
+  return moment.utc(period, PERIOD).add(months, 'months').format(PERIOD);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return moment.utc(day, DAY).add(days, 'days').format(DAY);
+}
+
+// Building a formatter costs far more than using one.
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+function dayFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    dayFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dayFormats.set(timeZone, format);
+  return format;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    return /^[A-Za-z]/.test(name) && Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export function dayIn(timeZone: string, at: Instant | Date | number): Day {
+  const [month, day, year] = dayFormat(timeZone).format(new Date(at)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Searches instead of adding an offset, because some zones skip midnight when their clocks change. */
+export function startOfDay(timeZone: string, day: Day): Instant {
+  const midnight = Date.parse(`${day}T00:00Z`) / QUARTER_HOUR;
+  let before = midnight - 64;
+  let within = midnight + 64;
+  while (within - before > 1) {
+    const middle = Math.floor((before + within) / 2);
+    if (dayIn(timeZone, middle * QUARTER_HOUR) < day) {
+      before = middle;
+    } else {
+      within = middle;
+    }
+  }
+  return new Date(within * QUARTER_HOUR).toISOString();
+}
+
+/** The instants of the days `first` to `last`: `from` is inside, `until` is not. */
+export function spanOfDays(
+  timeZone: string,
+  first: Day,
+  last: Day,
+): { from: Instant; until: Instant } {
+  return { from: startOfDay(timeZone, first), until: startOfDay(timeZone, addDays(last, 1)) };
+}

@@ -1,0 +1,6 @@
+export const MAX_TEXT = 200;
+export const MAX_LONG_TEXT = 1000;
+export const MIN_PASSWORD = 8;
+export const MAX_PAGE = 1000;
+/** The most customers that a phone keeps whole. */
+export const MAX_ROUND = 10_000;

@@ -1,0 +1,23 @@
+import type { ErrorBody } from './http';
+
+export type Role = 'admin' | 'agent';
+
+export interface SignIn {
+  token: string;
+  role: Role;
+  user_id: string;
+  name: string;
+  company_id: string | null;
+  company_code: string | null;
+  agent_id: string | null;
+}
+
+/** The refusal of a deactivated agent's sign-in. Its token can only hand payments in for review. */
+export interface DisabledSignIn extends ErrorBody {
+  user_id: string;
+  token: string;
+}
+
+export interface CodeDelivery {
+  delivery: 'email' | 'console';
+}

@@ -1,0 +1,53 @@
+import type { Instant } from '../calendar';
+import type { Amount } from '../money';
+import type { PaymentMethod, Voiding } from './ledger';
+
+export const REVIEW_STATES = ['open', 'accepted', 'rejected'] as const;
+export type ReviewState = (typeof REVIEW_STATES)[number];
+
+export interface PaymentReview {
+  /** The payment's id. */
+  id: string;
+  state: ReviewState;
+  customer_id: string;
+  /** The three customer fields are null for an agent, and when the company has no such customer. */
+  customer_name: string | null;
+  box_number: string | null;
+  customer_balance: Amount | null;
+  amount: Amount;
+  method: PaymentMethod;
+  note: string;
+  /** Why it was refused. The app sends the error code. */
+  reason: string;
+  agent_id: string | null;
+  collector_name: string;
+  paid_at: Instant;
+  created_at: Instant;
+  decided_at: Instant | null;
+  decision_reason: string | null;
+}
+
+/** One collector's day. `cash_held` and `in_review` are as of now, whatever the day. */
+export interface Collection extends Record<PaymentMethod, Amount> {
+  /** Null for the office. */
+  agent_id: string | null;
+  name: string;
+  count: number;
+  cash_held: Amount;
+  /** Cash payments in open reviews. */
+  in_review: Amount;
+  last_seen_at: Instant | null;
+}
+
+export interface Handover extends Voiding {
+  id: string;
+  agent_id: string;
+  agent_name: string;
+  amount: Amount;
+  /** The cash held just before it. Later uploads and voids never change this. */
+  expected: Amount;
+  note: string;
+  voided: boolean;
+  received_by_name: string;
+  created_at: Instant;
+}

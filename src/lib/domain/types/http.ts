@@ -1,0 +1,40 @@
+export type ErrorCode =
+  | 'BAD_REQUEST'
+  | 'TOO_LARGE'
+  | 'INVALID_CREDENTIALS'
+  | 'UNAUTHENTICATED'
+  | 'ACCOUNT_DISABLED'
+  | 'EMAIL_NOT_VERIFIED'
+  | 'FORBIDDEN'
+  | 'NOT_FOUND'
+  | 'DUPLICATE'
+  | 'IN_USE'
+  | 'CONFLICT'
+  | 'ID_REUSED'
+  | 'COMPANY_REQUIRED'
+  | 'INVALID'
+  | 'INVALID_CODE'
+  | 'OVER_LIMIT'
+  | 'UNREADABLE_FILE'
+  | 'RATE_LIMITED'
+  | 'MAIL_FAILED'
+  | 'STORAGE_FULL'
+  | 'UNAVAILABLE'
+  | 'INTERNAL';
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  field?: string;
+}
+
+export interface Page<T> {
+  items: T[];
+  total: number;
+  next_cursor: string | null;
+}
+
+export interface Health {
+  service: 'cable-manager';
+  version: string;
+}

@@ -1,0 +1,68 @@
+import type { TFunction } from 'i18next';
+import moment from 'moment';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayIn, firstDayOf, type Day, type Instant, type Period } from './domain/calendar';
+import { asciiDigits } from './domain/digits';
+import { toMoney, type Amount, type Money } from './domain/money';
+
+export interface Format {
+  money(value: Amount | Money): string;
+  /** Below zero it reads "Advance 350.00". */
+  balance(value: Amount | Money): string;
+  count(value: number): string;
+  day(day: Day): string;
+  month(period: Period): string;
+  time(at: Instant): string;
+  dayAndTime(at: Instant): string;
+}
+
+/** The company's time zone. */
+export const TimeZoneContext = createContext('UTC');
+
+function asMoney(value: Amount | Money): Money {
+  return typeof value === 'string' ? toMoney(value) : value;
+}
+
+function createFormat(locale: string, timeZone: string, t: TFunction): Format {
+  const decimal = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
+  const whole = new Intl.NumberFormat(locale);
+  const clock = new Intl.DateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' });
+  // Moment writes Hindi dates in Devanagari digits, which no amount beside them uses.
+  const calendar = (day: Day, pattern: string): string =>
+    asciiDigits(moment.utc(day).locale(locale.slice(0, 2)).format(pattern));
+  const money = (value: Amount | Money): string => decimal.format(Math.abs(asMoney(value)) / 100);
+  const day = (value: Day): string => calendar(value, 'D MMM YYYY');
+  const time = (at: Instant): string => clock.format(new Date(at));
+  return {
+    money: value => (asMoney(value) < 0 ? `\u2212${money(value)}` : money(value)),
+    balance: value =>
+      asMoney(value) < 0 ? t('money.advance', { amount: money(value) }) : money(value),
+    count: value => whole.format(value),
+    day,
+    month: period => calendar(firstDayOf(period), 'MMMM YYYY'),
+    time,
+    dayAndTime: at => `${day(dayIn(timeZone, at))}, ${time(at)}`,
+  };
+}
+
+// Shared by all rows, because building Intl formatters is slow.
+const formats = new Map<string, Format>();
+
+export function useFormat(): Format {
+  const { i18n } = useTranslation();
+  const timeZone = useContext(TimeZoneContext);
+  const key = `${i18n.language} ${timeZone}`;
+  const format =
+    formats.get(key) ?? createFormat(i18n.language, timeZone, i18n.getFixedT(i18n.language));
+  formats.set(key, format);
+  return format;
+}
+
+/** Joins the facts that are there into one line. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

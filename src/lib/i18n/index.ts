@@ -1,0 +1,43 @@
+import i18next from 'i18next';
+import moment from 'moment';
+import 'moment/locale/es';
+import 'moment/locale/hi';
+import { initReactI18next } from 'react-i18next';
+import { deviceLocale } from '../device/locale';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Each language under its own name, so that anyone can find theirs. */
+export const LANGUAGES = { en: 'English', hi: 'हिन्दी', es: 'Español' } as const;
+export type Language = keyof typeof LANGUAGES;
+
+// Loading a locale makes it moment's default, and dates for the API would get its digits.
+moment.locale('en');
+
+i18next.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // Nothing here is HTML.
+  interpolation: { escapeValue: false },
+});
+
+/** The user's choice, or else the device's language. */
+export function languageFor(chosen: string | null): Language {
+  const code = chosen ?? deviceLocale().language;
+  return code in LANGUAGES ? (code as Language) : 'en';
+}
+
+/** The country decides how numbers are grouped: 1,23,456.00 in India. */
+export function setLocale(language: Language, country: string | null): void {
+  const locale = country ? `${language}-${country}` : language;
+  if (i18next.language !== locale) {
+    i18next.changeLanguage(locale);
+  }
+}

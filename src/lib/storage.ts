@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export type Store = ReturnType<typeof createAsyncStorage>;
+
+/** The outbox has a store to itself, so that clearing or filling the cache cannot touch it. */
+export interface Stores {
+  settings: Store;
+  cache: Store;
+  outbox: Store;
+}
+
+export function openStores(): Stores {
+  return {
+    settings: createAsyncStorage('settings'),
+    cache: createAsyncStorage('cache'),
+    outbox: createAsyncStorage('outbox'),
+  };
+}
+
+export async function keysUnder(store: Store, prefix: string): Promise<string[]> {
+  return (await store.getAllKeys()).filter(key => key.startsWith(prefix));
+}
+
+/** Undefined for a missing or damaged value. */
+export function parseStored<T>(text: string | null | undefined): T | undefined {
+  try {
+    return JSON.parse(text ?? '') as T;
+  } catch {
+    return undefined;
+  }
+}

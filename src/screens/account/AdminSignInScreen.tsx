@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/inputs/fields';
+import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
+import { useGuestCalls } from '../../hooks/useAccount';
+import { adminLoginSchema } from '../../lib/domain/schemas';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+
+export function AdminSignInScreen({ navigation }: ScreenProps<'AdminSignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const guest = useGuestCalls();
+  const form = useOnlineForm({
+    initialValues: { email: '', password: '' },
+    schema: adminLoginSchema,
+    toBody: values => values,
+    send: body =>
+      guest.signIn('admin/login', body).catch(async thrown => {
+        if (guest.codeOf(thrown) !== 'EMAIL_NOT_VERIFIED') {
+          throw thrown;
+        }
+        navigation.navigate('Verify', {
+          ...body,
+          delivery: await guest.requestCode('signup', body),
+        });
+      }),
+  });
+  return (
+    <FormScreen
+      leavesFreely
+      title={t('welcome.admin')}
+      form={form}
+      submitLabel={t('account.signIn')}
+    >
+      <TextField name="email" kind="email" label={t('account.email')} />
+      <TextField submits name="password" kind="password" label={t('account.password')} />
+      <Button
+        kind="link"
+        label={t('account.forgot')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.formik.values.email })}
+      />
+      <Button label={t('account.create')} onPress={() => navigation.navigate('SignUp')} />
+    </FormScreen>
+  );
+}

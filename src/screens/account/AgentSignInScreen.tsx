@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/inputs/fields';
+import { Text } from '../../components/Text';
+import { useDeviceState } from '../../hooks/DeviceProvider';
+import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
+import { useGuestCalls } from '../../hooks/useAccount';
+import { agentLoginSchema } from '../../lib/domain/schemas';
+import { FormScreen } from '../shell/FormScreen';
+
+export function AgentSignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const guest = useGuestCalls();
+  const rememberedCode = useDeviceState(state => state.companyCode);
+  const [asksForCode, setAsksForCode] = useState(false);
+  const form = useOnlineForm({
+    initialValues: { username: '', password: '', company_code: rememberedCode ?? '' },
+    schema: agentLoginSchema,
+    // The remembered code is only offered: this phone may last have been used for another company.
+    toBody: values => ({
+      ...values,
+      company_code: (asksForCode && values.company_code) || undefined,
+    }),
+    send: body =>
+      guest.signIn('agent/login', body).catch(thrown => {
+        if (asksForCode || guest.codeOf(thrown) !== 'COMPANY_REQUIRED') {
+          throw thrown;
+        }
+        setAsksForCode(true);
+        return rememberedCode
+          ? guest.signIn('agent/login', { ...body, company_code: rememberedCode })
+          : undefined;
+      }),
+  });
+  return (
+    <FormScreen
+      leavesFreely
+      title={t('welcome.agent')}
+      form={form}
+      submitLabel={t('account.signIn')}
+    >
+      <TextField name="username" kind="username" label={t('agent.username')} />
+      <TextField submits name="password" kind="password" label={t('account.password')} />
+      {asksForCode && (
+        <TextField
+          submits
+          name="company_code"
+          kind="code"
+          label={t('company.code')}
+          hint={t('errors.COMPANY_REQUIRED')}
+        />
+      )}
+      <Text variant="detail">{t('account.agentForgot')}</Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/inputs/fields';
+import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
+import { useGuestCalls } from '../../hooks/useAccount';
+import { forgotSchema } from '../../lib/domain/schemas';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
+  const { t } = useTranslation();
+  const guest = useGuestCalls();
+  const form = useOnlineForm({
+    initialValues: { email: route.params.email },
+    schema: forgotSchema,
+    toBody: values => values,
+    send: async body =>
+      navigation.navigate('ResetPassword', {
+        ...body,
+        delivery: await guest.requestCode('forgot', body),
+      }),
+  });
+  return (
+    <FormScreen
+      leavesFreely
+      title={t('account.forgot')}
+      form={form}
+      submitLabel={t('account.sendCode')}
+    >
+      <TextField
+        submits
+        name="email"
+        kind="email"
+        label={t('account.email')}
+        hint={t('account.forgotHint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/inputs/fields';
+import { useServerAddressForm } from '../../hooks/forms/useServerAddressForm';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+
+export function ServerAddressScreen({
+  navigation,
+  route,
+}: ScreenProps<'ServerAddress'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useServerAddressForm(() =>
+    route.params ? navigation.replace(route.params.next) : navigation.goBack(),
+  );
+  return (
+    <FormScreen leavesFreely title={t('server.title')} form={form} submitLabel={t('server.check')}>
+      <TextField
+        submits
+        name="address"
+        kind="url"
+        label={t('server.address')}
+        hint={t('server.hint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '../../components/Choices';
+import { Toolbar } from '../../components/layout';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { SearchBar } from '../../components/SearchBar';
+import { MonthStepper } from '../../components/Stepper';
+import { useBills, useSummary } from '../../hooks/useBills';
+import { useToday } from '../../hooks/useCompany';
+import type { Marked } from '../../hooks/useRecords';
+import { useSearch } from '../../hooks/useSearch';
+import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
+import { BILL_STATES, type BillState } from '../../lib/domain/ledger';
+import { toMoney } from '../../lib/domain/money';
+import type { Bill } from '../../lib/domain/types/ledger';
+import { joinFacts, useFormat } from '../../lib/format';
+import type { TabRoutes } from '../navigation/routes';
+import { Screen } from '../shell/Screen';
+
+function BillLine({ bill }: { bill: Marked<Bill> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { amount, previous_balance, total_due, remaining } = bill;
+  return (
+    <Row
+      title={bill.customer_name}
+      figure={
+        toMoney(remaining) > 0
+          ? t('bills.remaining', { amount: format.money(remaining) })
+          : undefined
+      }
+      details={[
+        joinFacts(
+          t('bills.amount', { amount: format.money(amount) }),
+          t('bills.previous', { amount: format.balance(previous_balance) }),
+          t('bills.total', { amount: format.balance(total_due) }),
+        ),
+        bill.customer_phone,
+      ]}
+      states={[bill.state, bill.carried_forward && 'carriedForward', bill.sync]}
+      onPress={() => navigation.navigate('RecordPayment', { id: bill.customer_id })}
+    />
+  );
+}
+
+export function PaymentsScreen({
+  navigation,
+  route,
+}: MaterialTopTabScreenProps<TabRoutes, 'Payments'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const thisMonth = periodOf(useToday());
+  const period = route.params?.period ?? thisMonth;
+  const [state, setState] = useState<BillState>();
+  const search = useSearch();
+  const bills = useBills({ period, state, q: search.query || undefined });
+  const counts = useSummary(period).data?.bills;
+  const counted = (states: readonly BillState[]): string =>
+    counts ? format.count(states.reduce((total, one) => total + counts[one], 0)) : '';
+
+  const filters = (
+    <Toolbar>
+      <MonthStepper
+        value={period}
+        last={addMonths(thisMonth, MAX_MONTHS_AHEAD)}
+        onChange={next => navigation.setParams({ period: next })}
+      />
+      <Choices
+        label={t('bills.state')}
+        value={state}
+        onChange={setState}
+        options={[
+          { value: undefined, label: t('common.all'), detail: counted(BILL_STATES) },
+          ...BILL_STATES.map(value => ({
+            value,
+            label: t(`state.${value}`),
+            detail: counted([value]),
+          })),
+        ]}
+      />
+      <SearchBar hint={t('customer.searchHint')} {...search} />
+    </Toolbar>
+  );
+  return (
+    <Screen title={t('tabs.Payments')}>
+      <List
+        list={bills}
+        header={filters}
+        renderRow={bill => <BillLine bill={bill} />}
+        empty={
+          state || search.query
+            ? { icon: 'magnify', text: t('bills.noMatch') }
+            : {
+                icon: 'file-document-outline',
+                text: t('bills.empty', { month: format.month(period) }),
+                action: {
+                  label: t('bills.make'),
+                  onPress: () => navigation.navigate('GenerateBill', { period }),
+                },
+              }
+        }
+      />
+    </Screen>
+  );
+}

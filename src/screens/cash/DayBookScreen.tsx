@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Board } from '../../components/Board';
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/Fact';
+import { Block, Toolbar } from '../../components/layout';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { DayStepper } from '../../components/Stepper';
+import { useCollections } from '../../hooks/useCash';
+import { useToday } from '../../hooks/useCompany';
+import { useDayPayments } from '../../hooks/usePayments';
+import { useIsAdmin } from '../../hooks/WorkspaceProvider';
+import { sum, toMoney } from '../../lib/domain/money';
+import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
+import { useFormat } from '../../lib/format';
+import type { ScreenProps } from '../navigation/routes';
+import { PaymentLine } from '../payments/PaymentLine';
+import { Screen } from '../shell/Screen';
+
+export function DayBookScreen({ navigation, route }: ScreenProps<'DayBook'>): ReactElement {
+  const { agentId } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isAdmin = useIsAdmin();
+  const today = useToday();
+  const [day, setDay] = useState(today);
+  const payments = useDayPayments(day, agentId);
+  const collector = useCollections().data?.find(({ agent_id }) => agent_id === agentId);
+  const standing = payments.data?.filter(({ state }) => state === 'successful');
+
+  const header = (
+    <>
+      {agentId && collector && (
+        <>
+          <Board
+            lead={{
+              label: t(isAdmin ? 'cash.heldLabel' : 'cash.toHandOver'),
+              value: format.money(collector.cash_held),
+              note:
+                toMoney(collector.in_review) > 0
+                  ? t('cash.inReview', { amount: format.money(collector.in_review) })
+                  : null,
+            }}
+          />
+          <Row
+            icon="hand-coin-outline"
+            title={t('cash.handovers')}
+            onPress={() => navigation.navigate('Handovers', { agentId })}
+          />
+        </>
+      )}
+      <Toolbar>
+        <DayStepper value={day} last={today} onChange={setDay} />
+        {standing && (
+          <Block tight>
+            {PAYMENT_METHODS.map(method => (
+              <Fact
+                key={method}
+                label={t(`method.${method}`)}
+                value={format.money(
+                  sum(
+                    standing
+                      .filter(payment => payment.method === method)
+                      .map(({ amount }) => toMoney(amount)),
+                  ),
+                )}
+              />
+            ))}
+          </Block>
+        )}
+      </Toolbar>
+    </>
+  );
+  const ownTitle = day === today ? t('cash.today') : t('cash.dayBook');
+  const adminTitle = agentId ? (collector?.name ?? t('cash.dayBook')) : t('cash.office');
+  return (
+    <Screen
+      title={isAdmin ? adminTitle : ownTitle}
+      footer={
+        isAdmin &&
+        agentId &&
+        collector && (
+          <Button
+            kind="main"
+            label={t('cash.receive')}
+            onPress={() => navigation.navigate('ReceiveCash', { agentId })}
+          />
+        )
+      }
+    >
+      <List
+        list={payments}
+        header={header}
+        renderRow={payment => <PaymentLine inDay payment={payment} />}
+        empty={{ icon: 'book-open-outline', text: t('cash.emptyDay') }}
+      />
+    </Screen>
+  );
+}

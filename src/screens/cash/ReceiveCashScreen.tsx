@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../components/Fact';
+import { TextField } from '../../components/inputs/fields';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useCollections, useHandoverForm } from '../../hooks/useCash';
+import { negate, subtract, toMoney, type Money } from '../../lib/domain/money';
+import { parseTypedMoney } from '../../lib/domain/typedMoney';
+import type { Collection } from '../../lib/domain/types/cash';
+import { useFormat } from '../../lib/format';
+import { showToast } from '../../lib/toast';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+import { oneOf, WithRecord } from '../shell/WithRecord';
+
+function HandoverForm({
+  agentId,
+  collector,
+  onDone,
+}: {
+  agentId: string;
+  collector: Collection;
+  onDone(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, cash_held, in_review } = collector;
+  const form = useHandoverForm(agentId, ({ amount }) => {
+    // The stored amount is named, because a retry answers with what the first try saved.
+    showToast({ message: t('cash.received', { amount: format.money(amount), name }) });
+    onDone();
+  });
+  const counted = parseTypedMoney(form.formik.values.amount);
+  const labelFor = (amount: Money): string => {
+    const left = subtract(toMoney(cash_held), amount);
+    return left < 0
+      ? t('cash.receiveOver', { amount: format.money(amount), over: format.money(negate(left)) })
+      : t('cash.receiveLeaving', { amount: format.money(amount), left: format.money(left), name });
+  };
+  return (
+    <FormScreen
+      title={t('cash.receive')}
+      form={form}
+      submitLabel={counted ? labelFor(counted) : t('cash.receive')}
+    >
+      <Text variant="title">{name}</Text>
+      <Fact label={t('cash.expected')} value={format.money(cash_held)} />
+      {toMoney(in_review) > 0 && (
+        <Notice tone="waiting" text={t('cash.reviewFirst', { amount: format.money(in_review) })} />
+      )}
+      <TextField
+        large
+        name="amount"
+        kind="money"
+        label={t('cash.counted')}
+        hint={t('cash.countedHint')}
+      />
+      <TextField name="note" label={t('common.note')} />
+    </FormScreen>
+  );
+}
+
+export function ReceiveCashScreen({ navigation, route }: ScreenProps<'ReceiveCash'>): ReactElement {
+  const { agentId } = route.params;
+  const { t } = useTranslation();
+  return (
+    <WithRecord
+      holds
+      title={t('cash.receive')}
+      read={oneOf(useCollections(), ({ agent_id }) => agent_id === agentId)}
+    >
+      {collector => (
+        <HandoverForm agentId={agentId} collector={collector} onDone={navigation.goBack} />
+      )}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useCompany } from '../../hooks/useCompany';
+import { companyChangeSchema, companySchema } from '../../lib/domain/schemas';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+import { CompanyCode } from './CompanyCode';
+import { CompanyFields, companyInput, companyValues } from './CompanyFields';
+
+export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    resource: 'company',
+    record: useCompany(),
+    schemas: { create: companySchema, change: companyChangeSchema },
+    toValues: companyValues,
+    toInput: companyInput,
+    onDone: navigation.goBack,
+  });
+  return (
+    <FormScreen title={t('company.profile')} form={form} submitLabel={t('company.save')}>
+      <CompanyCode />
+      <CompanyFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
+import { useAccountCalls, useSignOut } from '../../hooks/useAccount';
+import { companySchema } from '../../lib/domain/schemas';
+import { colors } from '../../lib/theme';
+import { FormScreen } from '../shell/FormScreen';
+import { CompanyFields, companyInput, companyValues } from './CompanyFields';
+
+export function RegisterCompanyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const form = useOnlineForm({
+    initialValues: companyValues(),
+    schema: companySchema,
+    toBody: companyInput,
+    send: useAccountCalls().registerCompany,
+  });
+  return (
+    <FormScreen
+      leavesFreely
+      title={t('company.registration')}
+      form={form}
+      submitLabel={t('company.register')}
+      actions={
+        <IconButton
+          icon="logout"
+          label={t('account.signOut')}
+          color={colors.white}
+          onPress={signOut}
+        />
+      }
+    >
+      <CompanyFields />
+    </FormScreen>
+  );
+}

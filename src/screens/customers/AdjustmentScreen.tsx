@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '../../components/Fact';
+import { TextField } from '../../components/inputs/fields';
+import { Text } from '../../components/Text';
+import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
+import { useWriteForm } from '../../hooks/forms/useWriteForm';
+import { negate, shiftAmount, ZERO } from '../../lib/domain/money';
+import { adjustmentSchema } from '../../lib/domain/schemas';
+import { parseTypedMoney } from '../../lib/domain/typedMoney';
+import type { AdjustmentKind } from '../../lib/domain/types/ledger';
+import type { Customer } from '../../lib/domain/types/records';
+import { useFormat } from '../../lib/format';
+import { newId } from '../../lib/ids';
+import { typedAmount } from '../../lib/validation';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+import { WithCustomer } from './WithCustomer';
+
+function AdjustmentForm({
+  customer,
+  kind,
+  onDone,
+}: {
+  customer: Customer;
+  kind: AdjustmentKind;
+  onDone(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [id] = useState(newId);
+  const form = useWriteForm({
+    entryKey: id,
+    initialValues: { amount: '', reason: '' },
+    schema: adjustmentSchema,
+    toBody: ({ amount, reason }) => ({
+      customer_id: customer.id,
+      kind,
+      amount: typedAmount(amount),
+      reason,
+    }),
+    toDraft: body => ({
+      label: customer.name,
+      write: { resource: 'adjustments', action: 'create', id, body },
+    }),
+    onDone,
+  });
+  const before = useWhileEditing(form.phase, customer.balance);
+  const amount = parseTypedMoney(form.formik.values.amount) ?? ZERO;
+  return (
+    <FormScreen
+      title={t(`adjustment.${kind}`)}
+      form={form}
+      submitLabel={t(`adjustment.save.${kind}`, { amount: format.money(amount) })}
+    >
+      <Text variant="name">{customer.name}</Text>
+      <TextField large name="amount" kind="money" label={t('payment.amount')} />
+      <TextField name="reason" label={t('common.reason')} hint={t(`adjustment.hint.${kind}`)} />
+      <Fact label={t('adjustment.before')} value={format.balance(before)} />
+      <Fact
+        label={t('adjustment.after')}
+        value={format.balance(shiftAmount(before, kind === 'charge' ? amount : negate(amount)))}
+      />
+    </FormScreen>
+  );
+}
+
+export function AdjustmentScreen({ navigation, route }: ScreenProps<'Adjustment'>): ReactElement {
+  return (
+    <WithCustomer holds id={route.params.id}>
+      {customer => (
+        <AdjustmentForm customer={customer} kind={route.params.kind} onDone={navigation.goBack} />
+      )}
+    </WithCustomer>
+  );
+}

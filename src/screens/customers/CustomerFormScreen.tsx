@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChoiceField, DateField, SelectField, TextField } from '../../components/inputs/fields';
+import { Text } from '../../components/Text';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useToday } from '../../hooks/useCompany';
+import { useAgents, useAreas, usePackages } from '../../hooks/useRecords';
+import { customerChangeSchema, customerSchema } from '../../lib/domain/schemas';
+import { CUSTOMER_STATUSES, type Customer } from '../../lib/domain/types/records';
+import { useFormat } from '../../lib/format';
+import { colors } from '../../lib/theme';
+import { typedAmount } from '../../lib/validation';
+import type { ScreenProps } from '../navigation/routes';
+import { agentOptions, namedOptions, onlyChoice } from '../records/options';
+import { FormScreen } from '../shell/FormScreen';
+import { WithCustomer } from './WithCustomer';
+
+function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const areas = useAreas().data ?? [];
+  const agents = useAgents().data;
+  const packages = (usePackages().data ?? []).map(({ id, name, monthly_price }) => ({
+    value: id,
+    label: name,
+    detail: format.money(monthly_price),
+  }));
+  const agentOf = (areaId: string): string => areas.find(({ id }) => id === areaId)?.agent_id ?? '';
+  const onlyArea = onlyChoice(namedOptions(areas));
+
+  const form = useRecordForm({
+    resource: 'customers',
+    record,
+    schemas: { create: customerSchema, change: customerChangeSchema },
+    toValues: stored => ({
+      name: stored?.name ?? '',
+      phone: stored?.phone ?? '',
+      address: stored?.address ?? '',
+      id_number: stored?.id_number ?? '',
+      area_id: stored?.area_id ?? onlyArea,
+      agent_id: stored?.agent_id ?? agentOf(onlyArea),
+      package_id: stored?.package_id ?? onlyChoice(packages),
+      box_number: stored?.box_number ?? '',
+      portal_username: stored?.portal_username ?? '',
+      portal_password: '',
+      old_balance: stored?.old_balance ?? '',
+      registration_date: stored?.registration_date ?? today,
+      status: stored?.status ?? ('connected' as const),
+    }),
+    toInput: values => ({
+      ...values,
+      portal_password: values.portal_password || undefined,
+      old_balance: typedAmount(values.old_balance) || '0.00',
+    }),
+    onDone,
+  });
+  const { values, setValues } = form.formik;
+
+  return (
+    <FormScreen
+      title={t(form.isNew ? 'add.customer' : 'customer.edit')}
+      form={form}
+      submitLabel={t('customer.save')}
+    >
+      <Text role="heading" variant="name" color={colors.cobalt}>
+        {t('customer.personal')}
+      </Text>
+      <TextField name="name" kind="name" label={t('common.name')} />
+      <TextField name="phone" kind="phone" label={t('common.phone')} />
+      <TextField name="address" kind="note" label={t('customer.address')} />
+      <TextField name="id_number" kind="code" label={t('customer.idNumberOptional')} />
+      <Text role="heading" variant="name" color={colors.cobalt}>
+        {t('customer.service')}
+      </Text>
+      <SelectField
+        name="area_id"
+        label={t('area.one')}
+        options={namedOptions(areas)}
+        onChosen={area_id => setValues({ ...values, area_id, agent_id: agentOf(area_id) })}
+      />
+      <SelectField
+        name="agent_id"
+        label={t('agent.one')}
+        hint={t('customer.agentHint')}
+        options={agentOptions(agents, values.agent_id)}
+      />
+      <SelectField name="package_id" label={t('package.one')} options={packages} />
+      <TextField name="box_number" kind="code" label={t('customer.box')} />
+      <TextField name="portal_username" kind="exact" label={t('customer.username')} />
+      <TextField
+        name="portal_password"
+        kind="newPassword"
+        label={t('customer.password')}
+        hint={record?.has_portal_password ? t('customer.passwordHint') : undefined}
+      />
+      <TextField
+        name="old_balance"
+        kind="money"
+        label={t('customer.oldBalance')}
+        hint={t('customer.oldBalanceHint')}
+      />
+      <DateField name="registration_date" label={t('customer.registered')} />
+      <ChoiceField
+        name="status"
+        label={t('customer.connection')}
+        options={CUSTOMER_STATUSES.map(value => ({ value, label: t(`state.${value}`) }))}
+      />
+      {!form.isNew && (
+        <Button
+          icon="calendar-refresh"
+          label={t('customer.reRegister')}
+          disabled={form.phase !== 'editing'}
+          onPress={() => setValues({ ...values, registration_date: today, status: 'connected' })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function CustomerFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomerForm'>): ReactElement {
+  return route.params ? (
+    <WithCustomer holds id={route.params.id}>
+      {customer => <CustomerForm record={customer} onDone={navigation.goBack} />}
+    </WithCustomer>
+  ) : (
+    <CustomerForm onDone={navigation.goBack} />
+  );
+}

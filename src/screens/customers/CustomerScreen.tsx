@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Board } from '../../components/Board';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Block, Heading, Inline } from '../../components/layout';
+import { Page } from '../../components/List';
+import { Unloaded } from '../../components/Message';
+import { SendButtons } from '../../components/SendButtons';
+import { useHistory, type CustomerRow } from '../../hooks/useCustomers';
+import { useMessages } from '../../hooks/useMessages';
+import { useIsAdmin } from '../../hooks/WorkspaceProvider';
+import { toMoney } from '../../lib/domain/money';
+import { dueBreakdown } from '../../lib/dueBreakdown';
+import { useFormat } from '../../lib/format';
+import { colors } from '../../lib/theme';
+import type { ScreenProps } from '../navigation/routes';
+import { Screen } from '../shell/Screen';
+import { CustomerActions } from './CustomerActions';
+import { CustomerFacts } from './CustomerFacts';
+import { HistoryLine } from './HistoryLine';
+import { WithCustomer } from './WithCustomer';
+
+const LAST_TRANSACTIONS = 3;
+
+function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const isAdmin = useIsAdmin();
+  const history = useHistory(customer);
+  const messages = useMessages();
+  const { id, name, balance } = customer;
+  return (
+    <Screen
+      title={name}
+      actions={
+        isAdmin && (
+          <IconButton
+            icon="pencil"
+            label={t('customer.edit')}
+            color={colors.white}
+            onPress={() => navigate('CustomerForm', { id })}
+          />
+        )
+      }
+      footer={
+        <Button
+          kind="main"
+          label={t('payment.record')}
+          onPress={() => navigate('RecordPayment', { id })}
+        />
+      }
+    >
+      <Page refresh={history.refresh}>
+        <Board
+          lead={{
+            label: t('customer.due'),
+            value: format.balance(balance),
+            note: dueBreakdown(customer, t, format),
+          }}
+          states={[customer.status, customer.sync]}
+        />
+        <CustomerFacts customer={customer} />
+        <Heading>{t('history.last')}</Heading>
+        {history.data
+          ?.slice(0, LAST_TRANSACTIONS)
+          .map(entry => <HistoryLine key={entry.id} entry={entry} />) ?? <Unloaded {...history} />}
+        <Block>
+          <Button
+            icon="history"
+            label={t('history.title')}
+            onPress={() => navigate('History', { id })}
+          />
+        </Block>
+        {toMoney(balance) > 0 && (
+          <>
+            <Heading>{t('customer.remind')}</Heading>
+            <Block>
+              <Inline>
+                <SendButtons what="reminder" channels={messages.reminder(customer)} />
+              </Inline>
+            </Block>
+          </>
+        )}
+        {isAdmin && (
+          <>
+            <Heading>{t('customer.manage')}</Heading>
+            <CustomerActions customer={customer} />
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactElement {
+  return (
+    <WithCustomer id={route.params.id}>
+      {customer => <CustomerDetail customer={customer} />}
+    </WithCustomer>
+  );
+}

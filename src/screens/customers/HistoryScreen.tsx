@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Board } from '../../components/Board';
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
+import { SendButtons } from '../../components/SendButtons';
+import { useHistory, type HistoryRow } from '../../hooks/useCustomers';
+import { useMessages } from '../../hooks/useMessages';
+import { useWrite } from '../../hooks/useWrite';
+import { useIsAdmin } from '../../hooks/WorkspaceProvider';
+import type { Customer } from '../../lib/domain/types/records';
+import { useFormat } from '../../lib/format';
+import type { ScreenProps } from '../navigation/routes';
+import { askReason } from '../shell/askReason';
+import { Screen } from '../shell/Screen';
+import { HistoryLine } from './HistoryLine';
+import { WithCustomer } from './WithCustomer';
+
+type Voidable = Exclude<HistoryRow, { kind: 'bill' } | { kind: 'opening' }>;
+
+function EntryControls({ entry, customer }: { entry: Voidable; customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const write = useWrite();
+  const messages = useMessages();
+  const isAdmin = useIsAdmin();
+  const { id, amount, voided } = entry;
+  const named = { amount: format.money(amount), name: customer.name };
+
+  const voidEntry = async (): Promise<void> => {
+    const reason = await askReason(
+      {
+        title: t(`history.voidTitle.${entry.kind}`, named),
+        message: t(`history.voidEffect.${entry.kind === 'charge' ? 'falls' : 'rises'}`, named),
+        confirmLabel: t('history.void'),
+      },
+      { optional: entry.kind === 'payment' },
+    );
+    if (reason !== null) {
+      const what =
+        entry.kind === 'payment'
+          ? {
+              kind: entry.kind,
+              method: entry.method,
+              paid_at: entry.paid_at,
+              agent_id: entry.agent_id,
+            }
+          : { kind: entry.kind };
+      const resource = entry.kind === 'payment' ? 'payments' : 'adjustments';
+      await write(
+        {
+          resource,
+          action: 'void',
+          id,
+          body: { reason },
+          undoes: { ...what, customer_id: customer.id, amount },
+        },
+        customer.name,
+      );
+    }
+  };
+  const receipt = entry.kind === 'payment' && {
+    id,
+    customer,
+    amount,
+    voided,
+    method: entry.method,
+    paidAt: entry.paid_at,
+    collector: entry.agent_id ? entry.recorded_by_name : t('cash.office'),
+    // A voided receipt says what is owed now, since it sends the customer back to that.
+    balanceLeft: voided ? customer.balance : entry.running_balance,
+  };
+  return (
+    <>
+      {receipt && <SendButtons what="receipt" iconsOnly channels={messages.receipt(receipt)} />}
+      {isAdmin && !voided && (
+        <Button
+          kind="danger"
+          icon="cancel"
+          label={t('history.void')}
+          spoken={t('history.voidNamed', named)}
+          onPress={voidEntry}
+        />
+      )}
+    </>
+  );
+}
+
+function History({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isAdmin = useIsAdmin();
+  const renderRow = (entry: HistoryRow): ReactElement => (
+    <HistoryLine whole entry={entry}>
+      {(entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
+        <EntryControls entry={entry} customer={customer} />
+      )}
+    </HistoryLine>
+  );
+  return (
+    <Screen title={t('history.title')}>
+      <Board
+        lead={{
+          label: t('history.dueOf', { name: customer.name }),
+          value: format.balance(customer.balance),
+        }}
+      />
+      <List
+        list={useHistory(customer)}
+        renderRow={renderRow}
+        empty={{ icon: 'history', text: t('history.empty') }}
+      />
+    </Screen>
+  );
+}
+
+export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
+  return (
+    <WithCustomer id={route.params.id}>{customer => <History customer={customer} />}</WithCustomer>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useBillPreview } from '../../hooks/useBills';
+import { useCompany, useToday } from '../../hooks/useCompany';
+import { useReviews } from '../../hooks/useReviews';
+import { periodOf } from '../../lib/domain/calendar';
+import { useFormat } from '../../lib/format';
+import { colors, size, space } from '../../lib/theme';
+
+function Alert({ text, onPress }: { text: string; onPress(): void }): ReactElement {
+  return (
+    <TouchableRipple role="button" onPress={onPress} style={styles.alert}>
+      <View style={styles.content}>
+        <Icon name="alert" color={colors.ink} />
+        <Text variant="strong" style={styles.text}>
+          {text}
+        </Text>
+        <Icon name="chevron-right" size={24} color={colors.ink} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export function Alerts(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isBillingDue = Number(today.slice(8)) >= useCompany().billing_day;
+  const unbilled = useBillPreview(periodOf(today)).data?.new_count ?? 0;
+  const toReview = useReviews('open').total ?? 0;
+  return (
+    <>
+      {isBillingDue && unbilled > 0 && (
+        <Alert
+          text={t('home.unbilled', { count: unbilled, month: format.month(periodOf(today)) })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'GenerateBill' })}
+        />
+      )}
+      {toReview > 0 && (
+        <Alert
+          text={t('home.toReview', { count: toReview })}
+          onPress={() => navigation.navigate('Reviews')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    backgroundColor: colors.yellow,
+    borderBottomWidth: 1,
+    borderColor: colors.cobalt,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.s,
+    paddingLeft: space.l,
+  },
+  text: { flex: 1 },
+});

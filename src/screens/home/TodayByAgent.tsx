@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../components/layout';
+import { Unloaded } from '../../components/Message';
+import { Row } from '../../components/Row';
+import { useCollections } from '../../hooks/useCash';
+import { sum, toMoney } from '../../lib/domain/money';
+import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
+import { joinFacts, useFormat } from '../../lib/format';
+
+export function TodayByAgent(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const collections = useCollections();
+  return (
+    <>
+      <Heading>{t('home.todayByAgent')}</Heading>
+      {collections.data?.map(row => {
+        const { agent_id: agentId, cash_held, in_review, last_seen_at } = row;
+        return (
+          <Row
+            key={agentId ?? 'office'}
+            title={agentId ? row.name : t('cash.office')}
+            figure={format.money(sum(PAYMENT_METHODS.map(method => toMoney(row[method]))))}
+            details={[
+              joinFacts(
+                t('cash.payments', { count: row.count }),
+                agentId && t('cash.held', { amount: format.money(cash_held) }),
+              ),
+              toMoney(in_review) > 0 && t('cash.inReview', { amount: format.money(in_review) }),
+              agentId &&
+                (last_seen_at
+                  ? t('agent.seen', { when: format.dayAndTime(last_seen_at) })
+                  : t('agent.neverSeen')),
+            ]}
+            onPress={() => navigation.navigate('DayBook', { agentId })}
+          />
+        );
+      }) ?? <Unloaded {...collections} />}
+    </>
+  );
+}

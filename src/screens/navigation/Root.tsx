@@ -1,0 +1,91 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Message, Unloaded } from '../../components/Message';
+import { Button } from '../../components/Button';
+import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
+import { useSignOut } from '../../hooks/useAccount';
+import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
+import { useSession, WorkspaceProvider } from '../../hooks/WorkspaceProvider';
+import { countryOf } from '../../lib/country';
+import { AccountDisabledScreen } from '../account/AccountDisabledScreen';
+import { RegisterCompanyScreen } from '../company/RegisterCompanyScreen';
+import { Stage } from '../shell/Stage';
+import { Navigator } from './Navigator';
+import { Stack } from './routes';
+import { adminScreens, agentScreens, guestScreens } from './stacks';
+
+function AtWork(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useSession();
+  const company = useCompanyRead();
+  const signOut = useSignOut();
+  if (!company.data) {
+    return (
+      <Stage country={null} centred>
+        <Unloaded {...company} />
+        {company.failed && <Button kind="link" label={t('account.signOut')} onPress={signOut} />}
+      </Stage>
+    );
+  }
+  return (
+    <CompanyProvider company={company.data}>
+      <Stage country={countryOf(company.data)}>
+        <Navigator>{role === 'admin' ? adminScreens : agentScreens}</Navigator>
+      </Stage>
+    </CompanyProvider>
+  );
+}
+
+function SignedIn(): ReactElement {
+  const { disabled, company_id } = useSession();
+  if (company_id && !disabled) {
+    return <AtWork />;
+  }
+  return (
+    <Stage country={null}>
+      <Navigator>
+        {disabled ? (
+          <Stack.Screen name="AccountDisabled" component={AccountDisabledScreen} />
+        ) : (
+          <Stack.Screen name="RegisterCompany" component={RegisterCompanyScreen} />
+        )}
+      </Navigator>
+    </Stage>
+  );
+}
+
+export function Root(): ReactElement | null {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const phase = useDeviceState(state => state.phase);
+  const session = useDeviceState(state => state.session);
+  const workspace = useDeviceState(state => state.workspace);
+  const signedIn = useMemo(
+    () => session && workspace && { session, workspace },
+    [session, workspace],
+  );
+
+  if (phase === 'loading') {
+    return null;
+  }
+  if (phase === 'unreadable') {
+    return (
+      <Stage country={null} centred>
+        <Message
+          icon="database-alert"
+          text={t('errors.STORAGE_UNREADABLE')}
+          action={{ label: t('common.retry'), onPress: () => device.load() }}
+        />
+      </Stage>
+    );
+  }
+  return signedIn ? (
+    <WorkspaceProvider key={signedIn.session.token} signedIn={signedIn}>
+      <SignedIn />
+    </WorkspaceProvider>
+  ) : (
+    <Stage country={null}>
+      <Navigator>{guestScreens}</Navigator>
+    </Stage>
+  );
+}

@@ -1,0 +1,93 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FAB, TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { colors, size, space } from '../../lib/theme';
+import { AddSheet } from '../home/AddSheet';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, string> = {
+  Home: 'home',
+  GenerateBill: 'file-document-edit',
+  Payments: 'cash-multiple',
+  More: 'menu',
+};
+
+export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  const { bottom } = useSafeAreaInsets();
+
+  const tab = (name: keyof TabRoutes): ReactElement => {
+    const current = state.routes[state.index]?.name === name;
+    const ink = current ? colors.cobalt : colors.softInk;
+    return (
+      <TouchableRipple
+        role="tab"
+        aria-label={t(`tabs.${name}`)}
+        aria-selected={current}
+        onPress={() => navigation.navigate(name)}
+        style={[styles.tab, current && styles.current]}
+      >
+        <>
+          <Icon name={ICONS[name]} size={24} color={ink} />
+          <Text
+            variant={current ? 'label' : 'detail'}
+            color={ink}
+            maxFontSizeMultiplier={1.15}
+            style={styles.label}
+          >
+            {t(`tabs.${name}`)}
+          </Text>
+        </>
+      </TouchableRipple>
+    );
+  };
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.half}>
+        {tab('Home')}
+        {tab('GenerateBill')}
+      </View>
+      <FAB
+        icon="plus"
+        mode="flat"
+        customSize={52}
+        accessibilityLabel={t('add.title')}
+        onPress={() => setAdding(true)}
+        style={styles.add}
+      />
+      <View role="tablist" style={styles.half}>
+        {tab('Payments')}
+        {tab('More')}
+      </View>
+      {adding && <AddSheet onClose={() => setAdding(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.white,
+  },
+  half: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.target,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  current: { borderColor: colors.cobalt, backgroundColor: colors.wash },
+  label: { textAlign: 'center' },
+  add: { alignSelf: 'center', marginHorizontal: 2, borderRadius: size.corner },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/Fact';
+import { useAgentAccess } from '../../hooks/useRecords';
+import { agentChangeSchema } from '../../lib/domain/schemas';
+import type { Agent } from '../../lib/domain/types/records';
+import { useFormat } from '../../lib/format';
+import { ask, askForText } from '../../lib/questions';
+import { showToast } from '../../lib/toast';
+import { problemsIn } from '../../lib/validation';
+import { CompanyCode } from '../company/CompanyCode';
+
+/** The part of an agent's page that acts at once, apart from the form. */
+export function AgentAccess({ agent }: { agent: Agent }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const access = useAgentAccess(agent.id);
+  const { name } = agent;
+
+  const setPassword = async (): Promise<void> => {
+    const typed = await askForText({
+      title: t('agent.setPassword'),
+      message: t('agent.signOutEffect', { name }),
+      confirmLabel: t('account.savePassword'),
+      input: {
+        label: t('account.newPassword'),
+        secret: true,
+        problemWith: password => problemsIn(agentChangeSchema, { password }).password,
+      },
+    });
+    if (typed !== null) {
+      access.setPassword(typed, () => showToast({ message: t('account.passwordChanged') }));
+    }
+  };
+  const signOutPhones = async (): Promise<void> => {
+    if (
+      await ask({
+        title: t('agent.signOutPhones'),
+        message: t('agent.signOutEffect', { name }),
+        confirmLabel: t('account.signOut'),
+      })
+    ) {
+      access.signOutPhones(() => showToast({ message: t('agent.signedOut', { name }) }));
+    }
+  };
+  return (
+    <>
+      <Fact
+        label={t('agent.lastSeen')}
+        value={agent.last_seen_at ? format.dayAndTime(agent.last_seen_at) : t('agent.neverSeen')}
+      />
+      <CompanyCode />
+      <Button
+        icon="book-open-outline"
+        label={t('cash.dayBook')}
+        onPress={() => navigation.navigate('DayBook', { agentId: agent.id })}
+      />
+      <Button icon="lock-reset" label={t('agent.setPassword')} onPress={setPassword} />
+      <Button icon="cellphone-off" label={t('agent.signOutPhones')} onPress={signOutPhones} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAgents, useCustomerCount } from '../../hooks/useRecords';
+import { joinFacts } from '../../lib/format';
+import type { ScreenProps } from '../navigation/routes';
+import { RecordList } from './RecordList';
+
+export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactElement {
+  const { t } = useTranslation();
+  const customersOf = useCustomerCount('agent_id');
+  return (
+    <RecordList
+      kind="agent"
+      list={useAgents()}
+      onEdit={id => navigation.navigate('AgentForm', { id })}
+      describe={agent => ({
+        details: [
+          joinFacts(
+            agent.username,
+            agent.phone,
+            t('customer.count', { count: customersOf(agent) }),
+          ),
+        ],
+        states: [!agent.active && 'inactive'],
+      })}
+    />
+  );
+}

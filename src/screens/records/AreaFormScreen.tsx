@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectField, TextField } from '../../components/inputs/fields';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
+import { areaChangeSchema, areaSchema } from '../../lib/domain/schemas';
+import type { Area } from '../../lib/domain/types/records';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+import { DeleteButton } from './DeleteButton';
+import { agentOptions, onlyChoice } from './options';
+import { RecordForm } from './RecordForm';
+
+function AreaForm({ record, onDone }: { record: Area | undefined; onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const agents = agentOptions(useAgents().data, record?.agent_id);
+  const customersOf = useCustomerCount('area_id');
+  const form = useRecordForm({
+    resource: 'areas',
+    record,
+    schemas: { create: areaSchema, change: areaChangeSchema },
+    toValues: stored => ({
+      name: stored?.name ?? '',
+      agent_id: stored?.agent_id ?? onlyChoice(agents),
+    }),
+    toInput: values => values,
+    onDone,
+  });
+  return (
+    <FormScreen
+      title={t(form.isNew ? 'add.area' : 'area.edit')}
+      form={form}
+      submitLabel={t('area.save')}
+    >
+      <TextField name="name" kind="name" label={t('area.name')} />
+      <SelectField
+        name="agent_id"
+        label={t('agent.one')}
+        options={agents}
+        hint={form.isNew ? undefined : t('area.agentHint')}
+      />
+      {record && !form.isNew && (
+        <DeleteButton
+          kind="area"
+          record={record}
+          inUse={customersOf(record) > 0}
+          onDeleted={form.finish}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function AreaFormScreen({ navigation, route }: ScreenProps<'AreaForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordForm title={t('area.edit')} list={useAreas()} id={route.params?.id}>
+      {record => <AreaForm record={record} onDone={navigation.goBack} />}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/inputs/fields';
+import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useCustomerCount, usePackages } from '../../hooks/useRecords';
+import { packageChangeSchema, packageSchema } from '../../lib/domain/schemas';
+import type { Package } from '../../lib/domain/types/records';
+import { typedAmount, typedCount } from '../../lib/validation';
+import type { ScreenProps } from '../navigation/routes';
+import { FormScreen } from '../shell/FormScreen';
+import { DeleteButton } from './DeleteButton';
+import { RecordForm } from './RecordForm';
+
+function PackageForm({
+  record,
+  onDone,
+}: {
+  record: Package | undefined;
+  onDone(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const customersOf = useCustomerCount('package_id');
+  const form = useRecordForm({
+    resource: 'packages',
+    record,
+    schemas: { create: packageSchema, change: packageChangeSchema },
+    toValues: stored => ({
+      name: stored?.name ?? '',
+      monthly_price: stored?.monthly_price ?? '',
+      channel_count: String(stored?.channel_count ?? ''),
+      description: stored?.description ?? '',
+    }),
+    toInput: values => ({
+      ...values,
+      monthly_price: typedAmount(values.monthly_price),
+      channel_count: values.channel_count.trim() === '' ? null : typedCount(values.channel_count),
+    }),
+    onDone,
+  });
+  return (
+    <FormScreen
+      title={t(form.isNew ? 'add.package' : 'package.edit')}
+      form={form}
+      submitLabel={t('package.save')}
+    >
+      <TextField name="name" kind="name" label={t('common.name')} />
+      <TextField
+        name="monthly_price"
+        kind="money"
+        label={t('package.price')}
+        hint={form.isNew ? undefined : t('package.priceHint')}
+      />
+      <TextField name="channel_count" kind="count" label={t('package.channelCount')} />
+      <TextField name="description" kind="note" label={t('package.description')} />
+      {record && !form.isNew && (
+        <DeleteButton
+          kind="package"
+          record={record}
+          inUse={customersOf(record) > 0}
+          onDeleted={form.finish}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function PackageFormScreen({ navigation, route }: ScreenProps<'PackageForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordForm title={t('package.edit')} list={usePackages()} id={route.params?.id}>
+      {record => <PackageForm record={record} onDone={navigation.goBack} />}
+    </RecordForm>
+  );
+}

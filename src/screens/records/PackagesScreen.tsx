@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCustomerCount, usePackages } from '../../hooks/useRecords';
+import { joinFacts, useFormat } from '../../lib/format';
+import type { ScreenProps } from '../navigation/routes';
+import { RecordList } from './RecordList';
+
+export function PackagesScreen({ navigation }: ScreenProps<'Packages'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const customersOf = useCustomerCount('package_id');
+  return (
+    <RecordList
+      kind="package"
+      list={usePackages()}
+      onEdit={id => navigation.navigate('PackageForm', { id })}
+      describe={record => ({
+        figure: format.money(record.monthly_price),
+        details: [
+          joinFacts(
+            t('customer.count', { count: customersOf(record) }),
+            record.channel_count !== null && t('package.channels', { count: record.channel_count }),
+          ),
+          record.description,
+        ],
+      })}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Row, type RowProps } from '../../components/Row';
+import type { Marked } from '../../hooks/useRecords';
+import type { LoadedList } from '../../lib/loading';
+import { AddButton } from '../home/AddButton';
+import { Screen } from '../shell/Screen';
+
+interface Props<T> {
+  kind: 'package' | 'agent' | 'area';
+  list: LoadedList<T>;
+  describe(record: T): Pick<RowProps, 'figure' | 'details' | 'states'>;
+  onEdit(id: string): void;
+}
+
+export function RecordList<T extends Marked<{ id: string; name: string }>>({
+  kind,
+  list,
+  describe,
+  onEdit,
+}: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const renderRow = (record: T): ReactElement => {
+    const { states = [], ...description } = describe(record);
+    const edit = (): void => onEdit(record.id);
+    return (
+      <Row
+        {...description}
+        title={record.name}
+        states={[...states, record.sync]}
+        onPress={edit}
+        action={
+          <IconButton
+            icon="pencil"
+            label={t('common.editNamed', { name: record.name })}
+            onPress={edit}
+          />
+        }
+      />
+    );
+  };
+  return (
+    <Screen title={t(`${kind}.list`)} footer={<AddButton kind={kind} />}>
+      <List
+        list={list}
+        renderRow={renderRow}
+        empty={{ icon: 'playlist-plus', text: t(`${kind}.empty`) }}
+      />
+    </Screen>
+  );
+}

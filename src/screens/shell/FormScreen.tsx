@@ -1,0 +1,84 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormikProvider, type FormikValues } from 'formik';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { FormLock } from '../../components/inputs/fields';
+import { Footer } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { KeyboardLayout } from '../../lib/device/keyboard';
+import type { FormControl } from '../../lib/formControl';
+import { ask } from '../../lib/questions';
+import { space } from '../../lib/theme';
+import { Screen } from './Screen';
+
+interface Props<Values> {
+  title: string;
+  form: FormControl<Values>;
+  submitLabel: string;
+  /** For sign-in forms, where leaving loses nothing worth a question. */
+  leavesFreely?: boolean;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen<Values extends FormikValues>({
+  title,
+  form,
+  submitLabel,
+  leavesFreely,
+  actions,
+  children,
+}: Props<Values>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formik, phase, problem, submit, finish } = form;
+  const isQueued = phase === 'waiting' || phase === 'delayed';
+  const hasErrors = formik.submitCount > 0 && !formik.isValid;
+
+  usePreventRemove(formik.dirty && phase === 'editing' && !leavesFreely, async ({ data }) => {
+    const question = {
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+    };
+    if (await ask(question)) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const footer = (
+    <Footer>
+      {problem && <Notice tone="bad" text={problem} />}
+      {hasErrors && Object.keys(formik.values).length > 4 && (
+        <Notice tone="bad" text={t('form.checkFields')} />
+      )}
+      {isQueued && (
+        <Notice tone="waiting" icon="cloud-upload-outline" text={t('state.waiting')}>
+          <Button label={t('common.done')} onPress={finish} />
+        </Notice>
+      )}
+      <Button
+        kind="main"
+        label={phase === 'delayed' ? t('form.sendNow') : submitLabel}
+        busy={phase !== 'editing' && phase !== 'delayed'}
+        onPress={submit}
+      />
+    </Footer>
+  );
+  return (
+    <Screen plain title={title} actions={actions}>
+      <FormikProvider value={formik}>
+        <FormLock value={phase !== 'editing'}>
+          <KeyboardLayout footer={footer} contentStyle={styles.fields}>
+            {children}
+          </KeyboardLayout>
+        </FormLock>
+      </FormikProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { padding: space.l, gap: space.l } });

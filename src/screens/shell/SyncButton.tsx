@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useOutboxCounts } from '../../hooks/useOutbox';
+import { useRefresh } from '../../hooks/useRead';
+import { size, space, tones } from '../../lib/theme';
+
+/** A tap retries what waits, or opens the sync list when an entry was refused. */
+export function SyncButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refresh = useRefresh();
+  const { waiting, needsAttention, inReview } = useOutboxCounts();
+  const openList = (): void => navigation.navigate('SyncList');
+  const shown = [
+    {
+      count: needsAttention,
+      text: 'sync.countAttention',
+      icon: 'alert',
+      tone: tones.bad,
+      onPress: openList,
+    },
+    {
+      count: waiting,
+      text: 'sync.countWaiting',
+      icon: 'cloud-upload-outline',
+      tone: tones.waiting,
+      onPress: refresh,
+    },
+    {
+      count: inReview,
+      text: 'sync.countInReview',
+      icon: 'account-clock',
+      tone: tones.waiting,
+      onPress: openList,
+    },
+  ] as const;
+  const first = shown.find(({ count }) => count > 0);
+  if (!first) {
+    return null;
+  }
+  return (
+    <TouchableRipple role="button" onPress={() => first.onPress()} style={styles.button}>
+      <View style={[styles.plate, { backgroundColor: first.tone.tint }]}>
+        <Icon name={first.icon} size={16} color={first.tone.ink} />
+        <Text variant="label" color={first.tone.ink} style={styles.text}>
+          {t(first.text, { count: first.count })}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '46%',
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingRight: space.xs,
+  },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    borderRadius: size.corner,
+  },
+  text: { flexShrink: 1 },
+});

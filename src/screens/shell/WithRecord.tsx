@@ -1,0 +1,40 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Message, Unloaded } from '../../components/Message';
+import type { Loaded } from '../../lib/loading';
+import { Screen } from './Screen';
+
+interface Props<T> {
+  title: string;
+  read: Loaded<T> & { gone?: boolean };
+  /** Keeps the last copy if the record goes, so that a form never closes under what was typed. */
+  holds?: boolean;
+  children(record: T): ReactElement;
+}
+
+/** Shows a screen once its record is there, and says why not until then. */
+export function WithRecord<T>({ title, read, holds, children }: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const last = useRef(read.data);
+  last.current = read.data ?? (holds ? last.current : undefined);
+  if (last.current !== undefined) {
+    return children(last.current);
+  }
+  return (
+    <Screen plain title={title}>
+      {read.gone ? (
+        <Message icon="help-circle-outline" text={t('errors.NOT_FOUND')} />
+      ) : (
+        <Unloaded {...read} />
+      )}
+    </Screen>
+  );
+}
+
+export function oneOf<T>(
+  list: Loaded<readonly T[]>,
+  matches: (item: T) => boolean,
+): Props<T>['read'] {
+  const data = list.data?.find(matches);
+  return { ...list, data, gone: list.data !== undefined && data === undefined };
+}

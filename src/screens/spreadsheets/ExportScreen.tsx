@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Choices } from '../../components/Choices';
+import { DateButton } from '../../components/DateButton';
+import { Labelled } from '../../components/inputs/Labelled';
+import { Block } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useCompany';
+import { useWorkbooks } from '../../hooks/useWorkbooks';
+import {
+  addMonths,
+  firstDayOf,
+  lastDayOf,
+  periodOf,
+  type Day,
+  type Period,
+} from '../../lib/domain/calendar';
+import { useFormat } from '../../lib/format';
+import { Screen } from '../shell/Screen';
+
+const SPANS = ['thisMonth', 'lastMonth', 'range'] as const;
+
+function daysOf(period: Period): { from: Day; to: Day } {
+  return { from: firstDayOf(period), to: lastDayOf(period) };
+}
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { busy, saveExport } = useWorkbooks();
+  const [span, setSpan] = useState<(typeof SPANS)[number]>('thisMonth');
+  const [range, setRange] = useState({ from: firstDayOf(periodOf(today)), to: today });
+  const { from, to } =
+    span === 'range' ? range : daysOf(addMonths(periodOf(today), span === 'lastMonth' ? -1 : 0));
+  return (
+    <Screen
+      title={t('export.title')}
+      footer={
+        <Button
+          kind="main"
+          icon="file-export-outline"
+          label={t('export.save')}
+          busy={busy}
+          disabled={from > to}
+          onPress={() => saveExport(from, to)}
+        />
+      }
+    >
+      <ScrollView>
+        <Block>
+          <Choices
+            label={t('export.span')}
+            value={span}
+            onChange={setSpan}
+            options={SPANS.map(value => ({ value, label: t(`export.${value}`) }))}
+          />
+          {span === 'range' ? (
+            (['from', 'to'] as const).map(end => (
+              <Labelled
+                key={end}
+                label={t(`export.${end}`)}
+                error={end === 'to' && from > to ? t('export.backwards') : undefined}
+              >
+                <DateButton
+                  label={t(`export.${end}`)}
+                  value={range[end]}
+                  onChange={day => setRange({ ...range, [end]: day })}
+                />
+              </Labelled>
+            ))
+          ) : (
+            <Text variant="name">{`${format.day(from)} – ${format.day(to)}`}</Text>
+          )}
+          <Text>{t('export.contents')}</Text>
+        </Block>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices, type Option } from '../../components/Choices';
+import { Labelled } from '../../components/inputs/Labelled';
+import { TextBox } from '../../components/inputs/TextBox';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useCompany';
+import type { Importer, ImportJob } from '../../hooks/useImport';
+import { addMonths, periodOf } from '../../lib/domain/calendar';
+import { amount } from '../../lib/domain/fields';
+import { DATE_ORDERS } from '../../lib/domain/types/imports';
+import { useFormat } from '../../lib/format';
+import { problemsIn, typedAmount } from '../../lib/validation';
+import { ImportAgents } from './ImportAgents';
+
+interface Props {
+  job: ImportJob;
+  importer: Importer;
+}
+
+function PackagePrices({ job: { answer, options }, importer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(() => new Map(Object.entries(options.package_prices ?? {})));
+  const problemWith = (text = ''): string | undefined => problemsIn(amount, typedAmount(text))[''];
+  const type = (name: string, text: string): void => {
+    const next = new Map(typed).set(name, text);
+    const prices = [...next]
+      .filter(([, price]) => !problemWith(price))
+      .map(([plan, price]) => [plan, typedAmount(price)]);
+    setTyped(next);
+    importer.choose({ package_prices: Object.fromEntries(prices) });
+  };
+  return (
+    <>
+      {answer.new_packages
+        .filter(({ name, monthly_price }) => monthly_price === null || typed.has(name))
+        .map(({ name }) => (
+          <TextBox
+            key={name}
+            kind="money"
+            label={t('import.price', { name })}
+            value={typed.get(name) ?? ''}
+            error={typed.get(name) ? problemWith(typed.get(name)) : undefined}
+            onChange={text => type(name, text)}
+          />
+        ))}
+    </>
+  );
+}
+
+/** Asks only what the file leaves open. Nothing is preselected, because a wrong guess misreads money. */
+export function ImportQuestions({ job, importer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const thisMonth = periodOf(useToday());
+  const { asked, options, answer } = job;
+
+  const choice = (
+    question: 'date_order' | 'decimal_mark' | 'first_period',
+    label: string,
+    choices: Option[],
+  ): ReactElement | false =>
+    asked.includes(question) && (
+      <Labelled label={label}>
+        <Choices
+          label={label}
+          options={choices}
+          value={options[question]}
+          onChange={value => importer.choose({ [question]: value })}
+        />
+      </Labelled>
+    );
+  const name = (question: 'default_area' | 'default_package'): ReactElement | false =>
+    asked.includes(question) && (
+      <TextBox
+        kind="name"
+        label={t(`import.${question}`)}
+        hint={t('import.defaultHint')}
+        value={options[question] ?? ''}
+        onChange={text => importer.choose({ [question]: text || undefined })}
+      />
+    );
+  return (
+    <>
+      <Text>{t('import.questionsIntro')}</Text>
+      {choice(
+        'date_order',
+        t('import.dateOrder', { ...answer.examples.date_order }),
+        DATE_ORDERS.map(value => ({ value, label: t(`import.${value}`) })),
+      )}
+      {choice('decimal_mark', t('import.decimalMark', { ...answer.examples.decimal_mark }), [
+        { value: '.', label: t('import.point'), detail: '1,200.50' },
+        { value: ',', label: t('import.comma'), detail: '1.200,50' },
+      ])}
+      {choice('first_period', t('import.firstPeriod', { month: format.month(thisMonth) }), [
+        {
+          value: addMonths(thisMonth, 1),
+          label: t('import.included'),
+          detail: t('import.billFrom', { month: format.month(addMonths(thisMonth, 1)) }),
+        },
+        {
+          value: thisMonth,
+          label: t('import.notIncluded'),
+          detail: t('import.billFrom', { month: format.month(thisMonth) }),
+        },
+      ])}
+      {name('default_area')}
+      {name('default_package')}
+      {asked.includes('agent_id') && <ImportAgents job={job} importer={importer} />}
+      {asked.includes('package_prices') && <PackagePrices job={job} importer={importer} />}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import type { OutboxItem } from '../../hooks/useOutbox';
+import { joinFacts, useFormat } from '../../lib/format';
+import { ask } from '../../lib/questions';
+
+const FORMS = {
+  packages: 'PackageForm',
+  agents: 'AgentForm',
+  areas: 'AreaForm',
+  customers: 'CustomerForm',
+} as const;
+
+interface Props {
+  item: OutboxItem;
+  onRetry(key: string): void;
+  onDiscard(key: string): void;
+}
+
+export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const { key, label, write, amount, reason, review, waitsFor } = item;
+  const { resource, action, id } = write;
+
+  const correct = (): void =>
+    resource === 'company'
+      ? navigate('CompanyProfile')
+      : navigate(FORMS[resource as keyof typeof FORMS], { id });
+  const discard = async (): Promise<void> => {
+    if (
+      review ||
+      (await ask({
+        title: t('sync.discardTitle', { name: label }),
+        message: t('sync.discardEffect'),
+        confirmLabel: t('form.discard'),
+      }))
+    ) {
+      onDiscard(key);
+    }
+  };
+  const canCorrect =
+    reason !== null && amount === null && (action === 'create' || action === 'update');
+  return (
+    <Row
+      title={label}
+      figure={amount === null ? undefined : format.money(amount)}
+      details={[
+        joinFacts(
+          t(action === 'create' ? `sync.new.${resource}` : `sync.action.${action}`),
+          format.dayAndTime(item.savedAt),
+        ),
+        reason,
+        waitsFor && t('sync.waitsFor', { name: waitsFor }),
+        review && t(`sync.review.${review.state}`, { reason: review.reason }),
+      ]}
+      states={[review?.state ?? (reason ? 'refused' : 'waiting')]}
+    >
+      {(canCorrect || item.canRetry || item.canDiscard) && (
+        <>
+          {canCorrect && <Button icon="pencil" label={t('sync.correct')} onPress={correct} />}
+          {item.canRetry && <Button label={t('common.retry')} onPress={() => onRetry(key)} />}
+          {item.canDiscard && (
+            <Button
+              kind={review ? 'outlined' : 'danger'}
+              label={t(review ? 'sync.clear' : 'form.discard')}
+              onPress={discard}
+            />
+          )}
+        </>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Block } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { useRefresh } from '../../hooks/useRead';
+import { host } from '../../lib/device/host';
+import { Screen } from '../shell/Screen';
+import { OutboxList } from './OutboxList';
+
+export function SyncListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const [busy, setBusy] = useState(false);
+  const syncNow = (): void => {
+    setBusy(true);
+    refresh().finally(() => setBusy(false));
+  };
+  return (
+    <Screen
+      plain
+      title={t('sync.title')}
+      footer={
+        <Button kind="main" icon="sync" label={t('sync.now')} busy={busy} onPress={syncNow} />
+      }
+    >
+      {!host.opensOffline && (
+        <Block>
+          <Notice tone="waiting" text={t('sync.needsHttps')} />
+        </Block>
+      )}
+      <OutboxList />
+    </Screen>
+  );
+}
