@@ -27,7 +27,7 @@ export type Outcome<Result> =
 
 let lastInLine: Promise<unknown> = Promise.resolve();
 
-export function refusalWith<Body extends ErrorBody>(body: Body): Refusal {
+function refusalWith(body: ErrorBody): Refusal {
   return Object.assign(new Refusal(body.code, body.message), { body });
 }
 

@@ -1,17 +1,23 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { MAX_IMPORT_BYTES } from '../../src/lib/domain/importProblems';
 import type { ImportAnswer } from '../../src/lib/domain/types/imports';
 import { workbookDownload } from '../exports/download';
 import { isOutOfMemory, runJob } from '../exports/jobs';
 import { scopeOf } from '../http/access';
+import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { FileRefusal } from './files/refusal';
 import type { ImportTask } from './service';
 import { templateWorkbook } from './template';
 import { UPLOAD_LIMITS, uploadOf } from './upload';
 
+// Files wait their turn in memory.
+const MAX_WAITING_BYTES = 3 * MAX_IMPORT_BYTES;
+
 export async function importRoutes(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(multipart, { limits: UPLOAD_LIMITS });
+  let waitingBytes = 0;
 
   async function inWorker<Result>(
     request: FastifyRequest,
@@ -20,10 +26,16 @@ export async function importRoutes(app: FastifyInstance, services: Services): Pr
     const scope = scopeOf(request);
     const upload = await uploadOf(request);
 
+    if (waitingBytes + upload.file.length > MAX_WAITING_BYTES) {
+      throw new Refusal('UNAVAILABLE', 'Other imports are under way. Try again in a minute.');
+    }
+    waitingBytes += upload.file.length;
     try {
       return await runJob<ImportTask, Result>('import', services, scope, { ...upload, wanted });
     } catch (error) {
       throw isOutOfMemory(error) ? new FileRefusal('tooMuchInside') : error;
+    } finally {
+      waitingBytes -= upload.file.length;
     }
   }
 

@@ -6,12 +6,16 @@ import { insertArea } from '../areas/service';
 import { insertCustomers, type NewCustomer } from '../customers/rows';
 import type { Db } from '../db/database';
 import { insertPackage } from '../packages/service';
+import { invalid } from '../refusal';
 import type { Scope } from '../scope';
 import type { StoredHoldings } from './holdings';
 import type { Plan, PlannedArea, PlannedPackage } from './plan';
 import { agentChooser } from './questions';
 
-export const ADVANCE_REASON = 'Advance brought in';
+const ADVANCE_REASON = 'Advance brought in';
+
+// More means that the wrong column was chosen, and each one takes its own queries under the lock.
+const MAX_NEW_NAMES = 5000;
 
 interface Saving {
   plan: Plan;
@@ -33,6 +37,12 @@ export async function savePlan(
   scope: Scope,
   { plan, holdings, options, now }: Saving,
 ): Promise<void> {
+  if ([...plan.areas, ...plan.packages].filter(planned => planned.isNew).length > MAX_NEW_NAMES) {
+    throw invalid(
+      'columns',
+      `One import can create at most ${MAX_NEW_NAMES} areas and packages. Check their columns.`,
+    );
+  }
   const agentOf = agentChooser(options);
   const areas = new Map<PlannedArea | null, { key: number; agent_key: number }>();
   for (const area of plan.areas) {
@@ -52,12 +62,14 @@ export async function savePlan(
     );
   }
   const first_period = options.first_period ?? periodOf(dayIn(scope.timeZone, now));
-  const customers = plan.ready.map((row): NewCustomer => {
+  // Ids in rising order fill their index from one end, which is much faster than at random.
+  const ids = plan.ready.map(() => randomUUID()).sort();
+  const customers = plan.ready.map((row, index): NewCustomer => {
     const { name, phone, address, id_number, box_number, portal_username, status } = row.entry;
     const balance = settled(row.entry.old_balance);
     const area = settled(areas.get(row.area));
     return {
-      id: randomUUID(),
+      id: settled(ids[index]),
       name,
       phone,
       address,

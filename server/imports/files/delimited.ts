@@ -1,12 +1,19 @@
 import Papa from 'papaparse';
 import { headingScore } from '../register/headings';
 import { FileRefusal } from './refusal';
-import { cleanText, loadedSheet, RowCollector, TOP_ROWS, type Sheet } from './sheet';
+import {
+  checkRowNumber,
+  cleanText,
+  loadedSheet,
+  RowCollector,
+  TOP_ROWS,
+  type Sheet,
+} from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const TOP_CHARACTERS = 64 * 1024;
-const MAX_LINE = 1024 * 1024;
+const MAX_ROW_CHARACTERS = 256 * 1024;
 // Exporters write ="00123" to keep the zeros, and people type a space before an opening quote.
 const LEFTOVER_QUOTES = /^(?:=| +)"([^"]*)" *$/;
 
@@ -29,42 +36,49 @@ function separatorOf(text: string): string {
   return SEPARATORS[merits.indexOf(Math.max(...merits))] ?? ',';
 }
 
-/** The parser holds a line's cells all at once, before any limit on columns could stop it. */
-function checkLineLengths(text: string): void {
-  for (let start = 0; start + MAX_LINE < text.length;) {
-    const lastBreak = text.lastIndexOf('\n', start + MAX_LINE);
-    if (lastBreak < start) {
-      throw new FileRefusal('tooMuchInside');
-    }
-    start = lastBreak + 1;
+/** Counts first, because replacing millions of matches at once takes more memory than a thread has. */
+function withPlainLineEnds(text: string): string {
+  let count = 0;
+  for (let at = text.indexOf('\r'); at >= 0; at = text.indexOf('\r', at + 1)) {
+    checkRowNumber(++count);
   }
+  return text.replace(/\r?\r\n|\r/g, '\n');
 }
 
 export function readDelimited(content: string): Sheet {
-  const lines = content.replace(/\r+\n?/g, breaks =>
-    breaks.endsWith('\n') ? '\n' : '\n'.repeat(breaks.length),
-  );
+  const lines = withPlainLineEnds(content);
   // Excel hides its "sep=" line, so that line has no row number.
-  const declared = SEPARATOR_LINE.exec(lines);
+  const declared = SEPARATOR_LINE.exec(lines.slice(0, TOP_CHARACTERS));
   const text = lines.slice(declared?.[0].length ?? 0);
-  checkLineLengths(text);
   const separator = declared?.[1] ?? separatorOf(text);
   const collector = new RowCollector();
   let number = 0;
-  Papa.parse<string[]>(text, {
+  // Papa takes a string in chunks too, though its types offer that only for files.
+  const config: Papa.ParseConfig<string[]> &
+    Pick<Papa.ParseLocalConfig<string[]>, 'chunk' | 'chunkSize'> = {
     delimiter: separator,
     newline: '\n',
-    fastMode: false,
-    step: ({ data, errors }) => {
-      number += 1;
-      if (errors.some(error => error.type === 'Quotes')) {
-        throw new FileRefusal('openQuote', { row: String(number) });
+    chunkSize: MAX_ROW_CHARACTERS,
+    chunk: ({ data, errors, meta }) => {
+      // A chunk's unfinished last row is parsed again with the next, so its errors do not count yet.
+      const misquoted = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+      if (misquoted) {
+        throw new FileRefusal('openQuote', { row: String(number + (misquoted.row ?? 0) + 1) });
       }
-      collector.add({
-        number,
-        cells: data.map(cell => cleanText(cell.replace(LEFTOVER_QUOTES, '$1'))),
-      });
+      if (data.length === 0 && meta.cursor < text.length) {
+        const isQuoted = text.slice(meta.cursor, meta.cursor + TOP_CHARACTERS).includes('"');
+        throw isQuoted
+          ? new FileRefusal('openQuote', { row: String(number + 1) })
+          : new FileRefusal('tooMuchInside');
+      }
+      for (const cells of data) {
+        collector.add({
+          number: ++number,
+          cells: cells.map(cell => cleanText(cell.replace(LEFTOVER_QUOTES, '$1'))),
+        });
+      }
     },
-  });
+  };
+  Papa.parse(text, config);
   return loadedSheet(collector.rows, separator);
 }

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { FileRefusal } from './refusal';
 import {
+  checkedLength,
   cleanText,
   loadedSheet,
   putCell,
@@ -11,6 +12,9 @@ import {
 } from './sheet';
 
 const MAX_DEPTH = 200;
+const SLICE = 64 * 1024;
+// Leaves room for a logo written into the page.
+const MAX_BETWEEN_TAGS = 2 * 1024 * 1024;
 const UNSEEN = new Set(['script', 'style']);
 const LINE_BREAKING = new Set(['br', 'p', 'div']);
 
@@ -27,6 +31,7 @@ function spanOf(attribute: string | undefined): number {
 /** Stacks the rows of every table, as a spreadsheet does when it opens the page. */
 class TableReader {
   readonly collector = new RowCollector();
+  sinceTag = 0;
   private row: Row | null = null;
   private cell: OpenCell | null = null;
   private rowCount = 0;
@@ -36,6 +41,7 @@ class TableReader {
   private hanging = new Map<number, { text: string; lastRow: number }>();
 
   onopentag(tag: string, attributes: Record<string, string>): void {
+    this.sinceTag = 0;
     if (++this.depth > MAX_DEPTH) {
       throw new FileRefusal('damaged');
     }
@@ -59,7 +65,7 @@ class TableReader {
 
   ontext(text: string): void {
     if (this.cell && !this.unseen) {
-      this.cell.text += text.replace(/[ \t\r\n]+/g, ' ');
+      this.cell.text = checkedLength(this.cell.text + text.replace(/[ \t\r\n]+/g, ' '));
     }
   }
 
@@ -107,7 +113,9 @@ class TableReader {
   private endCell(): void {
     if (this.cell && this.row) {
       const { column, rowSpan } = this.cell;
-      const text = cleanText(this.cell.text).replace(/\s*\n\s*/g, '\n');
+      const text = cleanText(checkedLength(this.cell.text)).replace(/\s+/g, gap =>
+        gap.includes('\n') ? '\n' : ' ',
+      );
       putCell(this.row, column, text);
       if (rowSpan > 1) {
         this.hanging.set(column, { text, lastRow: this.row.number + rowSpan - 1 });
@@ -119,7 +127,16 @@ class TableReader {
 
 export function readHtmlTable(html: string): Sheet {
   const reader = new TableReader();
-  new Parser(reader).end(html);
+  const parser = new Parser(reader);
+  for (let start = 0; start < html.length; start += SLICE) {
+    // The parser keeps all of an unfinished tag, however many attributes it has.
+    reader.sinceTag += SLICE;
+    if (reader.sinceTag > MAX_BETWEEN_TAGS) {
+      throw new FileRefusal('tooMuchInside');
+    }
+    parser.write(html.slice(start, start + SLICE));
+  }
+  parser.end();
   if (reader.collector.rows.length === 0) {
     throw new FileRefusal('notRegister');
   }

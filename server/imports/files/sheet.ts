@@ -27,6 +27,7 @@ export interface Sheet {
 export const TOP_ROWS = 50;
 export const MAX_COLUMNS = 1000;
 const MAX_CELLS = 4_000_000;
+const MAX_CELL_CHARACTERS = 100_000;
 const LAST_SPREADSHEET_ROW = 1_048_576;
 // Joiners stay, because they change how Indic letters are drawn.
 // eslint-disable-next-line no-control-regex
@@ -54,7 +55,21 @@ export function isFilled(cell: Cell | undefined): boolean {
   return cell !== undefined && cell !== '';
 }
 
-export function checkWidth(columns: number): void {
+export function checkRowNumber(number: number): void {
+  if (number > LAST_SPREADSHEET_ROW) {
+    throw overLimit('tooManyRows', MAX_IMPORT_ROWS);
+  }
+}
+
+/** Comes before any replacing in a cell, whose cost grows with the matches. */
+export function checkedLength(text: string): string {
+  if (text.length > MAX_CELL_CHARACTERS) {
+    throw new FileRefusal('tooMuchInside');
+  }
+  return text;
+}
+
+function checkWidth(columns: number): void {
   if (columns > MAX_COLUMNS) {
     throw overLimit('tooManyColumns', MAX_COLUMNS);
   }
@@ -66,10 +81,12 @@ export class RowCollector {
   private cellCount = 0;
 
   add(row: Row): void {
-    if (row.number > LAST_SPREADSHEET_ROW || this.rows.length > MAX_IMPORT_ROWS + TOP_ROWS) {
+    checkRowNumber(row.number);
+    if (this.rows.length > MAX_IMPORT_ROWS + TOP_ROWS) {
       throw overLimit('tooManyRows', MAX_IMPORT_ROWS);
     }
     if (!row.cells.some(isFilled)) {
+      this.spend(row.merged?.length ?? 0);
       return;
     }
     checkWidth(row.cells.length);

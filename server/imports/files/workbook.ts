@@ -1,4 +1,4 @@
-// The ready-made workbook readers hold every sheet in memory and read error cells as blank, which
+// read-excel-file unpacks every sheet into memory and reads error cells as blank, which
 // would turn a broken balance into 0. So this walks the format itself, on yauzl and saxes.
 import { posix } from 'node:path';
 import { readNumberFormats } from './numberFormats';

@@ -6,6 +6,7 @@ import { FileRefusal } from './refusal';
 const MEGABYTE = 1024 * 1024;
 /** What one import may unpack. Sheets that are not read count only with their first rows. */
 const MAX_UNPACKED = 150 * MEGABYTE;
+const MAX_CHARACTERS = 40_000_000;
 const MAX_PARTS = 2000;
 const MAX_DEPTH = 64;
 const MAX_BETWEEN_TAGS = MEGABYTE;
@@ -28,6 +29,7 @@ function localName(name: string): string {
 /** The XML files inside a workbook, streamed so that none is ever held whole. */
 export class WorkbookParts {
   private unpacked = 0;
+  private characters = 0;
 
   private constructor(
     private readonly zip: ZipFile,
@@ -73,15 +75,23 @@ export class WorkbookParts {
       depth -= 1;
       reader.close?.(localName(tag.name));
     });
-    parser.on('text', text => reader.text?.(text));
-    parser.on('cdata', text => reader.text?.(text));
+    const onText = (text: string): void => {
+      this.characters += text.length;
+      reader.text?.(text);
+    };
+    parser.on('text', onText);
+    parser.on('cdata', onText);
 
     const decoder = new TextDecoder();
     let checksum = 0;
     for await (const chunk of await this.zip.openReadStreamPromise(entry)) {
       const bytes = chunk as Buffer;
       this.unpacked += bytes.length;
-      if (this.unpacked > MAX_UNPACKED || sinceTag > MAX_BETWEEN_TAGS) {
+      if (
+        this.unpacked > MAX_UNPACKED ||
+        this.characters > MAX_CHARACTERS ||
+        sinceTag > MAX_BETWEEN_TAGS
+      ) {
         throw new FileRefusal('tooMuchInside');
       }
       sinceTag += bytes.length;

@@ -1,6 +1,7 @@
 import { numberCell, type NumberFormat } from './numberFormats';
 import { FileRefusal } from './refusal';
 import {
+  checkedLength,
   cleanText,
   isFilled,
   putCell,
@@ -18,6 +19,7 @@ export interface Workbook {
   countsFrom1904: boolean;
 }
 
+const MAX_SHARED_STRINGS = 1_500_000;
 const RANGE = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/;
 
 function columnOf(address: string): number {
@@ -44,7 +46,7 @@ class ValueReader {
 
   text(text: string): void {
     if (this.inValue) {
-      this.value += text;
+      this.value = checkedLength(this.value + text);
     }
   }
 
@@ -61,9 +63,12 @@ class ValueReader {
 }
 
 function storedText(stored: string): string {
-  const text = stored.replace(/_x([\da-f]{4})_/gi, (_, hex: string) =>
-    String.fromCharCode(Number.parseInt(hex, 16)),
-  );
+  // A copy, because a slice would keep the parser's whole chunk of XML alive.
+  const text = Buffer.from(stored)
+    .toString()
+    .replace(/_x([\da-f]{4})_/gi, (_, hex: string) =>
+      String.fromCharCode(Number.parseInt(hex, 16)),
+    );
   return cleanText(text.replace(/\r\n?/g, '\n'));
 }
 
@@ -76,7 +81,9 @@ export async function readSharedStrings(parts: WorkbookParts, path: string): Pro
     close(tag) {
       value.close(tag);
       if (tag === 'si') {
-        strings.push(storedText(value.take() ?? ''));
+        if (strings.push(storedText(value.take() ?? '')) > MAX_SHARED_STRINGS) {
+          throw new FileRefusal('tooMuchInside');
+        }
       }
     },
   });

@@ -1,5 +1,11 @@
 import { asciiDigits } from '../../../src/lib/domain/digits';
-import { hundredths, MAX_MONEY, negate, type Money } from '../../../src/lib/domain/money';
+import {
+  hundredths,
+  MAX_MONEY,
+  negate,
+  parseAmount,
+  type Money,
+} from '../../../src/lib/domain/money';
 import {
   isAmbiguousAmount,
   readWithMark,
@@ -11,7 +17,8 @@ import type { Evidence } from './convention';
 import { wordKey, wordList } from './words';
 
 const MAX_AMOUNT_TEXT = 50;
-const PLAIN = /^\d{1,8}(\.\d\d?)?$/;
+// Most cells, which need none of the slower reading below.
+const PLAIN = /^-?\d{1,8}(\.\d\d?)?$/;
 // One run of digits and marks, with whatever stands before and after it.
 const PARTS = /^(\D*?)((?:(?<![\p{L}\p{M}/])[.,])?\d(?:[\d.,\s'’\u066b\u066c]*\d)?)(\D*)$/u;
 const NO_CENTS = /(\/[-=]?|[.,]-{1,2})\s*(?=\)?$)/;
@@ -80,7 +87,11 @@ export function weighAmount(
   if (typeof cell !== 'string' || !/[.,]/.test(cell)) {
     return;
   }
-  const digits = PLAIN.test(cell) ? cell : written(cell)?.digits;
+  if (PLAIN.test(cell)) {
+    evidence.proves('.', row, cell);
+    return;
+  }
+  const digits = written(cell)?.digits;
   if (digits === undefined || /^\d{1,3},\d{3}$/.test(digits)) {
     return;
   }
@@ -136,8 +147,8 @@ export function readAmount(cell: Cell, style: AmountStyle): Money | null | CellP
   let money: Money | null | CellProblem;
   if (typeof cell === 'number') {
     money = wholeHundredths(cell) ?? problemWith('amountDecimals', text);
-  } else if (style.mark === '.' && PLAIN.test(text)) {
-    money = readWithMark(text, '.');
+  } else if (PLAIN.test(text) && (style.mark === '.' || !text.includes('.'))) {
+    money = parseAmount(text);
   } else {
     money = typeof cell === 'string' ? readText(cell, style) : problemWith('amount', text);
   }

@@ -49,6 +49,9 @@ export const HEADINGS: Record<ImportField, string> = {
     उपयोगकर्ता नाम, usuario, nombre usuario`,
 };
 
+/** Such a column is joined to the name. */
+export const SURNAMES = 'last name, surname, family name, उपनाम, apellido, apellidos';
+
 /** Words that name whose column it is, or join other words. */
 export const FILLER_WORDS = `customer, customers, cust, subscriber, client, consumer, of, the, s, in, rs, inr, ग्राहक,
   उपभोक्ता, का, की, के, रु, cliente, abonado, de, del`;

@@ -1,8 +1,15 @@
 import { fold } from '../../../src/lib/domain/search';
 import { IMPORT_FIELDS, type ImportField } from '../../../src/lib/domain/types/imports';
 import type { Cell } from '../files/sheet';
-import { FILLER_WORDS, HEADINGS, NUMBER_WORDS, TELLING_WORDS, UNLESS } from './headingWords';
-import { wordList, wordsOf } from './words';
+import {
+  FILLER_WORDS,
+  HEADINGS,
+  NUMBER_WORDS,
+  SURNAMES,
+  TELLING_WORDS,
+  UNLESS,
+} from './headingWords';
+import { wordKey, wordList, wordsOf } from './words';
 
 /** The column that each field is read from. */
 export type ColumnIndexes = Partial<Record<ImportField, number>>;
@@ -20,6 +27,7 @@ const SHORTEST_MISSPELLING = 7;
 
 const fillers = new Set(wordList(FILLER_WORDS));
 const numberWords = new Set(wordList(NUMBER_WORDS));
+const surnames = new Set(wordList(SURNAMES));
 const unless = new Set(wordList(UNLESS));
 const known = new Map<string, Guess>();
 const telling = new Map<string, Guess>();
@@ -97,6 +105,12 @@ export function guessColumns(headings: readonly Cell[]): ColumnIndexes {
 /** How many fields the cells would name if they were the headings. */
 export function headingScore(cells: readonly Cell[]): number {
   return Object.keys(guessColumns(cells)).length;
+}
+
+/** The column that completes the name, or -1. */
+export function surnameColumn(headings: readonly string[], columns: ColumnIndexes): number {
+  const column = headings.findIndex(heading => surnames.has(wordKey(heading)));
+  return Object.values(columns).includes(column) ? -1 : column;
 }
 
 export function namesCustomers(columns: ColumnIndexes): boolean {

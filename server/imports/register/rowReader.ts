@@ -12,7 +12,7 @@ import { readAmount, weighAmount, type AmountStyle } from './amounts';
 import { CellProblem, problemWith } from './cellProblem';
 import { Evidence, type Convention } from './convention';
 import { DateReader } from './dates';
-import type { ColumnIndexes } from './headings';
+import { surnameColumn, type ColumnIndexes } from './headings';
 import type { Conventions } from './problemHeading';
 import { statusReader } from './statuses';
 import { restoreSwappedDates } from './swappedDates';
@@ -54,7 +54,8 @@ const NOTHING = /^(?:\p{Sc}|rs\.?)? *[-\u2013\u2014]+$|^(nil|none|शून्�
 const UNKNOWN = /^(n\/?a|n\.a\.?|null|nan|s\/n)$/i;
 const TOTALS = new Set(
   wordList(
-    'total, totals, grand total, sub total, sum, कुल, योग, कुल योग, totales, total general, suma',
+    `total, totals, grand total, sub total, page total, total customers, total due, total balance,
+    कुल, योग, कुल योग, totales, total general`,
   ),
 );
 
@@ -108,6 +109,7 @@ function isTotalLabel(cell: Cell): boolean {
 export class RowReader {
   readonly dateOrder: Convention<DateOrder>;
   readonly decimalMark: Convention<DecimalMark>;
+  private readonly surnameColumn: number;
   private readonly readers: [ImportField, (cell: Cell) => unknown][];
 
   constructor(
@@ -115,6 +117,7 @@ export class RowReader {
     private readonly columns: ColumnIndexes,
     context: ReadingContext,
   ) {
+    this.surnameColumn = surnameColumn(table.headings, columns);
     const dates = new DateReader(context.today, context.timeZone);
     const orders = new Evidence<DateOrder>();
     const marks = new Evidence<DecimalMark>();
@@ -132,6 +135,13 @@ export class RowReader {
       mark: this.decimalMark.isOpen ? null : (this.decimalMark.choice ?? '.'),
       isAnswered: context.decimal_mark !== undefined,
     };
+    // A register has few different amounts, and many rows.
+    const amounts = new Map<Cell, ReturnType<typeof readAmount>>();
+    const amountOf = (cell: Cell): ReturnType<typeof readAmount> => {
+      const amount = amounts.get(cell) ?? readAmount(cell, style);
+      amounts.set(cell, amount);
+      return amount;
+    };
     const statusOf = statusReader(table.headings[columns.status ?? -1] ?? '');
     const readers: { [F in ImportField]: (cell: Cell) => Entry[F] | CellProblem } = {
       box_number: cell => identifier(cell) || new CellProblem('noBox'),
@@ -142,12 +152,12 @@ export class RowReader {
       area: oneLine,
       package: oneLine,
       monthly_price: cell => {
-        const price = isBlank(cell) ? undefined : readAmount(cell, style);
+        const price = isBlank(cell) ? undefined : amountOf(cell);
         return typeof price === 'number' && price < 0
           ? problemWith('negativePrice', cellText(cell))
           : price;
       },
-      old_balance: cell => (isNothing(cell) ? ZERO : readAmount(cell, style)),
+      old_balance: cell => (isNothing(cell) ? ZERO : amountOf(cell)),
       registration_date: cell =>
         isBlank(cell) ? context.today : dates.read(cell, this.dateOrder.choice),
       status: cell =>
@@ -181,7 +191,7 @@ export class RowReader {
     }
     const entry: Partial<Record<ImportField, unknown>> = {};
     for (const [field, read] of this.readers) {
-      const cell = this.cell(row, field);
+      const cell = field === 'name' ? this.fullName(row) : this.cell(row, field);
       const value = this.problemOfCell(cell) ?? read(cell);
       if (value instanceof CellProblem) {
         return { field, problem: value };
@@ -189,6 +199,17 @@ export class RowReader {
       entry[field] = value;
     }
     return entry as Entry;
+  }
+
+  private fullName(row: Row): Cell {
+    const name = this.cell(row, 'name');
+    const surname = row.cells[this.surnameColumn] ?? '';
+    const isMissing =
+      typeof name === 'string' &&
+      typeof surname === 'string' &&
+      !isBlank(surname) &&
+      !` ${name}`.endsWith(` ${surname}`);
+    return isMissing ? `${name} ${surname}`.trim() : name;
   }
 
   private problemOfWholeRow(row: Row): CellProblem | null {

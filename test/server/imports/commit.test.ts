@@ -133,8 +133,8 @@ test('a month that the balances cover is not billed again, and the preview says 
 });
 
 test('imports of one file at once, on two server processes, create each customer once', async () => {
-  const { PORT: _, ...storage } = server().environment;
-  const other = await startServer(storage);
+  const { DATA_DIR, DATABASE_URL } = server().environment;
+  const other = await startServer({ DATA_DIR, DATABASE_URL });
   try {
     const owner = await openCompany(other);
     // The other server's clock is the real one, so its company is used on both.
@@ -177,6 +177,14 @@ test('a failure at the last row saves nothing', async () => {
     await run('drop index one_twin');
     await database.close();
   }
+});
+
+test('a column that would make thousands of areas is refused', async () => {
+  const { admin, ravi } = await openCompany(server());
+  const options = { commit: true, agent_id: ravi.id, columns: { name: 'Name', area: 'Name' } };
+  expect(await admin.outcome('POST', IMPORT, formOf(manyCustomers(5000), options))).toBe(
+    '422 INVALID columns',
+  );
 });
 
 test('wrong options name themselves', async () => {

@@ -174,6 +174,20 @@ describe('rows', () => {
     expect([answer.due_total, causes(answer)]).toEqual(['30.00', [[4, 'box_number', 'totalRow']]]);
   });
 
+  test('a surname column is joined to the name', async () => {
+    const file = csv(
+      ['Nombre', 'Apellidos', 'Caja'],
+      ['José', 'Peña', 1],
+      ['Suma', '', 2],
+      ['Ana Ruiz', 'Ruiz', 3],
+    );
+    expect((await preview(file)).sample.map(row => row.name)).toEqual([
+      'José Peña',
+      'Suma',
+      'Ana Ruiz',
+    ]);
+  });
+
   test('a cell with line breaks counts as one row', async () => {
     expect(causes(await preview('Name,Box,Address\nAsha,1,"a\nb"\n\n,2,\n'))).toEqual([
       [4, 'name', 'noName'],

@@ -60,6 +60,9 @@ test.each<[string, string, () => string | Buffer]>([
     'tooManyColumns',
     () => workbook({ List: [...LIST, [{ xml: 'r="XFD3"><v>1</v>' }]] }),
   ],
+  ['millions of old Mac line ends', 'tooManyRows', () => 'a\r'.repeat(9_000_000)],
+  ['an open quote in a large file', 'openQuote', () => rowsOf(90_000).replace('A,7\n', '"A,7\n')],
+  ['one endless tag', 'tooMuchInside', () => `<table><tr><td ${'a '.repeat(2_000_000)}>`],
   ['one endless line', 'tooMuchInside', () => ','.repeat(5_000_000)],
   [
     'one endless cell',
@@ -85,6 +88,14 @@ test('the last allowed row is read, and the list of problems is cut off', async 
   expect([answer.ready, answer.problem_count, answer.problems.length]).toEqual([
     90_000, 10_000, 1000,
   ]);
+});
+
+test('quoted cells survive wherever the parser cuts a large file', async () => {
+  const rows = Array.from({ length: 60_000 }, (_, index) => `"A ""${index}""\nB" ,"${index}"\n`);
+  expect(await preview(`Name,Box\n${rows.join('')}`)).toMatchObject({
+    ready: 60_000,
+    problem_count: 0,
+  });
 });
 
 test.each(['own-ledger.xlsx', 'typed-by-hand.csv', 'provider-report.xls'])(
