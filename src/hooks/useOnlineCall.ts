@@ -34,7 +34,8 @@ export function useOnlineCall({ rereads = false } = {}): OnlineCall {
     try {
       // Waiting writes go first: the action may be about one of them.
       await workspace.sender.wake();
-      onDone?.(await request(workspace.client));
+      const answer = await request(workspace.client);
+      onDone?.(answer);
     } catch (thrown) {
       toastFailure(failureOf(thrown), () => call(request, onDone));
     } finally {
