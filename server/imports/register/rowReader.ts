@@ -49,6 +49,8 @@ export interface ReadingContext extends Conventions {
 const SPREADSHEET_ERROR =
   /^#(#+|[¡¿]?(N\/[AD]|REF|VALUE|VALOR|DIV\/0|NAME|NOMBRE|NUM|NULL|SPILL|CALC|ERROR)[!?]?)$/;
 const SCIENTIFIC = /^\d+([.,]\d+E\+?|E\+)\d+$/i;
+// Programs that hold the column as numbers write "9876500001.0" or "9,876,500,001".
+const WRITTEN_AS_QUANTITY = /^[1-9](\d{6,14}|\d{0,2}(,\d{2,3}){2,5},\d{3})(\.00?)?$/;
 const NOTHING = /^(?:\p{Sc}|rs\.?)? *[-\u2013\u2014]+$|^(nil|none|शून्य)$/iu;
 // A balance of "n/a" is unknown, which is not the same as none.
 const UNKNOWN = /^(n\/?a|n\.a\.?|null|nan|s\/n)$/i;
@@ -80,6 +82,9 @@ function identifier(cell: Cell): string | CellProblem {
   if (SCIENTIFIC.test(text)) {
     return problemWith('damagedNumber', text);
   }
+  if (WRITTEN_AS_QUANTITY.test(text)) {
+    return text.replace(/,|\..*/g, '');
+  }
   return isBlank(text) ? '' : plainText(text.replace(/[\t\n]+/g, ' '));
 }
 
@@ -88,9 +93,7 @@ function phoneOf(cell: Cell): string | CellProblem {
   if (text instanceof CellProblem) {
     return text;
   }
-  // Programs that hold the column as numbers write "9876500001.0", and 0 for none.
-  const digits = text.replace(/^(\d+)\.00?$/, '$1');
-  return /^0?$/.test(digits) ? '' : (parsePhone(digits) ?? problemWith('phone', text));
+  return /^(0(\.00?)?)?$/.test(text) ? '' : (parsePhone(text) ?? problemWith('phone', text));
 }
 
 function isNothing(cell: Cell): boolean {

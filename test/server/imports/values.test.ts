@@ -212,6 +212,9 @@ describe('box numbers, phones and text', () => {
     ['="00123"', '00123'],
     ['\u200e00123\u00a0', '00123'],
     ['12E45678', '12E45678'],
+    ['150,012,345,678', '150012345678'],
+    ['150012345678.0', '150012345678'],
+    ['101,102', '101,102'],
   ])('the box %j is %s', async (typed, box) => {
     expect((await preview(csv(['Name', 'Box'], ['Asha', typed]))).sample[0].box_number).toBe(box);
   });
