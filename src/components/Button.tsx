@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     minWidth: size.target,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: size.corner,
     borderWidth: 2,

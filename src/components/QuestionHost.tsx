@@ -62,7 +62,7 @@ export function QuestionHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  aboveKeyboard: { position: 'absolute', top: 0 },
+  aboveKeyboard: { position: 'absolute', top: space.xl },
   content: { paddingHorizontal: space.xl, gap: space.m },
   actions: {
     flexDirection: 'row',

@@ -23,14 +23,13 @@ export function dueBreakdown(
     [paid, '\u2212', 'paid'],
     [-paid, '+', 'earlier'],
   ] as const;
+  const shown = terms.filter(([amount]) => amount > 0);
   return [
     t('breakdown.bill', { amount: format.money(bill) }),
-    ...terms
-      .filter(([amount]) => amount > 0)
-      .map(
-        ([amount, sign, name]) =>
-          `${sign}\u00a0${t(`breakdown.${name}`, { amount: format.money(hundredths(amount)) })}`,
-      ),
-    `=\u00a0${format.balance(balance)}`,
+    ...shown.map(
+      ([amount, sign, name]) =>
+        `${sign}\u00a0${t(`breakdown.${name}`, { amount: format.money(hundredths(amount)) })}`,
+    ),
+    ...(shown.length > 0 ? [`=\u00a0${format.balance(balance)}`] : []),
   ].join(' ');
 }

@@ -15,6 +15,8 @@ import { TextBox, type TextBoxProps } from './TextBox';
 /** True once the form's write has left it. */
 export const FormLock = createContext(false);
 
+const TRACK = { true: colors.cobaltRule, false: colors.outline };
+
 interface FieldProps {
   name: string;
   label: string;
@@ -113,6 +115,7 @@ export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
         disabled={disabled}
         onValueChange={onChange}
         color={colors.cobalt}
+        trackColor={TRACK}
       />
     </View>
   );

@@ -36,7 +36,7 @@ export const en = {
     search: 'Search',
   },
   form: {
-    checkFields: 'Not saved. Check the fields marked in red.',
+    checkFields: 'Check the fields marked in red.',
     discard: 'Discard',
     discardTitle: 'Leave without saving?',
     discardMessage: 'What you typed will be lost.',
@@ -160,6 +160,8 @@ export const en = {
     billed: 'Billed',
     collected: 'Collected',
     total: 'Total customers',
+    connected: 'Connected',
+    disconnected: 'Disconnected',
     todayByAgent: 'Today by agent',
     unbilled_one: '{{count, number}} customer has no bill for {{month}}',
     unbilled_other: '{{count, number}} customers have no bill for {{month}}',
@@ -172,8 +174,8 @@ export const en = {
       area: '3. An area for the agent',
       customer: '4. Your customers',
     },
-    orImport: 'Or import a spreadsheet',
-    orImportHint: 'Brings in customers, areas and packages at once.',
+    orImport: 'Import a spreadsheet',
+    orImportHint: 'Or follow the four steps below.',
   },
   more: { business: 'Business', books: 'Books', account: 'Account' },
   package: {
@@ -429,8 +431,7 @@ export const en = {
     expected: 'Expected',
     counted: 'Cash counted',
     countedHint: 'Count it, then type the sum. Any difference carries forward.',
-    reviewFirst:
-      '{{amount}} more is in review, and is not in the expected sum until you accept it.',
+    reviewFirst: '{{amount}} more is in review. It counts once you accept it.',
     receiveLeaving: 'Receive {{amount}}, leaving {{left}} with {{name}}',
     receiveOver: 'Receive {{amount}}, {{over}} more than expected',
     received: 'Received {{amount}} from {{name}}.',
@@ -639,3 +640,8 @@ export const en = {
   rowCauses: ROW_CAUSES,
   fileCauses: FILE_CAUSES,
 };
+
+type Texts<T> = { [Key in keyof T]: T[Key] extends string ? string : Texts<T[Key]> };
+
+/** Every other language has exactly these keys. */
+export type Translation = Texts<typeof en>;

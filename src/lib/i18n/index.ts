@@ -5,6 +5,8 @@ import 'moment/locale/hi';
 import { initReactI18next } from 'react-i18next';
 import { deviceLocale } from '../device/locale';
 import { en } from './en';
+import { es } from './es';
+import { hi } from './hi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,7 +22,7 @@ export type Language = keyof typeof LANGUAGES;
 moment.locale('en');
 
 i18next.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, hi: { translation: hi }, es: { translation: es } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

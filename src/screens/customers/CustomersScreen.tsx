@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../components/FilterChip';
+import { IconButton } from '../../components/IconButton';
 import { Inline, Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
@@ -11,6 +12,7 @@ import { useAgents, useAreas } from '../../hooks/useRecords';
 import { useSearch } from '../../hooks/useSearch';
 import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/records';
 import { joinFacts, useFormat } from '../../lib/format';
+import { colors } from '../../lib/theme';
 import { AddButton } from '../home/AddButton';
 import type { ScreenProps } from '../navigation/routes';
 import { namedOptions } from '../records/options';
@@ -65,6 +67,16 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
   return (
     <Screen
       title={t('customer.list')}
+      actions={
+        count !== 0 && (
+          <IconButton
+            icon="plus"
+            label={t('add.customer')}
+            color={colors.white}
+            onPress={() => navigation.navigate('CustomerForm')}
+          />
+        )
+      }
       footer={count === 0 && !isFiltered && <AddButton kind="customer" />}
     >
       <Toolbar>

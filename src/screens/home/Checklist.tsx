@@ -20,6 +20,12 @@ export function Checklist(): ReactElement {
   return (
     <>
       <Heading>{t('home.start')}</Heading>
+      <Row
+        icon="file-import-outline"
+        title={t('home.orImport')}
+        details={[t('home.orImportHint')]}
+        onPress={() => navigation.navigate('Import')}
+      />
       {ADD_KINDS.map(kind => (
         <Row
           key={kind}
@@ -30,12 +36,6 @@ export function Checklist(): ReactElement {
           onPress={actions[kind].open}
         />
       ))}
-      <Row
-        icon="file-import-outline"
-        title={t('home.orImport')}
-        details={[t('home.orImportHint')]}
-        onPress={() => navigation.navigate('Import')}
-      />
     </>
   );
 }

@@ -51,7 +51,7 @@ function Figures({ summary, period }: { summary: Summary; period: Period }): Rea
             onPress: () => navigate('Customers'),
           },
           ...(['connected', 'disconnected'] as const).map(status => ({
-            label: t(`state.${status}`),
+            label: t(`home.${status}`),
             value: format.count(customers[status]),
             onPress: () => navigate('Customers', { status }),
           })),
