@@ -4,6 +4,7 @@ import { guardRoutes } from './http/access';
 import { acceptJson, MAX_BODY_BYTES } from './http/bodies';
 import { answerErrors, refuseBadUrl } from './http/errors';
 import { addHeaders } from './http/headers';
+import { stopPromptly } from './http/stopping';
 import { serveWebApp } from './http/webApp';
 import { ROUTES } from './routes';
 import type { Services } from './services';
@@ -22,10 +23,12 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
   });
   await addHeaders(app);
   await app.register(compress, {
-    encodings: ['br', 'gzip'],
+    // Brotli at a speed fit for live answers saves 4% on a round, and needs far more memory.
+    encodings: ['gzip'],
     threshold: 2048,
     globalDecompression: false,
   });
+  stopPromptly(app);
   acceptJson(app);
   answerErrors(app, services.log);
   guardRoutes(app, services);

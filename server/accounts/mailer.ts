@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { CodeDelivery } from '../../src/lib/domain/types/accounts';
-import type { Log } from '../services';
+
 import type { Settings } from '../settings';
 
 // Each well below the 15 seconds after which the app gives up.
@@ -21,11 +21,11 @@ export interface Mailer extends CodeDelivery {
   send(mail: Mail): Promise<void>;
 }
 
-export function createMailer({ smtp }: Settings, log: Log): Mailer {
+export function createMailer({ smtp }: Settings, print: (line: string) => void): Mailer {
   if (!smtp) {
     return {
       delivery: 'console',
-      send: async mail => log(`Mail to ${mail.to}: ${mail.text.split('\n')[0]}`),
+      send: async mail => print(`Mail to ${mail.to}: ${mail.text.split('\n')[0]}`),
     };
   }
   const transport = createTransport({ url: smtp.url, ...TIMEOUTS });

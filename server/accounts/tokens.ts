@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Instant } from '../../src/lib/domain/calendar';
 import type { Role, SignIn } from '../../src/lib/domain/types/accounts';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Scope } from '../scope';
 import { later, type Services } from '../services';
 
@@ -95,9 +96,8 @@ function noteUse({ database, log }: Services, caller: Caller, now: Instant): voi
     .catch((error: Error) => log(`Could not note when a user was last seen: ${error.message}`));
 }
 
-export async function authenticate(services: Services, token: string): Promise<Caller | undefined> {
-  const tokenDigest = digestOf(token);
-  const row = await services.database.read
+const holderOf = prepared((db, { digest }: { digest: string }) =>
+  db
     .selectFrom('tokens as t')
     .innerJoin('users as u', 'u.key', 't.user_key')
     .leftJoin('companies as c', 'c.key', 'u.company_key')
@@ -113,8 +113,12 @@ export async function authenticate(services: Services, token: string): Promise<C
       'a.key as agent_key',
       'a.active',
     ])
-    .where('t.digest', '=', tokenDigest)
-    .executeTakeFirst();
+    .where('t.digest', '=', digest),
+);
+
+export async function authenticate(services: Services, token: string): Promise<Caller | undefined> {
+  const tokenDigest = digestOf(token);
+  const [row] = await holderOf(services.database.read, { digest: tokenDigest });
   const now = services.clock();
   const idle = row ? Date.parse(now) - Date.parse(row.used_at) : Infinity;
   if (!row || idle > MAX_IDLE_MS) {

@@ -10,6 +10,7 @@ import { found, referenced } from '../refusal';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
 
+const NOUN = 'charge or discount';
 const SIDE = { charge: 'debits', discount: 'credits' } as const;
 
 async function findAdjustment(db: Db, scope: Scope, id: string): Promise<Adjustment | undefined> {
@@ -82,16 +83,17 @@ export function voidAdjustment(
   reason: string,
 ): Promise<Adjustment> {
   return database.write(async tx => {
+    const { customer_id } = found(await findAdjustment(tx, scope, id), NOUN);
+    const ledger = found(await lockLedger(tx, scope, customer_id), 'customer');
     const voided = await tx
       .updateTable('adjustments')
       .set(voidingBy(scope, clock(), reason))
       .where(where => where.and({ company_key: scope.companyKey, id, voided: 0 }))
-      .returning(['customer_key', 'kind', 'amount', 'seq'])
+      .returning(['kind', 'amount', 'seq'])
       .executeTakeFirst();
     if (voided) {
-      const ledger = found(await lockLedger(tx, scope, voided.customer_key), 'customer');
       await reverseEntry(tx, ledger, { ...voided, side: SIDE[voided.kind] });
     }
-    return found(await findAdjustment(tx, scope, id), 'charge or discount');
+    return found(await findAdjustment(tx, scope, id), NOUN);
   });
 }

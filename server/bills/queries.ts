@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Period } from '../../src/lib/domain/calendar';
 import { billStanding, type BillState } from '../../src/lib/domain/ledger';
 import { toAmount } from '../../src/lib/domain/money';
@@ -6,6 +6,7 @@ import type { Page } from '../../src/lib/domain/types/http';
 import type { Bill } from '../../src/lib/domain/types/ledger';
 import { balance, chosen, isSearch, keysFound, type CustomerChoice } from '../customers/scoping';
 import type { Db } from '../db/database';
+import { allOf, sumOf } from '../db/expressions';
 import { countRows, pageOf, type Order, type PageRequest } from '../db/paging';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../scope';
@@ -25,25 +26,52 @@ const AS_STORED: Order = [
   { column: 'b.customer_key', type: 'number', direction: 'asc' },
 ];
 
+function liveRuns(scope: Scope, { period, run_id }: BillFilter): RawBuilder<SqlBool> {
+  return allOf([
+    sql`r.company_key = ${scope.companyKey} and r.state != 'cancelled'`,
+    period && sql`r.period = ${period}`,
+    run_id && sql`r.id = ${run_id}`,
+  ]);
+}
+
+function isWholeRuns(
+  scope: Scope,
+  { state, q, area_id, agent_id, customer_id }: BillFilter,
+): boolean {
+  return !(scope.agentKey || state || isSearch(q) || area_id || agent_id || customer_id);
+}
+
+/** A run knows how many bills it has, except while it is being cancelled. */
+async function countInRuns(db: Db, scope: Scope, filter: BillFilter): Promise<number> {
+  const live = sql`case when r.state = 'cancelling' then (select count(*) from bills where run_key = r.key and cancelled = 0) else r.bill_count end`;
+  const runs = db
+    .selectFrom('bill_runs as r')
+    .select(sumOf(live).as('count'))
+    .where(liveRuns(scope, filter));
+  return (await runs.executeTakeFirstOrThrow()).count;
+}
+
 /** The live bills in scope that pass the filter, each with its run and its customer's totals. */
 export function liveBills(
   db: Db,
   scope: Scope,
   filter: BillFilter,
 ): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
-  const { period, state, q, run_id } = filter;
+  const { state, q } = filter;
   let query = db
     .selectFrom('bill_runs as r')
     .innerJoin('bills as b', 'b.run_key', 'r.key')
     .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
-    .where('r.company_key', '=', scope.companyKey)
-    .where('r.state', '!=', 'cancelled')
+    .where(liveRuns(scope, filter))
     .where('b.cancelled', '=', 0)
     .where(chosen(scope, filter));
-  query = period ? query.where('r.period', '=', period) : query;
-  query = run_id ? query.where('r.id', '=', run_id) : query;
   query = state ? query.where(IN_STATE[state]) : query;
   return isSearch(q) ? query.where('b.customer_key', 'in', keysFound(scope, q)) : query;
+}
+
+// A subquery is worked out for the page alone, where PostgreSQL would do a join for the whole run.
+function ofCustomer(column: 'id' | 'name' | 'phone'): RawBuilder<string> {
+  return sql`(select ${sql.ref(column)} from customers where key = b.customer_key)`;
 }
 
 export function listBills(
@@ -53,18 +81,19 @@ export function listBills(
 ): Promise<Page<Bill>> {
   const bills = liveBills(db, scope, request);
   const query = bills
-    .innerJoin('customers as c', 'c.key', 'b.customer_key')
     .select([
       'r.id as run_id',
       'r.period',
       'r.created_at',
       'b.run_key',
+      'b.customer_key',
       'b.amount',
       's.last_run_key',
-      'c.key',
-      'c.id',
-      'c.name',
-      'c.phone',
+    ])
+    .select([
+      ofCustomer('id').as('id'),
+      ofCustomer('name').as('name'),
+      ofCustomer('phone').as('phone'),
     ])
     .select([
       previousBalance.as('previous_balance'),
@@ -75,11 +104,11 @@ export function listBills(
   return pageOf(query, {
     order: AS_STORED,
     request,
-    count: () => countRows(bills),
+    count: () => (isWholeRuns(scope, request) ? countInRuns(db, scope, request) : countRows(bills)),
     present: (row): Bill => {
       const { paid, remaining, state } = billStanding(row.total_due, row.since);
       return {
-        id: billId(row.run_id, row.key),
+        id: billId(row.run_id, row.customer_key),
         company_id: scope.companyId,
         customer_id: row.id,
         run_id: row.run_id,

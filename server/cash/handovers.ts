@@ -82,7 +82,7 @@ export function receiveCash(
         created_at: clock(),
       })
       .execute();
-    await shiftCashHeld(tx, agent.key, negate(amount));
+    await shiftCashHeld(tx, { collectorKey: agent.key, by: negate(amount) });
   };
   return writeRecords(database, scope, tx =>
     createOnce(
@@ -106,7 +106,7 @@ export function voidHandover(
       .returning(['agent_key', 'amount'])
       .executeTakeFirst();
     if (voided) {
-      await shiftCashHeld(tx, voided.agent_key, voided.amount);
+      await shiftCashHeld(tx, { collectorKey: voided.agent_key, by: voided.amount });
     }
     return found(await findHandover(tx, scope, id), 'hand-over');
   });

@@ -4,7 +4,7 @@ import type { Page } from '../../src/lib/domain/types/http';
 import type { Customer, CustomerFilter } from '../../src/lib/domain/types/records';
 import { previousBalance } from '../bills/figures';
 import type { Db } from '../db/database';
-import { keyOf, matches } from '../db/expressions';
+import { allOf, among, keyOf, matches } from '../db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../db/paging';
 import { flag, type Flag } from '../db/tables';
 import type { Scope } from '../scope';
@@ -112,12 +112,11 @@ export async function findCustomer(
 }
 
 function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
-  const conditions = [
+  return allOf([
     chosen(scope, filter),
     filter.status && sql`s.connected = ${flag(filter.status === 'connected')}`,
     filter.state && (filter.state === 'pending' ? sql`${balance} > 0` : sql`${balance} <= 0`),
-  ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+  ]);
 }
 
 export async function listCustomers(
@@ -125,25 +124,31 @@ export async function listCustomers(
   scope: Scope,
   request: CustomerFilter & PageRequest,
 ): Promise<Page<Customer>> {
-  const subscriptions = db.selectFrom('subscriptions as s').where(passing(scope, request));
-  const query = subscriptions
-    .innerJoin('customers as c', 'c.key', 's.customer_key')
+  const { q, status, state, area_id, agent_id } = request;
+  const isFiltered = Boolean(scope.agentKey || status || state || area_id || agent_id);
+  const searched = db
+    .selectFrom('customers as c')
     .select(['c.key', 'c.id'])
     .where('c.company_key', '=', scope.companyKey)
-    .where(matches('c.search_text', request.q));
+    .where(matches('c.search_text', q));
+  const query = searched.$if(isFiltered, all =>
+    all.innerJoin('subscriptions as s', 's.customer_key', 'c.key').where(passing(scope, request)),
+  );
   const page = await pageOf(query, {
     order: byName('c'),
     request,
     present: row => row,
-    count: isSearch(request.q) ? undefined : () => countRows(subscriptions),
+    count: isSearch(q)
+      ? undefined
+      : () => countRows(db.selectFrom('subscriptions as s').where(passing(scope, request))),
   });
-  if (page.items.length === 0) {
-    return { ...page, items: [] };
-  }
   const customers = await loadCustomers(
     db,
     scope,
-    sql`s.customer_key in (${sql.join(page.items.map(row => row.key))})`,
+    among(
+      's.customer_key',
+      page.items.map(row => row.key),
+    ),
   );
   const byId = new Map(customers.map(customer => [customer.id, customer]));
   return { ...page, items: page.items.map(row => byId.get(row.id) as Customer) };

@@ -47,12 +47,13 @@ export function identityColumns(identity: Identity): IdentityColumns {
     box_number: identity.box_number.trim(),
     portal_username: optionalText(identity.portal_username),
   };
+  // Spreads come last in this file: V8 builds an object that starts with one several times slower.
   return {
-    ...searchable,
     id_number: optionalText(identity.id_number) || null,
     unique_box: uniqueKey(identity.box_number),
     sort_name: sortName(identity.name),
     search_text: searchText(searchable),
+    ...searchable,
   };
 }
 
@@ -67,24 +68,22 @@ async function insertSome(
     .insertInto('customers')
     .values(
       customers.map(customer => ({
-        ...identityColumns(customer),
         id: customer.id,
         company_key,
         portal_password: customer.portal_password ?? null,
         status_changed_at: now,
         created_at: now,
+        ...identityColumns(customer),
       })),
     )
     .returning(['id', 'key'])
     .execute();
   const keys = new Map(inserted.map(row => [row.id, row.key]));
-  const owner = (id: string): { company_key: number; customer_key: number } => ({
-    company_key,
-    customer_key: keys.get(id) as number,
-  });
+  const keyOf = (id: string): number => keys.get(id) as number;
 
   const subscriptions = customers.map(customer => ({
-    ...owner(customer.id),
+    company_key,
+    customer_key: keyOf(customer.id),
     area_key: customer.area_key,
     agent_key: customer.agent_key,
     package_key: customer.package_key,
@@ -98,13 +97,16 @@ async function insertSome(
   await tx.insertInto('subscriptions').values(subscriptions).execute();
 
   const discount = {
+    company_key,
     kind: 'discount' as const,
     seq: 1,
     recorded_by_name: scope.userName,
     created_at: now,
   };
   const discounts = customers.flatMap(({ id, opening_discount }) =>
-    opening_discount ? [{ ...owner(id), ...discount, ...opening_discount, id: randomUUID() }] : [],
+    opening_discount
+      ? [{ id: randomUUID(), customer_key: keyOf(id), ...discount, ...opening_discount }]
+      : [],
   );
   if (discounts.length > 0) {
     await tx.insertInto('adjustments').values(discounts).execute();

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Money } from '../../src/lib/domain/money';
 import { searchTerms } from '../../src/lib/domain/search';
 import type { Db } from '../db/database';
-import { keyOf, matches } from '../db/expressions';
+import { allOf, keyOf, matches } from '../db/expressions';
 import type { Scope } from '../scope';
 
 type Link = 'agent_key' | 'area_key' | 'package_key';
@@ -25,13 +25,12 @@ export function inScope({ companyKey, agentKey }: Scope): RawBuilder<SqlBool> {
 
 /** The customers in scope whom the filters choose. */
 export function chosen(scope: Scope, choice: CustomerChoice): RawBuilder<SqlBool> {
-  const conditions = [
+  return allOf([
     inScope(scope),
     choice.area_id && sql`s.area_key = ${keyOf('areas', scope, choice.area_id)}`,
     choice.agent_id && sql`s.agent_key = ${keyOf('agents', scope, choice.agent_id)}`,
     choice.customer_id && sql`s.customer_key = ${keyOf('customers', scope, choice.customer_id)}`,
-  ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+  ]);
 }
 
 export function isSearch(query: string | undefined): query is string {

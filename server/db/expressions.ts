@@ -21,7 +21,11 @@ export function sumOf(
 }
 
 /** The key of the company's record with this id. Any other id gives null, which matches nothing. */
-export function keyOf(table: RecordTable, scope: Scope, id: string): RawBuilder<number> {
+export function keyOf(
+  table: RecordTable,
+  scope: Pick<Scope, 'companyKey'>,
+  id: string,
+): RawBuilder<number> {
   return sql`(select key from ${sql.table(table)} where company_key = ${scope.companyKey} and id = ${id})`;
 }
 
@@ -31,5 +35,27 @@ export function matches(column: string, query: string | undefined): RawBuilder<S
     const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
     return sql`${sql.ref(column)} like ${pattern} escape '\\'`;
   });
-  return tests.length > 0 ? sql`(${sql.join(tests, sql` or `)})` : sql`true`;
+  return tests.length > 0 ? anyOf(tests) : sql`true`;
+}
+
+type Part = RawBuilder<unknown> | '' | false | null | undefined;
+
+function joined(parts: Part[], separator: 'and' | 'or'): RawBuilder<SqlBool> {
+  const given = parts.filter(Boolean);
+  return given.length > 0
+    ? sql`(${sql.join(given, sql.raw(` ${separator} `))})`
+    : sql.lit(separator === 'and');
+}
+
+/** Blank and false parts are left out. */
+export function allOf(parts: Part[]): RawBuilder<SqlBool> {
+  return joined(parts, 'and');
+}
+
+export function anyOf(parts: Part[]): RawBuilder<SqlBool> {
+  return joined(parts, 'or');
+}
+
+export function among(column: string, keys: number[]): RawBuilder<SqlBool> {
+  return keys.length > 0 ? sql`${sql.ref(column)} in (${sql.join(keys)})` : sql`false`;
 }

@@ -33,6 +33,10 @@ export async function openSqlite(file: string): Promise<Database> {
   writer.pragma('journal_size_limit = 67108864');
   const reader = new Sqlite(file);
   reader.pragma('query_only = ON');
+  // The system's file cache does the rest, and each commit empties the reader's anyway.
+  for (const connection of [reader, writer]) {
+    connection.pragma('cache_size = -4096');
+  }
 
   const read = kyselyOver(reader);
   const commits = new GroupCommit(writer, kyselyOver(writer));

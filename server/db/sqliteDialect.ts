@@ -9,9 +9,8 @@ import {
 import type { Db } from './database';
 import type { Tables } from './tables';
 
-const MAX_STATEMENTS = 400;
-// Longer ones are bulk inserts, which are large and seldom come twice.
-const MAX_CACHED_LENGTH = 6000;
+// A statement's memory follows the length of its text.
+const MAX_CACHED_LENGTH = 200_000;
 
 /** Leaves out row locks: a write transaction already holds the whole database. */
 class LocklessCompiler extends SqliteQueryCompiler {
@@ -31,14 +30,19 @@ class LocklessDialect extends SqliteDialect {
 /** Kysely over one connection, preparing each statement once. */
 export function kyselyOver(connection: Sqlite.Database): Db {
   const statements = new Map<string, Sqlite.Statement>();
+  let cachedLength = 0;
   const prepare = (text: string): Sqlite.Statement => {
-    const statement = statements.get(text) ?? connection.prepare(text);
-    if (statements.size >= MAX_STATEMENTS) {
+    const cached = statements.get(text);
+    if (cached) {
+      return cached;
+    }
+    if (cachedLength > MAX_CACHED_LENGTH) {
       statements.clear();
+      cachedLength = 0;
     }
-    if (text.length <= MAX_CACHED_LENGTH) {
-      statements.set(text, statement);
-    }
+    const statement = connection.prepare(text);
+    statements.set(text, statement);
+    cachedLength += text.length;
     return statement;
   };
   const database = {

@@ -28,16 +28,4 @@ export async function addHeaders(app: FastifyInstance): Promise<void> {
     reply.header('cache-control', 'no-store');
     done();
   });
-
-  // A kept-alive connection would hold a stopping server open long after its last answer.
-  let stopping = false;
-  app.addHook('preClose', async () => {
-    stopping = true;
-  });
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    if (stopping) {
-      reply.header('connection', 'close');
-    }
-    done();
-  });
 }

@@ -1,10 +1,11 @@
 // The only code, beside bill runs, that moves a customer's running totals.
-import { sql, type RawBuilder, type Selectable, type SqlBool, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Instant } from '../../src/lib/domain/calendar';
 import { add, subtract, type Money } from '../../src/lib/domain/money';
 import type { Voiding } from '../../src/lib/domain/types/ledger';
 import type { Db } from '../db/database';
 import { keyOf } from '../db/expressions';
+import { prepared } from '../db/prepared';
 import { optionalText } from '../db/records';
 import type { SubscriptionsTable } from '../db/tables';
 import type { Scope } from '../scope';
@@ -39,47 +40,41 @@ export function voidingBy(
   };
 }
 
-/** Takes the lock of any customer of the company, by id or key. The caller checks the agent. */
-export function lockLedger(
-  tx: Db,
-  scope: Scope,
-  customer: string | number,
-): Promise<Ledger | undefined> {
-  return tx
+const lockRow = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>
+  db
     .selectFrom('subscriptions')
     .selectAll()
-    .where('company_key', '=', scope.companyKey)
-    .where(
-      'customer_key',
-      '=',
-      typeof customer === 'number' ? customer : keyOf('customers', scope, customer),
-    )
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+    .where('company_key', '=', companyKey)
+    .where('customer_key', '=', keyOf('customers', { companyKey }, id))
+    .forNoKeyUpdate(),
+);
 
-export async function updateLedger(
+/** Takes the lock of any customer of the company. The caller checks the agent. */
+export async function lockLedger(
   tx: Db,
-  ledger: Ledger,
-  change: Updateable<SubscriptionsTable>,
-): Promise<void> {
-  await tx
-    .updateTable('subscriptions')
-    .set(change)
-    .where('company_key', '=', ledger.company_key)
-    .where('customer_key', '=', ledger.customer_key)
-    .execute();
+  { companyKey }: Scope,
+  customerId: string,
+): Promise<Ledger | undefined> {
+  return (await lockRow(tx, { companyKey, id: customerId }))[0];
 }
 
-/** Counts a new entry in the totals, and answers its place in the ledger. */
+const saveTotals = prepared((db, ledger: Ledger) => {
+  const { old_balance, debits, credits, last_seq, payment_count, last_paid_at } = ledger;
+  return db
+    .updateTable('subscriptions')
+    .set({ old_balance, debits, credits, last_seq, payment_count, last_paid_at })
+    .where('company_key', '=', ledger.company_key)
+    .where('customer_key', '=', ledger.customer_key);
+});
+
+/** Counts a new entry in the totals and saves them. Answers its place in the ledger. */
 export async function postEntry(
   tx: Db,
   ledger: Ledger,
   { side, amount }: Movement,
-  also: Updateable<SubscriptionsTable> = {},
 ): Promise<number> {
   const last_seq = ledger.last_seq + 1;
-  await updateLedger(tx, ledger, { ...also, [side]: add(ledger[side], amount), last_seq });
+  await saveTotals(tx, { ...ledger, [side]: add(ledger[side], amount), last_seq });
   return last_seq;
 }
 
@@ -90,7 +85,7 @@ export async function reverseEntry(
   { side, amount, seq }: Movement & { seq: number },
 ): Promise<void> {
   const before = `${side}_before` as const;
-  await updateLedger(tx, ledger, { [side]: subtract(ledger[side], amount) });
+  await saveTotals(tx, { ...ledger, [side]: subtract(ledger[side], amount) });
   await tx
     .updateTable('bills')
     .set(before, sql<Money>`${sql.ref(before)} - ${amount}`)
@@ -106,7 +101,7 @@ export async function setOldBalance(
   by: { edited_by_name: string; edited_at: Instant },
 ): Promise<void> {
   if (amount !== ledger.old_balance) {
-    await updateLedger(tx, ledger, { old_balance: amount });
+    await saveTotals(tx, { ...ledger, old_balance: amount });
     await tx
       .insertInto('opening_edits')
       .values({

@@ -180,13 +180,13 @@ export function initial(kind: DatabaseKind): string[] {
       bill_run_key ${int},
       paid_at ${text} not null,
       ${voidable},
-      unique (id, company_key),
-      unique (customer_key, seq)
+      unique (id, company_key)
     )`,
     // Holds all that the month's and the day's totals need.
     'create index payments_by_time on payments (company_key, paid_at, key, collector_key, customer_key, voided, method, amount)',
     'create index payments_by_collector on payments (collector_key, paid_at, key, customer_key, voided)',
-    'create index voided_payments on payments (company_key, voided, paid_at, key) where voided = 1',
+    'create index payments_by_customer on payments (customer_key, paid_at, key, collector_key, voided)',
+    'create index voided_payments on payments (company_key, voided, paid_at, key, collector_key, customer_key) where voided = 1',
     `create table adjustments (
       ${record},
       customer_key ${int} not null references customers,

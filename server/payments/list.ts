@@ -1,3 +1,4 @@
+// A company may have millions of payments, so each filter is led to the index that suits it.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Day, Period } from '../../src/lib/domain/calendar';
 import { fold } from '../../src/lib/domain/search';
@@ -5,11 +6,13 @@ import type { Page } from '../../src/lib/domain/types/http';
 import type { Payment } from '../../src/lib/domain/types/ledger';
 import { chosen, inScope, isSearch, keysFound, type CustomerChoice } from '../customers/scoping';
 import type { Db } from '../db/database';
-import { keyOf } from '../db/expressions';
-import { pageOf, type Order, type PageRequest } from '../db/paging';
+import { allOf, among, anyOf, keyOf, sumOf } from '../db/expressions';
+import { countRows, pageOf, type Order, type PageRequest } from '../db/paging';
 import type { Scope } from '../scope';
 import { loadPayments } from './queries';
 import { paidIn, paidOn } from './timeSpans';
+
+type Condition = RawBuilder<SqlBool>;
 
 /** Here `agent_id` is the collector. */
 interface PaymentFilter extends CustomerChoice {
@@ -21,45 +24,82 @@ interface PaymentFilter extends CustomerChoice {
   office?: string;
 }
 
+// Up to this many customers, reading their payments is quicker than walking the company's.
+const FEW_CUSTOMERS = 1000;
+
 const NEWEST_FIRST: Order = [
   { column: 'p.paid_at', type: 'string', direction: 'desc' },
   { column: 'p.key', type: 'number', direction: 'desc' },
 ];
 
-/** A receipt number is the start of an id. Its first half will do, unless it could be part of a phone. */
-function hasReceipt(query: string): RawBuilder<SqlBool> {
-  const hex = fold(query).replace(/[ -]/g, '');
+/** A receipt number is the start of an id. Its first half will do, unless that could be part of a phone. */
+async function receiptsFound(db: Db, scope: Scope, filter: PaymentFilter): Promise<number[]> {
+  const hex = fold(filter.q ?? '').replace(/[ -]/g, '');
   if (!/^[\da-f]{5,10}$/.test(hex) || /^\d{5,9}$/.test(hex)) {
-    return sql`false`;
+    return [];
   }
   const start = hex.replace(/^(.{8})(.)/, '$1-$2');
-  return sql`p.id >= ${start} and p.id < ${`${start}g`}`;
+  const rows = await db
+    .selectFrom('payments as p')
+    .select('p.key')
+    .where(sql<SqlBool>`p.id >= ${start} and p.id < ${`${start}g`}`)
+    .where(isPaidBy(customersOf(scope, { ...filter, q: '' })))
+    .limit(FEW_CUSTOMERS)
+    .execute();
+  return rows.map(row => row.key);
 }
 
-function administratorOf(scope: Scope): RawBuilder<number> {
-  return sql`(select u.key from companies as o join users as u on u.id = o.owner_user_id where o.key = ${scope.companyKey})`;
+/** The company's customers, whoever their agent, that the filter chooses. */
+function customersOf(scope: Scope, { area_id, customer_id, q }: PaymentFilter): Condition {
+  return allOf([
+    chosen({ ...scope, agentKey: null }, { area_id, customer_id }),
+    isSearch(q) && sql`s.customer_key in ${keysFound(scope, q)}`,
+  ]);
 }
 
-function ofCustomers(condition: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
-  return sql`p.customer_key in (select s.customer_key from subscriptions as s where ${condition})`;
+function keysOf(customers: Condition): RawBuilder<number> {
+  return sql`(select s.customer_key as key from subscriptions as s where ${customers})`;
 }
 
-function passing(scope: Scope, filter: PaymentFilter): RawBuilder<SqlBool> {
-  const { period, date, state, q, agent_id, area_id, customer_id } = filter;
-  const conditions = [
-    sql`p.company_key = ${scope.companyKey}`,
-    // What an agent collected stays theirs to see after the customer has moved.
-    scope.agentKey && sql`(p.collector_key = ${scope.agentKey} or ${ofCustomers(inScope(scope))})`,
-    period && paidIn(scope, period),
-    date && paidOn(scope, date),
-    state && sql`p.voided = ${sql.lit(state === 'voided' ? 1 : 0)}`,
+function isPaidBy(customers: Condition): Condition {
+  return sql`exists (select 1 from subscriptions as s where s.customer_key = p.customer_key and ${customers})`;
+}
+
+async function fewOf(db: Db, scope: Scope, filter: PaymentFilter): Promise<number[] | null> {
+  const { area_id, customer_id, q } = filter;
+  const keys =
+    !area_id && !customer_id && isSearch(q)
+      ? keysFound(scope, q)
+      : keysOf(customersOf(scope, filter));
+  const { rows } = await sql<{
+    key: number;
+  }>`select key from ${keys} as found limit ${FEW_CUSTOMERS + 1}`.execute(db);
+  return rows.length <= FEW_CUSTOMERS ? rows.map(row => row.key) : null;
+}
+
+function collectorOf(scope: Scope, { agent_id, office }: PaymentFilter): Condition | null {
+  const administrator = sql`(select u.key from companies as o join users as u on u.id = o.owner_user_id where o.key = ${scope.companyKey})`;
+  const parts = [
     agent_id && sql`p.collector_key = ${keyOf('agents', scope, agent_id)}`,
-    filter.office === 'true' && sql`p.collector_key = ${administratorOf(scope)}`,
-    (area_id || customer_id) &&
-      ofCustomers(chosen({ ...scope, agentKey: null }, { area_id, customer_id })),
-    isSearch(q) && sql`(p.customer_key in ${keysFound(scope, q)} or ${hasReceipt(q)})`,
+    office === 'true' && sql`p.collector_key = ${administrator}`,
   ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+  return parts.some(Boolean) ? allOf(parts) : null;
+}
+
+/** Counts from each customer's running number of payments, without reading the payments. */
+async function countByCustomer(db: Db, scope: Scope, filter: PaymentFilter): Promise<number> {
+  const customers = customersOf(scope, filter);
+  const { all } = await db
+    .selectFrom('subscriptions as s')
+    .select(sumOf(sql`s.payment_count`).as('all'))
+    .where(customers)
+    .executeTakeFirstOrThrow();
+  const voided = db
+    .selectFrom('payments as p')
+    .where(
+      sql<SqlBool>`p.company_key = ${scope.companyKey} and p.voided = 1 and ${isPaidBy(customers)}`,
+    );
+  return all - (filter.state === 'successful' ? await countRows(voided) : 0);
 }
 
 export async function listPayments(
@@ -67,13 +107,45 @@ export async function listPayments(
   scope: Scope,
   request: PaymentFilter & PageRequest,
 ): Promise<Page<Payment>> {
-  const query = db.selectFrom('payments as p').select('p.key').where(passing(scope, request));
-  const page = await pageOf(query, { order: NEWEST_FIRST, request, present: row => row.key });
-  return {
-    ...page,
-    items:
-      page.items.length > 0
-        ? await loadPayments(db, scope, sql`p.key in (${sql.join(page.items)})`)
-        : [],
-  };
+  const { period, date, state, q, area_id, customer_id } = request;
+  const choosesCustomers = Boolean(area_id || customer_id) || isSearch(q);
+  const few = choosesCustomers ? await fewOf(db, scope, request) : null;
+  const receipts = await receiptsFound(db, scope, request);
+  const collector = collectorOf(scope, request);
+  const isAgent = scope.agentKey !== null;
+  // Those three reach the company's payments only, through an index better than the company's own.
+  const isNarrow = Boolean(few || collector || isAgent) && state !== 'voided';
+  // "+ 0" keeps SQLite from using the customer's index for a crowd.
+  const ofCustomers = few
+    ? among('p.customer_key', few)
+    : sql`p.customer_key + 0 in ${keysOf(customersOf(scope, request))}`;
+  const alternatives = [
+    few?.length !== 0 && ofCustomers,
+    receipts.length > 0 && among('p.key', receipts),
+  ];
+
+  const query = db
+    .selectFrom('payments as p')
+    .select('p.key')
+    .where(
+      allOf([
+        !isNarrow && sql`p.company_key = ${scope.companyKey}`,
+        // What an agent collected stays theirs to see after the customer has moved.
+        isAgent &&
+          sql`(p.collector_key = ${scope.agentKey} or p.customer_key in ${keysOf(inScope(scope))})`,
+        collector,
+        choosesCustomers && anyOf(alternatives),
+        period && paidIn(scope, period),
+        date && paidOn(scope, date),
+        state && sql`p.voided = ${sql.lit(state === 'voided' ? 1 : 0)}`,
+      ]),
+    );
+  const isAllTime = !isNarrow && !period && !date && state !== 'voided' && receipts.length === 0;
+  const page = await pageOf(query, {
+    order: NEWEST_FIRST,
+    request,
+    present: row => row.key,
+    count: isAllTime ? () => countByCustomer(db, scope, request) : undefined,
+  });
+  return { ...page, items: await loadPayments(db, scope, page.items) };
 }

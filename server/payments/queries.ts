@@ -1,19 +1,31 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type Compilable, type SqlBool } from 'kysely';
 import { receiptNumber } from '../../src/lib/domain/ledger';
-import { toAmount } from '../../src/lib/domain/money';
+import { toAmount, type Money } from '../../src/lib/domain/money';
 import type { Payment } from '../../src/lib/domain/types/ledger';
 import { billId } from '../bills/figures';
 import { balance } from '../customers/scoping';
 import type { Db } from '../db/database';
+import { among } from '../db/expressions';
+import { prepared } from '../db/prepared';
+import type { Flag } from '../db/tables';
 import type { Scope } from '../scope';
 
-/** The company's payments that a condition on `p` picks, newest first. */
-export async function loadPayments(
+type Amounts = 'amount' | 'customer_balance';
+
+interface Row
+  extends
+    Omit<Payment, Amounts | 'company_id' | 'bill_id' | 'state' | 'receipt_number'>,
+    Record<Amounts, Money> {
+  voided: Flag;
+  run_id: string | null;
+  customer_key: number;
+}
+
+function paymentsWhere(
   db: Db,
-  scope: Scope,
   condition: RawBuilder<SqlBool>,
-): Promise<Payment[]> {
-  const rows = await db
+): Compilable<Row> & { execute(): Promise<Row[]> } {
+  return db
     .selectFrom('payments as p')
     .innerJoin('customers as c', 'c.key', 'p.customer_key')
     .innerJoin('subscriptions as s', join =>
@@ -31,28 +43,19 @@ export async function loadPayments(
       'p.note',
       'p.paid_at',
       'p.created_at',
-      'p.voided',
-      'p.voided_at',
-      'p.voided_by_name',
-      'p.void_reason',
       'p.customer_key',
     ])
-    .select([
-      'c.id as customer_id',
-      'c.name as customer_name',
-      'c.box_number',
-      'u.id as collected_by',
-      'u.name as collector_name',
-      'a.id as agent_id',
-      'r.id as run_id',
-    ])
+    .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason', 'r.id as run_id'])
+    .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
+    .select(['u.id as collected_by', 'u.name as collector_name', 'a.id as agent_id'])
     .select(balance.as('customer_balance'))
-    .where('p.company_key', '=', scope.companyKey)
     .where(condition)
     .orderBy('p.paid_at', 'desc')
-    .orderBy('p.key', 'desc')
-    .execute();
-  return rows.map(({ voided, run_id, customer_key, ...row }) => ({
+    .orderBy('p.key', 'desc');
+}
+
+function present(scope: Scope, { voided, run_id, customer_key, ...row }: Row): Payment {
+  return {
     ...row,
     company_id: scope.companyId,
     bill_id: run_id && billId(run_id, customer_key),
@@ -60,10 +63,20 @@ export async function loadPayments(
     state: voided ? 'voided' : 'successful',
     receipt_number: receiptNumber(row.id),
     customer_balance: toAmount(row.customer_balance),
-  }));
+  };
 }
 
+/** The payments with keys that a scoped query gave, newest first. */
+export async function loadPayments(db: Db, scope: Scope, keys: number[]): Promise<Payment[]> {
+  const rows = await paymentsWhere(db, among('p.key', keys)).execute();
+  return rows.map(row => present(scope, row));
+}
+
+const paymentById = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>
+  paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`),
+);
+
 export async function findPayment(db: Db, scope: Scope, id: string): Promise<Payment | undefined> {
-  const [payment] = await loadPayments(db, scope, sql`p.id = ${id}`);
-  return payment;
+  const [row] = await paymentById(db, { companyKey: scope.companyKey, id });
+  return row && present(scope, row);
 }

@@ -15,7 +15,7 @@ import {
   postPayment,
   storedPayment,
   termsOf,
-} from '../payments/service';
+} from '../payments/posting';
 import { found, referenced, Refusal } from '../refusal';
 import type { Scope } from '../scope';
 import type { Services } from '../services';

@@ -1,0 +1,67 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { Client } from '../support/client';
+
+const DEMO = 'dist/server/demo.js';
+let folder: string;
+
+beforeAll(() => execFileSync(process.execPath, ['scripts/build.mjs', 'demo']));
+beforeEach(() => {
+  folder = mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
+});
+afterEach(() => rmSync(folder, { recursive: true }));
+
+test('the demo prints sign-ins that open a marked company, and ignores the real settings', async () => {
+  const real = {
+    DATA_DIR: path.join(folder, 'real'),
+    DATABASE_URL: 'not read',
+    SMTP_URL: 'not read',
+  };
+  const demo = spawn(process.execPath, [DEMO], {
+    env: { ...real, PORT: '0', DEMO_DIR: path.join(folder, 'demo') },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const closed = once(demo, 'exit');
+  try {
+    let output = '';
+    for await (const text of demo.stdout) {
+      output += text;
+      if (output.includes('Password')) {
+        break;
+      }
+    }
+    const [, url, email, username, password] =
+      /(http\S+)\/app\/.*Administrator +(\S+).*Agents +(\w+).*Password +(\S+)/s.exec(output);
+    const signIn = async (role, body) =>
+      new Client(
+        url,
+        (await new Client(url).post(`/auth/${role}/login`, { ...body, password })).token,
+      );
+    const admin = await signIn('admin', { email });
+
+    expect((await admin.get('/company')).name).toMatch(/Demo.*invented/);
+    expect((await admin.get('/summary')).customers.total).toBe(300);
+    expect((await admin.get('/bill-runs')).total).toBe(3);
+    expect((await admin.all('/collections')).some(row => row.count > 0)).toBe(true);
+    expect((await (await signIn('agent', { username })).get('/round')).total).toBeGreaterThan(50);
+    expect(readdirSync(folder)).toEqual(['demo']);
+  } finally {
+    demo.kill();
+    await closed;
+  }
+});
+
+test('the demo refuses a folder that it did not make', () => {
+  const books = path.join(folder, 'books');
+  mkdirSync(books);
+  writeFileSync(path.join(books, 'cable-manager.sqlite'), 'real');
+  const { status, stderr } = spawnSync(process.execPath, [DEMO], {
+    env: { PORT: '0', DEMO_DIR: books },
+    encoding: 'utf8',
+  });
+  expect([status, stderr]).toEqual([1, expect.stringContaining('DEMO_DIR')]);
+  expect(readdirSync(books)).toEqual(['cable-manager.sqlite']);
+});
