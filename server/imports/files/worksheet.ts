@@ -63,12 +63,11 @@ class ValueReader {
 }
 
 function storedText(stored: string): string {
-  // A copy, because a slice would keep the parser's whole chunk of XML alive.
-  const text = Buffer.from(stored)
-    .toString()
-    .replace(/_x([\da-f]{4})_/gi, (_, hex: string) =>
-      String.fromCharCode(Number.parseInt(hex, 16)),
-    );
+  // V8 slices strings above 12 characters, and a slice would keep the parser's whole chunk alive.
+  const copy = stored.length > 12 ? Buffer.from(stored).toString() : stored;
+  const text = copy.replace(/_x([\da-f]{4})_/gi, (_, hex: string) =>
+    String.fromCharCode(Number.parseInt(hex, 16)),
+  );
   return cleanText(text.replace(/\r\n?/g, '\n'));
 }
 
