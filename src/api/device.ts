@@ -137,7 +137,8 @@ export class Device {
       this.state.setState({ session });
       return;
     }
-    await current.workspace?.close();
+    const isSameUser = current.session?.user_id === session?.user_id;
+    await (isSameUser ? current.workspace?.close() : current.workspace?.signOut());
     const workspace =
       session &&
       new Workspace({
@@ -195,9 +196,7 @@ export class Device {
       if (session?.token !== token || !workspace) {
         return;
       }
-      await workspace.close();
-      await Promise.allSettled([workspace.outbox.blankPasswords()]);
-      await Promise.allSettled([this.stores.cache.clear()]);
+      await workspace.signOut();
       this.state.setState({ session: null, workspace: null, expired });
       await this.remember({ session: null });
     });

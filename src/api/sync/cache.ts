@@ -1,17 +1,17 @@
 import type { Client } from '../client';
 import type { Query } from '../query';
-import { doubtedSince, vantageNow, type Vantage } from './changes';
+import { doubtedSince } from './changes';
 import type { Shelf } from './shelf';
 import type { SyncStore } from './state';
+import type { Reading, Timeline } from './timeline';
 
 const READS = 'reads/';
 const MOST_READS = 150;
 // A read this many answers behind is dropped, so that the answers need not be kept for it.
 const MOST_ANSWERS_BEHIND = 200;
 
-export interface Snapshot<T> extends Vantage {
+export interface Snapshot<T> extends Reading {
   data: T;
-  readAt: number;
 }
 
 /** The last answer to each read, in memory and on the disk. */
@@ -22,43 +22,48 @@ export class Cache {
     private readonly shelf: Shelf,
     private readonly client: Client,
     private readonly sync: SyncStore,
+    private readonly timeline: Timeline,
   ) {}
 
   async load(): Promise<void> {
     this.snapshots = await this.shelf.read(READS);
+    this.timeline.continueAfter(this.readings);
   }
 
   get<T>(query: Query<T>): Snapshot<T> | undefined {
     return this.snapshots.get(query.key) as Snapshot<T> | undefined;
   }
 
-  /** A failed read leaves the earlier snapshot as it was. */
-  async read<T>(query: Query<T>): Promise<Snapshot<T>> {
-    const start = vantageNow(this.sync.getState());
-    const data = await query.fetch(this.client);
-    const doubted = query.sums ? doubtedSince(start, this.sync.getState()) : [];
-    const earlier = this.get(query);
-    if (earlier && (doubted.length > 0 || earlier.seen > start.seen)) {
-      return earlier;
-    }
-    const snapshot = { ...start, doubted, data, readAt: Date.now() };
-    this.snapshots.set(query.key, snapshot);
-    this.shelf.write({ [READS + query.key]: snapshot });
-    return snapshot;
+  get readings(): Reading[] {
+    return [...this.snapshots.values()];
   }
 
-  /** Drops old reads, except `needed` ones, and gives the serial that all the rest have seen. */
-  async trim(needed: readonly Query<unknown>[]): Promise<number> {
-    const { seen } = vantageNow(this.sync.getState());
+  /** A failed read leaves the earlier snapshot as it was. */
+  read<T>(query: Query<T>): Promise<Snapshot<T>> {
+    return this.timeline.read(async start => {
+      const data = await query.fetch(this.client);
+      const doubted = query.sums ? doubtedSince(start, this.sync.getState()) : [];
+      const earlier = this.get(query);
+      if (earlier && (doubted.length > 0 || earlier.readAt > start.readAt)) {
+        return earlier;
+      }
+      const snapshot = { ...start, doubted, data };
+      this.snapshots.set(query.key, snapshot);
+      this.shelf.write({ [READS + query.key]: snapshot });
+      return snapshot;
+    });
+  }
+
+  /** Drops old reads, except `needed` ones. */
+  async trim(needed: readonly Query<unknown>[]): Promise<void> {
+    const { answered } = this.sync.getState();
+    const leastSeen = answered[answered.length - 1 - MOST_ANSWERS_BEHIND]?.serial ?? 0;
     const old = [...this.snapshots]
       .sort(([, a], [, b]) => b.readAt - a.readAt)
-      .filter(
-        ([, snapshot], index) => index >= MOST_READS || snapshot.seen < seen - MOST_ANSWERS_BEHIND,
-      )
+      .filter(([, snapshot], index) => index >= MOST_READS || snapshot.seen < leastSeen)
       .map(([key]) => key)
       .filter(key => !needed.some(query => query.key === key));
     old.forEach(key => this.snapshots.delete(key));
     await this.shelf.remove(old.map(key => READS + key));
-    return Math.min(seen, ...[...this.snapshots.values()].map(snapshot => snapshot.seen));
   }
 }

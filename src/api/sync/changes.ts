@@ -1,7 +1,9 @@
 // Screens show what was last read from the server, plus the writes that the read does not hold.
+import type { Payment } from '../../lib/domain/types/ledger';
 import { balanceEffect } from './effects';
 import type { Entry } from './entry';
-import { latestSerial, type Answered, type SyncState } from './state';
+import type { Answered, SyncState } from './state';
+import { isPayment, type Write } from './writes';
 
 export type Change = Answered | Entry;
 export type SyncMark = 'waiting' | 'refused';
@@ -27,19 +29,40 @@ export function markOf(change: Change): SyncMark | undefined {
 }
 
 /** A refused new record stays in its list to be corrected. Other refused entries change nothing. */
-function showsOnScreen({ refusal, write }: Entry): boolean {
+function showsOnScreen({ refusal, write }: Entry, entries: readonly Entry[]): boolean {
+  if (write.action === 'void') {
+    // Voiding what was itself refused has nothing to take back.
+    return !entries.some(entry => entry.refusal && entry.write.id === write.id);
+  }
   return !refusal || (write.action === 'create' && !balanceEffect(write));
+}
+
+/** The server may have put a payment's time right, or voided it while its first reply was lost. */
+function asRecorded(answer: Answered): Answered[] {
+  const { write } = answer;
+  if (!isPayment(write)) {
+    return [answer];
+  }
+  const payment = answer.record as Payment;
+  const paid = {
+    ...answer,
+    write: { ...write, body: { ...write.body, paid_at: payment.paid_at } },
+  };
+  const voiding: Write = {
+    resource: 'payments',
+    action: 'void',
+    id: write.id,
+    body: { reason: payment.void_reason ?? '' },
+    undoes: { ...payment, kind: 'payment' },
+  };
+  return payment.state === 'voided' ? [paid, { ...answer, write: voiding }] : [paid];
 }
 
 export function changesSince({ seen, doubted = [] }: Vantage, state: SyncState): Change[] {
   return [
-    ...state.answered.filter(({ serial }) => serial > seen),
-    ...state.entries.filter(showsOnScreen),
+    ...state.answered.filter(({ serial }) => serial > seen).flatMap(asRecorded),
+    ...state.entries.filter(entry => showsOnScreen(entry, state.entries)),
   ].filter(({ key }) => !doubted.includes(key));
-}
-
-export function vantageNow(state: SyncState): Vantage {
-  return { seen: latestSerial(state) };
 }
 
 /** The money entries that a read which began at `start` may or may not hold. */

@@ -32,6 +32,7 @@ export interface Entry extends Draft {
   /**
    * Set from an attempt until its answer, while the server may or may not hold the write.
    * It keeps the customer's balance from before, because a newer one might already include it.
+   * The balance is missing where the server would not tell it.
    */
   doubt?: { balance?: Amount };
   refusal?: Refusal;
@@ -46,6 +47,7 @@ const storedEntry = object({
   order: number().required(),
   savedAt: instant.required(),
   attempts: number().required(),
+  serverErrors: number().required(),
   write: object({
     resource: string().required(),
     action: string().required(),

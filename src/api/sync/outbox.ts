@@ -1,10 +1,11 @@
 import { createQueue } from '../../lib/queue';
-import { keysUnder, type Store } from '../../lib/storage';
+import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
 import { canDiscard } from './dependencies';
+import { readUnder, removeKeys, succeeds } from './disk';
 import { ENTRY_FORMAT, readEntry, type Draft, type Entry } from './entry';
 import type { Shelf } from './shelf';
-import { createSyncStore, latestSerial, type Answered } from './state';
+import { createSyncStore, latestSerial, nextStamp, type Answered } from './state';
 import { isPayment, secretFieldOf, withoutSecret } from './writes';
 
 const ANSWERED = 'answered/';
@@ -13,11 +14,22 @@ function inOrder(entries: Entry[]): Entry[] {
   return entries.sort((a, b) => a.order - b.order || (a.key < b.key ? -1 : 1));
 }
 
+/** The outbox outlives a sign-out, and a password must not. */
+function withPasswordBlanked(entry: Entry): Entry {
+  const field = secretFieldOf(entry.write);
+  return field
+    ? { ...entry, write: withoutSecret(entry.write), refusal: { code: 'PASSWORD_NEEDED', field } }
+    : entry;
+}
+
 /** One user's writes, from the disk to the server's answer. Each entry has its own key. */
 export class Outbox {
   readonly state = createSyncStore();
   private readonly inTurn = createQueue();
   private readonly prefix: string;
+  /** Entries whose latest progress a full disk refused. */
+  private readonly unstored = new Map<string, Entry>();
+  private signedOut = false;
 
   constructor(
     private readonly store: Store,
@@ -36,24 +48,34 @@ export class Outbox {
     return this.entries.find(entry => entry.key === key);
   }
 
-  /** Reads the disk, which another browser tab may have changed. */
+  /** False while the disk may not know that an entry was attempted. */
+  get isStored(): boolean {
+    return this.unstored.size === 0;
+  }
+
+  /** Reads the disk, which another browser tab may have changed, and stores what it refused before. */
   load(): Promise<void> {
     return this.inTurn(async () => {
-      const stored = await this.store.getMany(await keysUnder(this.store, this.prefix));
-      const answers = await this.shelf.read<Answered>(ANSWERED);
-      // A full disk leaves an answer in memory only.
+      const texts = await readUnder(this.store, this.prefix);
+      const storedAnswers = await this.shelf.read<Answered>(ANSWERED);
+      const answers = new Map(storedAnswers);
       this.state.getState().answered.forEach(answer => answers.set(answer.key, answer));
+      const unstored = new Map(this.unstored);
       const entries: Entry[] = [];
       const damaged: string[] = [];
-      for (const text of Object.values(stored)) {
-        const entry = readEntry(text ?? '');
-        if (entry && answers.has(entry.key)) {
-          await this.erase(entry.key);
-        } else if (entry) {
-          entries.push(entry);
-        } else if (text !== null) {
+      for (const text of texts.values()) {
+        const entry = readEntry(text);
+        if (!entry) {
           damaged.push(text);
+        } else if (storedAnswers.has(entry.key)) {
+          await this.erase([entry.key]);
+        } else if (!answers.has(entry.key)) {
+          entries.push(unstored.get(entry.key) ?? entry);
         }
+      }
+      for (const key of unstored.keys()) {
+        const entry = entries.find(each => each.key === key);
+        await (entry ? this.note(entry) : this.unstored.delete(key));
       }
       const answered = [...answers.values()].sort((a, b) => a.serial - b.serial);
       this.state.setState({ entries: inOrder(entries), damaged, answered });
@@ -71,7 +93,7 @@ export class Outbox {
       ) {
         return;
       }
-      const entry: Entry = {
+      const fresh: Entry = {
         ...draft,
         format: ENTRY_FORMAT,
         order: earlier?.order ?? (this.entries[this.entries.length - 1]?.order ?? 0) + 1,
@@ -79,6 +101,7 @@ export class Outbox {
         attempts: earlier?.attempts ?? 0,
         serverErrors: 0,
       };
+      const entry = this.signedOut ? withPasswordBlanked(fresh) : fresh;
       await this.persist(entry).catch(() => {
         throw new ApiError({ kind: 'storage' });
       });
@@ -91,7 +114,7 @@ export class Outbox {
     return this.inTurn(async () => {
       const entry = this.find(key);
       if (entry) {
-        await this.persist({ ...entry, ...changes }).catch(() => undefined);
+        await this.note({ ...entry, ...changes });
         this.show({ ...entry, ...changes });
       }
     });
@@ -100,10 +123,13 @@ export class Outbox {
   /** Turns an entry into its answer in one step, so that no screen counts it twice or not at all. */
   settle({ key, write, label, savedAt }: Entry, record: object | null): Promise<void> {
     return this.inTurn(async () => {
-      const serial = latestSerial(this.state.getState()) + 1;
+      const serial = nextStamp(latestSerial(this.state.getState()));
       const answer: Answered = { key, write: withoutSecret(write), label, savedAt, serial, record };
-      await this.shelf.write({ [ANSWERED + key]: answer });
-      await this.erase(key);
+      this.unstored.delete(key);
+      // Without its answer on the disk the entry stays there, or a restart would show the old due.
+      if (await this.shelf.write({ [ANSWERED + key]: answer })) {
+        await this.erase([key]);
+      }
       this.state.setState(({ answered }) => ({
         entries: this.without(key),
         answered: [...answered, answer],
@@ -114,8 +140,9 @@ export class Outbox {
   /** Takes back an entry that the server refused while its form still holds the contents. */
   withdraw(key: string): Promise<void> {
     return this.inTurn(async () => {
-      await this.erase(key);
       this.state.setState({ entries: this.without(key) });
+      this.unstored.delete(key);
+      await this.erase([key]);
     });
   }
 
@@ -131,25 +158,31 @@ export class Outbox {
     return this.inTurn(async () => {
       const { answered } = this.state.getState();
       const old = answered.slice(0, -1).filter(answer => answer.serial <= serial);
-      if (old.length > 0) {
+      const keys = old.map(({ key }) => key);
+      // What made these answers needless must be on the disk first, and their entries off it.
+      if (old.length > 0 && (await this.shelf.write()) && (await this.erase(keys))) {
         this.state.setState({ answered: answered.slice(old.length) });
-        await this.shelf.remove(old.map(({ key }) => ANSWERED + key));
+        await this.shelf.remove(keys.map(key => ANSWERED + key));
       }
     });
   }
 
-  /** The outbox outlives a sign-out, and a password must not. */
-  async blankPasswords(): Promise<void> {
-    await this.load();
-    for (const { key, write } of this.entries) {
-      const field = secretFieldOf(write);
-      if (field) {
-        await this.update(key, {
-          write: withoutSecret(write),
-          refusal: { code: 'PASSWORD_NEEDED', field },
-        });
+  /** Leaves only unanswered entries on the disk, without their passwords. */
+  async signOut(): Promise<void> {
+    this.signedOut = true;
+    await succeeds(this.load());
+    await this.inTurn(async () => {
+      await this.erase(this.state.getState().answered.map(({ key }) => key));
+      for (const entry of this.entries.filter(({ write }) => secretFieldOf(write))) {
+        await this.note(withPasswordBlanked(entry));
+        this.show(withPasswordBlanked(entry));
       }
-    }
+    });
+  }
+
+  /** Resolves when the disk writes under way have ended. */
+  idle(): Promise<void> {
+    return this.inTurn(async () => undefined);
   }
 
   private without(key: string): Entry[] {
@@ -162,11 +195,17 @@ export class Outbox {
 
   private async persist(entry: Entry): Promise<void> {
     await this.store.setItem(this.prefix + entry.key, JSON.stringify(entry));
+    this.unstored.delete(entry.key);
     this.onStored();
   }
 
+  private async note(entry: Entry): Promise<void> {
+    await this.persist(entry).catch(() => this.unstored.set(entry.key, entry));
+  }
+
   /** An entry that stays behind is only sent again, which its id makes harmless. */
-  private erase(key: string): Promise<void> {
-    return this.store.removeItem(this.prefix + key).then(this.onStored, () => undefined);
+  private erase(keys: readonly string[]): Promise<boolean> {
+    const stored = keys.map(key => this.prefix + key);
+    return succeeds(removeKeys(this.store, stored).then(this.onStored));
   }
 }

@@ -5,9 +5,8 @@ import { createQueue } from '../../lib/queue';
 import type { Client } from '../client';
 import { fetchCustomer, fetchRoundPage } from '../customers';
 import { refusalOf } from '../failure';
-import { vantageNow, type Vantage } from './changes';
 import type { Shelf } from './shelf';
-import type { SyncStore } from './state';
+import type { Reading, Timeline } from './timeline';
 
 const ROUND = 'round/';
 const MOST_SINGLES = 1000;
@@ -17,17 +16,15 @@ interface StoredPage {
   items: Customer[];
 }
 
-interface RoundIndex extends Vantage {
-  readAt: number;
+interface RoundIndex extends Reading {
   versions: string[];
   /** False for a company with more customers than a phone keeps. */
   whole: boolean;
 }
 
 /** A customer read apart from the round, and later than it. */
-export interface Single extends Vantage {
+export interface Single extends Reading {
   customer: Customer;
-  readAt: number;
 }
 
 export interface RoundState {
@@ -46,54 +43,56 @@ export class Round {
   constructor(
     private readonly shelf: Shelf,
     private readonly client: Client,
-    private readonly sync: SyncStore,
+    private readonly timeline: Timeline,
   ) {}
 
   async load(): Promise<void> {
     const stored = await this.shelf.read<unknown>(ROUND);
     const index = stored.get('index') as RoundIndex | undefined;
+    const singles = (stored.get('singles') as Single[] | undefined) ?? [];
     const pages = (index?.versions ?? []).map(
       (_, at) => stored.get(`page/${at}`) as StoredPage | undefined,
     );
+    this.state.setState({ singles });
     if (
       index &&
       pages.every((page, at): page is StoredPage => page?.version === index.versions[at])
     ) {
-      this.state.setState({
-        index,
-        pages,
-        singles: (stored.get('singles') as Single[] | undefined) ?? [],
-      });
+      this.state.setState({ index, pages });
     }
+    this.timeline.continueAfter(this.readings);
+  }
+
+  get readings(): Reading[] {
+    const { index, singles } = this.state.getState();
+    return index ? [index, ...singles] : [...singles];
   }
 
   /** Callers share a download only if it has not begun, because a running one may predate their change. */
   refresh(): Promise<void> {
     this.nextRefresh ??= this.inTurn(() => {
       this.nextRefresh = null;
-      return this.download();
+      return this.timeline.read(start => this.download(start));
     });
     return this.nextRefresh;
   }
 
   async refreshCustomer(id: string): Promise<void> {
-    const start = vantageNow(this.sync.getState());
     try {
-      const customer = await fetchCustomer(this.client, id);
-      this.keep([customer], { ...start, readAt: Date.now() });
+      await this.timeline.read(async start =>
+        this.keep([await fetchCustomer(this.client, id)], start),
+      );
     } catch (thrown) {
       if (refusalOf(thrown)?.code !== 'NOT_FOUND') {
         throw thrown;
       }
-      this.state.setState(({ singles }) => ({
-        singles: singles.filter(single => single.customer.id !== id),
-      }));
+      this.setSingles(this.state.getState().singles.filter(({ customer }) => customer.id !== id));
       await this.refresh();
     }
   }
 
   /** Takes in customers that were read apart from the round, unless it has later copies. */
-  keep(customers: readonly Customer[], { seen, readAt }: Omit<Single, 'customer'>): void {
+  keep(customers: readonly Customer[], { seen, readAt }: Reading): void {
     const { index, singles: before } = this.state.getState();
     const known = new Map(before.map(single => [single.customer.id, single]));
     const roundReadAt = index?.whole ? index.readAt : 0;
@@ -102,22 +101,30 @@ export class Round {
       return;
     }
     newer.forEach(({ id }) => known.delete(id));
-    const singles = [
-      ...known.values(),
-      ...newer.map(customer => ({ customer, seen, readAt })),
-    ].slice(-MOST_SINGLES);
+    const added = newer.map(customer => ({ customer, seen, readAt }));
+    this.setSingles([...known.values(), ...added].slice(-MOST_SINGLES));
+  }
+
+  /** Works the answers up to `seen` into the singles, which no download renews in a large company. */
+  advanceSingles(seen: number, answered: (id: string) => Customer | undefined): void {
+    const { singles } = this.state.getState();
+    if (singles.some(single => single.seen < seen)) {
+      this.setSingles(
+        singles.map(({ customer, readAt }) => ({
+          customer: answered(customer.id) ?? customer,
+          seen,
+          readAt,
+        })),
+      );
+    }
+  }
+
+  private setSingles(singles: readonly Single[]): void {
     this.state.setState({ singles });
     this.shelf.write({ [`${ROUND}singles`]: singles });
   }
 
-  /** The serial of the answers that the whole round has seen. */
-  seenByAll(): number {
-    return this.state.getState().index?.seen ?? 0;
-  }
-
-  private async download(): Promise<void> {
-    const start = vantageNow(this.sync.getState());
-    const readAt = Date.now();
+  private async download(start: Reading): Promise<void> {
     const before = this.state.getState();
     const pages: StoredPage[] = [];
     let cursor: string | undefined;
@@ -135,27 +142,29 @@ export class Round {
 
     const changed =
       pages.length !== before.pages.length || pages.some((page, at) => page !== before.pages[at]);
-    const outdated = new Set(whole ? before.singles : []);
-    const singles = this.state.getState().singles.filter(single => !outdated.has(single));
-    const index = { ...start, readAt, whole, versions: pages.map(({ version }) => version) };
+    const singles = this.state
+      .getState()
+      .singles.filter(({ readAt }) => !whole || readAt > start.readAt);
+    const index = { ...start, whole, versions: pages.map(({ version }) => version) };
     this.state.setState({ index, singles, pages: changed ? pages : before.pages });
     await this.store(before.pages);
   }
 
   private async store(earlier: readonly StoredPage[]): Promise<void> {
+    // The disk is asked what it holds, because another tab may have written it.
+    const stored = (await this.shelf.read<RoundIndex>(`${ROUND}index`)).get('');
     const { index, pages, singles } = this.state.getState();
     const values: Record<string, unknown> = {
       [`${ROUND}index`]: index,
       [`${ROUND}singles`]: singles,
     };
-    // The disk is asked what it holds, because a write may have failed or come from another tab.
-    const stored = (await this.shelf.read<RoundIndex>(`${ROUND}index`)).get('');
     pages.forEach((page, at) => {
       if (page.version !== stored?.versions[at] || page !== earlier[at]) {
         values[`${ROUND}page/${at}`] = page;
       }
     });
-    await this.shelf.write(values);
-    await this.shelf.remove(earlier.map((_, at) => `${ROUND}page/${at}`).slice(pages.length));
+    if (await this.shelf.write(values)) {
+      await this.shelf.remove(earlier.map((_, at) => `${ROUND}page/${at}`).slice(pages.length));
+    }
   }
 }

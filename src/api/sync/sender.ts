@@ -1,14 +1,16 @@
 import type { Tabs } from '../../lib/device/tabs';
 import type { Amount } from '../../lib/domain/money';
 import type { ErrorBody, ErrorCode } from '../../lib/domain/types/http';
+import type { Payment } from '../../lib/domain/types/ledger';
 import type { Client } from '../client';
+import { fetchCustomer } from '../customers';
 import { failureOf, type Failure } from '../failure';
 import { handIn } from '../reviews';
 import { dependentsOf, waitsFor } from './dependencies';
 import { balanceEffect } from './effects';
 import type { Entry } from './entry';
 import type { Outbox } from './outbox';
-import { callFor, isPayment } from './writes';
+import { callFor, isPayment, type Write } from './writes';
 
 const INLINE_CODES: readonly ErrorCode[] = ['INVALID', 'DUPLICATE', 'OVER_LIMIT'];
 const SERVER_ERRORS_BEFORE_PASSING = 3;
@@ -28,6 +30,11 @@ export interface SenderParts {
 
 /** `held` keeps back only the entries that wait for this one; `stop` ends the pass. */
 type Step = 'done' | 'held' | 'stop';
+
+/** An answer gives the new balance, but not how these writes change the rest of the customer. */
+function changesMoreThanBalance(write: Write, record: object | null): boolean {
+  return isPayment(write) ? (record as Payment).state === 'voided' : balanceEffect(write) !== null;
+}
 
 /** Sends the outbox in order, one entry at a time. It never drops an entry. */
 export class Sender {
@@ -56,15 +63,13 @@ export class Sender {
   }
 
   private async run(): Promise<void> {
-    const { outbox, tabs, signal, onProgress } = this.parts;
+    const { tabs, signal, onProgress } = this.parts;
     await Promise.resolve();
     while (this.wanted && !signal.aborted) {
       this.wanted = false;
       clearTimeout(this.timer);
       this.pass = { progressed: false, moved: false, delayed: false };
-      if (outbox.entries.length > 0) {
-        await tabs.exclusively(() => this.sendAll()).catch(() => this.delay({ kind: 'storage' }));
-      }
+      await tabs.exclusively(() => this.sendAll()).catch(() => this.delay({ kind: 'storage' }));
       if (this.pass.progressed && !signal.aborted) {
         onProgress(this.pass.moved);
       }
@@ -79,12 +84,12 @@ export class Sender {
   }
 
   private async sendAll(): Promise<void> {
-    const { outbox } = this.parts;
+    const { outbox, signal } = this.parts;
     await outbox.load();
     const held: Entry[] = [];
     for (const { key } of outbox.entries) {
       const entry = outbox.find(key);
-      if (!entry) {
+      if (!entry || signal.aborted) {
         continue;
       }
       const blocked = entry.refusal || held.some(earlier => waitsFor(entry, earlier));
@@ -100,11 +105,10 @@ export class Sender {
   }
 
   private async send(entry: Entry): Promise<Step> {
-    const { outbox, client, signal, confirmedBalance } = this.parts;
-    const customerId = balanceEffect(entry.write)?.customerId;
-    const doubt = entry.doubt ?? { balance: customerId && confirmedBalance(customerId) };
-    await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
+    const { outbox, client, signal } = this.parts;
     try {
+      const doubt = entry.doubt ?? { balance: await this.balanceBefore(entry.write) };
+      await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
       const record = await client<object | ''>(callFor(entry.write));
       return await this.settle(entry, record || null);
     } catch (thrown) {
@@ -118,9 +122,24 @@ export class Sender {
     }
   }
 
+  /** After a sign-out the phone has no balance, and one read after the attempt might include it. */
+  private async balanceBefore(write: Write): Promise<Amount | undefined> {
+    const { client, confirmedBalance } = this.parts;
+    const id = balanceEffect(write)?.customerId;
+    try {
+      return id && (confirmedBalance(id) ?? (await fetchCustomer(client, id)).balance);
+    } catch (thrown) {
+      if (failureOf(thrown).kind === 'unreachable') {
+        throw thrown;
+      }
+      return undefined;
+    }
+  }
+
   private async settle(entry: Entry, record: object | null): Promise<Step> {
     await this.parts.outbox.settle(entry, record);
     this.pass.progressed = true;
+    this.pass.moved ||= changesMoreThanBalance(entry.write, record);
     return 'done';
   }
 
@@ -138,8 +157,10 @@ export class Sender {
     const form = this.forms.get(entry.key);
     const isInline = entry.attempts === 0 && INLINE_CODES.includes(code);
     if (form && isInline && dependentsOf(entry, outbox.entries).length === 0) {
-      await outbox.withdraw(entry.key);
+      // The form hears at once: it could close while the disk is being written.
+      const withdrawn = outbox.withdraw(entry.key);
       form({ kind: 'refused', error });
+      await withdrawn;
       return 'done';
     }
     await outbox.update(entry.key, { doubt: undefined, refusal: { code, field } });

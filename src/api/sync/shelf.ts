@@ -1,5 +1,6 @@
 import { createQueue } from '../../lib/queue';
 import { keysUnder, parseStored, type Store } from '../../lib/storage';
+import { readUnder, removeKeys, succeeds } from './disk';
 
 const CACHE_FORMAT = 1;
 // At most 3 bytes each, which keeps a stored value under 500 KB. Android cannot read a very large one.
@@ -16,30 +17,35 @@ function split(text: string): string[] {
   return parts;
 }
 
-/** One user's part of the cache store. A value of any size is kept in numbered parts. */
+/**
+ * One user's part of the cache store. A value of any size is kept in numbered parts.
+ * What the disk refuses goes along with the next write, so the disk always holds one past moment.
+ */
 export class Shelf {
   private readonly prefix: string;
+  private readonly unstored = new Map<string, unknown>();
   private readonly inTurn = createQueue();
   private closed = false;
 
   constructor(
     private readonly store: Store,
-    userId: string,
+    private readonly userId: string,
+    private readonly mayWrite: () => boolean,
   ) {
     this.prefix = `${userId}/${CACHE_FORMAT}/`;
   }
 
-  /** The values whose names start with `group`, by the rest of the name. Damaged ones are left out. */
+  /** The stored values whose names start with `group`, by the rest of the name. Unreadable ones are left out. */
   read<T>(group: string): Promise<Map<string, T>> {
     return this.inTurn(async () => {
       const start = this.prefix + group;
-      const keys = await keysUnder(this.store, start);
-      const stored = await this.store.getMany(keys);
+      const texts = await readUnder(this.store, start).catch(() => new Map<string, string>());
       const values = new Map<string, T>();
-      for (const name of keys.filter(key => key.endsWith('#0')).map(key => key.slice(0, -2))) {
+      for (const key of [...texts.keys()].filter(each => each.endsWith('#0'))) {
+        const name = key.slice(0, -2);
         let text = '';
-        for (let part = 0; stored[`${name}#${part}`]; part++) {
-          text += stored[`${name}#${part}`];
+        for (let part = 0; texts.get(`${name}#${part}`); part++) {
+          text += texts.get(`${name}#${part}`);
         }
         const value = parseStored<T>(text);
         if (value !== undefined) {
@@ -50,26 +56,40 @@ export class Shelf {
     });
   }
 
-  /** Stores all of the values or none. False if the disk refused: the screens then go on from memory. */
-  write(values: Record<string, unknown>): Promise<boolean> {
-    const parts = Object.entries(values).flatMap(([name, value]) =>
-      // The empty part ends the value, hiding what a longer one left behind.
-      [...split(JSON.stringify(value)), ''].map((text, part) => [
-        `${this.prefix}${name}#${part}`,
-        text,
-      ]),
-    );
-    return this.change(() => this.store.setMany(Object.fromEntries(parts)));
+  /** True once everything written so far is on the disk. Until then the screens go on from memory. */
+  write(values: Record<string, unknown> = {}): Promise<boolean> {
+    return this.inTurn(async () => {
+      Object.entries(values).forEach(([name, value]) => this.unstored.set(name, value));
+      if (this.closed || !this.mayWrite()) {
+        return false;
+      }
+      const parts = [...this.unstored].flatMap(([name, value]) =>
+        // The empty part ends the value, hiding what a longer one left behind.
+        [...split(JSON.stringify(value)), ''].map((text, part) => [
+          `${this.prefix}${name}#${part}`,
+          text,
+        ]),
+      );
+      if (parts.length > 0 && (await succeeds(this.store.setMany(Object.fromEntries(parts))))) {
+        this.unstored.clear();
+      }
+      return this.unstored.size === 0;
+    });
   }
 
   async remove(names: readonly string[]): Promise<void> {
-    if (names.length > 0) {
-      const unwanted = new Set(names.map(name => this.prefix + name));
-      await this.change(async () => {
-        const keys = await keysUnder(this.store, this.prefix);
-        await this.store.removeMany(keys.filter(key => unwanted.has(key.replace(/#\d+$/, ''))));
-      });
-    }
+    const unwanted = new Set(names.map(name => this.prefix + name));
+    await this.inTurn(async () => {
+      names.forEach(name => this.unstored.delete(name));
+      if (names.length > 0 && !this.closed) {
+        await succeeds(this.erase(key => unwanted.has(key.replace(/#\d+$/, ''))));
+      }
+    });
+  }
+
+  /** Removes all that the user has in the store, whatever its format. */
+  async clear(): Promise<void> {
+    await this.inTurn(() => succeeds(this.erase(() => true)));
   }
 
   /** Resolves when nothing more will be written. */
@@ -79,14 +99,8 @@ export class Shelf {
     });
   }
 
-  private change(job: () => Promise<void>): Promise<boolean> {
-    return this.inTurn(
-      async () =>
-        !this.closed &&
-        job().then(
-          () => true,
-          () => false,
-        ),
-    );
+  private async erase(isUnwanted: (key: string) => boolean): Promise<void> {
+    const keys = await keysUnder(this.store, `${this.userId}/`);
+    await removeKeys(this.store, keys.filter(isUnwanted));
   }
 }

@@ -3,7 +3,7 @@ import type { Draft, Entry } from './entry';
 
 /** A write that the server accepted. It is kept until everything cached is newer. */
 export interface Answered extends Draft {
-  /** Counts up with each answer on this device. */
+  /** Grows with each answer on this device. */
   serial: number;
   savedAt: string;
   /** The record that the server answered with; null for a delete. */
@@ -22,6 +22,11 @@ export type SyncStore = StoreApi<SyncState>;
 
 export function createSyncStore(): SyncStore {
   return createStore<SyncState>(() => ({ entries: [], damaged: [], answered: [] }));
+}
+
+/** Follows the clock where it can, so that stamps stay in order across tabs and a lost cache. */
+export function nextStamp(latest: number): number {
+  return Math.max(latest + 1, Date.now());
 }
 
 export function latestSerial({ answered }: SyncState): number {

@@ -12,13 +12,15 @@ import type { Query } from '../query';
 import { openBook, type Book } from './book';
 import { Cache } from './cache';
 import { changesSince } from './changes';
+import { succeeds } from './disk';
 import type { Draft } from './entry';
 import { Outbox } from './outbox';
 import { withRecordChanges, type Records } from './overlay/records';
 import { Round, type RoundState } from './round';
 import { Sender } from './sender';
 import { Shelf } from './shelf';
-import type { SyncState } from './state';
+import { latestSerial, type SyncState } from './state';
+import { Timeline } from './timeline';
 import type { Write } from './writes';
 
 const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
@@ -37,6 +39,7 @@ export class Workspace {
   readonly round: Round;
   readonly sender: Sender;
   private readonly shelf: Shelf;
+  private readonly timeline: Timeline;
   private readonly tabs: Tabs;
   private readonly role: Role;
   private readonly life = new AbortController();
@@ -48,17 +51,18 @@ export class Workspace {
     this.role = role;
     this.client = createClient({ ...connection, signal });
     this.tabs = joinTabs(`outbox/${userId}`, () => this.followOtherTab());
-    this.shelf = new Shelf(stores.cache, userId);
+    // A stored balance must never include a payment that the stored outbox thinks is untried.
+    this.shelf = new Shelf(stores.cache, userId, () => this.outbox.isStored);
     this.outbox = new Outbox(stores.outbox, this.shelf, userId, () => this.tabs.announce());
-    this.cache = new Cache(this.shelf, this.client, this.outbox.state);
-    this.round = new Round(this.shelf, this.client, this.outbox.state);
+    this.timeline = new Timeline(this.outbox.state);
+    this.cache = new Cache(this.shelf, this.client, this.outbox.state, this.timeline);
+    this.round = new Round(this.shelf, this.client, this.timeline);
     this.sender = new Sender({
       outbox: this.outbox,
       client: this.client,
       tabs: this.tabs,
       signal,
-      confirmedBalance: id =>
-        this.bookWith({ ...this.outbox.state.getState(), entries: [] }).find(id)?.balance,
+      confirmedBalance: id => this.confirmedBook().find(id)?.balance,
       onProgress: moved => (moved ? this.reread() : this.markStale()),
     });
   }
@@ -103,9 +107,7 @@ export class Workspace {
     this.markStale();
     try {
       await this.round.refresh();
-      await this.outbox.forgetAnswers(
-        Math.min(await this.cache.trim(ALWAYS_KEPT), this.round.seenByAll()),
-      );
+      await this.prune();
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
       failureOf(thrown);
@@ -130,7 +132,31 @@ export class Workspace {
   async close(): Promise<void> {
     this.life.abort();
     this.tabs.close();
+    await this.outbox.idle();
     await this.shelf.close();
+  }
+
+  /** Closes, and keeps only the outbox, for when this user returns. */
+  async signOut(): Promise<void> {
+    await this.close();
+    // In this order, so that a full disk has room for the entries that are written again.
+    await this.shelf.clear();
+    await this.outbox.signOut();
+  }
+
+  /** Forgets the answers that every read, kept or under way, holds already. */
+  private async prune(): Promise<void> {
+    await this.cache.trim(ALWAYS_KEPT);
+    this.round.advanceSingles(
+      latestSerial(this.outbox.state.getState()),
+      this.confirmedBook().find,
+    );
+    const readings = [this.cache, this.round, this.timeline].flatMap(each => each.readings);
+    await this.outbox.forgetAnswers(Math.min(...readings.map(({ seen }) => seen)));
+  }
+
+  private confirmedBook(): Book {
+    return this.bookWith({ ...this.outbox.state.getState(), entries: [] });
   }
 
   private bookWith(sync: SyncState): Book {
@@ -153,10 +179,13 @@ export class Workspace {
   }
 
   private async followOtherTab(): Promise<void> {
-    const before = this.outbox.state.getState().answered.length;
-    await this.outbox.load();
-    if (this.outbox.state.getState().answered.length > before) {
-      this.markStale();
+    const before = latestSerial(this.outbox.state.getState());
+    // The round too, because a tab that slept has missed answers that the other one pruned.
+    if (
+      (await succeeds(this.outbox.load())) &&
+      latestSerial(this.outbox.state.getState()) > before
+    ) {
+      await this.reread();
     }
   }
 }

@@ -1,4 +1,12 @@
-import { shiftAmount, subtract, toAmount, toMoney, type Amount } from '../../../lib/domain/money';
+import {
+  shiftAmount,
+  subtract,
+  toAmount,
+  toMoney,
+  type Amount,
+  type Money,
+} from '../../../lib/domain/money';
+import type { Payment } from '../../../lib/domain/types/ledger';
 import type { Area, Customer, Package } from '../../../lib/domain/types/records';
 import { isAnswered, markOf, type Change, type Marked } from '../changes';
 import { balanceEffect } from '../effects';
@@ -55,20 +63,31 @@ export function inheritedFields(customer: Customer, write: Write): Partial<Custo
   return null;
 }
 
+function balanceAfter(customer: Customer, change: Change, by: Money): Amount {
+  if (isAnswered(change)) {
+    return (change.record as { customer_balance: Amount }).customer_balance;
+  }
+  const before = change.doubt ? change.doubt.balance : customer.balance;
+  // With no balance from before the attempt, the one that was read may include it already.
+  return before === undefined ? customer.balance : shiftAmount(before, by);
+}
+
 function withMoney(customer: CustomerRow, change: Change): CustomerRow {
   const effect = balanceEffect(change.write);
   if (!effect) {
     return customer;
   }
   const { last_bill, last_paid_at } = customer;
-  const paidAt = isPayment(change.write) ? change.write.body.paid_at : null;
+  const isVoided = isAnswered(change) && (change.record as Payment).state === 'voided';
+  const paidAt = isPayment(change.write) && !isVoided ? change.write.body.paid_at : null;
+  const balance = balanceAfter(customer, change, effect.by);
+  // A copy that was read after the server took the charge has it already.
+  const addsCharge = effect.kind === 'charge' && balance !== customer.balance;
   return {
     ...customer,
-    balance: isAnswered(change)
-      ? (change.record as { customer_balance: Amount }).customer_balance
-      : shiftAmount(change.doubt?.balance ?? customer.balance, effect.by),
+    balance,
     last_bill:
-      last_bill && effect.kind === 'charge'
+      last_bill && addsCharge
         ? { ...last_bill, later_charges: shiftAmount(last_bill.later_charges, effect.by) }
         : last_bill,
     last_paid_at: paidAt && paidAt > (last_paid_at ?? '') ? paidAt : last_paid_at,
@@ -79,12 +98,15 @@ function withEdit(current: Customer, { write }: Entry, { areas, packages }: Look
   if (write.action === 're-register') {
     return { ...current, ...write.body, status: 'connected' };
   }
-  const edited = { ...current, ...recordFields(write.body ?? {}), id: write.id };
+  const fields = recordFields(write.body ?? {});
+  const edited = { ...current, ...fields, id: write.id };
   const area = areas.find(({ id }) => id === edited.area_id);
   const raised = subtract(toMoney(edited.old_balance), toMoney(current.old_balance));
   const { last_bill } = edited;
+  const takesAreasAgent = edited.area_id !== current.area_id && !('agent_id' in fields);
   return {
     ...edited,
+    agent_id: area && takesAreasAgent ? area.agent_id : edited.agent_id,
     area_name: area?.name ?? edited.area_name,
     monthly_price:
       packages.find(({ id }) => id === edited.package_id)?.monthly_price ?? edited.monthly_price,

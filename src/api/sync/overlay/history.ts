@@ -1,7 +1,8 @@
-import { receiptNumber } from '../../../lib/domain/ledger';
+import { billStanding, receiptNumber } from '../../../lib/domain/ledger';
 import {
   add,
   negate,
+  positivePart,
   shiftAmount,
   subtract,
   sum,
@@ -30,9 +31,8 @@ function signedAmount({ kind, amount, voided }: HistoryEntry): Money {
 
 function newRow(change: Change, writer: Writer): HistoryRow | null {
   const { write, savedAt } = change;
-  const line = (amount: Amount | number) => ({
+  const line = {
     id: write.id,
-    amount: toAmount(toMoney(amount)),
     running_balance: '',
     created_at: savedAt,
     recorded_by_name: writer.name,
@@ -41,11 +41,12 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
     voided_by_name: null,
     void_reason: null,
     sync: markOf(change),
-  });
+  };
   if (isPayment(write)) {
     const { amount, method, note, paid_at } = write.body;
     return {
-      ...line(amount),
+      ...line,
+      amount: toAmount(toMoney(amount)),
       kind: 'payment',
       method,
       note: note ?? '',
@@ -55,7 +56,8 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
     };
   }
   if (write.resource === 'adjustments' && write.action === 'create') {
-    return { ...line(write.body.amount), kind: write.body.kind, reason: write.body.reason };
+    const { amount, kind, reason } = write.body;
+    return { ...line, amount: toAmount(toMoney(amount)), kind, reason };
   }
   return null;
 }
@@ -101,9 +103,14 @@ export function withHistoryChanges(
   const [newest] = loaded;
   const moved = subtract(sum(rows.map(signedAmount)), sum(loaded.map(signedAmount)));
   let balance = toMoney(newest ? shiftAmount(newest.running_balance, moved) : customer.balance);
+  let creditedSince = ZERO;
   return rows.map(row => {
-    const running_balance = toAmount(balance);
-    balance = add(balance, negate(signedAmount(row)));
-    return { ...row, running_balance };
+    const line = { ...row, running_balance: toAmount(balance) };
+    if (line.kind === 'bill' && !line.voided) {
+      line.state = billStanding(balance, creditedSince).state;
+    }
+    creditedSince = add(creditedSince, positivePart(negate(signedAmount(row))));
+    balance = subtract(balance, signedAmount(row));
+    return line;
   });
 }
