@@ -30,6 +30,8 @@ export async function openSqlite(file: string): Promise<Database> {
   });
   writer.pragma('fullfsync = ON');
   writer.pragma('temp_store = MEMORY');
+  // Payments rewrite the same few pages, so rarer checkpoints copy far less. Commits sync all the same.
+  writer.pragma('wal_autocheckpoint = 4000');
   writer.pragma('journal_size_limit = 67108864');
   const reader = new Sqlite(file);
   reader.pragma('query_only = ON');
