@@ -1,0 +1,46 @@
+// Phones hold entries like these. Never edit the fixture: add another one for a new format.
+import fs from 'node:fs';
+import { openCompany } from '../../support/company';
+import { openReviews, useWorld } from './world';
+
+const world = useWorld();
+const lines = fs.readFileSync('test/fixtures/outbox-format-1.jsonl', 'utf8').trim().split('\n');
+
+test('an outbox of format 1, with every kind of write, opens and sends', async () => {
+  const { phone, link, server } = world;
+  const stored = lines.map(line => JSON.parse(line));
+  const idOf = resource => stored.find(({ write }) => write.resource === resource).write.id;
+  const company = await openCompany(server, { id: idOf('company') });
+  await phone.signInAsOwner(company);
+  const { user_id } = phone.device.state.getState().session;
+  stored.forEach(({ key }, at) => phone.disk.stores.outbox.set(`${user_id}/${key}`, lines[at]));
+  const customer = { id: idOf('customers') };
+
+  link.set('refuse');
+  await phone.restart();
+  expect(phone.entries.map(({ key }) => key)).toEqual(stored.map(({ key }) => key));
+  expect(phone.due(customer)).toBe('475.00');
+
+  link.set('pass');
+  await phone.sync();
+  expect(phone.entries.map(({ refusal, review }) => [refusal?.code, review?.state])).toEqual([
+    ['OVER_LIMIT', 'open'],
+    ['OVER_LIMIT', 'rejected'],
+    ['PASSWORD_NEEDED', undefined],
+  ]);
+  const { admin } = company;
+  const names = async path => (await admin.all(path)).map(({ name }) => name);
+  const salim = (await admin.all('/agents')).find(({ name }) => name === 'Salim');
+  expect((await admin.get('/company')).name).toBe('Sample Cable');
+  expect(await names('/packages')).toEqual(['Basic', 'Family']);
+  expect(await names('/areas')).toEqual(['Canal Side', 'North Block']);
+  expect(await names('/agents')).toEqual(['Ravi A.', 'Salim']);
+  expect(await openReviews(company)).toMatchObject([{ amount: '9000.00' }]);
+  expect(await admin.get(`/customers/${customer.id}`)).toMatchObject({
+    balance: '475.00',
+    monthly_price: '450.00',
+    agent_id: salim.id,
+    status: 'connected',
+    registration_date: '2027-01-04',
+  });
+});
