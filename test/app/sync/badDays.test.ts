@@ -3,9 +3,9 @@ import { customerMatcher } from '../../../src/lib/customerFilter';
 import { paymentOf } from '../../support/company';
 import { phoneNetwork } from '../../support/jest/phoneNetwork';
 import { paymentDraft, until } from './phone';
-import { importCustomers, openReviews, paymentIds, reassign, useWorld } from './world';
+import { importCustomers, openReviews, paymentIds, reassign, worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 
 describe('an agent', () => {
   beforeEach(() => world.phone.signIn(world.company.ravi));

@@ -4,9 +4,9 @@ import { historyQuery } from '../../../src/api/customers';
 import { changesSince } from '../../../src/api/sync/changes';
 import { paymentOf } from '../../support/company';
 import { paymentDraft } from './phone';
-import { paymentIds, useWorld } from './world';
+import { paymentIds, worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 let dues: string[];
 beforeEach(async () => {
   await world.phone.signInAsOwner(world.company);

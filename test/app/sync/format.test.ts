@@ -1,9 +1,9 @@
 // Phones hold entries like these. Never edit the fixture: add another one for a new format.
 import fs from 'node:fs';
 import { openCompany } from '../../support/company';
-import { openReviews, useWorld } from './world';
+import { openReviews, worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 const lines = fs.readFileSync('test/fixtures/outbox-format-1.jsonl', 'utf8').trim().split('\n');
 
 test('an outbox of format 1, with every kind of write, opens and sends', async () => {

@@ -14,9 +14,9 @@ import { withPaymentChanges } from '../../../src/api/sync/overlay/payments';
 import { withRecordChanges } from '../../../src/api/sync/overlay/records';
 import { dayIn, periodOf } from '../../../src/lib/domain/calendar';
 import { openCompany, paymentOf } from '../../support/company';
-import { useWorld } from './world';
+import { worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 // A zone where it is about noon, so that no test runs into tomorrow.
 const hoursWest = new Date().getUTCHours() - 12;
 const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;

@@ -1,8 +1,8 @@
 import { customersQuery } from '../../../src/api/customers';
 import { MAX_ROUND } from '../../../src/lib/domain/limits';
-import { importCustomers, reassign, useWorld } from './world';
+import { importCustomers, reassign, worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 const replyBytes = () => world.link.requests.map(request => request.replyBytes);
 
 test('10,000 customers fit in small values, and only a changed page is downloaded again', async () => {

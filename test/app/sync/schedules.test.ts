@@ -6,7 +6,7 @@ import { Client } from '../../support/client';
 import { openCompany, paymentOf } from '../../support/company';
 import { openLink, type FlakyLink } from '../../support/flakyLink';
 import { paymentDraft, Phone } from './phone';
-import { useServer } from './world';
+import { serverWithTimersHeld } from './world';
 
 const SEED = Number(process.env.SYNC_SEED ?? 20270105);
 const SCHEDULES = 1000;
@@ -38,7 +38,7 @@ const ACTIONS = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight
 const step = fc.tuple(fc.constantFrom(...ACTIONS), fc.integer({ min: 1, max: 12 }));
 const schedules = fc.array(step, { minLength: 5, maxLength: MOST_STEPS });
 
-const running = useServer();
+const running = serverWithTimersHeld();
 const amountOf = (count: number) => toAmount(hundredths(count));
 const FAILURES = ['refuse', 'serverError', 'loginPage'] as const;
 

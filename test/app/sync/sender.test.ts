@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { ENTRY_FORMAT } from '../../../src/api/sync/entry';
 import { PASSWORD } from '../../support/company';
 import { paymentDraft, until } from './phone';
-import { openReviews, paymentIds, reassign, useWorld } from './world';
+import { openReviews, paymentIds, reassign, worldForEachTest } from './world';
 
-const world = useWorld();
+const world = worldForEachTest();
 const emptied = () => until(world.phone.workspace.outbox.state, ({ entries }) => !entries.length);
 
 describe('saving', () => {
@@ -155,7 +155,9 @@ describe('a refusal while the form is open', () => {
     [
       'an earlier attempt had no answer',
       '701',
-      () => void world.link.next('refuse', 'POST /payments'),
+      () => {
+        world.link.next('refuse', 'POST /payments');
+      },
     ],
     ['the customer is another agent’s', '1', () => reassign(world.company, world.asha)],
   ])('goes to review if %s', async (_, amount, before) => {

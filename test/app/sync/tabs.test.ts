@@ -1,10 +1,10 @@
 // The web build's tabs over plain http, where there are no locks and both tabs may send.
 import { paymentDraft, Phone, until } from './phone';
-import { paymentIds, useWorld } from './world';
+import { paymentIds, worldForEachTest } from './world';
 
 jest.mock('../../../src/lib/device/tabs', () => require('../../../src/lib/device/tabs.web.ts'));
 
-const world = useWorld();
+const world = worldForEachTest();
 let other: Phone;
 beforeEach(async () => {
   await world.phone.signIn(world.company.ravi);

@@ -4,7 +4,7 @@ import { startServer, type ServerProcess } from '../../support/serverProcess';
 import { Phone } from './phone';
 
 /** One server for the file. The app's timers fire only when a test moves them on. */
-export function useServer() {
+export function serverWithTimersHeld() {
   const running = {} as { server: ServerProcess };
   beforeAll(async () => {
     running.server = await startServer({ TRUST_PROXY: 'true' });
@@ -17,8 +17,8 @@ export function useServer() {
 }
 
 /** For each test: a company, Asha who owes 350, and a phone that nobody has signed in on. */
-export function useWorld() {
-  const running = useServer();
+export function worldForEachTest() {
+  const running = serverWithTimersHeld();
   const world = {} as {
     server: ServerProcess;
     company: TestCompany;
