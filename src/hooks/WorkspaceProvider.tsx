@@ -1,16 +1,10 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Session } from '../api/settings';
 import type { SyncState } from '../api/sync/state';
 import type { Workspace } from '../api/sync/workspace';
+import { useReadClient } from './useReadClient';
 
 interface SignedIn {
   session: Session;
@@ -19,21 +13,6 @@ interface SignedIn {
 
 const SignedInContext = createContext<SignedIn | null>(null);
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // The workspace says when to read again, and keeps what was read.
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: 30_000,
-        gcTime: 0,
-        refetchOnWindowFocus: false,
-      },
-    },
-  });
-}
-
 export function WorkspaceProvider({
   signedIn,
   children,
@@ -41,20 +20,10 @@ export function WorkspaceProvider({
   signedIn: SignedIn;
   children: ReactNode;
 }): ReactElement {
-  const [queries] = useState(createQueryClient);
-  const { workspace } = signedIn;
-  useEffect(
-    () =>
-      workspace.onStale(async () => {
-        // A first read that is under way may predate the change, and would not be restarted.
-        await queries.cancelQueries();
-        await queries.invalidateQueries();
-      }),
-    [workspace, queries],
-  );
+  const reads = useReadClient(signedIn.workspace, signedIn.session);
   return (
     <SignedInContext value={signedIn}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={reads}>{children}</QueryClientProvider>
     </SignedInContext>
   );
 }

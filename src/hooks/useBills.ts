@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
   billsQuery,
@@ -63,7 +64,10 @@ export function useBills(filter: BillFilter): LoadedList<Marked<Bill>> {
 }
 
 export function useBillPreview(period: Period): Loaded<BillPreview> & { fresh: boolean } {
-  return useRead(previewQuery(period), asRead);
+  const query = previewQuery(period);
+  const preview = useRead(query, asRead);
+  const isBeingRead = useIsFetching({ queryKey: [query.key] }) > 0;
+  return { ...preview, fresh: !preview.failed && !isBeingRead };
 }
 
 export interface BillRuns {

@@ -11,7 +11,7 @@ import type { HistoryEntry } from '../lib/domain/types/ledger';
 import type { Customer, CustomerFilter } from '../lib/domain/types/records';
 import type { Loaded, LoadedList } from '../lib/loading';
 import { useOnlineCall } from './useOnlineCall';
-import { usePagedRead, usePages, useRefresh } from './useRead';
+import { useIsShown, usePagedRead, usePages, useRefresh } from './useRead';
 import { useSession, useSyncState, useWorkspace } from './WorkspaceProvider';
 
 export type { CustomerRow, HistoryRow };
@@ -68,7 +68,7 @@ export function useCustomer(id: string | undefined): Loaded<CustomerRow> & { gon
   const { isError, isSuccess } = useQuery({
     queryKey: ['customer', id],
     queryFn: () => round.refreshCustomer(id as string).then(() => null),
-    enabled: id !== undefined && !isUnsent,
+    enabled: useIsShown() && id !== undefined && !isUnsent,
   });
   const data = id === undefined ? undefined : book.find(id);
   return { data, failed: isError, gone: isSuccess && !data, refresh: useRefresh() };

@@ -1,12 +1,13 @@
 import i18next from 'i18next';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { failureOf } from '../api/failure';
 import { failureText, refusalText } from '../api/failureText';
 import { fetchProblemRows, importCustomers } from '../api/spreadsheets';
-import { pickFile, saveFile, type PickedFile } from '../lib/device/files';
+import { pickFile, type PickedFile } from '../lib/device/files';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../lib/domain/importProblems';
 import type { ImportAnswer, ImportOptions, ImportQuestion } from '../lib/domain/types/imports';
 import { useOnlineCall } from './useOnlineCall';
+import { saving } from './useWorkbooks';
 import { useWorkspace } from './WorkspaceProvider';
 
 export type ImportStep = 'columns' | 'questions' | 'preview' | 'done';
@@ -53,6 +54,8 @@ export function useImport(): Importer {
   const [job, setJob] = useState<ImportJob | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
+  // A second tap can arrive before the next render.
+  const sending = useRef(false);
 
   async function send(
     file: PickedFile,
@@ -60,6 +63,10 @@ export function useImport(): Importer {
     asked: ImportQuestion[],
     step?: ImportStep,
   ): Promise<void> {
+    if (sending.current) {
+      return;
+    }
+    sending.current = true;
     setProblem(null);
     setProgress(0);
     try {
@@ -84,6 +91,7 @@ export function useImport(): Importer {
     } catch (thrown) {
       setProblem(failureText(failureOf(thrown)));
     } finally {
+      sending.current = false;
       setProgress(null);
       if (options.commit) {
         workspace.reread();
@@ -92,7 +100,7 @@ export function useImport(): Importer {
   }
 
   async function pick(): Promise<void> {
-    const file = await pickFile();
+    const file = await pickFile().catch(() => setProblem(refusalText({ code: 'UNREADABLE_FILE' })));
     if (file && file.size > MAX_IMPORT_BYTES) {
       setProblem(
         refusalText({
@@ -133,8 +141,9 @@ export function useImport(): Importer {
     saveProblemRows: () =>
       job &&
       download.call(
-        client => fetchProblemRows(client, job.file, { ...job.options, commit: false }),
-        workbook => saveFile('rows-to-fix.xlsx', workbook),
+        saving('rows-to-fix.xlsx', client =>
+          fetchProblemRows(client, job.file, { ...job.options, commit: false }),
+        ),
       ),
   };
 }

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { Client } from '../api/client';
 import { failureOf, type Failure } from '../api/failure';
 import { failureText } from '../api/failureText';
@@ -8,6 +9,8 @@ import { useWorkspace } from './WorkspaceProvider';
 
 export function toastFailure(failure: Failure, retry: () => void): void {
   const action = { label: i18next.t('common.retry'), onPress: retry };
+  // The toast lies where the keyboard is.
+  Keyboard.dismiss();
   showToast({
     message: failureText(failure),
     action: failure.kind === 'refused' ? undefined : action,

@@ -24,6 +24,12 @@ export interface OutboxItem extends Entry {
   canDiscard: boolean;
 }
 
+/** Why the server refused an entry. A payment's conflict names no field, but is about its customer. */
+export function refusalReason({ write, refusal }: Entry): string | null {
+  const field = refusal?.field ?? (isPayment(write) ? 'customer_id' : undefined);
+  return refusal ? refusalText({ ...refusal, field }) : null;
+}
+
 export function useOutboxCounts(): OutboxCounts {
   const { entries, damaged } = useSyncState();
   const waiting = entries.filter(({ refusal }) => !refusal).length;
@@ -50,7 +56,7 @@ export function useOutbox(): {
     return {
       ...entry,
       amount: effect && hundredths(Math.abs(effect.by)),
-      reason: refusal ? refusalText(refusal) : null,
+      reason: refusalReason(entry),
       waitsFor: blockerOf(entry, entries)?.label ?? null,
       canRetry: refusal !== undefined && refusal.code !== 'PASSWORD_NEEDED' && !isPayment(write),
       canDiscard: canDiscard(entry, entries),

@@ -16,8 +16,8 @@ export function asRead<T>(data: T): T {
   return data;
 }
 
-/** A screen under another one reads nothing until it is shown again. */
-function useIsShown(): boolean {
+/** A screen under another one keeps what it has read, and reads again when it is shown. */
+export function useIsShown(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -42,15 +42,14 @@ export function useRead<Read, Shown>(
   query: Query<Read>,
   overlay: Overlay<Read, Shown>,
   whenUnread?: Read,
-): Loaded<Shown> & { fresh: boolean } {
+): Loaded<Shown> {
   const { cache } = useWorkspace();
   const sync = useSyncState();
-  const { isError, isFetching, errorUpdateCount } = useQuery({
+  const { isError, errorUpdateCount } = useQuery({
     queryKey: [query.key],
     queryFn: () => cache.read(query),
-    structuralSharing: false,
-    notifyOnChangeProps: ['data', 'isError', 'isFetching'],
-    subscribed: useIsShown(),
+    notifyOnChangeProps: ['data', 'isError'],
+    enabled: useIsShown(),
   });
   const snapshot = cache.get(query);
   const unread = errorUpdateCount > 0 ? whenUnread : undefined;
@@ -60,7 +59,7 @@ export function useRead<Read, Shown>(
       ? undefined
       : overlay(read, changesSince(snapshot ?? { seen: 0 }, sync));
   }, [snapshot, unread, overlay, sync]);
-  return { data, failed: isError, fresh: !isError && !isFetching, refresh: useRefresh() };
+  return { data, failed: isError, refresh: useRefresh() };
 }
 
 function cachedPages<T>(
@@ -89,9 +88,7 @@ export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> 
     getNextPageParam: last => last.data.next_cursor,
     initialData: () => cachedPages(cache, query),
     initialDataUpdatedAt: 0,
-    structuralSharing: false,
-    enabled,
-    subscribed: useIsShown(),
+    enabled: useIsShown() && enabled,
   });
   return {
     pages: data?.pages,

@@ -1,7 +1,22 @@
+import type { Client } from '../api/client';
+import { ApiError } from '../api/failure';
 import { fetchExport, fetchTemplate } from '../api/spreadsheets';
 import { saveFile } from '../lib/device/files';
 import type { Day } from '../lib/domain/calendar';
 import { useOnlineCall } from './useOnlineCall';
+
+/** Downloads a workbook and hands it to the user, as one call that can be retried. */
+export function saving(
+  name: string,
+  download: (client: Client) => Promise<Blob>,
+): (client: Client) => Promise<void> {
+  return async client => {
+    const workbook = await download(client);
+    await saveFile(name, workbook).catch(() => {
+      throw new ApiError({ kind: 'storage' });
+    });
+  };
+}
 
 export function useWorkbooks(): {
   busy: boolean;
@@ -11,12 +26,8 @@ export function useWorkbooks(): {
   const { busy, call } = useOnlineCall();
   return {
     busy,
-    saveTemplate: () =>
-      call(fetchTemplate, workbook => saveFile('customers-template.xlsx', workbook)),
+    saveTemplate: () => call(saving('customers-template.xlsx', fetchTemplate)),
     saveExport: (from, to) =>
-      call(
-        client => fetchExport(client, { from, to }),
-        workbook => saveFile(`books-${from}-to-${to}.xlsx`, workbook),
-      ),
+      call(saving(`books-${from}-to-${to}.xlsx`, client => fetchExport(client, { from, to }))),
   };
 }

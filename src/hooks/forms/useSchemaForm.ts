@@ -5,7 +5,7 @@ import { failureOf, type Failure } from '../../api/failure';
 import { failureText } from '../../api/failureText';
 import type { ErrorCode } from '../../lib/domain/types/http';
 import type { FormControl, FormPhase } from '../../lib/formControl';
-import { hideToast } from '../../lib/toast';
+import { hideToast, useToast } from '../../lib/toast';
 import { problemsIn } from '../../lib/validation';
 import { toastFailure } from '../useOnlineCall';
 
@@ -75,6 +75,17 @@ export function useSchemaForm<Values extends FormikValues, Body>(
       toastFailure(failure, formik.submitForm);
     }
   }
+
+  // A retry must not outlive its form, where nothing would show its outcome.
+  const { submitForm } = formik;
+  useEffect(
+    () => () => {
+      if (useToast.getState().toast?.action?.onPress === submitForm) {
+        hideToast();
+      }
+    },
+    [submitForm],
+  );
 
   // After the render, so that the guard against losing typed text is off when the screen closes.
   const finished = useRef(onDone);

@@ -1,4 +1,5 @@
 import type { FormikValues } from 'formik';
+import i18next from 'i18next';
 import { useEffect, useRef } from 'react';
 import type { Failure } from '../../api/failure';
 import { blockerOf } from '../../api/sync/dependencies';
@@ -7,10 +8,9 @@ import { balanceEffect } from '../../api/sync/effects';
 import type { ErrorBody } from '../../lib/domain/types/http';
 import type { FormControl } from '../../lib/formControl';
 import { showToast } from '../../lib/toast';
-import { refusalText } from '../../api/failureText';
-import i18next from 'i18next';
 import { useDeviceState } from '../DeviceProvider';
 import { toastFailure } from '../useOnlineCall';
+import { refusalReason } from '../useOutbox';
 import { useSyncState, useWorkspace } from '../WorkspaceProvider';
 import { useSchemaForm, type FormRules } from './useSchemaForm';
 
@@ -79,7 +79,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
       onStored?.(false);
       form.setPhase('done');
       showToast({
-        message: i18next.t('sync.keptForReview', { reason: refusalText(entry.refusal) }),
+        message: i18next.t('sync.keptForReview', { reason: refusalReason(entry) }),
       });
     } else if (entry?.refusal) {
       form.fail({ kind: 'refused', error: entry.refusal as ErrorBody });
