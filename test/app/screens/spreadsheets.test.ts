@@ -1,0 +1,106 @@
+import { errorCodes, pick } from '@react-native-documents/picker';
+import { strFromU8, unzipSync } from 'fflate';
+import Share from 'react-native-share';
+import { lastDayOf } from '../../../src/lib/domain/calendar';
+import { NEXT_MONTH, openBusiness, THIS_MONTH, type Business } from '../../support/app/business';
+import { handleFilesAsAndroid, offerRegister, sharedFile } from '../../support/app/files';
+import { isInView, see } from '../../support/app/look';
+import { phoneForFile } from '../../support/app/phone';
+import {
+  choose,
+  control,
+  doubleTap,
+  pickDate,
+  pressAndroidBack,
+  tap,
+} from '../../support/app/touch';
+
+const phone = phoneForFile();
+let business: Business;
+
+beforeAll(handleFilesAsAndroid);
+
+beforeEach(async () => {
+  business = await openBusiness(phone.server);
+  await phone.startAsAdmin(business);
+});
+
+function xmlIn(workbook: Buffer) {
+  return Object.values(unzipSync(workbook))
+    .map(part => strFromU8(part))
+    .join('');
+}
+
+describe('import', () => {
+  test('goes from a picked file through columns, questions and preview to customers', async () => {
+    offerRegister('typed-by-hand.csv');
+    await tap('More', 'Import customers', 'Choose a file');
+    await control('Box number: STB No');
+    await tap('Continue');
+    await see('Questions · typed-by-hand.csv');
+    await tap('Continue');
+    await see('Answer everything above to go on.');
+    await choose('Agent for the new areas', 'Ravi A.');
+    await tap(/^Yes/, 'Continue');
+
+    await see(/^3 ready, 5 to fix, 0 already here/);
+    await see('Row 9 · Box number');
+    pressAndroidBack();
+    await control(/^Yes/, { checked: true });
+    await tap('Continue', 'Save the rows to fix');
+    const toFix = await sharedFile();
+    expect(toFix.name).toBe('rows-to-fix.xlsx');
+    expect(xmlIn(toFix.bytes)).toContain('Damaged Box');
+    expect(await business.admin.all('/customers')).toHaveLength(3);
+
+    await doubleTap('Import 3 customers');
+    await see('Imported 3 customers.');
+    expect(phone.link.seen('POST /customers/import')).toHaveLength(7);
+    await tap('See customers');
+    await see('6 customers');
+    expect(await business.admin.all('/customers?q=N70000000002')).toMatchObject([
+      { name: 'राम प्रसाद', balance: '350.00', first_period: NEXT_MONTH },
+    ]);
+  });
+
+  test('says nothing when the picker is closed, and why when it fails or the file is too large', async () => {
+    const refusal = (code: string) => Object.assign(new Error(code), { code });
+    jest.mocked(pick).mockRejectedValueOnce(refusal(errorCodes.OPERATION_CANCELED));
+    await tap('More', 'Import customers', 'Choose a file');
+    await control('Choose a file', { disabled: false });
+    expect(isInView('The file cannot be read.')).toBe(false);
+
+    jest.mocked(pick).mockRejectedValueOnce(refusal('UNABLE_TO_OPEN_FILE_TYPE'));
+    await tap('Choose a file');
+    await see('The file cannot be read.');
+
+    offerRegister('clean.csv', { size: 21 * 1024 * 1024 });
+    await tap('Choose a file');
+    await see(/^The file .*20 MB/);
+    expect(phone.link.seen('POST')).toEqual([]);
+  });
+});
+
+describe('export', () => {
+  test("hands this month's books to the share sheet as a workbook", async () => {
+    await tap('More', 'Export', 'Export workbook');
+    const { name, type, bytes } = await sharedFile();
+    expect(name).toBe(`books-${THIS_MONTH}-01-to-${lastDayOf(THIS_MONTH)}.xlsx`);
+    expect(xmlIn(bytes)).toContain('Lakshmi Nair');
+    expect(type).toBe('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
+  });
+
+  test('refuses a backwards range, and says when the share sheet fails', async () => {
+    await tap('More', 'Export', 'Date range', /^To: /);
+    await pickDate('2020-01-31');
+    await see('The end must not be before the start.');
+    await control('Export workbook', { disabled: true });
+
+    await tap(/^From: /);
+    await pickDate('2020-01-01');
+    jest.mocked(Share.open).mockRejectedValueOnce(new Error('No space left on device'));
+    await tap('Export workbook');
+    await see(/^Not saved: this device could not store it/);
+    expect((await sharedFile()).name).toBe('books-2020-01-01-to-2020-01-31.xlsx');
+  });
+});

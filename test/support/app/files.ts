@@ -1,0 +1,55 @@
+// React Native's way with files, where it differs from Node's.
+import { pick } from '@react-native-documents/picker';
+import axios from 'axios';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import Share from 'react-native-share';
+import { eventually } from './look';
+
+/** A file is named by its `uri`, and read when it is sent. */
+class PhoneFormData extends FormData {
+  append(name: string, value: any) {
+    if (typeof value === 'string') {
+      super.append(name, value);
+    } else {
+      const bytes = readFileSync(fileURLToPath(value.uri));
+      super.append(name, new Blob([bytes], { type: value.type }), value.name);
+    }
+  }
+}
+
+class PhoneFileReader {
+  result: string;
+  onload: () => void;
+
+  async readAsDataURL(blob: Blob) {
+    const base64 = Buffer.from(await blob.arrayBuffer()).toString('base64');
+    this.result = `data:${blob.type || 'application/octet-stream'};base64,${base64}`;
+    this.onload();
+  }
+}
+
+export function handleFilesAsAndroid() {
+  Object.assign(globalThis, { FormData: PhoneFormData, FileReader: PhoneFileReader });
+  // Of axios's adapters for Node, only this one gives a Blob.
+  axios.defaults.adapter = 'fetch';
+  // On Android a downloaded Blob has no type.
+  axios.defaults.transformResponse = [
+    ...[axios.defaults.transformResponse].flat(),
+    data => (data instanceof Blob ? data.slice() : data),
+  ];
+}
+
+export function offerRegister(name: string, facts: object = {}) {
+  const file = path.resolve('test/fixtures/registers', name);
+  const picked = { uri: pathToFileURL(file).href, name, size: statSync(file).size, ...facts };
+  jest.mocked(pick).mockResolvedValueOnce([picked as never]);
+}
+
+/** What the share sheet was last given. */
+export async function sharedFile() {
+  await eventually(() => expect(Share.open).toHaveBeenCalled());
+  const { urls, filenames, type } = jest.mocked(Share.open).mock.lastCall[0];
+  return { name: filenames[0], type, bytes: Buffer.from(urls[0].split(',')[1], 'base64') };
+}
