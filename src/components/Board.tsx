@@ -13,13 +13,14 @@ export interface Figure {
 }
 
 function Cell({ label, value, note, onPress, lead }: Figure & { lead?: boolean }): ReactElement {
+  // The spaces keep the words apart for voice control, which reads the texts as one.
   const content = (
     <View style={styles.cell}>
       <Text variant="detail" color={colors.onCobaltSoft}>
-        {label}
+        {`${label} `}
       </Text>
       <Text variant={lead ? 'figure' : 'name'} color={lead ? colors.yellow : colors.white}>
-        {value}
+        {`${value} `}
       </Text>
       {note ? (
         <Text variant="detail" color={colors.onCobaltSoft}>

@@ -19,6 +19,8 @@ export function FilterChip<T extends string>({
     <>
       <Chip
         compact
+        // Paper would set aria-selected, which a button may not have.
+        selected={null as unknown as undefined}
         mode={chosen ? 'flat' : 'outlined'}
         accessibilityLabel={`${label}: ${chosen ?? t('common.all')}`}
         onPress={() => setOpen(true)}

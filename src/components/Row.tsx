@@ -60,12 +60,12 @@ export function Row({
     <View style={styles.body}>
       {icon && <Icon name={icon} size={24} color={disabled ? colors.outline : colors.cobalt} />}
       <View style={styles.texts}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.wraps, styles.apart]}>
           <Text
             variant="name"
             color={ink}
             numberOfLines={brief ? 2 : undefined}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -142,6 +142,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', columnGap: space.s, rowGap: space.xs },
   wraps: { flexWrap: 'wrap' },
   apart: { justifyContent: 'flex-end', rowGap: 0 },
+  title: { flexGrow: 1, flexBasis: '50%' },
   grows: { flexGrow: 1 },
   fill: { flex: 1 },
   figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },

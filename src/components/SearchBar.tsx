@@ -20,6 +20,8 @@ export function SearchBar({
       aria-label={t('common.search')}
       searchAccessibilityLabel={hint}
       clearAccessibilityLabel={t('common.clear')}
+      icon="magnify"
+      clearIcon="close"
       placeholder={hint}
       placeholderTextColor={colors.softInk}
       value={text}

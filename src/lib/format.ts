@@ -2,14 +2,15 @@ import type { TFunction } from 'i18next';
 import moment from 'moment';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deviceLocale } from './device/locale';
 import { dayIn, firstDayOf, type Day, type Instant, type Period } from './domain/calendar';
 import { asciiDigits } from './domain/digits';
 import { toMoney, type Amount, type Money } from './domain/money';
 
 export interface Format {
   money(value: Amount | Money): string;
-  /** Below zero it reads "Advance 350.00". */
-  balance(value: Amount | Money): string;
+  /** Below zero it reads "Advance 350.00". Otherwise it is the amount, within `wording` if given. */
+  balance(value: Amount | Money, wording?: 'payment.due' | 'history.balance'): string;
   count(value: number): string;
   day(day: Day): string;
   month(period: Period): string;
@@ -17,8 +18,8 @@ export interface Format {
   dayAndTime(at: Instant): string;
 }
 
-/** The company's time zone. */
-export const TimeZoneContext = createContext('UTC');
+/** The company's time zone, or the device's until that is known. */
+export const TimeZoneContext = createContext(deviceLocale().timeZone);
 
 function asMoney(value: Amount | Money): Money {
   return typeof value === 'string' ? toMoney(value) : value;
@@ -39,8 +40,10 @@ function createFormat(locale: string, timeZone: string, t: TFunction): Format {
   const time = (at: Instant): string => clock.format(new Date(at));
   return {
     money: value => (asMoney(value) < 0 ? `\u2212${money(value)}` : money(value)),
-    balance: value =>
-      asMoney(value) < 0 ? t('money.advance', { amount: money(value) }) : money(value),
+    balance: (value, wording) => {
+      const key = asMoney(value) < 0 ? 'money.advance' : wording;
+      return key ? t(key, { amount: money(value) }) : money(value);
+    },
     count: value => whole.format(value),
     day,
     month: period => calendar(firstDayOf(period), 'MMMM YYYY'),

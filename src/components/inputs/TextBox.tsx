@@ -89,7 +89,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
 const styles = StyleSheet.create({
   outline: { borderRadius: size.corner },
   line: { height: size.target },
-  note: { minHeight: size.target },
+  note: { minHeight: 80 },
   large: { height: 64, fontSize: typeScale.figure.fontSize },
   largeText: { fontWeight: typeScale.figure.fontWeight },
   locked: { backgroundColor: colors.wash },

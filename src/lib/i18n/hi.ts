@@ -447,7 +447,7 @@ export const hi: Translation = {
     searchHint: 'बॉक्स, नाम या फ़ोन',
     toCollect: 'वसूलना है',
     collect: 'वसूलें',
-    collectFrom: '{{name}} से {{amount}} वसूलें',
+    collectFrom: 'वसूलें {{amount}}, {{name}} से',
     empty: 'अभी आपके पास कोई ग्राहक नहीं है। एडमिन से इलाके देने को कहें।',
     allPaid: 'यहाँ कुछ वसूलना बाकी नहीं है। सबको देखने के लिए "सभी" चुनें।',
   },

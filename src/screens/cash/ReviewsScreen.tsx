@@ -53,7 +53,7 @@ export function ReviewsScreen({ navigation }: ScreenProps<'Reviews'>): ReactElem
         details={[
           joinFacts(
             review.box_number,
-            customer_balance && t('payment.due', { amount: format.balance(customer_balance) }),
+            customer_balance && format.balance(customer_balance, 'payment.due'),
           ),
           joinFacts(
             review.agent_id ? review.collector_name : t('cash.office'),

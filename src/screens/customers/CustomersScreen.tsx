@@ -91,10 +91,10 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
               onChange={value => setChosen({ ...chosen, [field]: value })}
             />
           ))}
+          <Text variant="label" aria-live="polite">
+            {count === undefined ? ' ' : t('customer.count', { count })}
+          </Text>
         </Inline>
-        <Text variant="label" aria-live="polite">
-          {count === undefined ? ' ' : t('customer.count', { count })}
-        </Text>
       </Toolbar>
       <List
         list={customers}

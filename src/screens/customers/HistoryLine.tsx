@@ -57,7 +57,7 @@ export function HistoryLine({
       title={titleOf(entry, t, format)}
       figure={`${isCredit ? '\u2212' : '+'}\u00a0${format.money(entry.amount)}`}
       struck={entry.voided}
-      underFigure={t('history.balance', { amount: format.balance(entry.running_balance) })}
+      underFigure={format.balance(entry.running_balance, 'history.balance')}
       details={[
         format.dayAndTime(entry.kind === 'payment' ? entry.paid_at : entry.created_at),
         ...(whole ? trailOf(entry, t, format) : []),

@@ -39,7 +39,12 @@ export function Alerts(): ReactElement {
       {isBillingDue && unbilled > 0 && (
         <Alert
           text={t('home.unbilled', { count: unbilled, month: format.month(periodOf(today)) })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'GenerateBill' })}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'GenerateBill',
+              params: { period: periodOf(today) },
+            })
+          }
         />
       )}
       {toReview > 0 && (

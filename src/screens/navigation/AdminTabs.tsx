@@ -2,8 +2,9 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Platform, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GenerateBillScreen } from '../billing/GenerateBillScreen';
 import { PaymentsScreen } from '../billing/PaymentsScreen';
 import { HomeScreen } from '../home/HomeScreen';
@@ -20,11 +21,26 @@ function renderTabBar(props: MaterialTopTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+/** In a browser, the Tab key would otherwise reach the controls of tabs that are out of sight. */
+function Scene({ children }: { children: ReactElement }): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.scene} {...Platform.select({ web: { inert: !isFocused } })}>
+      {children}
+    </View>
+  );
+}
+
+function renderScene({ children }: { children: ReactElement }): ReactElement {
+  return <Scene>{children}</Scene>;
+}
+
 export function AdminTabs(): ReactElement {
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"
       tabBar={renderTabBar}
+      screenLayout={renderScene}
       style={pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >
@@ -35,3 +51,5 @@ export function AdminTabs(): ReactElement {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ scene: { flex: 1 } });

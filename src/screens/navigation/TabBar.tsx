@@ -30,7 +30,7 @@ export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElem
         role="tab"
         aria-label={t(`tabs.${name}`)}
         aria-selected={current}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: true })}
         style={[styles.tab, current && styles.current]}
       >
         <>

@@ -46,8 +46,7 @@ function PaymentForm({ current, onDone }: { current: Customer; onDone(): void })
         <Text variant="title">{customer.name}</Text>
         <Text variant="detail">{joinFacts(customer.box_number, customer.address)}</Text>
         <Text variant="strong" color={colors.cobalt}>
-          {dueBreakdown(customer, t, format) ??
-            t('payment.due', { amount: format.balance(customer.balance) })}
+          {dueBreakdown(customer, t, format) ?? format.balance(customer.balance, 'payment.due')}
         </Text>
       </View>
       <View>

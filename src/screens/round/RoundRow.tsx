@@ -45,7 +45,7 @@ export const RoundRow = memo(function Door({ customer, onOpen }: Props): ReactEl
         >
           <>
             <Text variant="label">{t('round.collect')}</Text>
-            <Text variant="name">{format.money(due)}</Text>
+            <Text variant="name">{` ${format.money(due)}`}</Text>
           </>
         </TouchableRipple>
       ) : (

@@ -49,7 +49,7 @@ export function Screen({ title, actions, footer, plain, children }: Props): Reac
           />
         )}
         <View style={[styles.title, !goesBack && styles.alone]}>
-          <Text role="heading" variant="title" color={colors.white} numberOfLines={2}>
+          <Text role="heading" variant="title" color={colors.white} numberOfLines={3}>
             {title}
           </Text>
         </View>
@@ -73,6 +73,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     backgroundColor: colors.cobalt,
   },
-  title: { flex: 1, minHeight: size.mainButton, justifyContent: 'center' },
+  title: {
+    flex: 1,
+    minHeight: size.mainButton,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   alone: { paddingLeft: space.m },
 });
