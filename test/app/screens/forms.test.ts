@@ -174,6 +174,32 @@ describe('saving', () => {
     await see('Phone', '+919876511111', 'Address', '9 Lake Rd');
   });
 
+  test('the company profile saves a new name, and refuses a new currency after a bill', async () => {
+    await phone.startAsAdmin(business);
+    await tap('More', 'Company profile');
+    await fill({ 'Company name': 'Star Cable', 'Currency code': 'PKR' });
+    await tap('Save company');
+    await see('Currency code', 'The currency cannot change once there is a bill or a payment.');
+
+    await fill({ 'Currency code': 'INR' });
+    await tap('Save company', 'Home');
+    await see('Star Cable');
+  });
+
+  test("Android's Back closes the + sheet and a picker before any screen", async () => {
+    await phone.startAsAdmin(business);
+    await tap('More', 'Add');
+    await see('Add package');
+    pressAndroidBack();
+    await seeNo('Add package');
+
+    await tap('Areas', 'Add area', /^Agent: /);
+    await see('Cancel');
+    pressAndroidBack();
+    await seeNo('Cancel');
+    await see('Add area', 'Area name');
+  });
+
   test('an unsaved form leaves no retry behind when it closes', async () => {
     await phone.startAsAdmin(business);
     await tap('More', 'Change password');

@@ -2,8 +2,18 @@ import { openBusiness, type Business } from '../../support/app/business';
 import { eventually, isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { collect, signInAsAgent } from '../../support/app/steps';
-import { choose, control, field, fill, hasControl, search, tap } from '../../support/app/touch';
+import {
+  choose,
+  control,
+  field,
+  fill,
+  hasControl,
+  pullToRefresh,
+  search,
+  tap,
+} from '../../support/app/touch';
 import { paymentOf } from '../../support/company';
+import { phoneStorage } from '../../support/jest/phoneStorage';
 
 const MOVED = 'The customer now belongs to another agent.';
 const phone = phoneForFile();
@@ -113,6 +123,29 @@ describe('at the door', () => {
     expect((await business.paidAmounts()).sort()).toEqual(['250.00', '300.00']);
   });
 
+  test('a pull brings in what the office changed', async () => {
+    const meena = await business.addMeena();
+    await phone.startAsAgent(business.ravi);
+    await see('Asha Rao');
+    await business.admin.patch(`/customers/${business.asha.id}`, { agent_id: meena.id });
+    await business.addCustomer({ name: 'Devi P.', address: '11 Temple St', old_balance: '80' });
+    pullToRefresh();
+
+    await see('Customers', '3', '0 payments', '0.00', 'To collect', '780.00');
+    await see('350.00', /^BOX/, 'Devi P.', /./, 'Collect', '80.00', 'BOX-3');
+    expect(isInView('Asha Rao')).toBe(false);
+  });
+
+  test('the chosen language holds after a restart', async () => {
+    await phone.startAsAgent(business.ravi);
+    await tap('Menu', 'Language', 'हिन्दी');
+    await see('मेन्यू');
+    await phone.start();
+    await tap('वसूलें 550.00, Asha Rao से', '550.00 नकद सेव करें');
+    await control('रसीद शेयर करें');
+    expect(await business.paidAmounts()).toEqual(['550.00']);
+  });
+
   test('Customer detail is read-only, and its portal password stays masked', async () => {
     await phone.startAsAgent(business.ravi);
     await tap('Lakshmi Nair');
@@ -175,6 +208,20 @@ describe('with no signal', () => {
     await see('Cash to hand over', '650.00');
     await tap('Previous day');
     await see('No payments on this day.');
+  });
+
+  test('a damaged entry is shown and kept, and the others still go', async () => {
+    await setOutOffline();
+    await collect('550.00', 'Asha Rao');
+    await collect('350.00', 'Imran Khan');
+    await phone.finishRequests();
+    phoneStorage.corrupt(({ store, value }) => store === 'outbox' && value.includes('Imran'));
+    await phone.start();
+    phone.reconnect();
+
+    await tap('1 to check');
+    await see('Sync list', 'Unreadable entry');
+    expect(await business.paidAmounts()).toEqual(['550.00']);
   });
 
   test('sign-out warns of unsent entries, and only their owner sends them', async () => {

@@ -19,6 +19,11 @@ function wordsIn(node): string {
   return isHidden(node) ? '' : (node.children ?? []).map(wordsIn).join('');
 }
 
+/** A list reuses its rows, so their order in the tree is not their order on the screen. */
+function byRow(above, below) {
+  return above.props?.index - below.props?.index || 0;
+}
+
 function linesIn(node): string[] {
   if (typeof node === 'string') {
     throw new Error(`"${node}" is outside a <Text>, which crashes on a phone.`);
@@ -26,7 +31,7 @@ function linesIn(node): string[] {
   if (node.type === 'Text') {
     return [wordsIn(node).replace(/\s+/g, ' ').trim()].filter(Boolean);
   }
-  return isHidden(node) ? [] : (node.children ?? []).flatMap(linesIn);
+  return isHidden(node) ? [] : (node.children ?? []).toSorted(byRow).flatMap(linesIn);
 }
 
 export function linesInView(): string[] {

@@ -115,6 +115,8 @@ export function phoneForFile({ keepsData = false } = {}): Phone {
   beforeAll(async () => {
     // Answers come over real sockets at any moment, so React schedules its work as on a phone.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    // Hermes has none.
+    Reflect.deleteProperty(Intl, 'PluralRules');
     // Each request under way listens to one abort signal, and Node warns above ten.
     setMaxListeners(50);
     watchRequestTimeouts(phone);

@@ -92,16 +92,23 @@ export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-/** Jest lays nothing out. The list library's stand-in makes a list 900 high, and each row 100. */
-export function scrollToRow(index: number) {
-  const list = screen.root
+function listInView() {
+  return screen.root
     .findAll(node => node.type === ('RCTScrollView' as never) && !isHiddenFromAccessibility(node))
     .pop();
-  fireEvent.scroll(list, {
+}
+
+/** Jest lays nothing out. The list library's stand-in makes a list 900 high, and each row 100. */
+export function scrollToRow(index: number) {
+  fireEvent.scroll(listInView(), {
     nativeEvent: {
       contentOffset: { x: 0, y: index * 100 },
       layoutMeasurement: { width: 400, height: 900 },
       contentSize: { width: 400, height: index * 100 + 900 },
     },
   });
+}
+
+export function pullToRefresh() {
+  listInView().props.refreshControl.props.onRefresh();
 }
