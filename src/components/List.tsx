@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { Platform, RefreshControl, ScrollView } from 'react-native';
 import type { LoadedList } from '../lib/loading';
 import { Message, Unloaded, type MessageProps } from './Message';
 
 const NOTHING: never[] = [];
+// A browser takes any scroll for a drag, also the one back to the top while typing a search.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_OFFSET = { disabled: true };
 
 function usePull(refresh: () => Promise<void>): { refreshing: boolean; onRefresh(): void } {
@@ -49,6 +51,7 @@ export function List<T extends { id: string }>({
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_KEYBOARD}
       tabIndex={0}
       {...usePull(list.refresh)}
     />

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, TouchableRipple } from 'react-native-paper';
 import { fold } from '../lib/domain/search';
 import { colors, dialogStyles, size, space } from '../lib/theme';
@@ -29,6 +29,8 @@ export function Picker<T>({
 }: PickerProps<T> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  // The keyboard of the form behind would cover the last options.
+  useEffect(() => Keyboard.dismiss(), []);
   const renderOption = ({ item }: { item: Option<T> }): ReactElement => (
     <TouchableRipple
       role="radio"

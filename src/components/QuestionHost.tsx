@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useQuestion, type Question } from '../lib/questions';
 import { dialogStyles, space } from '../lib/theme';
@@ -19,6 +19,7 @@ function QuestionDialog({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
+  useEffect(() => Keyboard.dismiss(), []);
   const problem = input?.problemWith(text);
   const confirm = (): void => (problem ? setTried(true) : answer(text));
   return (

@@ -10,7 +10,10 @@ import { toMoney, type Amount, type Money } from './domain/money';
 export interface Format {
   money(value: Amount | Money): string;
   /** Below zero it reads "Advance 350.00". Otherwise it is the amount, within `wording` if given. */
-  balance(value: Amount | Money, wording?: 'payment.due' | 'history.balance'): string;
+  balance(
+    value: Amount | Money,
+    wording?: 'payment.due' | 'history.balance' | 'bills.owesNow',
+  ): string;
   count(value: number): string;
   day(day: Day): string;
   month(period: Period): string;

@@ -78,7 +78,6 @@ export class Person {
 
 export const test = base.extend<{ server: ServerProcess; pageFaults: void }>({
   // Playwright reads a fixture's needs from its first parameter.
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, provide) => {
     const server = await startServer();
     await provide(server);

@@ -1,6 +1,9 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
+// Android leaves a downloaded file's type blank, and the share sheet then offers few apps.
+const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -34,9 +37,9 @@ export async function saveFile(name: string, file: Blob): Promise<void> {
   });
   // The library's file provider covers only the app's internal cache.
   await Share.open({
-    urls: [url],
+    urls: [url.replace(/^data:[^;]*/, `data:${WORKBOOK_TYPE}`)],
     filenames: [name],
-    type: file.type,
+    type: WORKBOOK_TYPE,
     useInternalStorage: true,
     failOnCancel: false,
   });

@@ -368,6 +368,7 @@ export const en = {
     previous: 'Previous {{amount}}',
     total: 'Total {{amount}}',
     remaining: '{{amount}} due',
+    owesNow: 'Owes {{amount}} in all',
     empty: 'There are no bills for {{month}}.',
     make: 'Make the bills',
     noMatch: 'No bill matches. Change the search or the filter.',
@@ -434,7 +435,7 @@ export const en = {
     reviewFirst: '{{amount}} more is in review. It counts once you accept it.',
     receiveLeaving: 'Receive {{amount}}, leaving {{left}} with {{name}}',
     receiveOver: 'Receive {{amount}}, {{over}} more than expected',
-    received: 'Received {{amount}} from {{name}}.',
+    received: 'Received {{amount}} from {{name}}',
   },
   review: {
     title: 'Payments to review',

@@ -370,6 +370,7 @@ export const es: Translation = {
     previous: 'Anterior {{amount}}',
     total: 'Total {{amount}}',
     remaining: 'Debe {{amount}}',
+    owesNow: 'Debe {{amount}} en total',
     empty: 'No hay facturas de {{month}}.',
     make: 'Hacer las facturas',
     noMatch: 'Ninguna factura coincide. Cambie la búsqueda o el filtro.',
@@ -437,7 +438,7 @@ export const es: Translation = {
     reviewFirst: 'Hay {{amount}} más en revisión. Se suman cuando usted los acepte.',
     receiveLeaving: 'Recibir {{amount}} y dejar {{left}} con {{name}}',
     receiveOver: 'Recibir {{amount}}, {{over}} más de lo esperado',
-    received: 'Se recibieron {{amount}} de {{name}}.',
+    received: 'Se recibieron {{amount}} de {{name}}',
   },
   review: {
     title: 'Pagos por revisar',

@@ -358,6 +358,7 @@ export const hi: Translation = {
     previous: 'पिछला {{amount}}',
     total: 'कुल {{amount}}',
     remaining: '{{amount}} बाकी',
+    owesNow: 'कुल बकाया {{amount}}',
     empty: '{{month}} का कोई बिल नहीं है।',
     make: 'बिल बनाएँ',
     noMatch: 'कोई बिल नहीं मिला। खोज या फ़िल्टर बदलें।',

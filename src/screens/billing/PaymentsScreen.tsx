@@ -24,7 +24,7 @@ function BillLine({ bill }: { bill: Marked<Bill> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { amount, previous_balance, total_due, remaining } = bill;
+  const { amount, previous_balance, total_due, remaining, customer_balance } = bill;
   return (
     <Row
       title={bill.customer_name}
@@ -39,6 +39,8 @@ function BillLine({ bill }: { bill: Marked<Bill> }): ReactElement {
           t('bills.previous', { amount: format.balance(previous_balance) }),
           t('bills.total', { amount: format.balance(total_due) }),
         ),
+        // Later bills, charges and advances are in the customer's balance, but not in this bill.
+        customer_balance !== remaining && format.balance(customer_balance, 'bills.owesNow'),
         bill.customer_phone,
       ]}
       states={[bill.state, bill.carried_forward && 'carriedForward', bill.sync]}

@@ -28,9 +28,7 @@ export function Navigator({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => closeOverlays, []);
   return (
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-        {children}
-      </Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );
 }
