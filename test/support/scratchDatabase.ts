@@ -8,29 +8,29 @@ const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 export const onPostgres = Boolean(POSTGRES_URL);
 
-async function runOnPostgres(statement: string) {
-  const client = new Client(POSTGRES_URL);
+async function runOnPostgres(url: string, statement: string) {
+  const client = new Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** Settings for an empty database: a schema of its own when TEST_DATABASE_URL is set, else SQLite. */
-export async function scratchDatabase() {
+/** Settings for an empty database: a schema of its own given a PostgreSQL address, else SQLite. */
+export async function scratchDatabase(postgresUrl: string | null = POSTGRES_URL ?? null) {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
   const schema = `test_${randomBytes(8).toString('hex')}`;
   const environment: { DATA_DIR: string; DATABASE_URL?: string } = {
     DATA_DIR: path.join(folder, 'data'),
   };
-  if (POSTGRES_URL) {
-    await runOnPostgres(`create schema ${schema}`);
-    const url = new URL(POSTGRES_URL);
+  if (postgresUrl) {
+    await runOnPostgres(postgresUrl, `create schema ${schema}`);
+    const url = new URL(postgresUrl);
     url.searchParams.set('options', `-csearch_path=${schema}`);
     environment.DATABASE_URL = url.href;
   }
   const remove = async () => {
     rmSync(folder, { recursive: true, force: true });
-    if (POSTGRES_URL) {
-      await runOnPostgres(`drop schema ${schema} cascade`);
+    if (postgresUrl) {
+      await runOnPostgres(postgresUrl, `drop schema ${schema} cascade`);
     }
   };
   return { environment, remove };
