@@ -1,8 +1,4 @@
-import { exitWith, serve } from './serve';
-import { readSettings } from './settings';
+import { program } from './cli/program';
+import { exitWith } from './serve';
 
-async function main(): Promise<void> {
-  await serve(readSettings(process.env));
-}
-
-main().catch(exitWith);
+program.parseAsync().catch(exitWith);

@@ -1,12 +1,14 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { syncToDisk } from './dataFolder';
 import type { Database } from './db/database';
 import { lockSetup } from './db/migrate';
 import type { Settings } from './settings';
 import { StartupError } from './startupError';
 
 const CIPHER = 'aes-256-gcm';
+const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
@@ -33,13 +35,31 @@ export function decrypt(key: Buffer, sealed: string): string {
   return Buffer.concat([decipher.update(body), decipher.final()]).toString('utf8');
 }
 
-function generateKeyFile(file: string): void {
+export function writeKeyFile(file: string, key: Buffer): void {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  writeFileSync(`${file}.new`, `${randomBytes(32).toString('hex')}\n`, {
-    mode: 0o600,
-    flush: true,
-  });
+  writeFileSync(`${file}.new`, `${key.toString('hex')}\n`, { mode: 0o600, flush: true });
   renameSync(`${file}.new`, file);
+  syncToDisk(path.dirname(file));
+}
+
+export function readKeyFile(file: string): Buffer {
+  return Buffer.from(readFileSync(file, 'utf8').trim(), 'hex');
+}
+
+/** SECRET_KEY, or else the key file if there is one. */
+export function configuredKey({ secretKey, dataDir }: Settings): Buffer | null {
+  if (secretKey) {
+    return Buffer.from(secretKey, 'hex');
+  }
+  return existsSync(keyFileIn(dataDir)) ? readKeyFile(keyFileIn(dataDir)) : null;
+}
+
+function digestOf(key: Buffer): string {
+  return keyedDigest(key, 'key check');
+}
+
+export function keyFits(key: Buffer, digest: string): boolean {
+  return digestOf(key) === digest;
 }
 
 /** The database remembers which key it was first started with, and accepts no other. */
@@ -48,22 +68,25 @@ export function loadSecretKey(database: Database, settings: Settings): Promise<B
   return database.write(async tx => {
     await lockSetup(tx, database.kind);
     const known = await tx.selectFrom('key_check').select('digest').executeTakeFirst();
-    if (!settings.secretKey && !existsSync(file)) {
+    let key = configuredKey(settings);
+    if (!key) {
       if (known) {
         throw new StartupError(`This database needs its key. Set SECRET_KEY, or put back ${file}.`);
       }
-      generateKeyFile(file);
+      key = randomBytes(KEY_BYTES);
+      writeKeyFile(file, key);
     }
-    const key = Buffer.from(settings.secretKey ?? readFileSync(file, 'utf8').trim(), 'hex');
-    const digest = keyedDigest(key, 'key check');
-    if (key.length !== 32 || (known && known.digest !== digest)) {
+    if (key.length !== KEY_BYTES || (known && !keyFits(key, known.digest))) {
       const source = settings.secretKey ? 'SECRET_KEY' : `The SECRET_KEY in ${file}`;
       throw new StartupError(
         `${source} does not fit this database. Use the key that it was made with.`,
       );
     }
     if (!known) {
-      await tx.insertInto('key_check').values({ digest }).execute();
+      await tx
+        .insertInto('key_check')
+        .values({ digest: digestOf(key) })
+        .execute();
     }
     return key;
   });

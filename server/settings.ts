@@ -12,6 +12,9 @@ export interface Settings {
   smtp: { url: string; from: string } | null;
   /** How many reverse proxies stand before the server. */
   trustedProxies: number;
+  backupDir: string;
+  /** How many daily backups are kept. With 0 none is taken. */
+  backupKeep: number;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -53,15 +56,19 @@ export function readSettings(environment: Environment): Settings {
   if (smtpUrl && !from) {
     throw new StartupError('MAIL_FROM must be set when SMTP_URL is.');
   }
+  const keep = read('BACKUP_KEEP', 'a number from 0 to 9999', value => /^\d{1,4}$/.test(value));
+  const dataDir = path.resolve(environment.DATA_DIR || 'data');
   return {
     port: Number(port ?? 4000),
     host: host ?? '127.0.0.1',
-    dataDir: path.resolve(environment.DATA_DIR || 'data'),
+    dataDir,
     databaseUrl: read('DATABASE_URL', 'a postgres:// address', value =>
       /^postgres(ql)?:\/\//.test(value),
     ),
     secretKey: read('SECRET_KEY', '64 hex digits', value => /^[\da-f]{64}$/i.test(value)),
     smtp: smtpUrl && from ? { url: smtpUrl, from } : null,
     trustedProxies: Number(proxies(trust ?? '0')),
+    backupDir: path.resolve(environment.BACKUP_DIR || path.join(dataDir, 'backups')),
+    backupKeep: Number(keep ?? 7),
   };
 }

@@ -1,13 +1,19 @@
+import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
+import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { createMailer, type Mailer } from './accounts/mailer';
 import { buildApp } from './app';
+import { backUpBeforeUpgrade } from './backups/backUp';
+import { dailiesIn } from './backups/names';
+import { requireNotMoved, shareData, type Release } from './dataFolder';
 import { migrate } from './db/migrate';
 import { openDatabase } from './db/open';
+import { sqliteFileIn } from './db/sqlite';
 import { loadSecretKey } from './secretKey';
 import { systemClock, type Clock, type Log, type Services } from './services';
 import type { Settings } from './settings';
-import { dependingOn } from './startupError';
+import { dependingOn, StartupError } from './startupError';
 
 export interface StartOptions {
   /** The built web app. Without it only the API is served. */
@@ -35,6 +41,14 @@ export async function openServices(
   const storage = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
   const database = await dependingOn(storage, () => openDatabase(settings));
   try {
+    if (database.kind === 'sqlite') {
+      const backup = await dependingOn(storage, () =>
+        backUpBeforeUpgrade(database, settings, clock()),
+      );
+      if (backup) {
+        log(`Backed up to ${backup} before upgrading the database.`);
+      }
+    }
     await dependingOn(storage, () => migrate(database));
     const secretKey = await dependingOn('DATA_DIR', () => loadSecretKey(database, settings));
     return { settings, database, clock, mailer, secretKey, log };
@@ -44,15 +58,33 @@ export async function openServices(
   }
 }
 
+/** Keeps a restore or a move away for as long as the server runs. */
+async function holdSqlite({ dataDir, backupDir }: Settings): Promise<Release> {
+  requireNotMoved(dataDir);
+  const [latest] = await dependingOn('BACKUP_DIR', async () => dailiesIn(backupDir));
+  // New books would hide the loss, and their backups would push the real ones out.
+  if (latest && !existsSync(sqliteFileIn(dataDir))) {
+    throw new StartupError(
+      `${dataDir} has no database, but there are backups. Run "cable-manager restore ${path.join(backupDir, latest)}", or move ${backupDir} away to start afresh.`,
+    );
+  }
+  return dependingOn('DATA_DIR', async () => shareData(dataDir));
+}
+
 export async function startServer(
   settings: Settings,
   options: StartOptions = {},
 ): Promise<RunningServer> {
-  const services = await openServices(settings, options);
+  const release = settings.databaseUrl ? null : await holdSqlite(settings);
+  const services = await openServices(settings, options).catch(error => {
+    release?.();
+    throw error;
+  });
   const app = await buildApp(services, options.webRoot);
   const stop = async (): Promise<void> => {
     await app.close();
     await services.database.close();
+    release?.();
   };
   const { host } = settings;
   try {

@@ -1,8 +1,12 @@
-/** A reason not to start that the operator can fix. It is printed without a stack. */
+/** A reason not to start or go on that the operator can fix. It is printed without a stack. */
 export class StartupError extends Error {}
 
-/** Runs a step of start-up, and blames its failure on the setting that it depends on. */
-export async function dependingOn<T>(setting: string, step: () => Promise<T>): Promise<T> {
+// better-sqlite3 is compiled for one major version of Node, and loaded at its first use.
+const UNUSABLE_ADDON =
+  /NODE_MODULE_VERSION|did not self-register|Could not locate the bindings|better_sqlite3\.node/;
+
+/** Turns any other failure of the step into a StartupError that begins with `lead`. */
+export async function failingAs<T>(lead: string, step: () => Promise<T>): Promise<T> {
   try {
     return await step();
   } catch (error) {
@@ -10,6 +14,15 @@ export async function dependingOn<T>(setting: string, step: () => Promise<T>): P
       throw error;
     }
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new StartupError(`Check ${setting}: ${message || code}`);
+    throw new StartupError(
+      UNUSABLE_ADDON.test(message)
+        ? `The SQLite driver was not built for Node ${process.version}. Run "npm rebuild better-sqlite3" where Cable Manager is installed (with -g after a global install). Your data is untouched.`
+        : `${lead}: ${message || code}`,
+    );
   }
+}
+
+/** Runs a step of start-up, and blames its failure on the setting that it depends on. */
+export function dependingOn<T>(setting: string, step: () => Promise<T>): Promise<T> {
+  return failingAs(`Check ${setting}`, step);
 }

@@ -36,6 +36,8 @@ test('the defaults listen on this machine alone, and trust no proxy', () => {
     secretKey: null,
     smtp: null,
     trustedProxies: 0,
+    backupDir: path.resolve('data/backups'),
+    backupKeep: 7,
   });
 });
 
@@ -47,6 +49,7 @@ test.each([
   ['SMTP_URL', { SMTP_URL: 'hunter2' }],
   ['MAIL_FROM', { SMTP_URL: 'smtp://localhost' }],
   ['TRUST_PROXY', { TRUST_PROXY: 'perhaps' }],
+  ['BACKUP_KEEP', { BACKUP_KEEP: 'all' }],
 ])('a bad %s names itself, and not its value', (name, environment) => {
   expect(() => readSettings(environment)).toThrow(new RegExp(`^${name} must be (?!.*hunter2)`));
 });

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
@@ -12,6 +12,16 @@ type Settings = Record<string, string | undefined>;
 export const SERVER_MAIN = path.resolve('dist/server/main.js');
 
 const WAIT_MS = 30_000;
+
+/** Runs the `cable-manager` command to its end. */
+export function runCommand(args: string[], settings: Settings = {}) {
+  const env = { PATH: process.env.PATH, ...settings };
+  return new Promise<{ code: unknown; output: string }>(resolve => {
+    execFile(process.execPath, [SERVER_MAIN, ...args], { env }, (error, stdout, stderr) =>
+      resolve({ code: error ? error.code : 0, output: stdout + stderr }),
+    );
+  });
+}
 
 export async function freePort(): Promise<number> {
   const probe = net.createServer().listen(0, '127.0.0.1');
@@ -30,6 +40,7 @@ export class ServerProcess {
   constructor(
     private settings: Settings,
     private readonly scratch: string,
+    private readonly command = [process.execPath, SERVER_MAIN],
   ) {}
 
   get url(): string {
@@ -48,7 +59,7 @@ export class ServerProcess {
   async start(changes: Settings = {}): Promise<void> {
     this.settings = { ...this.settings, ...changes };
     // Only PATH is inherited, so a DATABASE_URL or SMTP_URL in the shell never reaches a test.
-    const child = spawn(process.execPath, [SERVER_MAIN], {
+    const child = spawn(this.command[0], this.command.slice(1), {
       env: { PATH: process.env.PATH, ...this.settings },
       stdio: ['ignore', 'pipe', 'pipe'],
     });
@@ -78,7 +89,7 @@ export class ServerProcess {
   /** Ends the server and removes its temporary folder. */
   async dispose(): Promise<void> {
     await this.kill();
-    fs.rmSync(this.scratch, { recursive: true, force: true });
+    fs.rmSync(this.scratch, { recursive: true, force: true, maxRetries: 5 });
   }
 
   /** The first match in the output after position `from`, such as an earlier `output.length`. */
@@ -119,11 +130,15 @@ export class ServerProcess {
   }
 }
 
-export async function startServer(settings: Settings = {}): Promise<ServerProcess> {
+export async function startServer(
+  settings: Settings = {},
+  command?: string[],
+): Promise<ServerProcess> {
   const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
   const server = new ServerProcess(
     { PORT: String(await freePort()), DATA_DIR: path.join(scratch, 'data'), ...settings },
     scratch,
+    command,
   );
   try {
     await server.start();
