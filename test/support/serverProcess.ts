@@ -7,6 +7,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 type Settings = Record<string, string | undefined>;
+type Command = [program: string, ...args: string[]];
 
 // Jest, Playwright and the bench all run from the project's root.
 export const SERVER_MAIN = path.resolve('dist/server/main.js');
@@ -40,7 +41,7 @@ export class ServerProcess {
   constructor(
     private settings: Settings,
     private readonly scratch: string,
-    private readonly command = [process.execPath, SERVER_MAIN],
+    private readonly command: Command = [process.execPath, SERVER_MAIN],
   ) {}
 
   get url(): string {
@@ -132,7 +133,7 @@ export class ServerProcess {
 
 export async function startServer(
   settings: Settings = {},
-  command?: string[],
+  command?: Command,
 ): Promise<ServerProcess> {
   const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
   const server = new ServerProcess(

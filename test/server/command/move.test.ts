@@ -1,0 +1,74 @@
+import Sqlite from 'better-sqlite3';
+import { Client as Postgres } from 'pg';
+import { sqliteFileIn } from '../../../server/db/sqlite';
+import { keepBooks, PORTAL_PASSWORD, portalPasswordOf, readBooks } from '../../support/books';
+import { onPostgres, scratchDatabase } from '../../support/scratchDatabase';
+import { runCommand, startServer, type ServerProcess } from '../../support/serverProcess';
+
+(onPostgres ? describe : describe.skip)('move-to-postgres', () => {
+  let server: ServerProcess;
+  let company: Awaited<ReturnType<typeof keepBooks>>;
+  let target: Awaited<ReturnType<typeof scratchDatabase>>;
+  let DATABASE_URL: string;
+
+  const move = () => runCommand(['move-to-postgres'], { DATA_DIR: server.dataDir, DATABASE_URL });
+  const refusal = (words: string) => ({ code: 1, output: expect.stringContaining(words) });
+  async function onTarget(statement: string) {
+    const client = new Postgres(DATABASE_URL);
+    await client.connect();
+    return (await client.query(statement).finally(() => client.end())).rows;
+  }
+
+  beforeEach(async () => {
+    server = await startServer({ BACKUP_KEEP: '0' });
+    company = await keepBooks(server);
+    target = await scratchDatabase();
+    ({ DATABASE_URL } = target.environment);
+  });
+  afterEach(async () => {
+    await server.dispose();
+    await target.remove();
+  });
+
+  test('every record, id and balance arrives, and work goes on', async () => {
+    const { admin, asha } = company;
+    const before = await readBooks(server.url, admin.token);
+    expect(await move()).toEqual(refusal('Stop it first'));
+    await server.kill();
+    expect(await move()).toEqual({ code: 0, output: expect.stringContaining('all 2 balances') });
+
+    await expect(server.start()).rejects.toThrow('moved to PostgreSQL');
+    await server.start({ DATABASE_URL });
+    expect(await readBooks(server.url, admin.token)).toEqual(before);
+    expect(await portalPasswordOf(server.url, admin.token, asha)).toBe(PORTAL_PASSWORD);
+    // A write retries after a clash, which would hide a sequence that is only a few keys behind.
+    expect(
+      await onTarget("select nextval(pg_get_serial_sequence('payments', 'key'))::int as key"),
+    ).toEqual([{ key: 3 }]);
+    await keepBooks(server);
+    expect((await company.bill('2025-03')).new_count).toBe(2);
+  });
+
+  test('a target with books or other tables is refused, and one that was only started is not', async () => {
+    await server.restart({ DATABASE_URL });
+    await server.stop();
+    await onTarget('create table recipes (name text)');
+    expect(await move()).toEqual(refusal('not empty: see its table recipes'));
+    await onTarget('drop table recipes');
+    expect((await move()).code).toBe(0);
+
+    const other = await startServer();
+    await other.stop();
+    const second = runCommand(['move-to-postgres'], { DATA_DIR: other.dataDir, DATABASE_URL });
+    expect(await second.finally(() => other.dispose())).toEqual(refusal('not empty'));
+  });
+
+  test('a failure midway leaves the target empty and the source in use', async () => {
+    await server.stop();
+    new Sqlite(sqliteFileIn(server.dataDir)).exec("update payments set seq = 'x'").close();
+    expect(await move()).toEqual(refusal('The move to DATABASE_URL failed'));
+    expect(await onTarget('select from pg_tables where schemaname = current_schema()')).toEqual([]);
+    await server.start();
+    expect(await company.balanceOf(company.asha)).toBe('420.50');
+  });
+});

@@ -1,0 +1,36 @@
+import { version } from '../../../package.json';
+import { runCommand, SERVER_MAIN, startServer } from '../../support/serverProcess';
+
+test('--version and --help answer whatever the settings', async () => {
+  expect(await runCommand(['--version'], { PORT: 'bad' })).toEqual({
+    code: 0,
+    output: `${version}\n`,
+  });
+  expect(await runCommand(['--help'], { PORT: 'bad' })).toEqual({
+    code: 0,
+    output: expect.stringMatching(/serve.*backup.*restore.*move-to-postgres.*DATA_DIR/s),
+  });
+});
+
+test('serve is the same as no command', async () => {
+  const server = await startServer({}, [process.execPath, SERVER_MAIN, 'serve']);
+  await server.waitForOutput(/is running/).finally(() => server.dispose());
+  expect(server.output).toContain(`${server.url}/app/`);
+});
+
+const POSTGRES = { DATABASE_URL: 'postgres://127.0.0.1/unused' };
+
+test.each([
+  [['bakup'], {}, "unknown command 'bakup'"],
+  [['restore'], {}, "missing required argument 'file'"],
+  [[], { PORT: 'eighty' }, 'PORT must be'],
+  [['backup'], { DATA_DIR: `${__dirname}/none` }, 'There is no database'],
+  [['backup'], POSTGRES, 'pg_dump'],
+  [['restore', __filename], POSTGRES, 'pg_restore'],
+  [['restore', __dirname], {}, 'There is no file'],
+  [['move-to-postgres'], {}, 'Set DATABASE_URL'],
+])('%j with %j fails in plain words', async (args, settings, words) => {
+  const { code, output } = await runCommand(args, settings);
+  expect([code, output]).toEqual([1, expect.stringContaining(words)]);
+  expect(output).not.toContain('    at ');
+});

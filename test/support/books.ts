@@ -1,0 +1,53 @@
+// A company with one of everything, and a reading of it to compare after a restore or a move.
+import { Client } from './client';
+import { openCompany, paymentOf } from './company';
+
+export const PORTAL_PASSWORD = 'open sesame ₹';
+
+export async function keepBooks(server: { url: string; output: string }) {
+  const company = await openCompany(server);
+  const { admin, agent, ravi, addCustomer, bill } = company;
+  const asha = await addCustomer({ old_balance: '120.50', portal_password: PORTAL_PASSWORD });
+  const jose = await addCustomer({ name: 'José "Pepe" आशा 📺', address: "1\\2 O'Neil St" });
+  await admin.patch(`/customers/${jose.id}`, { old_balance: '99999999.99' });
+  await bill('2025-01');
+  await admin.post(`/bill-runs/${(await bill('2025-02')).run_id}/cancel`, { reason: 'Early' });
+  await bill('2025-02');
+  await agent.post('/payments', paymentOf(asha, '400'));
+  await admin.post(`/payments/${(await agent.post('/payments', paymentOf(jose, '7'))).id}/void`);
+  await admin.post('/adjustments', {
+    customer_id: jose.id,
+    kind: 'discount',
+    amount: '10',
+    reason: 'Outage',
+  });
+  await agent.post('/payment-reviews', paymentOf(asha, '9000', { reason: 'Over the limit' }));
+  await admin.post('/handovers', { agent_id: ravi.id, amount: '150' });
+  return { ...company, asha };
+}
+
+export async function readBooks(url: string, token: string) {
+  const admin = new Client(url, token);
+  const books: Record<string, any[]> = {};
+  for (const list of [
+    'customers',
+    'bills',
+    'bill-runs',
+    'payments',
+    'payment-reviews',
+    'handovers',
+    'agents',
+    'areas',
+    'packages',
+  ]) {
+    books[list] = await admin.all(`/${list}`);
+  }
+  for (const { id } of books.customers) {
+    books[id] = await admin.all(`/customers/${id}/history`);
+  }
+  return books;
+}
+
+export async function portalPasswordOf(url: string, token: string, { id }: { id: string }) {
+  return (await new Client(url, token).get(`/customers/${id}/portal-password`)).portal_password;
+}
