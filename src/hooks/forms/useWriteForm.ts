@@ -8,7 +8,7 @@ import { balanceEffect } from '../../api/sync/effects';
 import type { ErrorBody } from '../../lib/domain/types/http';
 import type { FormControl } from '../../lib/formControl';
 import { showToast } from '../../lib/toast';
-import { useDeviceState } from '../DeviceProvider';
+import { useIsOffline } from '../DeviceProvider';
 import { toastFailure } from '../useOnlineCall';
 import { refusalReason } from '../useOutbox';
 import { useSyncState, useWorkspace } from '../WorkspaceProvider';
@@ -31,7 +31,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
 ): FormControl<Values> {
   const { entryKey, prepare, toDraft, onStored } = options;
   const workspace = useWorkspace();
-  const hasNetwork = useDeviceState(state => state.hasNetwork);
+  const isOffline = useIsOffline();
   const { entries, answered } = useSyncState();
 
   const form = useSchemaForm(options, async (body, values) => {
@@ -44,7 +44,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
       await workspace.save({ ...draft, key: entryKey });
       onStored?.(true);
     }
-    form.setPhase(draft && hasNetwork ? 'waiting' : 'done');
+    form.setPhase(draft && !isOffline ? 'waiting' : 'done');
   });
 
   const isQueued = form.phase === 'waiting' || form.phase === 'delayed';

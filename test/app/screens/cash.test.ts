@@ -228,13 +228,14 @@ describe('Payments', () => {
     await business.bill(NEXT_MONTH);
     await phone.startAsAdmin(business);
     await tap('Billed', 'Paid, 1');
-    await see('Imran Khan', /^Bill 350.00/, 'Paid');
+    await see('Imran Khan', /^Bill 350.00/, 'Owes 350.00 in all', 'Paid');
     expect(isInView('Asha Rao')).toBe(false);
 
     await tap('Pending, 2');
     await search('lakshmi');
     await seeNo('Asha Rao');
-    await see('Lakshmi Nair', '350.00 due', /./, /./, 'Pending', 'Carried forward');
+    await see('Lakshmi Nair', '350.00 due');
+    await see('Pending', 'Carried forward');
     await tap('All, 3');
     await search('');
     await tap('Previous month');

@@ -177,19 +177,21 @@ describe('with no signal', () => {
     expect((await business.paidAmounts()).sort()).toEqual(['350.00', '550.00']);
   });
 
-  test('a Wi-Fi login page counts as offline, and a tap on the count retries', async () => {
+  test('behind a Wi-Fi login page the next door is two taps again, and the count retries', async () => {
     await phone.startAsAgent(business.ravi);
     await tap('Collect 550.00 from Asha Rao');
+    await phone.finishRequests();
     phone.link.set('loginPage');
     await tap('Save 550.00 cash', 'Done');
     await see('1 waiting to sync', 'Offline');
+    await collect('350.00', 'Imran Khan');
 
     phone.link.set('hang');
-    await tap('1 waiting to sync');
+    await tap('2 waiting to sync');
     phone.link.set('pass');
     phone.link.release();
     await seeNo(/waiting to sync/i);
-    expect(await business.paidAmounts()).toEqual(['550.00']);
+    expect((await business.paidAmounts()).sort()).toEqual(['350.00', '550.00']);
   });
 
   test('Today counts unsent payments and marks them, with transfers apart', async () => {
