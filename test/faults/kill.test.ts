@@ -1,0 +1,73 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { inspect } from '../../server/backups/inspect';
+import { sqliteFileIn } from '../../server/db/sqlite';
+import { startServer, type ServerProcess } from '../support/serverProcess';
+import { startCluster, type Cluster } from './cluster';
+import { attempt, NO_ANSWER, openTown, periodAt, report } from './town';
+
+// Five transactions to a run.
+const CUSTOMERS = 9000;
+
+let server: ServerProcess;
+let cluster: Cluster | undefined;
+
+afterEach(async () => {
+  await server.dispose();
+  await cluster?.dispose();
+});
+
+test.each([
+  ['SQLite', 50],
+  ['PostgreSQL', 12],
+])(
+  'on %s, %i rounds of kill -9 lose no payment and double no bill',
+  async (kind, rounds) => {
+    cluster = kind === 'PostgreSQL' ? await startCluster() : undefined;
+    server = await startServer({ DATABASE_URL: cluster?.url });
+    const town = await openTown(server, CUSTOMERS, { DATABASE_URL: cluster?.url });
+    const { admin, dice } = town;
+    const periods = [periodAt(0)];
+    // The kills are spread over the time that a run takes on this machine.
+    const began = performance.now();
+    await town.bill(periods[0]);
+    const runMs = performance.now() - began;
+    let interrupted = 0;
+    let storedUnanswered = 0;
+
+    for (let round = 1; round <= rounds; round++) {
+      const period = periodAt(round);
+      const stopPaying = town.keepPaying();
+      await sleep(50 + dice.below(100));
+      const billing = attempt(admin, '/bills/generate', { period });
+      await sleep((runMs * dice.below(120)) / 100);
+      const [, outcomes] = await Promise.all([server.kill(), stopPaying()]);
+      expect(
+        [...outcomes, await billing].filter(each => !/^20/.test(each) && each !== NO_ANSWER),
+      ).toEqual([]);
+
+      await server.start();
+      const [latest] = (await admin.get('/bill-runs?limit=1')).items;
+      const repeated = await town.bill(period);
+      if (latest.state === 'billing') {
+        interrupted++;
+        expect(repeated).toMatchObject({ run_id: latest.id, new_count: CUSTOMERS });
+      }
+      if ((await billing) !== NO_ANSWER) {
+        expect(repeated.new_count).toBe(0);
+      }
+      periods.push(period);
+      storedUnanswered += (await town.resend()).filter(outcome => outcome === '200').length;
+    }
+
+    await town.expectBooks(periods);
+    expect(interrupted).toBeGreaterThan(0);
+    await server.stop();
+    if (!cluster) {
+      expect(inspect(sqliteFileIn(server.dataDir), 'It').payments).toBe(town.acknowledged.size);
+    }
+    report(
+      `${kind}: ${rounds} kills, ${interrupted} runs interrupted, ${town.acknowledged.size} payments, ${storedUnanswered} stored but unanswered`,
+    );
+  },
+  600_000,
+);
