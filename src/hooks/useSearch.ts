@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { debounce } from 'ts-debounce';
-
-const TYPING_PAUSE_MS = 150;
+import { TYPING_PAUSE_MS } from '../lib/typingPause';
 
 /** `query` follows `text` once typing pauses. */
 export function useSearch(): { text: string; query: string; setText(text: string): void } {

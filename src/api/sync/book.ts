@@ -12,6 +12,7 @@ import {
 } from './overlay/customers';
 import type { RoundState } from './round';
 import type { SyncState } from './state';
+import { isPayment } from './writes';
 
 /** The customers as every screen shows them: the round, with this device's writes on top. */
 export interface Book {
@@ -95,6 +96,14 @@ export function openBook(role: Role, round: RoundState, sync: SyncState, lookups
       if (row) {
         changed.set(id, row);
       }
+    }
+  }
+
+  // A refused payment puts the due back, and must not look like a door that is still to be knocked on.
+  for (const { write, refusal, review } of sync.entries) {
+    const row = refusal && isPayment(write) ? find(write.body.customer_id) : undefined;
+    if (row && (!review || review.state === 'open')) {
+      changed.set(row.id, { ...row, sync: review ? 'open' : 'refused' });
     }
   }
 

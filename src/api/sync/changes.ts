@@ -6,7 +6,8 @@ import type { Answered, SyncState } from './state';
 import { isPayment, type Write } from './writes';
 
 export type Change = Answered | Entry;
-export type SyncMark = 'waiting' | 'refused';
+/** `open` is a payment on the administrator's review list. */
+export type SyncMark = 'waiting' | 'refused' | 'open';
 export type Marked<T> = T & { sync?: SyncMark };
 
 /** Where a read stands among this device's writes. */

@@ -100,11 +100,13 @@ describe('an agent', () => {
       expect(await openReviews(company)).toMatchObject([{ id, reason: 'OVER_LIMIT' }]);
       expect(phone.entries).toHaveLength(1);
       expect(phone.due(asha)).toBe('-350.00');
+      expect(phone.workspace.book().find(asha.id).sync).toBe('open');
 
       await company.admin.post(`/payment-reviews/${id}/${verb}`, reason ? { reason } : {});
       await phone.sync();
       expect(phone.entries).toMatchObject([{ review: { state, reason } }]);
       expect(phone.due(asha)).toBe(due);
+      expect(phone.workspace.book().find(asha.id).sync).toBeUndefined();
       await phone.workspace.discard(id);
       expect(phone.entries).toEqual([]);
     },
