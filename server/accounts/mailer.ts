@@ -1,6 +1,4 @@
-import { createTransport } from 'nodemailer';
 import type { CodeDelivery } from '../../src/lib/domain/types/accounts';
-
 import type { Settings } from '../settings';
 
 // Each well below the 15 seconds after which the app gives up.
@@ -28,10 +26,12 @@ export function createMailer({ smtp }: Settings, print: (line: string) => void):
       send: async mail => print(`Mail to ${mail.to}: ${mail.text.split('\n')[0]}`),
     };
   }
-  const transport = createTransport({ url: smtp.url, ...TIMEOUTS });
   return {
     delivery: 'email',
     send: async mail => {
+      // Loaded on first use, since most servers send a handful of mails in their life.
+      const { createTransport } = await import('nodemailer');
+      const transport = createTransport({ url: smtp.url, ...TIMEOUTS });
       await transport.sendMail({ ...mail, from: smtp.from, to: { name: '', address: mail.to } });
     },
   };

@@ -45,8 +45,11 @@ export async function unbilledIn(db: Db, scope: Scope, period: Period): Promise<
   if (runs.length === 0) {
     return sql`true`;
   }
+  const keys = sql.join(runs.map(run => run.key));
   // A scalar subquery stays one index probe per customer, whatever PostgreSQL believes about a new run's size.
-  return sql`(select 1 from bills where run_key in (${sql.join(runs.map(run => run.key))}) and customer_key = s.customer_key and cancelled = 0 limit 1) is null`;
+  const bill = sql`(select 1 from bills where run_key in (${keys}) and customer_key = s.customer_key and cancelled = 0 limit 1)`;
+  // For the latest month, the first test settles nearly everyone.
+  return sql`(coalesce(s.last_run_key, 0) not in (${keys}) and ${bill} is null)`;
 }
 
 export async function previewRun(

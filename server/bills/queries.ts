@@ -4,18 +4,19 @@ import { billStanding, type BillState } from '../../src/lib/domain/ledger';
 import { toAmount } from '../../src/lib/domain/money';
 import type { Page } from '../../src/lib/domain/types/http';
 import type { Bill } from '../../src/lib/domain/types/ledger';
-import { balance, chosen, isSearch, keysFound, type CustomerChoice } from '../customers/scoping';
+import { balance, chosen, isNarrowed } from '../customers/scoping';
+import { isSearch, searchFor, type CustomerSearch } from '../customers/search';
 import type { Db } from '../db/database';
 import { allOf, sumOf } from '../db/expressions';
 import { countRows, pageOf, type Order, type PageRequest } from '../db/paging';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../scope';
+import { countOfAllMonths } from './counts';
 import { billId, creditsSince, IN_STATE, previousBalance, totalDue } from './figures';
 
-export interface BillFilter extends CustomerChoice {
+export interface BillFilter extends CustomerSearch {
   period?: Period;
   state?: BillState;
-  q?: string;
   run_id?: string;
 }
 
@@ -34,13 +35,6 @@ function liveRuns(scope: Scope, { period, run_id }: BillFilter): RawBuilder<SqlB
   ]);
 }
 
-function isWholeRuns(
-  scope: Scope,
-  { state, q, area_id, agent_id, customer_id }: BillFilter,
-): boolean {
-  return !(scope.agentKey || state || isSearch(q) || area_id || agent_id || customer_id);
-}
-
 /** A run knows how many bills it has, except while it is being cancelled. */
 async function countInRuns(db: Db, scope: Scope, filter: BillFilter): Promise<number> {
   const live = sql`case when r.state = 'cancelling' then (select count(*) from bills where run_key = r.key and cancelled = 0) else r.bill_count end`;
@@ -51,22 +45,26 @@ async function countInRuns(db: Db, scope: Scope, filter: BillFilter): Promise<nu
   return (await runs.executeTakeFirstOrThrow()).count;
 }
 
+/** Asked for several runs at once, PostgreSQL sorts a whole run to give its first page. */
+async function runByRun(db: Db, scope: Scope, filter: BillFilter): Promise<RawBuilder<SqlBool>[]> {
+  const runs = db.selectFrom('bill_runs as r').select('r.key').where(liveRuns(scope, filter));
+  return (await runs.orderBy('r.key', 'desc').execute()).map(run => sql`r.key = ${run.key}`);
+}
+
 /** The live bills in scope that pass the filter, each with its run and its customer's totals. */
 export function liveBills(
   db: Db,
   scope: Scope,
-  filter: BillFilter,
+  filter: Omit<BillFilter, 'q'>,
 ): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
-  const { state, q } = filter;
-  let query = db
+  const query = db
     .selectFrom('bill_runs as r')
     .innerJoin('bills as b', 'b.run_key', 'r.key')
     .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
     .where(liveRuns(scope, filter))
     .where('b.cancelled', '=', 0)
     .where(chosen(scope, filter));
-  query = state ? query.where(IN_STATE[state]) : query;
-  return isSearch(q) ? query.where('b.customer_key', 'in', keysFound(scope, q)) : query;
+  return filter.state ? query.where(IN_STATE[filter.state]) : query;
 }
 
 // A subquery is worked out for the page alone, where PostgreSQL would do a join for the whole run.
@@ -74,12 +72,14 @@ function ofCustomer(column: 'id' | 'name' | 'phone'): RawBuilder<string> {
   return sql`(select ${sql.ref(column)} from customers where key = b.customer_key)`;
 }
 
-export function listBills(
+export async function listBills(
   db: Db,
   scope: Scope,
   request: BillFilter & PageRequest,
 ): Promise<Page<Bill>> {
-  const bills = liveBills(db, scope, request);
+  const { period, run_id, state, q } = request;
+  const found = await searchFor(db, scope, request);
+  const bills = liveBills(db, scope, request).where(found);
   const query = bills
     .select([
       'r.id as run_id',
@@ -101,10 +101,19 @@ export function listBills(
       creditsSince.as('since'),
       balance.as('balance'),
     ]);
+  const count = (): Promise<number> => {
+    if (!state && !isSearch(q) && !isNarrowed(scope, request)) {
+      return countInRuns(db, scope, request);
+    }
+    return period || run_id
+      ? countRows(bills)
+      : countOfAllMonths(db, allOf([chosen(scope, request), found]), state);
+  };
   return pageOf(query, {
     order: AS_STORED,
     request,
-    count: () => (isWholeRuns(scope, request) ? countInRuns(db, scope, request) : countRows(bills)),
+    count,
+    stretches: period || run_id ? await runByRun(db, scope, request) : undefined,
     present: (row): Bill => {
       const { paid, remaining, state } = billStanding(row.total_due, row.since);
       return {

@@ -56,7 +56,8 @@ async function bill(
   const amount = billOfRun(run, 'amount');
   await sql`
     update subscriptions as s
-    set debits = debits + ${amount}, last_seq = last_seq + 1, last_run_key = ${run.key}
+    set debits = debits + ${amount}, bill_count = bill_count + 1,
+      last_seq = last_seq + 1, last_run_key = ${run.key}
     where ${inScope(scope)} and ${inStep('s.customer_key')} and ${amount} is not null
   `.execute(tx);
   const made = await tx
@@ -77,7 +78,8 @@ async function cancel(
 ): Promise<Updateable<BillRunsTable>> {
   await sql`
     update subscriptions as s
-    set debits = debits - ${billOfRun(run, 'amount')}, last_run_key = ${billOfRun(run, 'previous_run_key')}
+    set debits = debits - ${billOfRun(run, 'amount')}, bill_count = bill_count - 1,
+      last_run_key = ${billOfRun(run, 'previous_run_key')}
     where ${inScope(scope)} and ${inStep('s.customer_key')} and s.last_run_key = ${run.key}
   `.execute(tx);
   await tx

@@ -8,8 +8,13 @@ import { allOf, among, keyOf, matches } from '../db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../db/paging';
 import { flag, type Flag } from '../db/tables';
 import type { Scope } from '../scope';
-import { balance, chosen, inScope, isSearch } from './scoping';
+import { balance, chosen, inScope, isNarrowed } from './scoping';
+import { isSearch, searchFor } from './search';
 
+// Up to this many customers, sorting them is quicker than looking for them among all the names.
+const FEW_CUSTOMERS = 2500;
+
+type Named = { key: number; id: string };
 type Amounts = 'monthly_price' | 'old_balance' | 'balance';
 
 interface Row
@@ -119,29 +124,41 @@ function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
   ]);
 }
 
+async function pageOfKeys(
+  db: Db,
+  scope: Scope,
+  request: CustomerFilter & PageRequest,
+): Promise<Page<Named>> {
+  const { q, status, state } = request;
+  const paging = { order: byName('c'), request, present: (row: Named): Named => row };
+  const everyone = db.selectFrom('customers as c').select(['c.key', 'c.id']);
+  const searched = everyone
+    .where('c.company_key', '=', scope.companyKey)
+    .where(matches('c.search_text', q));
+  const isFiltered = status || state || isNarrowed(scope, request);
+  if (isSearch(q) && !isFiltered) {
+    return pageOf(searched, paging);
+  }
+  const wanted = db
+    .selectFrom('subscriptions as s')
+    .where(passing(scope, request))
+    .where(await searchFor(db, scope, request));
+  const total = await countRows(wanted);
+  const query =
+    total <= FEW_CUSTOMERS
+      ? everyone.where('c.key', 'in', wanted.select('s.customer_key'))
+      : searched.where(
+          sql<SqlBool>`exists (select 1 from subscriptions as s where s.customer_key = c.key and ${passing(scope, request)})`,
+        );
+  return pageOf(query, { ...paging, count: async () => total });
+}
+
 export async function listCustomers(
   db: Db,
   scope: Scope,
   request: CustomerFilter & PageRequest,
 ): Promise<Page<Customer>> {
-  const { q, status, state, area_id, agent_id } = request;
-  const isFiltered = Boolean(scope.agentKey || status || state || area_id || agent_id);
-  const searched = db
-    .selectFrom('customers as c')
-    .select(['c.key', 'c.id'])
-    .where('c.company_key', '=', scope.companyKey)
-    .where(matches('c.search_text', q));
-  const query = searched.$if(isFiltered, all =>
-    all.innerJoin('subscriptions as s', 's.customer_key', 'c.key').where(passing(scope, request)),
-  );
-  const page = await pageOf(query, {
-    order: byName('c'),
-    request,
-    present: row => row,
-    count: isSearch(q)
-      ? undefined
-      : () => countRows(db.selectFrom('subscriptions as s').where(passing(scope, request))),
-  });
+  const page = await pageOfKeys(db, scope, request);
   const customers = await loadCustomers(
     db,
     scope,

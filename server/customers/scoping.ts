@@ -1,9 +1,8 @@
 // Conditions and figures on `subscriptions as s`, shared by every query that reaches customers.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Money } from '../../src/lib/domain/money';
-import { searchTerms } from '../../src/lib/domain/search';
 import type { Db } from '../db/database';
-import { allOf, keyOf, matches } from '../db/expressions';
+import { allOf, keyOf } from '../db/expressions';
 import type { Scope } from '../scope';
 
 type Link = 'agent_key' | 'area_key' | 'package_key';
@@ -33,13 +32,9 @@ export function chosen(scope: Scope, choice: CustomerChoice): RawBuilder<SqlBool
   ]);
 }
 
-export function isSearch(query: string | undefined): query is string {
-  return searchTerms(query ?? '').length > 0;
-}
-
-/** A subquery: the keys of the company's customers that a search finds. */
-export function keysFound(scope: Scope, query: string): RawBuilder<number> {
-  return sql`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', query)})`;
+/** Whether an index leads to the chosen customers, who are only a part of the company's. */
+export function isNarrowed(scope: Scope, choice: CustomerChoice): boolean {
+  return Boolean(scope.agentKey || choice.area_id || choice.agent_id || choice.customer_id);
 }
 
 /** A subquery: how many customers in scope point to the record whose key is in `column`. */

@@ -5,6 +5,7 @@ import { invalid } from '../refusal';
 import { rowCount } from './expressions';
 
 const DEFAULT_LIMIT = 50;
+const WHOLE = sql<SqlBool>`true`;
 
 export interface PageRequest {
   limit?: string;
@@ -89,11 +90,19 @@ interface Listing<Row, Item> {
   present(row: Row): Item;
   /** A cheaper way to the total than counting the query's rows. */
   count?(): Promise<number>;
+  /** Conditions that split the rows into consecutive stretches, each quicker to read by itself. */
+  stretches?: RawBuilder<SqlBool>[];
 }
 
 export async function pageOf<DB, TB extends keyof DB, Row, Item>(
   query: SelectQueryBuilder<DB, TB, Row>,
-  { order, request, present, count = () => countRows(query) }: Listing<Row, Item>,
+  {
+    order,
+    request,
+    present,
+    count = () => countRows(query),
+    stretches = [WHOLE],
+  }: Listing<Row, Item>,
 ): Promise<Page<Item>> {
   const limit = limitOf(request);
   let ordered = request.cursor ? query.where(after(order, request.cursor)) : query;
@@ -101,7 +110,13 @@ export async function pageOf<DB, TB extends keyof DB, Row, Item>(
     const positioned = ordered.select(sql.ref(column).as(`position_${place}`)) as typeof query;
     ordered = positioned.orderBy(sql.ref(column), direction);
   }
-  const rows = (await ordered.limit(limit + 1).execute()) as (Row & Positioned)[];
+  const rows: (Row & Positioned)[] = [];
+  for (const stretch of stretches) {
+    if (rows.length <= limit) {
+      const rest = ordered.where(stretch).limit(limit + 1 - rows.length);
+      rows.push(...((await rest.execute()) as typeof rows));
+    }
+  }
   const hasMore = rows.length > limit;
   const items: Item[] = [];
   let last: Position = [];

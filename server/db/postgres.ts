@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Database, Work } from './database';
 import { isClash } from './faults';
@@ -20,7 +20,14 @@ export function openPostgres(url: string): Database {
   // A lost connection fails its query, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({
+    pool,
+    // Compiling a plan to machine code takes longer than any of our queries does without it.
+    onCreateConnection: async connection => {
+      await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+    },
+  });
+  const db = new Kysely<Tables>({ dialect });
 
   // The loser of a race runs again, and its own checks then give the right answer.
   async function write<T>(work: Work<T>, triesLeft = TRIES): Promise<T> {

@@ -116,6 +116,8 @@ export interface SubscriptionsTable {
   last_seq: Generated<number>;
   /** The run of the newest live bill. */
   last_run_key: number | null;
+  /** Live ones only. */
+  bill_count: Generated<number>;
   /** Voided ones included. */
   payment_count: Generated<number>;
   registration_date: Day;

@@ -125,6 +125,7 @@ export function initial(kind: DatabaseKind): string[] {
       credits ${int} not null default 0,
       last_seq ${int} not null default 0,
       last_run_key ${int},
+      bill_count ${int} not null default 0,
       payment_count ${int} not null default 0,
       registration_date ${text} not null,
       first_period ${text},

@@ -1,25 +1,27 @@
 // A company may have millions of payments, so each filter is led to the index that suits it.
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Day, Period } from '../../src/lib/domain/calendar';
 import { fold } from '../../src/lib/domain/search';
 import type { Page } from '../../src/lib/domain/types/http';
 import type { Payment } from '../../src/lib/domain/types/ledger';
-import { chosen, inScope, isSearch, keysFound, type CustomerChoice } from '../customers/scoping';
+import { chosen, inScope } from '../customers/scoping';
+import { isFound, isSearch, keysFound, searchFor, type CustomerSearch } from '../customers/search';
 import type { Db } from '../db/database';
 import { allOf, among, anyOf, keyOf, sumOf } from '../db/expressions';
 import { countRows, pageOf, type Order, type PageRequest } from '../db/paging';
+import type { Tables } from '../db/tables';
 import type { Scope } from '../scope';
 import { loadPayments } from './queries';
 import { paidIn, paidOn } from './timeSpans';
 
 type Condition = RawBuilder<SqlBool>;
+type Listed = Tables & { p: Tables['payments'] };
 
 /** Here `agent_id` is the collector. */
-interface PaymentFilter extends CustomerChoice {
+interface PaymentFilter extends CustomerSearch {
   period?: Period;
   date?: Day;
   state?: Payment['state'];
-  q?: string;
   /** 'true' for only what the administrator took. */
   office?: string;
 }
@@ -53,7 +55,7 @@ async function receiptsFound(db: Db, scope: Scope, filter: PaymentFilter): Promi
 function customersOf(scope: Scope, { area_id, customer_id, q }: PaymentFilter): Condition {
   return allOf([
     chosen({ ...scope, agentKey: null }, { area_id, customer_id }),
-    isSearch(q) && sql`s.customer_key in ${keysFound(scope, q)}`,
+    isFound('s.customer_key', q),
   ]);
 }
 
@@ -86,9 +88,24 @@ function collectorOf(scope: Scope, { agent_id, office }: PaymentFilter): Conditi
   return parts.some(Boolean) ? allOf(parts) : null;
 }
 
+/** What an agent collected stays theirs to see after the customer has moved. */
+function seenBy(scope: Scope): RawBuilder<Tables['payments']> {
+  // Each half is read from an index alone, which an "or" would not be.
+  const payments = sql`select key, paid_at, customer_key, collector_key, voided from payments`;
+  return sql`(
+    ${payments} where collector_key = ${scope.agentKey}
+    union all
+    ${payments} where collector_key != ${scope.agentKey} and customer_key in ${keysOf(inScope(scope))}
+  )`;
+}
+
 /** Counts from each customer's running number of payments, without reading the payments. */
-async function countByCustomer(db: Db, scope: Scope, filter: PaymentFilter): Promise<number> {
-  const customers = customersOf(scope, filter);
+async function countByCustomer(
+  db: Db,
+  scope: Scope,
+  filter: PaymentFilter,
+  customers: Condition,
+): Promise<number> {
   const { all } = await db
     .selectFrom('subscriptions as s')
     .select(sumOf(sql`s.payment_count`).as('all'))
@@ -96,9 +113,8 @@ async function countByCustomer(db: Db, scope: Scope, filter: PaymentFilter): Pro
     .executeTakeFirstOrThrow();
   const voided = db
     .selectFrom('payments as p')
-    .where(
-      sql<SqlBool>`p.company_key = ${scope.companyKey} and p.voided = 1 and ${isPaidBy(customers)}`,
-    );
+    .where(sql<SqlBool>`p.company_key = ${scope.companyKey} and p.voided = 1`)
+    .where(isPaidBy(customersOf(scope, filter)));
   return all - (filter.state === 'successful' ? await countRows(voided) : 0);
 }
 
@@ -114,38 +130,41 @@ export async function listPayments(
   const collector = collectorOf(scope, request);
   const isAgent = scope.agentKey !== null;
   // Those three reach the company's payments only, through an index better than the company's own.
-  const isNarrow = Boolean(few || collector || isAgent) && state !== 'voided';
-  // "+ 0" keeps SQLite from using the customer's index for a crowd.
-  const ofCustomers = few
-    ? among('p.customer_key', few)
-    : sql`p.customer_key + 0 in ${keysOf(customersOf(scope, request))}`;
-  const alternatives = [
-    few?.length !== 0 && ofCustomers,
-    receipts.length > 0 && among('p.key', receipts),
-  ];
+  const isNarrow = isAgent || (Boolean(few || collector) && state !== 'voided');
+  const matching = (ofCrowd: Condition): SelectQueryBuilder<Listed, 'p', { key: number }> =>
+    db
+      .selectFrom((isAgent ? seenBy(scope) : sql<Tables['payments']>`payments`).as('p'))
+      .select('p.key')
+      .where(
+        allOf([
+          !isNarrow && sql`p.company_key = ${scope.companyKey}`,
+          collector,
+          choosesCustomers &&
+            anyOf([
+              few ? few.length > 0 && among('p.customer_key', few) : ofCrowd,
+              receipts.length > 0 && among('p.key', receipts),
+            ]),
+          period && paidIn(scope, period),
+          date && paidOn(scope, date),
+          state && sql`p.voided = ${sql.lit(state === 'voided' ? 1 : 0)}`,
+        ]),
+      );
 
-  const query = db
-    .selectFrom('payments as p')
-    .select('p.key')
-    .where(
-      allOf([
-        !isNarrow && sql`p.company_key = ${scope.companyKey}`,
-        // What an agent collected stays theirs to see after the customer has moved.
-        isAgent &&
-          sql`(p.collector_key = ${scope.agentKey} or p.customer_key in ${keysOf(inScope(scope))})`,
-        collector,
-        choosesCustomers && anyOf(alternatives),
-        period && paidIn(scope, period),
-        date && paidOn(scope, date),
-        state && sql`p.voided = ${sql.lit(state === 'voided' ? 1 : 0)}`,
-      ]),
-    );
-  const isAllTime = !isNarrow && !period && !date && state !== 'voided' && receipts.length === 0;
-  const page = await pageOf(query, {
+  // A page soon finds its rows by testing each payment. A count does better to list the crowd first.
+  const count = async (): Promise<number> => {
+    const found = await searchFor(db, { ...scope, agentKey: null }, { q, area_id, customer_id });
+    const crowd = allOf([customersOf(scope, { area_id, customer_id }), found]);
+    const isAllTime = !isNarrow && !period && !date && state !== 'voided' && receipts.length === 0;
+    // "+ 0" keeps SQLite from using the customer's index for a crowd.
+    return isAllTime
+      ? countByCustomer(db, scope, request, crowd)
+      : countRows(matching(sql`p.customer_key + 0 in ${keysOf(crowd)}`));
+  };
+  const page = await pageOf(matching(isPaidBy(customersOf(scope, request))), {
     order: NEWEST_FIRST,
     request,
     present: row => row.key,
-    count: isAllTime ? () => countByCustomer(db, scope, request) : undefined,
+    count,
   });
   return { ...page, items: await loadPayments(db, scope, page.items) };
 }

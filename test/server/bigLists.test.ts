@@ -1,0 +1,111 @@
+// The lists choose their queries by how many customers match, so each way is held against a plain filter.
+import { searchText } from '../../src/lib/domain/search';
+import { openCompany, paymentOf } from '../support/company';
+import { addCrowd } from '../support/crowd';
+import { serverForFile } from '../support/server';
+
+const server = serverForFile();
+// From nearly everyone, through more and fewer than a thousand, to one and to nobody.
+const SEARCHES = ['', 'a', 'road', 'asha', 'stb100007', 'nobody'];
+
+let company, meena, customers, bills, payments;
+
+beforeAll(async () => {
+  company = await openCompany(server());
+  const { admin, agent } = company;
+  const crowd = await addCrowd(server(), company, 3200);
+  meena = await company.addAgent();
+  await company.bill('2026-01');
+  await admin.patch(`/customers/${crowd[3].id}`, { status: 'disconnected' });
+  await company.bill('2026-02');
+  await company.addCustomer();
+  await company.bill('2026-02');
+  const cancelled = await company.bill('2026-03');
+  await admin.post(`/bill-runs/${cancelled.run_id}/cancel`, { reason: 'Too early' });
+  for (const [index, customer] of crowd.slice(0, 40).entries()) {
+    const amount = ['100', '350', '500', '700'][index % 4];
+    const payment = await (index % 3 ? agent : admin).post(
+      '/payments',
+      paymentOf(customer, amount),
+    );
+    if (index % 7 === 0) {
+      await admin.post(`/payments/${payment.id}/void`, {});
+    }
+    if (index % 5 === 0) {
+      await admin.patch(`/customers/${customer.id}`, { agent_id: meena.id });
+    }
+  }
+  customers = new Map((await admin.all('/round')).map(customer => [customer.id, customer]));
+  bills = await admin.all('/bills');
+  payments = await admin.all('/payments');
+}, 60_000);
+
+const idsOf = items => items.map(item => item.id);
+const isFound = (customerId, q) => searchText(customers.get(customerId)).includes(q);
+const isMeenas = customerId => customers.get(customerId).agent_id === meena.id;
+
+/** Checks the total and the first two pages. */
+async function expectList(client, path, filter, expected) {
+  const url = `${path}?${new URLSearchParams(filter)}&limit=2`;
+  const first = await client.get(url);
+  const next = first.next_cursor && (await client.get(`${url}&cursor=${first.next_cursor}`));
+  expect({ url, total: first.total, ids: idsOf([...first.items, ...(next?.items ?? [])]) }).toEqual(
+    { url, total: expected.length, ids: idsOf(expected.slice(0, 4)) },
+  );
+}
+
+test.each(SEARCHES)('customers found by "%s" agree with each filter', async q => {
+  const found = (await company.admin.all('/customers')).filter(each => isFound(each.id, q));
+  const inState = { pending: each => each.balance > 0, paid: each => each.balance <= 0 };
+  for (const [state, passes] of Object.entries(inState)) {
+    await expectList(company.admin, '/customers', { q, state }, found.filter(passes));
+  }
+  await expectList(company.admin, '/customers', { q }, found);
+  await expectList(
+    meena.client,
+    '/customers',
+    { q },
+    found.filter(each => isMeenas(each.id)),
+  );
+});
+
+test.each(SEARCHES)('bills found by "%s" agree with each filter', async q => {
+  for (const period of ['', '2026-02', '2026-03']) {
+    for (const state of ['', 'pending', 'partial', 'paid']) {
+      const filter = { q, period, state };
+      const found = bills.filter(
+        bill =>
+          isFound(bill.customer_id, q) &&
+          bill.period.startsWith(period) &&
+          (!state || bill.state === state),
+      );
+      await expectList(company.admin, '/bills', filter, found);
+      await expectList(
+        meena.client,
+        '/bills',
+        filter,
+        found.filter(bill => isMeenas(bill.customer_id)),
+      );
+    }
+  }
+});
+
+test.each(SEARCHES)('payments found by "%s" agree with each filter', async q => {
+  for (const period of ['', '2026-03']) {
+    for (const state of ['', 'successful', 'voided']) {
+      const filter = { q, period, state };
+      const found = payments.filter(
+        each => isFound(each.customer_id, q) && (!state || each.state === state),
+      );
+      const ravis = found.filter(each => each.agent_id || !isMeenas(each.customer_id));
+      await expectList(company.admin, '/payments', filter, found);
+      await expectList(company.agent, '/payments', filter, ravis);
+      await expectList(
+        meena.client,
+        '/payments',
+        filter,
+        found.filter(each => isMeenas(each.customer_id)),
+      );
+    }
+  }
+});
