@@ -1,3 +1,4 @@
+import './smallHeap';
 import { program } from './cli/program';
 import { exitWith } from './serve';
 

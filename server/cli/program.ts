@@ -60,7 +60,9 @@ program
   )
   .action(async (file: string, options: RestoreOptions) => {
     const { customers, payments, keptIn } = await restore(settings(), file, options);
-    console.log(`Restored ${file} (customers: ${customers}, payments: ${payments}).`);
+    console.log(
+      `Restored ${file} into ${settings().dataDir} (customers: ${customers}, payments: ${payments}).`,
+    );
     if (keptIn) {
       console.log(`What it replaced is kept in ${keptIn}`);
     }
