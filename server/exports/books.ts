@@ -9,9 +9,9 @@ import {
   writeHandovers,
   writePayments,
 } from './ledgerSheets';
-import { SHEET_NAMES } from './sheetNames';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
 import { MonthlyTotals, writeSummary } from './summarySheet';
-import { WorkbookWriter } from './workbookWriter';
+import { WorkbookWriter } from '../workbooks/writer';
 
 /** `db` is a snapshot, so that the sheets agree however many payments arrive meanwhile. */
 export async function booksWorkbook(db: Db, scope: Scope, range: DayRange): Promise<Buffer> {

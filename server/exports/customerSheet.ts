@@ -3,11 +3,11 @@ import { periodOf } from '../../src/lib/domain/calendar';
 import { ZERO } from '../../src/lib/domain/money';
 import { inScope } from '../customers/scoping';
 import { balancesAt } from './balances';
-import { dateColumn, moneyColumn, textColumn } from './columns';
+import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { eachRow, PAGE, type Extract } from './extract';
-import { SHEET_NAMES } from './sheetNames';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { MonthlyTotals } from './summarySheet';
-import type { WorkbookWriter } from './workbookWriter';
+import type { WorkbookWriter } from '../workbooks/writer';
 
 /** Each customer's name, box number and area, by key, as the ledger's sheets repeat them. */
 export type CustomerLabels = Map<number, [string, string, string]>;

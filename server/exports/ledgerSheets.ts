@@ -6,12 +6,12 @@ import type { AdjustmentKind, PaymentMethod, Voiding } from '../../src/lib/domai
 import type { Run } from '../bills/steps';
 import { rowCount } from '../db/expressions';
 import type { Flag } from '../db/tables';
-import { dateColumn, moneyColumn, textColumn } from './columns';
+import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import type { CustomerLabels } from './customerSheet';
 import { eachRow, PAGE, type Extract } from './extract';
-import { SHEET_NAMES } from './sheetNames';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { MonthlyTotals } from './summarySheet';
-import { requireRoom, type Value, type WorkbookWriter } from './workbookWriter';
+import { requireRoom, type Value, type WorkbookWriter } from '../workbooks/writer';
 
 export interface Books extends Extract {
   workbook: WorkbookWriter;

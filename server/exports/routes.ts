@@ -5,9 +5,9 @@ import { scopeOf } from '../http/access';
 import { queryOf } from '../http/input';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
-import { workbookDownload } from './download';
+import { workbookDownload } from '../workbooks/download';
 import type { DayRange } from './extract';
-import { runJob } from './jobs';
+import { runJob } from '../jobs/runJob';
 
 const rangeQuery = object({
   from: field.day.defined('required'),

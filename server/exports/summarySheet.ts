@@ -12,10 +12,10 @@ import {
   type PaymentMethod,
 } from '../../src/lib/domain/types/ledger';
 import { balancesAt } from './balances';
-import { dateColumn, moneyColumn, textColumn } from './columns';
+import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import type { Extract } from './extract';
-import { SHEET_NAMES } from './sheetNames';
-import type { Value, WorkbookWriter } from './workbookWriter';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
+import type { Value, WorkbookWriter } from '../workbooks/writer';
 
 type Figure = 'broughtIn' | 'billed' | AdjustmentKind | PaymentMethod;
 type Figures = Record<Figure, Money>;

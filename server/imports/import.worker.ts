@@ -1,4 +1,4 @@
-import { serveJob } from '../exports/serveJob';
+import { serveJob } from '../jobs/serveJob';
 import { runImport } from './service';
 
 void serveJob(runImport);

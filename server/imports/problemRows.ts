@@ -1,5 +1,5 @@
-import { textColumn } from '../exports/columns';
-import { WorkbookWriter, type Value } from '../exports/workbookWriter';
+import { textColumn } from '../workbooks/columns';
+import { WorkbookWriter, type Value } from '../workbooks/writer';
 import { problemOf } from './answer';
 import { cellText, type Cell } from './files/sheet';
 import type { Plan } from './plan';

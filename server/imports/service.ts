@@ -3,7 +3,7 @@ import type { ImportAnswer, ImportOptions } from '../../src/lib/domain/types/imp
 import { assignableAgent } from '../agents/queries';
 import type { Database, Db } from '../db/database';
 import { writeRecords } from '../db/records';
-import type { Job } from '../exports/jobs';
+import type { Job } from '../jobs/runJob';
 import { invalid } from '../refusal';
 import type { Scope } from '../scope';
 import { previewOf } from './answer';

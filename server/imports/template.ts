@@ -1,6 +1,6 @@
-import { dateColumn, moneyColumn, textColumn } from '../exports/columns';
-import { SHEET_NAMES } from '../exports/sheetNames';
-import { WorkbookWriter } from '../exports/workbookWriter';
+import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
+import { WorkbookWriter } from '../workbooks/writer';
 
 const COLUMNS = [
   ...['Name', 'Box number', 'Phone', 'Address', 'Area', 'Package'].map(heading =>

@@ -1,4 +1,4 @@
-import { dayOfSerial } from '../../exports/serialDay';
+import { dayOfSerial } from '../../workbooks/serialDay';
 import type { Cell } from './sheet';
 import type { WorkbookParts } from './workbookParts';
 

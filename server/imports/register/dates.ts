@@ -1,7 +1,7 @@
 import { dayIn, isDay, isInstant, type Day } from '../../../src/lib/domain/calendar';
 import { fold } from '../../../src/lib/domain/search';
 import type { DateOrder } from '../../../src/lib/domain/types/imports';
-import { dayOfSerial } from '../../exports/serialDay';
+import { dayOfSerial } from '../../workbooks/serialDay';
 import { cellText, type Cell } from '../files/sheet';
 import { problemWith, type CellProblem } from './cellProblem';
 import type { Evidence } from './convention';

@@ -1,4 +1,4 @@
-import { SHEET_NAMES } from '../../exports/sheetNames';
+import { SHEET_NAMES } from '../../workbooks/sheetNames';
 import { readSheets } from '../files/readSheets';
 import { FileRefusal } from '../files/refusal';
 import { isFilled, type Row, type Sheet } from '../files/sheet';

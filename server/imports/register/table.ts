@@ -1,5 +1,5 @@
 import { MAX_IMPORT_ROWS } from '../../../src/lib/domain/importProblems';
-import { columnLetters } from '../../exports/columnLetters';
+import { columnLetters } from '../../workbooks/columnLetters';
 import { FileRefusal, overLimit } from '../files/refusal';
 import { cellText, isFilled, type Cell, type Row } from '../files/sheet';
 import { shortened } from './cellProblem';

@@ -5,14 +5,7 @@ import { toAmount, type Money } from '../../src/lib/domain/money';
 import { invalid } from '../refusal';
 import { columnLetters } from './columnLetters';
 import { serialOfDay } from './serialDay';
-import {
-  packageParts,
-  STYLE,
-  sheetEnd,
-  sheetStart,
-  xmlText,
-  type ColumnLayout,
-} from './workbookXml';
+import { packageParts, STYLE, sheetEnd, sheetStart, xmlText, type ColumnLayout } from './xml';
 
 /** A string is always a text cell, so nothing that a user typed can become a formula or lose a zero. */
 export type Value = string | number | null | { money: Money } | { day: Day; minutes?: number };

@@ -2,7 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { Refusal } from '../refusal';
-import type { Job, Outcome } from './jobs';
+import type { Job, Outcome } from './runJob';
 
 function outcomeOfError(error: unknown): Outcome<never> {
   if (error instanceof Refusal) {

@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import { WORKBOOK_TYPE } from './workbookXml';
+import { WORKBOOK_TYPE } from './xml';
 
 /** `name` goes into a header, so it never holds anything that a user typed. */
 export function workbookDownload(reply: FastifyReply, name: string, bytes: Uint8Array): Buffer {

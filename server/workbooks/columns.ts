@@ -1,4 +1,4 @@
-import type { ColumnLayout } from './workbookXml';
+import type { ColumnLayout } from './xml';
 
 export function textColumn(heading: string, width = 22): ColumnLayout {
   return { heading, width, style: 'text' };
