@@ -20,6 +20,7 @@ export function SearchBar({
       aria-label={t('common.search')}
       searchAccessibilityLabel={hint}
       clearAccessibilityLabel={t('common.clear')}
+      role="searchbox"
       icon="magnify"
       clearIcon="close"
       placeholder={hint}

@@ -4,7 +4,10 @@ import axe from 'axe-core';
 /** Text that sticks out of the window, and amounts that are cut short. Runs in the page. */
 function findCutText() {
   return [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
-    .filter(text => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+    .filter(
+      text =>
+        text.checkVisibility({ visibilityProperty: true }) && !text.closest('[aria-hidden=true]'),
+    )
     .filter(text => {
       const { left, right } = text.getBoundingClientRect();
       const isCut = text.scrollWidth > text.clientWidth + 1;

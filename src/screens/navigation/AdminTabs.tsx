@@ -2,9 +2,8 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { scenes } from '../../lib/device/scenes';
 import { GenerateBillScreen } from '../billing/GenerateBillScreen';
 import { PaymentsScreen } from '../billing/PaymentsScreen';
 import { HomeScreen } from '../home/HomeScreen';
@@ -14,25 +13,8 @@ import { TabBar } from './TabBar';
 
 const Tabs = createMaterialTopTabNavigator<TabRoutes>();
 
-// In a browser, focusing a field would otherwise scroll the pager sideways.
-const pagerStyle = Platform.select({ web: { overflow: 'clip' } as unknown as ViewStyle });
-
 function renderTabBar(props: MaterialTopTabBarProps): ReactElement {
   return <TabBar {...props} />;
-}
-
-/** In a browser, the Tab key would otherwise reach the controls of tabs that are out of sight. */
-function Scene({ children }: { children: ReactElement }): ReactElement {
-  const isFocused = useIsFocused();
-  return (
-    <View style={styles.scene} {...Platform.select({ web: { inert: !isFocused } })}>
-      {children}
-    </View>
-  );
-}
-
-function renderScene({ children }: { children: ReactElement }): ReactElement {
-  return <Scene>{children}</Scene>;
 }
 
 export function AdminTabs(): ReactElement {
@@ -40,8 +22,8 @@ export function AdminTabs(): ReactElement {
     <Tabs.Navigator
       tabBarPosition="bottom"
       tabBar={renderTabBar}
-      screenLayout={renderScene}
-      style={pagerStyle}
+      screenLayout={scenes.layout}
+      style={scenes.pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
@@ -51,5 +33,3 @@ export function AdminTabs(): ReactElement {
     </Tabs.Navigator>
   );
 }
-
-const styles = StyleSheet.create({ scene: { flex: 1 } });

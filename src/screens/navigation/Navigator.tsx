@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { host } from '../../lib/device/host';
+import { scenes } from '../../lib/device/scenes';
 import { dismissQuestion } from '../../lib/questions';
 import { offerReceipt } from '../../lib/receiptOffer';
 import { colors } from '../../lib/theme';
@@ -28,7 +29,12 @@ export function Navigator({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => closeOverlays, []);
   return (
     <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator
+        screenLayout={scenes.layout}
+        screenOptions={{ headerShown: false, ...scenes.stackOptions }}
+      >
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

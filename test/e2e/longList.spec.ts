@@ -1,0 +1,38 @@
+import { openCompany } from '../support/company';
+import { expect, Person, test } from './support';
+
+test('a long round mounts few rows, and Back keeps its search and position', async ({
+  page,
+  server,
+}) => {
+  const company = await openCompany(server);
+  for (let door = 1; door <= 300; door++) {
+    await company.addCustomer({
+      name: `Neighbour ${door}`,
+      address: `${door} Temple St`,
+      old_balance: '350',
+    });
+  }
+  const agent = new Person(page);
+  const mounted = () => page.getByText(/ Temple St · /).count();
+  await agent.signInAsAgent(server.url, company.ravi.username);
+  await agent.fill({ Search: 'temple' });
+  await agent.text('Neighbour 2').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(agent.text('Neighbour 60')).toBeInViewport({ ratio: 1, timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await agent.text('Neighbour 60').hover();
+  const before = await agent.text('Neighbour 60').boundingBox();
+
+  await agent.text('Neighbour 60').click();
+  await agent.tap('History');
+  await expect(agent.text('Old balance')).toBeVisible();
+  expect(await mounted()).toBeLessThan(40);
+  await agent.back();
+  await agent.back();
+
+  await expect(agent.control('Search', 'searchbox')).toHaveValue('temple');
+  expect(await agent.text('Neighbour 60').boundingBox()).toEqual(before);
+  expect(await mounted()).toBeLessThan(40);
+});
