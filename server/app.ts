@@ -21,7 +21,7 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
     frameworkErrors: refuseBadUrl,
     return503OnClosing: false,
   });
-  await addHeaders(app);
+  addHeaders(app);
   await app.register(compress, {
     // Brotli at a speed fit for live answers saves 4% on a round, and needs far more memory.
     encodings: ['gzip'],

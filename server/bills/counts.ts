@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { BillState } from '../../src/lib/domain/ledger';
 import { balance } from '../customers/scoping';
 import type { Db } from '../db/database';
-import { countWhere, sumOf } from '../db/expressions';
+import { sumOf } from '../db/expressions';
 import { IN_STATE } from './figures';
 
 type Condition = RawBuilder<SqlBool>;
@@ -15,20 +15,22 @@ async function countAll(db: Db, customers: Condition): Promise<number> {
 
 /** Money settles the oldest debt first, so a customer's unpaid bills are their newest few. */
 async function countUnpaid(db: Db, customers: Condition, counted: Condition): Promise<number> {
-  const step = sql`
-    s.customer_key, s.old_balance, s.credits, b.previous_run_key as last_run_key,
-      case when ${counted} then 1 else 0 end as counted`;
-  // Given "=" for "between", PostgreSQL hashes every bill again at each step.
-  const newestIfUnpaid = sql`
-    bills as b where b.run_key = s.last_run_key and b.customer_key between s.customer_key and s.customer_key
-      and not ${IN_STATE.paid}`;
+  // Scalar subqueries stay one index probe each. Given a join, PostgreSQL reads every bill at each step.
+  const ofBill = (column: string, condition: Condition): RawBuilder<number | null> => sql`(
+    select ${sql.ref(column)} from bills as b
+    where b.run_key = s.run_key and b.customer_key = s.customer_key and ${condition}
+  )`;
+  const earlierRun = ofBill('previous_run_key', sql`s.old_balance + b.debits_before > s.credits`);
   const { rows } = await sql<{ count: number }>`
-    with recursive unpaid as (
-      select ${step} from subscriptions as s cross join ${newestIfUnpaid} and ${balance} > 0 and ${customers}
+    with recursive suspects (customer_key, old_balance, credits, run_key) as (
+      select s.customer_key, s.old_balance, s.credits, s.last_run_key
+      from subscriptions as s where ${balance} > 0 and ${customers}
       union all
-      select ${step} from unpaid as s cross join ${newestIfUnpaid}
+      select s.customer_key, s.old_balance, s.credits, ${earlierRun}
+      from suspects as s where s.run_key is not null
     )
-    select ${countWhere(sql`counted = 1`)} as count from unpaid`.execute(db);
+    select count(${ofBill('run_key', counted)}) as count from suspects as s where s.run_key is not null
+  `.execute(db);
   return rows[0]?.count ?? 0;
 }
 
@@ -41,6 +43,6 @@ export async function countOfAllMonths(
   if (state && state !== 'paid') {
     return countUnpaid(db, customers, IN_STATE[state]);
   }
-  const unpaid = state ? await countUnpaid(db, customers, sql`true`) : 0;
+  const unpaid = state ? await countUnpaid(db, customers, sql`not ${IN_STATE.paid}`) : 0;
   return (await countAll(db, customers)) - unpaid;
 }

@@ -33,14 +33,20 @@ export function owesFor(period: Period): Condition {
   return sql`(s.connected = 1 and ${registeredBy(period)} and (s.first_period is null or s.first_period <= ${period}))`;
 }
 
-/** Whether the customer has no live bill for the period. */
-export async function unbilledIn(db: Db, scope: Scope, period: Period): Promise<Condition> {
+/** Whether the customer has no live bill for the period. A run need not look into itself. */
+export async function unbilledIn(
+  db: Db,
+  scope: Scope,
+  period: Period,
+  ownRunKey = 0,
+): Promise<Condition> {
   const runs = await db
     .selectFrom('bill_runs')
     .select('key')
     .where('company_key', '=', scope.companyKey)
     .where('period', '=', period)
     .where('state', '!=', 'cancelled')
+    .where('key', '!=', ownRunKey)
     .execute();
   if (runs.length === 0) {
     return sql`true`;

@@ -51,7 +51,7 @@ async function bill(
       (select monthly_price from packages where key = s.package_key), s.debits, s.credits, s.last_run_key
     from subscriptions as s
     where ${inScope(scope)} and ${inStep('s.customer_key')}
-      and ${owesFor(run.period)} and ${await unbilledIn(tx, scope, run.period)}
+      and ${owesFor(run.period)} and ${await unbilledIn(tx, scope, run.period, run.key)}
   `.execute(tx);
   const amount = billOfRun(run, 'amount');
   await sql`

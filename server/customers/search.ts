@@ -22,16 +22,16 @@ export function keysFound(scope: Scope, query: string): RawBuilder<number> {
   return sql`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', query)})`;
 }
 
-/** Whether the search finds the customer whose key is in `column`, tested row by row. */
-export function isFound(column: string, query: string | undefined): RawBuilder<SqlBool> {
+/** Whether the search finds the customer of `subscriptions as s`, tested row by row. */
+export function isFound(query: string | undefined): RawBuilder<SqlBool> {
   // Without the limit, SQLite makes this a join and may start from it.
   return isSearch(query)
-    ? sql`exists (select 1 from customers where key = ${sql.ref(column)} and ${matches('search_text', query)} limit 1)`
+    ? sql`exists (select 1 from customers where key = s.customer_key and ${matches('search_text', query)} limit 1)`
     : sql`true`;
 }
 
-// Ids are random, so the first few are a fair sample.
-async function findsMany(db: Db, scope: Scope, query: string): Promise<boolean> {
+/** Whether the search finds a good share of all customers. Ids are random, so the first few are a fair sample. */
+export async function findsMany(db: Db, scope: Scope, query: string): Promise<boolean> {
   const sample = db
     .selectFrom('customers')
     .select('search_text')
@@ -53,10 +53,9 @@ export async function searchFor(
   db: Db,
   scope: Scope,
   search: CustomerSearch,
-  column = 's.customer_key',
 ): Promise<RawBuilder<SqlBool>> {
   const { q } = search;
   return !isSearch(q) || isNarrowed(scope, search) || (await findsMany(db, scope, q))
-    ? isFound(column, q)
-    : sql`${sql.ref(column)} in ${keysFound(scope, q)}`;
+    ? isFound(q)
+    : sql`s.customer_key in ${keysFound(scope, q)}`;
 }

@@ -7,6 +7,7 @@ import { isBusy } from './faults';
 const LOCK_PATIENCE_MS = 12_000;
 const LOCK_POLL_MS = 5;
 const MAX_GROUP_MS = 25;
+const MAX_GATHERING_TURNS = 4;
 
 interface Job {
   work: Work<unknown>;
@@ -55,7 +56,7 @@ export class GroupCommit {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTurn();
+      await this.gather();
       try {
         await whenUnlocked(() => this.connection.exec('begin immediate'));
         await this.commitGroup();
@@ -64,6 +65,15 @@ export class GroupCommit {
       }
     }
     this.running = null;
+  }
+
+  /** Lets the event loop read more requests for as long as each turn brings another write. */
+  private async gather(): Promise<void> {
+    await nextTurn();
+    for (let turn = 0, seen = 0; turn < MAX_GATHERING_TURNS && this.waiting.length > seen; turn++) {
+      seen = this.waiting.length;
+      await nextTurn();
+    }
   }
 
   private async commitGroup(): Promise<void> {

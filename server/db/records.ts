@@ -47,7 +47,7 @@ export function nameColumns(
 }
 
 /** Record writes and the steps of bill runs take turns within a company. Payments never wait here. */
-export async function lockCompany(tx: Db, scope: Scope): Promise<void> {
+async function lockCompany(tx: Db, scope: Scope): Promise<void> {
   await tx
     .selectFrom('companies')
     .select('key')

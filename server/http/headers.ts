@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
@@ -17,15 +17,16 @@ const POLICY = {
   frameAncestors: ["'none'"],
 };
 
-export async function addHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function addHeaders(app: FastifyInstance): void {
+  // Fastify's plugin for helmet would build the policy again for every request.
+  const protect = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: POLICY },
     // The operator's other subdomains are not ours to bind.
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    protect(request.raw, reply.raw, () => done());
   });
 }

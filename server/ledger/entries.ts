@@ -23,7 +23,7 @@ export function balanceOf(ledger: Pick<Ledger, 'old_balance' | 'debits' | 'credi
 }
 
 /** Bills are stored by run, so one customer's are found by looking into each of the company's runs. */
-export function billsOf(owner: Pick<Ledger, 'company_key' | 'customer_key'>): RawBuilder<SqlBool> {
+function billsOf(owner: Pick<Ledger, 'company_key' | 'customer_key'>): RawBuilder<SqlBool> {
   return sql`run_key in (select key from bill_runs where company_key = ${owner.company_key}) and customer_key = ${owner.customer_key}`;
 }
 

@@ -5,7 +5,14 @@ import { fold } from '../../src/lib/domain/search';
 import type { Page } from '../../src/lib/domain/types/http';
 import type { Payment } from '../../src/lib/domain/types/ledger';
 import { chosen, inScope } from '../customers/scoping';
-import { isFound, isSearch, keysFound, searchFor, type CustomerSearch } from '../customers/search';
+import {
+  findsMany,
+  isFound,
+  isSearch,
+  keysFound,
+  searchFor,
+  type CustomerSearch,
+} from '../customers/search';
 import type { Db } from '../db/database';
 import { allOf, among, anyOf, keyOf, sumOf } from '../db/expressions';
 import { countRows, pageOf, type Order, type PageRequest } from '../db/paging';
@@ -53,10 +60,14 @@ async function receiptsFound(db: Db, scope: Scope, filter: PaymentFilter): Promi
 
 /** The company's customers, whoever their agent, that the filter chooses. */
 function customersOf(scope: Scope, { area_id, customer_id, q }: PaymentFilter): Condition {
-  return allOf([
-    chosen({ ...scope, agentKey: null }, { area_id, customer_id }),
-    isFound('s.customer_key', q),
-  ]);
+  return allOf([chosen({ ...scope, agentKey: null }, { area_id, customer_id }), isFound(q)]);
+}
+
+/** The same customers as `customersOf`, for a query that lists them all. */
+async function crowdOf(db: Db, scope: Scope, filter: PaymentFilter): Promise<Condition> {
+  const { q, area_id, customer_id } = filter;
+  const found = await searchFor(db, { ...scope, agentKey: null }, { q, area_id, customer_id });
+  return allOf([customersOf(scope, { area_id, customer_id }), found]);
 }
 
 function keysOf(customers: Condition): RawBuilder<number> {
@@ -125,6 +136,7 @@ export async function listPayments(
 ): Promise<Page<Payment>> {
   const { period, date, state, q, area_id, customer_id } = request;
   const choosesCustomers = Boolean(area_id || customer_id) || isSearch(q);
+  const crowd = await crowdOf(db, scope, request);
   const few = choosesCustomers ? await fewOf(db, scope, request) : null;
   const receipts = await receiptsFound(db, scope, request);
   const collector = collectorOf(scope, request);
@@ -150,21 +162,16 @@ export async function listPayments(
         ]),
       );
 
-  // A page soon finds its rows by testing each payment. A count does better to list the crowd first.
-  const count = async (): Promise<number> => {
-    const found = await searchFor(db, { ...scope, agentKey: null }, { q, area_id, customer_id });
-    const crowd = allOf([customersOf(scope, { area_id, customer_id }), found]);
-    const isAllTime = !isNarrow && !period && !date && state !== 'voided' && receipts.length === 0;
-    // "+ 0" keeps SQLite from using the customer's index for a crowd.
-    return isAllTime
-      ? countByCustomer(db, scope, request, crowd)
-      : countRows(matching(sql`p.customer_key + 0 in ${keysOf(crowd)}`));
-  };
-  const page = await pageOf(matching(isPaidBy(customersOf(scope, request))), {
+  // "+ 0" keeps SQLite from using the customer's index for a crowd.
+  const query = matching(sql`p.customer_key + 0 in ${keysOf(crowd)}`);
+  // When most payments match, a page is full long before the crowd could have been listed.
+  const isCommon = !few && !area_id && isSearch(q) && (await findsMany(db, scope, q));
+  const isAllTime = !isNarrow && !period && !date && state !== 'voided' && receipts.length === 0;
+  const page = await pageOf(isCommon ? matching(isPaidBy(crowd)) : query, {
     order: NEWEST_FIRST,
     request,
     present: row => row.key,
-    count,
+    count: () => (isAllTime ? countByCustomer(db, scope, request, crowd) : countRows(query)),
   });
   return { ...page, items: await loadPayments(db, scope, page.items) };
 }
