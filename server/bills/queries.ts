@@ -115,7 +115,7 @@ export async function listBills(
     count,
     stretches: period || run_id ? await runByRun(db, scope, request) : undefined,
     present: (row): Bill => {
-      const { paid, remaining, state } = billStanding(row.total_due, row.since);
+      const standing = billStanding(row.total_due, row.since);
       return {
         id: billId(row.run_id, row.customer_key),
         company_id: scope.companyId,
@@ -125,10 +125,10 @@ export async function listBills(
         amount: toAmount(row.amount),
         previous_balance: toAmount(row.previous_balance),
         total_due: toAmount(row.total_due),
-        paid_amount: toAmount(paid),
-        remaining: toAmount(remaining),
-        state,
-        carried_forward: state !== 'paid' && row.run_key !== row.last_run_key,
+        paid_amount: toAmount(standing.paid),
+        remaining: toAmount(standing.remaining),
+        state: standing.state,
+        carried_forward: standing.state !== 'paid' && row.run_key !== row.last_run_key,
         customer_name: row.name,
         customer_phone: row.phone,
         customer_balance: toAmount(row.balance),
