@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { colors, size, space, tones } from '../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -55,7 +55,7 @@ export function Button({
     >
       <View style={styles.content}>
         {busy ? (
-          <ActivityIndicator aria-hidden size={20} color={ink} />
+          <ActivityIndicator aria-hidden color={ink} />
         ) : (
           icon && <Icon name={icon} color={ink} />
         )}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, RefreshControl, ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
+import { RefreshControl } from '../lib/device/RefreshControl';
 import type { LoadedList } from '../lib/loading';
 import { Message, Unloaded, type MessageProps } from './Message';
 
@@ -53,7 +54,7 @@ export function List<T extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_KEYBOARD}
       tabIndex={0}
-      {...usePull(list.refresh)}
+      refreshControl={<RefreshControl {...usePull(list.refresh)} />}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loaded } from '../lib/loading';
 import { colors, space } from '../lib/theme';
 import { Button, type ButtonProps } from './Button';
@@ -38,7 +37,7 @@ export function Unloaded({ failed, refresh }: Omit<Loaded<unknown>, 'data'>): Re
     />
   ) : (
     <View style={styles.message}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.cobalt} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function Picker<T>({
   onClose,
 }: PickerProps<T> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   // The keyboard of the form behind would cover the last options.
   useEffect(() => Keyboard.dismiss(), []);
   const renderOption = ({ item }: { item: Option<T> }): ReactElement => (
@@ -56,13 +56,13 @@ export function Picker<T>({
         <Dialog.Title>{label}</Dialog.Title>
         {options.length > MOST_WITHOUT_SEARCH && (
           <Dialog.Content style={styles.search}>
-            <SearchBar hint={t('common.search')} text={text} setText={setText} />
+            <SearchBar hint={t('common.search')} onSearch={setQuery} />
           </Dialog.Content>
         )}
         <FlatList
           role="radiogroup"
           aria-label={label}
-          data={options.filter(option => fold(option.label).includes(fold(text)))}
+          data={options.filter(option => fold(option.label).includes(fold(query)))}
           keyExtractor={option => String(option.value)}
           renderItem={renderOption}
           keyboardShouldPersistTaps="handled"

@@ -1,20 +1,29 @@
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
+import { debounce } from 'ts-debounce';
 import { MAX_TEXT } from '../lib/domain/limits';
 import { colors, size } from '../lib/theme';
+import { TYPING_PAUSE_MS } from '../lib/typingPause';
 
+/** Keeps the text to itself until typing pauses, so that a key redraws no list. `onSearch` must be stable. */
 export function SearchBar({
   hint,
-  text,
-  setText,
+  onSearch,
 }: {
   hint: string;
-  text: string;
-  setText(text: string): void;
+  onSearch(query: string): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const search = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
+  useEffect(() => () => search.cancel(), [search]);
+  const type = (typed: string): void => {
+    setText(typed);
+    // It rejects when the screen closes first.
+    search(typed.trim()).catch(() => undefined);
+  };
   return (
     <Searchbar
       aria-label={t('common.search')}
@@ -26,7 +35,7 @@ export function SearchBar({
       placeholder={hint}
       placeholderTextColor={colors.softInk}
       value={text}
-      onChangeText={setText}
+      onChangeText={type}
       maxLength={MAX_TEXT}
       autoCapitalize="none"
       autoCorrect={false}

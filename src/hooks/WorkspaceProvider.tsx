@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import type { Session } from '../api/settings';
 import type { SyncState } from '../api/sync/state';
 import type { Workspace } from '../api/sync/workspace';
 import { useReadClient } from './useReadClient';
+import { useStoreWhileShown } from './useShown';
 
 interface SignedIn {
   session: Session;
@@ -45,5 +45,5 @@ export function useWorkspace(): Workspace {
 }
 
 export function useSyncState(): SyncState {
-  return useStore(useWorkspace().outbox.state);
+  return useStoreWhileShown(useWorkspace().outbox.state);
 }

@@ -1,26 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { customersQuery, historyQuery, revealPortalPassword } from '../api/customers';
 import type { Book } from '../api/sync/book';
 import type { Change } from '../api/sync/changes';
 import type { CustomerRow } from '../api/sync/overlay/customers';
 import { withHistoryChanges, type HistoryRow } from '../api/sync/overlay/history';
-import { customerMatcher } from '../lib/customerFilter';
+import { customerMatcher, prepareSearch } from '../lib/customerFilter';
 import type { HistoryEntry } from '../lib/domain/types/ledger';
 import type { Customer, CustomerFilter } from '../lib/domain/types/records';
 import type { Loaded, LoadedList } from '../lib/loading';
 import { useOnlineCall } from './useOnlineCall';
-import { useIsShown, usePagedRead, usePages, useRefresh } from './useRead';
+import { usePagedRead, usePages, useRefresh } from './useRead';
+import { useIsShown, useStoreWhileShown } from './useShown';
 import { useSession, useSyncState, useWorkspace } from './WorkspaceProvider';
 
 export type { CustomerRow, HistoryRow };
 
+// Work that can wait is done once the screen has been drawn.
+const SETTLE_MS = 600;
 const NO_HISTORY: HistoryEntry[] = [];
 
 export function useBook(): Book {
   const workspace = useWorkspace();
-  useStore(workspace.round.state);
+  useStoreWhileShown(workspace.round.state);
   useSyncState();
   return workspace.book();
 }
@@ -52,6 +54,10 @@ export function useCustomers(filter: CustomerFilter, sticky = false): LoadedList
     return (row: CustomerRow): boolean =>
       matches(row) ? !sticky || Boolean(shown.add(row.id)) : shown.has(row.id) && stillBelongs(row);
   }, [filter, sticky]);
+  useEffect(() => {
+    const timer = setTimeout(() => prepareSearch(book.rows), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [book]);
   const onPhone = book.whole || (listed.failed && !listed.data && book.rows.length > 0);
   const rows = useMemo(
     () => (onPhone ? book.rows.filter(select) : undefined),

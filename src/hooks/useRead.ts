@@ -1,11 +1,11 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { PagedQuery, Query } from '../api/query';
 import type { Cache, Snapshot } from '../api/sync/cache';
 import { changesSince, type Change } from '../api/sync/changes';
 import type { Page } from '../lib/domain/types/http';
 import type { Loaded, LoadedList } from '../lib/loading';
+import { useIsShown } from './useShown';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
 
 /** Lays this device's later writes over what was read. It must be a stable function. */
@@ -14,22 +14,6 @@ type Cursor = string | undefined;
 
 export function asRead<T>(data: T): T {
   return data;
-}
-
-/** A screen under another one keeps what it has read, and reads again when it is shown. */
-export function useIsShown(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 export function useRefresh(): () => Promise<void> {

@@ -1,4 +1,4 @@
-import { toMoney } from './domain/money';
+import { isAboveZero } from './domain/money';
 import { searchTerms, searchText } from './domain/search';
 import type { Customer, CustomerFilter } from './domain/types/records';
 
@@ -8,6 +8,11 @@ function textOf(customer: Customer): string {
   const text = searchTexts.get(customer) ?? searchText(customer);
   searchTexts.set(customer, text);
   return text;
+}
+
+/** Folds the customers' text ahead of the first search. */
+export function prepareSearch(customers: readonly Customer[]): void {
+  customers.forEach(textOf);
 }
 
 /** The phone's twin of the server's customer filter. */
@@ -23,6 +28,6 @@ export function customerMatcher({
     (!status || customer.status === status) &&
     (!area_id || customer.area_id === area_id) &&
     (!agent_id || customer.agent_id === agent_id) &&
-    (!state || toMoney(customer.balance) > 0 === (state === 'pending')) &&
+    (!state || isAboveZero(customer.balance) === (state === 'pending')) &&
     (terms.length === 0 || terms.some(term => textOf(customer).includes(term)));
 }

@@ -36,3 +36,28 @@ test('a long round mounts few rows, and Back keeps its search and position', asy
   expect(await agent.text('Neighbour 60').boundingBox()).toEqual(before);
   expect(await mounted()).toBeLessThan(40);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('pulling a list down reads it again', async ({ page, server }) => {
+    const company = await openCompany(server);
+    await company.addCustomer({ old_balance: '100' });
+    const agent = new Person(page);
+    await agent.signInAsAgent(server.url, company.ravi.username);
+    await expect(agent.text('Asha Rao')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await company.addCustomer({ name: 'Imran Khan', old_balance: '100' });
+
+    const screen = await page.context().newCDPSession(page);
+    for (const [type, y] of [
+      ['touchStart', 400],
+      ['touchMove', 470],
+      ['touchMove', 550],
+    ] as const) {
+      await screen.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 100, y }] });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(agent.text('Imran Khan')).toBeVisible();
+  });
+});

@@ -1,3 +1,4 @@
+import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib/domain/money';
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
 import type { Customer } from '../../lib/domain/types/records';
@@ -21,14 +22,31 @@ export interface Book {
   /** By name for the administrator, and in the order of the walk for an agent. */
   rows: readonly CustomerRow[];
   find(id: string): CustomerRow | undefined;
+  tally: Tally;
+}
+
+export interface Tally {
+  total: number;
+  connected: number;
+  /** The sum of the positive balances. */
+  pending: Money;
 }
 
 interface Sorted {
+  tally: Tally;
   rows: Customer[];
-  byId: Map<string, Customer>;
+  places: Map<string, number>;
 }
 
 const sortedPages = new WeakMap<RoundState['pages'], Sorted>();
+
+function tallyOf(customers: readonly Customer[]): Tally {
+  return {
+    total: customers.length,
+    connected: customers.filter(({ status }) => status === 'connected').length,
+    pending: sum(customers.map(({ balance }) => positivePart(toMoney(balance)))),
+  };
+}
 
 function sortKey(role: Role, customer: Customer): string {
   const parts = role === 'admin' ? [customer.name] : [customer.area_name, customer.address];
@@ -42,7 +60,7 @@ function sorted<T extends Customer>(role: Role, customers: readonly T[]): T[] {
     .map(({ customer }) => customer);
 }
 
-/** Sorting is the costly step, so it happens once per download and not once per payment. */
+/** Sorting and counting are the costly steps, so they happen once per download and not once per payment. */
 function sortPages(role: Role, pages: RoundState['pages']): Sorted {
   let result = sortedPages.get(pages);
   if (!result) {
@@ -50,7 +68,11 @@ function sortPages(role: Role, pages: RoundState['pages']): Sorted {
       role,
       pages.flatMap(({ items }) => items),
     );
-    result = { rows, byId: new Map(rows.map(row => [row.id, row])) };
+    result = {
+      rows,
+      tally: tallyOf(rows),
+      places: new Map(rows.map(({ id }, place) => [id, place])),
+    };
     sortedPages.set(pages, result);
   }
   return result;
@@ -74,14 +96,15 @@ export function openBook(role: Role, round: RoundState, sync: SyncState, lookups
   );
   const singleSeen = new Map(round.singles.map(({ customer, seen }) => [customer.id, seen]));
   const roundSeen = round.index?.seen ?? 0;
-  const find = (id: string): CustomerRow | undefined => changed.get(id) ?? base.byId.get(id);
+  const stored = (id: string): Customer | undefined => base.rows[base.places.get(id) ?? -1];
+  const find = (id: string): CustomerRow | undefined => changed.get(id) ?? stored(id);
   const lacks = (id: string, change: Change): boolean =>
     !isAnswered(change) || change.serial > (singleSeen.get(id) ?? roundSeen);
 
   for (const change of changesSince({ seen: Math.min(roundSeen, ...singleSeen.values()) }, sync)) {
     const id = customerIdOf(change.write);
     if (id === undefined) {
-      for (const row of [...new Set([...base.byId.keys(), ...changed.keys()])].flatMap(
+      for (const row of [...new Set([...base.places.keys(), ...changed.keys()])].flatMap(
         key => find(key) ?? [],
       )) {
         const fields = lacks(row.id, change) && inheritedFields(row, change.write);
@@ -109,18 +132,29 @@ export function openBook(role: Role, round: RoundState, sync: SyncState, lookups
 
   let rows: CustomerRow[] | undefined;
   const listRows = (): CustomerRow[] => {
-    const moved = [...changed.values()].filter(row => {
-      const before = base.byId.get(row.id);
-      return !before || sortKey(role, before) !== sortKey(role, row);
-    });
-    const movedIds = new Set(moved.map(({ id }) => id));
-    const list: CustomerRow[] = base.rows
-      .filter(({ id }) => !movedIds.has(id))
-      .map(row => changed.get(row.id) ?? row);
-    moved.forEach(row => insertInOrder(role, list, row));
-    return list;
+    const list: CustomerRow[] = [...base.rows];
+    const moved: CustomerRow[] = [];
+    for (const row of changed.values()) {
+      const before = stored(row.id);
+      if (before && sortKey(role, before) === sortKey(role, row)) {
+        list[base.places.get(row.id) as number] = row;
+      } else {
+        moved.push(row);
+      }
+    }
+    const left = new Set(moved.map(({ id }) => stored(id)));
+    const kept = moved.length > 0 ? list.filter(row => !left.has(row)) : list;
+    moved.forEach(row => insertInOrder(role, kept, row));
+    return kept;
   };
+  const replaced = tallyOf([...changed.keys()].flatMap(id => stored(id) ?? []));
+  const replacing = tallyOf([...changed.values()]);
   return {
+    tally: {
+      total: base.tally.total - replaced.total + replacing.total,
+      connected: base.tally.connected - replaced.connected + replacing.connected,
+      pending: add(subtract(base.tally.pending, replaced.pending), replacing.pending),
+    },
     whole: round.index?.whole ?? false,
     find,
     get rows() {

@@ -78,7 +78,11 @@ export class Outbox {
         await (entry ? this.note(entry) : this.unstored.delete(key));
       }
       const answered = [...answers.values()].sort((a, b) => a.serial - b.serial);
-      this.state.setState({ entries: inOrder(entries), damaged, answered });
+      const loaded = { entries: inOrder(entries), damaged, answered };
+      // The sender loads before every pass, and the screens need not redraw for that.
+      if (JSON.stringify(loaded) !== JSON.stringify(this.state.getState())) {
+        this.state.setState(loaded);
+      }
     });
   }
 

@@ -47,20 +47,29 @@ export function useSchemaForm<Values extends FormikValues, Body>(
     showPhase(next);
   };
 
+  function validate(values: Values): FormikErrors<Values> {
+    const problems = problemsIn(schema, toBody(values)) as FormikErrors<Values>;
+    return Object.keys(problems).length > 0 ? problems : (check?.(toBody(values)) ?? {});
+  }
+
+  async function onSubmit(values: Values): Promise<void> {
+    if (current.current === 'editing') {
+      setPhase('saving');
+      setProblem(undefined);
+      formik.setFormikState(state => ({
+        ...state,
+        errors: {},
+        submitCount: Math.max(state.submitCount, 1),
+      }));
+      await send(toBody(values), values).catch(thrown => fail(failureOf(thrown)));
+    }
+  }
+
   const formik: FormikProps<Values> = useFormik<Values>({
     initialValues,
     validateOnBlur: false,
-    validate: values => {
-      const problems = problemsIn(schema, toBody(values));
-      return Object.keys(problems).length > 0 ? problems : check?.(toBody(values));
-    },
-    onSubmit: async values => {
-      if (current.current === 'editing') {
-        setPhase('saving');
-        setProblem(undefined);
-        await send(toBody(values), values).catch(thrown => fail(failureOf(thrown)));
-      }
-    },
+    validate,
+    onSubmit,
   });
 
   function fail(failure: Failure): void {
@@ -100,7 +109,11 @@ export function useSchemaForm<Values extends FormikValues, Body>(
     formik,
     phase,
     problem,
-    submit: formik.submitForm,
+    // Formik redraws the form three times on its way to `onSubmit`, so valid values go straight there.
+    submit: () =>
+      Object.keys(validate(formik.values)).length === 0
+        ? onSubmit(formik.values)
+        : formik.submitForm(),
     finish: () => setPhase('done'),
     setPhase,
     fail,

@@ -8,6 +8,8 @@ export interface Host {
   /** The page's path, where there is a browser history to keep. */
   pagePath: string | null;
   askToKeepStorage(): void;
+  /** Tells screen readers and font fallback which language the page is in. */
+  declareLanguage(locale: string): void;
 }
 
 export const host: Host = {
@@ -16,4 +18,5 @@ export const host: Host = {
   opensOffline: true,
   pagePath: null,
   askToKeepStorage: () => undefined,
+  declareLanguage: () => undefined,
 };

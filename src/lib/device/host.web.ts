@@ -5,6 +5,9 @@ export const host: Host = {
   allowsPlainHttp: true,
   opensOffline: window.isSecureContext,
   pagePath: window.location.pathname,
+  declareLanguage: locale => {
+    document.documentElement.lang = locale;
+  },
   askToKeepStorage: () => {
     if (window.isSecureContext) {
       navigator.storage.persist();

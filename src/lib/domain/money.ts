@@ -33,6 +33,11 @@ export function toMoney(value: Amount | number): Money {
   return money;
 }
 
+/** A float keeps a decimal's sign exactly, and is far quicker to read for a whole round. */
+export function isAboveZero(amount: Amount): boolean {
+  return Number(amount) > 0;
+}
+
 export function toAmount(money: Money): Amount {
   const digits = String(Math.abs(money)).padStart(3, '0');
   return `${money < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;

@@ -3,6 +3,7 @@ import moment from 'moment';
 import 'moment/locale/es';
 import 'moment/locale/hi';
 import { initReactI18next } from 'react-i18next';
+import { host } from '../device/host';
 import { deviceLocale } from '../device/locale';
 import { en } from './en';
 import { es } from './es';
@@ -41,5 +42,6 @@ export function setLocale(language: Language, country: string | null): void {
   const locale = country ? `${language}-${country}` : language;
   if (i18next.language !== locale) {
     i18next.changeLanguage(locale);
+    host.declareLanguage(locale);
   }
 }

@@ -1,6 +1,6 @@
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../components/Choices';
 import { Toolbar } from '../../components/layout';
@@ -11,7 +11,6 @@ import { MonthStepper } from '../../components/Stepper';
 import { useBills, useSummary } from '../../hooks/useBills';
 import { useToday } from '../../hooks/useCompany';
 import type { Marked } from '../../hooks/useRecords';
-import { useSearch } from '../../hooks/useSearch';
 import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
 import { BILL_STATES, type BillState } from '../../lib/domain/ledger';
 import { toMoney } from '../../lib/domain/money';
@@ -20,7 +19,7 @@ import { joinFacts, useFormat } from '../../lib/format';
 import type { TabRoutes } from '../navigation/routes';
 import { Screen } from '../shell/Screen';
 
-function BillLine({ bill }: { bill: Marked<Bill> }): ReactElement {
+const BillLine = memo(function Line({ bill }: { bill: Marked<Bill> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -47,7 +46,7 @@ function BillLine({ bill }: { bill: Marked<Bill> }): ReactElement {
       onPress={() => navigation.navigate('RecordPayment', { id: bill.customer_id })}
     />
   );
-}
+});
 
 export function PaymentsScreen({
   navigation,
@@ -58,8 +57,8 @@ export function PaymentsScreen({
   const thisMonth = periodOf(useToday());
   const period = route.params?.period ?? thisMonth;
   const [state, setState] = useState<BillState>();
-  const search = useSearch();
-  const bills = useBills({ period, state, q: search.query || undefined });
+  const [query, setQuery] = useState('');
+  const bills = useBills({ period, state, q: query || undefined });
   const counts = useSummary(period).data?.bills;
   const counted = (states: readonly BillState[]): string =>
     counts ? format.count(states.reduce((total, one) => total + counts[one], 0)) : '';
@@ -84,7 +83,7 @@ export function PaymentsScreen({
           })),
         ]}
       />
-      <SearchBar hint={t('customer.searchHint')} {...search} />
+      <SearchBar hint={t('customer.searchHint')} onSearch={setQuery} />
     </Toolbar>
   );
   return (
@@ -94,7 +93,7 @@ export function PaymentsScreen({
         header={filters}
         renderRow={bill => <BillLine bill={bill} />}
         empty={
-          state || search.query
+          state || query
             ? { icon: 'magnify', text: t('bills.noMatch') }
             : {
                 icon: 'file-document-outline',

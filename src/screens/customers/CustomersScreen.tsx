@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +10,6 @@ import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { useCustomers, type CustomerRow } from '../../hooks/useCustomers';
 import { useAgents, useAreas } from '../../hooks/useRecords';
-import { useSearch } from '../../hooks/useSearch';
 import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/records';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
@@ -18,15 +18,27 @@ import type { ScreenProps } from '../navigation/routes';
 import { namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
 
+const CustomerLine = memo(function Line({ customer }: { customer: CustomerRow }): ReactElement {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, name, balance, box_number, address, status, sync } = customer;
+  return (
+    <Row
+      brief
+      title={name}
+      figure={format.balance(balance)}
+      details={[joinFacts(box_number, address)]}
+      states={[status, sync]}
+      onPress={() => navigation.navigate('Customer', { id })}
+    />
+  );
+});
+
 export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const search = useSearch();
+  const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<CustomerFilter>(route.params ?? {});
-  const filter = useMemo(
-    () => ({ ...chosen, q: search.query || undefined }),
-    [chosen, search.query],
-  );
+  const filter = useMemo(() => ({ ...chosen, q: query || undefined }), [chosen, query]);
   const customers = useCustomers(filter);
   const count = customers.total ?? customers.data?.length;
   const isFiltered = Object.values(filter).some(Boolean);
@@ -46,24 +58,6 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
     ],
   ] as const;
 
-  const renderRow = ({
-    id,
-    name,
-    balance,
-    box_number,
-    address,
-    status,
-    sync,
-  }: CustomerRow): ReactElement => (
-    <Row
-      brief
-      title={name}
-      figure={format.balance(balance)}
-      details={[joinFacts(box_number, address)]}
-      states={[status, sync]}
-      onPress={() => navigation.navigate('Customer', { id })}
-    />
-  );
   return (
     <Screen
       title={t('customer.list')}
@@ -80,7 +74,7 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
       footer={count === 0 && !isFiltered && <AddButton kind="customer" />}
     >
       <Toolbar>
-        <SearchBar hint={t('customer.searchHint')} {...search} />
+        <SearchBar hint={t('customer.searchHint')} onSearch={setQuery} />
         <Inline>
           {chips.map(([field, label, options]) => (
             <FilterChip<string>
@@ -99,7 +93,7 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
       <List
         list={customers}
         resetOn={filter}
-        renderRow={renderRow}
+        renderRow={customer => <CustomerLine customer={customer} />}
         empty={
           isFiltered
             ? { icon: 'magnify', text: t('customer.noMatch') }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Message, Unloaded } from '../../components/Message';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { useSignOut } from '../../hooks/useAccount';
 import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
 import { useSession, WorkspaceProvider } from '../../hooks/WorkspaceProvider';
 import { countryOf } from '../../lib/country';
+import type { Company } from '../../lib/domain/types/records';
 import { AccountDisabledScreen } from '../account/AccountDisabledScreen';
 import { RegisterCompanyScreen } from '../company/RegisterCompanyScreen';
 import { Stage } from '../shell/Stage';
@@ -14,9 +15,20 @@ import { Navigator } from './Navigator';
 import { Stack } from './routes';
 import { adminScreens, agentScreens, guestScreens } from './stacks';
 
+// Memoised, because its parent follows the outbox and every screen is below it.
+const CompanyScreens = memo(function Screens({ company }: { company: Company }): ReactElement {
+  const { role } = useSession();
+  return (
+    <CompanyProvider company={company}>
+      <Stage country={countryOf(company)}>
+        <Navigator>{role === 'admin' ? adminScreens : agentScreens}</Navigator>
+      </Stage>
+    </CompanyProvider>
+  );
+});
+
 function AtWork(): ReactElement {
   const { t } = useTranslation();
-  const { role } = useSession();
   const company = useCompanyRead();
   const signOut = useSignOut();
   if (!company.data) {
@@ -27,13 +39,7 @@ function AtWork(): ReactElement {
       </Stage>
     );
   }
-  return (
-    <CompanyProvider company={company.data}>
-      <Stage country={countryOf(company.data)}>
-        <Navigator>{role === 'admin' ? adminScreens : agentScreens}</Navigator>
-      </Stage>
-    </CompanyProvider>
-  );
+  return <CompanyScreens company={company.data} />;
 }
 
 function SignedIn(): ReactElement {

@@ -14,7 +14,6 @@ import { useToday } from '../../hooks/useCompany';
 import { useCustomers } from '../../hooks/useCustomers';
 import { useDayPayments } from '../../hooks/usePayments';
 import { useAreas, usePackages } from '../../hooks/useRecords';
-import { useSearch } from '../../hooks/useSearch';
 import { useSession } from '../../hooks/WorkspaceProvider';
 import { periodOf } from '../../lib/domain/calendar';
 import type { CustomerFilter } from '../../lib/domain/types/records';
@@ -39,13 +38,13 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
   const { name, agent_id: agentId } = useSession();
   const summary = useSummary(periodOf(useToday())).data;
   const areas = namedOptions(useAreas().data);
-  const search = useSearch();
+  const [query, setQuery] = useState('');
   const [areaId, setAreaId] = useState<string>();
   const [state, setState] = useState<CustomerFilter['state']>('pending');
   // A search looks through the whole round, so that a paid customer is never "not found".
   const filter = useMemo(
-    () => (search.query ? { q: search.query } : { state, area_id: areaId }),
-    [search.query, state, areaId],
+    () => (query ? { q: query } : { state, area_id: areaId }),
+    [query, state, areaId],
   );
   const customers = useCustomers(filter, true);
   const open = useCallback(
@@ -88,12 +87,12 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
       />
       <Toolbar>
         <View style={styles.search}>
-          <SearchBar hint={t('round.searchHint')} {...search} />
-          {areas.length > 1 && !search.query && (
+          <SearchBar hint={t('round.searchHint')} onSearch={setQuery} />
+          {areas.length > 1 && !query && (
             <FilterChip label={t('area.one')} options={areas} value={areaId} onChange={setAreaId} />
           )}
         </View>
-        {!search.query && (
+        {!query && (
           <Choices<CustomerFilter['state']>
             label={t('customer.payment')}
             value={state}

@@ -45,9 +45,7 @@ function owed(
   book: Book,
 ): Pick<Summary, 'customers' | 'pending'> {
   if (book.whole) {
-    const total = book.rows.length;
-    const connected = book.rows.filter(({ status }) => status === 'connected').length;
-    const pending = sum(book.rows.map(({ balance }) => positivePart(toMoney(balance))));
+    const { total, connected, pending } = book.tally;
     return {
       customers: { total, connected, disconnected: total - connected },
       pending: toAmount(pending),
