@@ -1,35 +1,32 @@
-import { useRef, type CSSProperties, type ReactElement, type TouchEvent } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type RefreshControlProps } from 'react-native';
 import { colors, space } from '../theme';
 
 const PULL_PIXELS = 80;
-const FILL: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 };
 const SPINNER = { padding: space.s };
 
-/** react-native-web's own ignores the pull. The scroll view arrives as the child. */
-export function RefreshControl({
-  refreshing,
-  onRefresh,
-  children,
-}: RefreshControlProps): ReactElement {
+/** react-native-web's own ignores the pull. This one is drawn first inside the scroll view, and listens to it. */
+export function RefreshControl({ refreshing, onRefresh }: RefreshControlProps): ReactElement {
   const { t } = useTranslation();
+  const place = useRef<HTMLDivElement>(null);
   const startY = useRef(Infinity);
-  const begin = ({ currentTarget, touches }: TouchEvent): void => {
-    const isAtTop = currentTarget.lastElementChild?.scrollTop === 0;
-    startY.current = (isAtTop && touches[0]?.clientY) || Infinity;
-  };
-  const end = ({ changedTouches }: TouchEvent): void => {
-    if (!refreshing && (changedTouches[0]?.clientY ?? 0) - startY.current > PULL_PIXELS) {
-      onRefresh?.();
-    }
-  };
+  useEffect(() => {
+    const scroller = place.current?.parentElement as HTMLElement;
+    scroller.ontouchstart = ({ touches }) => {
+      startY.current = (scroller.scrollTop <= 0 && touches[0]?.clientY) || Infinity;
+    };
+    scroller.ontouchend = ({ changedTouches }) => {
+      if (!refreshing && (changedTouches[0]?.clientY ?? 0) - startY.current > PULL_PIXELS) {
+        onRefresh?.();
+      }
+    };
+  }, [refreshing, onRefresh]);
   return (
-    <div style={FILL} onTouchStartCapture={begin} onTouchEndCapture={end}>
+    <div ref={place}>
       {refreshing && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.cobalt} style={SPINNER} />
       )}
-      {children}
     </div>
   );
 }
