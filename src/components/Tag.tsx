@@ -5,7 +5,7 @@ import { size, space, tones, type Tone } from '../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const STATES = {
+const STATES = {
   connected: { icon: 'power-plug', tone: 'good' },
   disconnected: { icon: 'power-plug-off', tone: 'bad' },
   pending: { icon: 'alert-circle-outline', tone: 'bad' },

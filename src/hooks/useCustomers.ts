@@ -67,16 +67,16 @@ export function useCustomers(filter: CustomerFilter, sticky = false): LoadedList
 }
 
 /** Shows the phone's copy at once, and asks the server for a newer one. */
-export function useCustomer(id: string | undefined): Loaded<CustomerRow> & { gone: boolean } {
+export function useCustomer(id: string): Loaded<CustomerRow> & { gone: boolean } {
   const { round, outbox } = useWorkspace();
   const book = useBook();
   const isUnsent = outbox.entries.some(({ write }) => write.id === id && write.action === 'create');
   const { isError, isSuccess } = useQuery({
     queryKey: ['customer', id],
-    queryFn: () => round.refreshCustomer(id as string).then(() => null),
-    enabled: useIsShown() && id !== undefined && !isUnsent,
+    queryFn: () => round.refreshCustomer(id).then(() => null),
+    enabled: useIsShown() && !isUnsent,
   });
-  const data = id === undefined ? undefined : book.find(id);
+  const data = book.find(id);
   return { data, failed: isError, gone: isSuccess && !data, refresh: useRefresh() };
 }
 

@@ -10,7 +10,7 @@ import type { Format } from './format';
 
 export interface Receipt {
   id: string;
-  customer: Pick<Customer, 'name' | 'box_number' | 'phone'>;
+  customer: Pick<Customer, 'id' | 'name' | 'box_number' | 'phone'>;
   amount: Amount;
   method: PaymentMethod;
   paidAt: Instant;

@@ -3,7 +3,7 @@ import type { Entry } from './entry';
 import { isPayment, referencesOf } from './writes';
 
 /** Whether `entry` makes no sense until the earlier one has been accepted. */
-export function dependsOn({ write }: Entry, { write: earlier }: Entry): boolean {
+function dependsOn({ write }: Entry, { write: earlier }: Entry): boolean {
   return (
     write.id === earlier.id ||
     (earlier.action === 'create' && referencesOf(write).includes(earlier.id))

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SendButtons } from '../../components/SendButtons';
 import { Text } from '../../components/Text';
+import { useBook } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useFormat } from '../../lib/format';
 import type { Receipt } from '../../lib/messages';
@@ -19,6 +20,8 @@ function Offer({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const messages = useMessages();
+  // The server's answer may know of a bill or a payment that the phone did not.
+  const balanceLeft = useBook().find(receipt.customer.id)?.balance ?? receipt.balanceLeft;
   return (
     <View aria-live="polite" style={styles.offer}>
       <View style={styles.texts}>
@@ -29,7 +32,11 @@ function Offer({ receipt }: { receipt: Receipt }): ReactElement {
           {t('receipt.offer')}
         </Text>
       </View>
-      <SendButtons what="receipt" iconsOnly channels={messages.receipt(receipt)} />
+      <SendButtons
+        what="receipt"
+        iconsOnly
+        channels={messages.receipt({ ...receipt, balanceLeft })}
+      />
       <IconButton icon="close" label={t('receipt.decline')} onPress={() => offerReceipt(null)} />
     </View>
   );
