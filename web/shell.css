@@ -25,3 +25,9 @@ body {
 #root:empty {
   background: #0b2e8a url('/icon-192.png') center / 96px no-repeat;
 }
+
+/* A focused field comes into view with its label above and its error below. */
+input,
+textarea {
+  scroll-margin-block: 56px;
+}

@@ -215,7 +215,7 @@ export const en = {
     setPassword: 'Set a new password',
     signOutPhones: 'Sign out all phones',
     signOutEffect:
-      '{{name}} is signed out everywhere. Unsent payments stay on the phone until the next sign-in there.',
+      '{{name}} will be signed out everywhere. Unsent payments stay on the phone until the next sign-in there.',
     signedOut: '{{name}} is signed out everywhere.',
   },
   area: {

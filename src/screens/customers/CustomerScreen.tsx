@@ -8,6 +8,7 @@ import { Block, Heading, Inline } from '../../components/layout';
 import { Page } from '../../components/List';
 import { Unloaded } from '../../components/Message';
 import { SendButtons } from '../../components/SendButtons';
+import { Text } from '../../components/Text';
 import { useHistory, type CustomerRow } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
@@ -68,6 +69,11 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
           ?.slice(0, LAST_TRANSACTIONS)
           .map(entry => <HistoryLine key={entry.id} entry={entry} />) ?? <Unloaded {...history} />}
         <Block>
+          {history.data?.length === 0 && (
+            <Text variant="detail">
+              {t(history.failed ? 'common.loadFailed' : 'history.empty')}
+            </Text>
+          )}
           <Button
             icon="history"
             label={t('history.title')}
