@@ -10,6 +10,8 @@ export const ROW_CAUSES = {
   totalRow: 'This looks like a total, not a customer. It is left out.',
   extraCells:
     'This row has more cells than there are headings. Move its values under the right headings, or put quotes around a value with a comma.',
+  missingCells:
+    'This row has fewer cells than the others, so its values may be under the wrong headings. Add the missing cell.',
   runOnRow: 'A quote in this row is never closed, so the next rows ran into it. Remove the quote.',
   cellError: 'The cell shows the spreadsheet error {{value}}. Type its value.',
   noFormulaValue: 'The formula has no saved value. Open the file in a spreadsheet and save it.',
@@ -22,12 +24,15 @@ export const ROW_CAUSES = {
   notText: 'The cell holds characters that are not text. Type it again.',
   phone: '"{{value}}" is not one phone number of 7 to 15 digits.',
   amount: '"{{value}}" is not an amount. Type it like 1200 or 1200.50.',
+  amountSign:
+    '"{{value}}" could be a due or an advance. Type 500 for a due, or -500 for an advance.',
   amountMark: '"{{value}}" does not fit the decimal mark of this file, which is "{{mark}}".',
   amountDecimals: '{{value}} has more than two decimals. Round it.',
   amountTooLarge: '{{value}} is above the largest amount, 99,999,999.99.',
   negativePrice: 'The price {{value}} is negative.',
   otherPrice: 'The price {{value}} differs from {{price}}, the price of {{package}}.',
   date: '"{{value}}" is not a real date. Type it like 2026-03-25.',
+  dateAhead: '"{{value}}" reads as {{day}}, more than a year ahead. Type it like 2026-03-25.',
   dateOrder: '"{{value}}" has day and month the other way round from the rest of this file.',
   status: '"{{value}}" is not a status. Type connected or disconnected.',
 } as const;
@@ -47,6 +52,7 @@ export const FILE_CAUSES = {
   damaged: 'The file is damaged. Save or download it again.',
   openQuote: 'A quote in row {{row}} is out of place or never closed. Remove it.',
   secondList: 'Row {{row}} starts a second list with other headings. Move it to a file of its own.',
+  sideBySide: 'The file has two lists side by side. Move the second one below the first.',
   tooManyBytes: 'The file is larger than {{limit}} MB. Split it into smaller files.',
   tooManyRows: 'The file has more than {{limit}} rows. Split it into smaller files.',
   tooManyColumns: 'The file has more than {{limit}} columns. Delete those that are not needed.',

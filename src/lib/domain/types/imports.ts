@@ -104,6 +104,8 @@ export interface ImportAnswer {
   /** Up to three values of each column, in the order of `headings`. */
   heading_samples: string[][];
   columns: ImportColumns;
+  /** The fields that keep the question `columns` open: a missing name or box number, or a balance that several columns could be. */
+  open_columns: ImportField[];
   questions: ImportQuestion[];
   /** A cell that could mean two things. It stays after its question is answered. */
   examples: { date_order: CellExample | null; decimal_mark: CellExample | null };
