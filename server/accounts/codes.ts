@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { keyedDigest } from '../secretKey';
 import { later, type Services } from '../services';
 import { hashPassword } from './passwords';
-import { addressLimit, codeLimits, countAttempt, forgiveAttempt, type Limit } from './rateLimits';
+import { addressLimit, codeLimits, countAttempt, forgiveAttempt } from './rateLimits';
 import { issueToken, replacePassword } from './tokens';
 
 const CODE_MINUTES = 10;
@@ -15,18 +15,11 @@ const CODE_TRIES = 5;
 
 type Purpose = 'sign-up' | 'password reset';
 
-interface CodeRequest {
-  userKey: number;
-  email: string;
-  purpose: Purpose;
-  limits: Limit[];
-}
-
-async function sendCode(
-  services: Services,
-  { userKey, email, purpose, limits }: CodeRequest,
-): Promise<void> {
-  const { database, clock, mailer, secretKey, log } = services;
+async function issueCode(
+  { database, clock, secretKey }: Services,
+  userKey: number,
+  purpose: Purpose,
+): Promise<string> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
     digest: keyedDigest(secretKey, purpose + code),
@@ -40,22 +33,27 @@ async function sendCode(
       .onConflict(conflict => conflict.column('user_key').doUpdateSet(fresh))
       .execute(),
   );
+  return code;
+}
+
+/** False if the mail did not go. The reason is logged. */
+async function mailCode(
+  { mailer, log }: Services,
+  { email, purpose, code }: { email: string; purpose: Purpose; code: string },
+): Promise<boolean> {
   try {
     await mailer.send({
       to: email,
       subject: `Your Cable Manager ${purpose} code`,
       text: `Your ${purpose} code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
     });
+    return true;
   } catch (error) {
     // A mail server may quote the message that it refuses.
     log(
       `Mail could not be sent. Check SMTP_URL: ${(error as Error).message.replaceAll(code, '[code]')}`,
     );
-    await database.write(tx => forgiveAttempt(tx, limits));
-    throw new Refusal(
-      'MAIL_FAILED',
-      "The code could not be emailed. Try again, or check the server's mail settings.",
-    );
+    return false;
   }
 }
 
@@ -90,7 +88,14 @@ export async function signUp(
     await services.database.write(tx => forgiveAttempt(tx, limits.slice(1)));
     throw new Refusal('DUPLICATE', 'This email already has an account. Sign in instead.', 'email');
   }
-  await sendCode(services, { userKey: user.key, email, purpose: 'sign-up', limits });
+  const code = await issueCode(services, user.key, 'sign-up');
+  if (!(await mailCode(services, { email, purpose: 'sign-up', code }))) {
+    await services.database.write(tx => forgiveAttempt(tx, limits));
+    throw new Refusal(
+      'MAIL_FAILED',
+      "The code could not be emailed. Try again, or check the server's mail settings.",
+    );
+  }
   return { delivery: services.mailer.delivery };
 }
 
@@ -109,7 +114,9 @@ export async function forgotPassword(
     .where('email', '=', email)
     .executeTakeFirst();
   if (user) {
-    await sendCode(services, { userKey: user.key, email, purpose, limits });
+    const code = await issueCode(services, user.key, purpose);
+    // Not awaited: a slow or failed mail would tell the caller that this email has an account.
+    mailCode(services, { email, purpose, code });
   }
   return { delivery: services.mailer.delivery };
 }

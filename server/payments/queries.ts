@@ -19,6 +19,7 @@ interface Row
   voided: Flag;
   run_id: string | null;
   customer_key: number;
+  agent_key: number;
 }
 
 function paymentsWhere(
@@ -44,6 +45,7 @@ function paymentsWhere(
       'p.paid_at',
       'p.created_at',
       'p.customer_key',
+      's.agent_key',
     ])
     .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason', 'r.id as run_id'])
     .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
@@ -54,7 +56,8 @@ function paymentsWhere(
     .orderBy('p.key', 'desc');
 }
 
-function present(scope: Scope, { voided, run_id, customer_key, ...row }: Row): Payment {
+function present(scope: Scope, { voided, run_id, customer_key, agent_key, ...row }: Row): Payment {
+  const hasMovedAway = scope.agentKey !== null && agent_key !== scope.agentKey;
   return {
     ...row,
     company_id: scope.companyId,
@@ -62,7 +65,7 @@ function present(scope: Scope, { voided, run_id, customer_key, ...row }: Row): P
     amount: toAmount(row.amount),
     state: voided ? 'voided' : 'successful',
     receipt_number: receiptNumber(row.id),
-    customer_balance: toAmount(row.customer_balance),
+    customer_balance: hasMovedAway ? null : toAmount(row.customer_balance),
   };
 }
 

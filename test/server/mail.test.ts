@@ -71,3 +71,16 @@ test('a mail failure is a clear error, uses up no allowance, and can be retried'
   refusing = false;
   expect((await signUp('owner@example.com')).status).toBe(202);
 });
+
+test('a reset answers the same for a known and an unknown email while mail fails', async () => {
+  await signUp('owner@example.com');
+  refusing = true;
+  const forgot = email => server.anonymous.outcome('POST', '/auth/admin/forgot', { email });
+  expect([await forgot('owner@example.com'), await forgot('nobody@example.com')]).toEqual([
+    '202',
+    '202',
+  ]);
+  while (!server.output.includes('Mail could not be sent')) {
+    await new Promise(resolve => setTimeout(resolve, 10));
+  }
+});

@@ -177,6 +177,9 @@ test('lists filter and count payments, and an agent keeps those of customers who
     return payments.map(payment => Number(payment.amount));
   };
 
+  expect(await agent.all(`/payments?customer_id=${moves.id}`)).toMatchObject([
+    { amount: '1.00', customer_balance: null },
+  ]);
   expect(await amounts('')).toEqual([4, 3, 2, 1]);
   expect(await amounts('state=voided')).toEqual([4]);
   expect(await amounts('state=successful')).toEqual([3, 2, 1]);

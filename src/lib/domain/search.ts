@@ -36,7 +36,7 @@ export function searchTerms(query: string): string[] {
 
 /** What box numbers, usernames, names of areas and packages, and emails are compared by. */
 export function uniqueKey(text: string): string {
-  return text.trim().normalize('NFC').toLowerCase();
+  return asciiDigits(text).trim().normalize('NFC').toLowerCase();
 }
 
 /** Sorts "2 Temple St" before "10 Temple St" by plain comparison, which is fast in Hermes. */

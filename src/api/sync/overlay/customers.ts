@@ -65,7 +65,8 @@ export function inheritedFields(customer: Customer, write: Write): Partial<Custo
 
 function balanceAfter(customer: Customer, change: Change, by: Money): Amount {
   if (isAnswered(change)) {
-    return (change.record as { customer_balance: Amount }).customer_balance;
+    // A customer who has moved away comes with no balance, and leaves with the next round.
+    return (change.record as Payment).customer_balance ?? shiftAmount(customer.balance, by);
   }
   const before = change.doubt ? change.doubt.balance : customer.balance;
   // With no balance from before the attempt, the one that was read may include it already.

@@ -86,8 +86,8 @@ export interface Payment extends Voiding {
   agent_id: string | null;
   customer_name: string;
   box_number: string;
-  /** The customer's balance now. */
-  customer_balance: Amount;
+  /** The customer's balance now. Null for an agent whose customer has moved away. */
+  customer_balance: Amount | null;
   paid_at: Instant;
   created_at: Instant;
 }
