@@ -3,7 +3,7 @@ import { periodOf } from '../../src/lib/domain/calendar';
 import { ZERO } from '../../src/lib/domain/money';
 import { inScope } from '../customers/scoping';
 import { balancesAt } from './balances';
-import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
+import { CUSTOMER_COLUMNS } from '../workbooks/customerColumns';
 import { eachRow, PAGE, type Extract } from './extract';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { MonthlyTotals } from './summarySheet';
@@ -11,23 +11,6 @@ import type { WorkbookWriter } from '../workbooks/writer';
 
 /** Each customer's name, box number and area, by key, as the ledger's sheets repeat them. */
 export type CustomerLabels = Map<number, [string, string, string]>;
-
-// Headings that the importer knows, so that this sheet imports as it stands.
-const COLUMNS = [
-  textColumn('Name', 28),
-  textColumn('Box number'),
-  textColumn('Phone', 16),
-  textColumn('Address', 36),
-  textColumn('Area'),
-  textColumn('Agent'),
-  textColumn('Package'),
-  moneyColumn('Monthly price'),
-  moneyColumn('Balance'),
-  dateColumn('Registration date'),
-  textColumn('Status', 14),
-  textColumn('ID number'),
-  textColumn('Username'),
-];
 
 export async function writeCustomers(
   workbook: WorkbookWriter,
@@ -37,7 +20,7 @@ export async function writeCustomers(
   const { db, scope, start, end, shown } = extract;
   const balances = await balancesAt(extract, end);
   const labels: CustomerLabels = new Map();
-  const sheet = workbook.sheet(SHEET_NAMES.customers, COLUMNS);
+  const sheet = workbook.sheet(SHEET_NAMES.customers, CUSTOMER_COLUMNS);
   const customers = db
     .selectFrom('subscriptions as s')
     .innerJoin('customers as c', 'c.key', 's.customer_key')

@@ -73,6 +73,7 @@ export function previewOf(reading: Reading, plan: Plan, options: ImportOptions):
     columns: Object.fromEntries(
       IMPORT_FIELDS.map(field => [field, table.headings[columns[field] ?? -1] ?? null]),
     ) as ImportColumns,
+    open_columns: reading.openColumns,
     questions: openQuestions(reading, plan, options),
     examples: { date_order: reading.dateOrder.example, decimal_mark: reading.decimalMark.example },
     ready: plan.ready.length,

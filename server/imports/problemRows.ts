@@ -7,6 +7,7 @@ import { problemHeading } from './register/problemHeading';
 import type { Reading } from './register/readRegister';
 
 const SHEET = 'To fix';
+const STILL_SLIPPED = 'Delete this cell when the row is fixed';
 
 /** Amounts that were numbers stay numbers, since as text they would depend on the decimal mark. */
 function valueOf(cell: Cell | undefined, isAmount: boolean): Value {
@@ -31,17 +32,17 @@ export function problemRowsWorkbook(reading: Reading, plan: Plan): Buffer {
   for (const toFix of plan.toFix) {
     const { row } = toFix;
     const cells = table.headings.map((_, column) => {
-      const isBalance = column === columns.old_balance;
+      const isBalance = reading.balanceColumns.includes(column);
       return isBalance && row.merged?.includes(column)
         ? null
         : valueOf(row.cells[column], isBalance || column === columns.monthly_price);
     });
     // Cells that slipped past the headings go after the problem, where they keep the row from importing.
-    const slipped = table.isShifted(row)
-      ? row.cells
-          .slice(cells.length + (table.remembered ? 1 : 0))
-          .map(cell => cellText(cell) || '-')
-      : [];
+    const beyond = row.cells
+      .slice(cells.length + (table.remembered ? 1 : 0))
+      .map(cell => cellText(cell) || '-');
+    const held = beyond.length > 0 ? beyond : [STILL_SLIPPED];
+    const slipped = table.slips.has(row) ? held : [];
     sheet.addRow([...cells, `Row ${row.number}: ${problemOf(toFix).message}`, ...slipped]);
   }
   sheet.end();

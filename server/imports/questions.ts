@@ -1,12 +1,12 @@
 import type { ImportOptions, ImportQuestion } from '../../src/lib/domain/types/imports';
 import { byUniqueKey, type Plan, type PlannedArea } from './plan';
-import { namesCustomers } from './register/headings';
 import type { Reading } from './register/readRegister';
 
 /** Why a commit is refused while the question is open. */
 export const UNANSWERED: Record<ImportQuestion, string> = {
   sheet: 'Several sheets list customers. Choose one.',
-  columns: 'Choose the columns of the name and the box number.',
+  columns:
+    'Choose the columns of the name and the box number, and of the balance if there are several.',
   date_order: 'Say whether the dates have the day or the month first.',
   decimal_mark: 'Say whether the amounts use a decimal point or a decimal comma.',
   default_area: 'Choose an area for the rows that have none.',
@@ -34,7 +34,7 @@ export function openQuestions(
   const isNamedByPrice = reading.columns.package === undefined;
   const open: Record<ImportQuestion, boolean> = {
     sheet: reading.isSheetOpen,
-    columns: !namesCustomers(reading.columns),
+    columns: reading.openColumns.length > 0,
     date_order: ready.length > 0 && reading.dateOrder.isOpen,
     decimal_mark: ready.length > 0 && reading.decimalMark.isOpen,
     default_area: ready.some(row => !row.area),

@@ -2,8 +2,8 @@ import { dayOfSerial } from '../../workbooks/serialDay';
 import type { Cell } from './sheet';
 import type { WorkbookParts } from './workbookParts';
 
-/** What a cell's style does to its number: shows a date, or pads it with zeros to a width. */
-export type NumberFormat = 'date' | { width: number } | null;
+/** What a cell's style does to its number: shows a date, pads it with zeros to a width, or marks it Dr or Cr. */
+export type NumberFormat = 'date' | { width: number } | { sides: (string | undefined)[] } | null;
 
 // The date formats that the standard builds in, and that a workbook therefore does not spell out.
 const BUILT_IN_DATES = [
@@ -17,11 +17,21 @@ const BUILT_IN_DATES = [
   [81, 81],
 ] as const;
 const LITERALS = /"[^"]*"|\[[^\]]*\]|[\\_*].|general/gi;
+const SIDE = /(?<![a-z])[cd]r(?![a-z])/;
+// "Cr" is also crore, in formats that scale the number or apply above a threshold.
+const CRORES = /\[[<>=]+-?0*[1-9]|[0#],+(?![0#,])/;
 const DAYS_FROM_1900_TO_1904 = 1462;
 
 function formatOf(id: number, code: string | undefined): NumberFormat {
   if (code === undefined) {
     return BUILT_IN_DATES.some(([first, last]) => id >= first && id <= last) ? 'date' : null;
+  }
+  // Tally writes every balance as a positive number, and only the format tells an advance.
+  const sides = code
+    .split(';')
+    .map(part => SIDE.exec(part.replace(/["\\]/g, '').toLowerCase())?.[0]);
+  if (sides.some(Boolean) && !CRORES.test(code)) {
+    return { sides };
   }
   const pattern = code.replace(LITERALS, '');
   if (/^0[0 -]*0$/.test(pattern)) {
@@ -63,6 +73,10 @@ export function numberCell(stored: string, format: NumberFormat, countsFrom1904:
   if (format === 'date') {
     const day = dayOfSerial(value + (countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0));
     return day === null ? value : { kind: 'date', day };
+  }
+  if (format && 'sides' in format) {
+    const [positive, negative] = format.sides;
+    return (value > 0 && positive === 'cr') || (value < 0 && negative === 'dr') ? -value : value;
   }
   const isPadded = format && Number.isInteger(value) && value >= 0 && value < 1e15;
   return isPadded ? String(value).padStart(format.width, '0') : value;

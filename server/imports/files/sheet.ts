@@ -55,6 +55,11 @@ export function isFilled(cell: Cell | undefined): boolean {
   return cell !== undefined && cell !== '';
 }
 
+/** Blank for the lower part of a merged cell: a balance merged over a customer's two boxes is owed once. */
+export function ownCell(row: Row, column: number | undefined): Cell {
+  return column === undefined || row.merged?.includes(column) ? '' : (row.cells[column] ?? '');
+}
+
 export function checkRowNumber(number: number): void {
   if (number > LAST_SPREADSHEET_ROW) {
     throw overLimit('tooManyRows', MAX_IMPORT_ROWS);

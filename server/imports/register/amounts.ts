@@ -20,16 +20,30 @@ const MAX_AMOUNT_TEXT = 50;
 // Most cells, which need none of the slower reading below.
 const PLAIN = /^-?\d{1,8}(\.\d\d?)?$/;
 // One run of digits and marks, with whatever stands before and after it.
-const PARTS = /^(\D*?)((?:(?<![\p{L}\p{M}/])[.,])?\d(?:[\d.,\s'’\u066b\u066c]*\d)?)(\D*)$/u;
+const PARTS = /^(\D*?)((?:(?<![\p{L}\p{M}/])[.,])?\d(?:[\d., '’\u066b\u066c]*\d)?)(\D*)$/u;
 const NO_CENTS = /(\/[-=]?|[.,]-{1,2})\s*(?=\)?$)/;
 const MINUS = /[-\u2212\u2013]/g;
+// People write "Rs-500" and "500-/" for plain 500. Software puts its minus right after a symbol or a space.
+const DASH_AS_PUNCTUATION =
+  /[\p{L}\p{M}][./]?[-\u2013]|[\p{L}\p{M}\p{Sc}]\.? ?[-\u2013] +\d|\p{Sc}[-\u2013].*\/|\d ?[-\u2013] ?\//u;
+// Far more often two amounts than one of six digits.
+const TWO_AMOUNTS = /^\d{3} (?!000)\d{3}$/;
 const CURRENCIES = new Set([
   ...Intl.supportedValuesOf('currency').map(code => code.toLowerCase()),
   ...wordList(`rs, re, rupee, rupees, only, रु, रू, रुपये, रुपए, रुपया, tk, taka, টাকা, peso, pesos, sol, soles,
     euro, euros, bs, us, mx, col, rd, r, s, q, c, l, ksh, rp, gs`),
 ]);
-const CREDIT = new Set(wordList('cr, credit, adv, advance, जमा, अग्रिम, एडवांस'));
+const CREDIT = new Set(wordList('cr, credit, adv, advance, जमा, अग्रिम, एडवांस, a favor'));
 const DEBIT = new Set(wordList('dr, debit, due, बकाया'));
+
+/** What a word such as "Cr" or "Due" makes of an amount. */
+export function sideOf(word: string): 'credit' | 'debit' | undefined {
+  const key = wordKey(word);
+  if (CREDIT.has(key)) {
+    return 'credit';
+  }
+  return DEBIT.has(key) ? 'debit' : undefined;
+}
 
 interface Written {
   digits: string;
@@ -43,6 +57,9 @@ function written(text: string): Written | null {
       PARTS.exec(asciiDigits(text.normalize('NFKC').replace(/^'/, '')))) ||
     [];
   if (before === undefined || digits === undefined || after === undefined) {
+    return null;
+  }
+  if (TWO_AMOUNTS.test(digits)) {
     return null;
   }
   const around = `${before} ${after.replace(NO_CENTS, '')}`;
@@ -59,6 +76,14 @@ function written(text: string): Written | null {
     }
   }
   return signs.length > 1 ? null : { digits, isNegative: signs[0] ?? false };
+}
+
+export function isAmount(cell: Cell | undefined): boolean {
+  const digits = typeof cell === 'string' ? written(cell)?.digits : undefined;
+  return (
+    typeof cell === 'number' ||
+    (digits !== undefined && (readDigits(digits, '.') ?? readDigits(digits, ',')) !== null)
+  );
 }
 
 /** Sums in a spreadsheet leave dust such as 0.0999999999999091, which is not a third decimal. */
@@ -118,6 +143,9 @@ function readText(text: string, { mark, isAnswered }: AmountStyle): Money | null
     return problemWith('amount', text);
   }
   const { digits, isNegative } = amount;
+  if (isNegative && DASH_AS_PUNCTUATION.test(asciiDigits(text.normalize('NFKC')))) {
+    return problemWith('amountSign', text);
+  }
   const signed = (money: Money): Money => (isNegative ? negate(money) : money);
   const [withPoint, withComma] = [readDigits(digits, '.'), readDigits(digits, ',')];
   if (mark === null && withPoint !== withComma) {

@@ -45,6 +45,8 @@ function either(day: Day | null): Readings {
 
 export class DateReader {
   private readonly lastYear: number;
+  /** A customer is not billed before their date, so a slip in the year must not pass. */
+  private readonly lastDay: Day;
   // A register has few different dates, and many rows.
   private readonly cache = new Map<string, Readings>();
 
@@ -53,6 +55,7 @@ export class DateReader {
     private readonly timeZone: string,
   ) {
     this.lastYear = Number(today.slice(0, 4)) + YEARS_AHEAD;
+    this.lastDay = `${Number(today.slice(0, 4)) + 1}${today.slice(4)}`;
   }
 
   weigh(cell: Cell | undefined, row: number, evidence: Evidence<DateOrder>): void {
@@ -77,10 +80,14 @@ export class DateReader {
     if (!readings.day_first && !readings.month_first) {
       return problemWith('date', text);
     }
-    if (order === null) {
-      return readings.day_first === readings.month_first ? readings.day_first : null;
+    if (order === null && readings.day_first !== readings.month_first) {
+      return null;
     }
-    return readings[order] ?? problemWith('dateOrder', text);
+    const day = readings[order ?? 'day_first'];
+    if (day === null) {
+      return problemWith('dateOrder', text);
+    }
+    return day > this.lastDay ? problemWith('dateAhead', text, { day }) : day;
   }
 
   private readings(text: string): Readings {

@@ -36,7 +36,8 @@ export const HEADINGS: Record<ImportField, string> = {
     previous balance, prev balance, old bal, prev bal, bal, due, dues, amount due, previous due, prev due,
     old due, outstanding, arrears, pending, pending amount, owed, owes, बकाया, बकाया राशि, कुल बकाया,
     पिछला बकाया, पुराना बकाया, बाकी, बाक़ी, शेष, शेष राशि, बैलेंस, bakaya, baki, saldo, saldo actual,
-    saldo pendiente, saldo anterior, deuda, adeudo, pendiente`,
+    saldo pendiente, saldo anterior, deuda, adeudo, pendiente, remaining, remaining amount,
+    closing, opening, net payable, restante`,
   registration_date: `registration date, date registration, reg date, registered, registered on,
     connection date, date connection, activation date, date activation, activated on, installation date,
     date installation, install date, joining date, date joining, join date, joined, joined on, doj,
@@ -49,8 +50,30 @@ export const HEADINGS: Record<ImportField, string> = {
     उपयोगकर्ता नाम, usuario, nombre usuario`,
 };
 
-/** Such a column is joined to the name. */
-export const SURNAMES = 'last name, surname, family name, उपनाम, apellido, apellidos';
+/** Such columns are joined to the name, in this order. */
+export const NAME_PARTS = `middle name, segundo nombre, last name, surname, family name, उपनाम, apellido, apellidos,
+  apellido paterno, ap paterno, paterno, primer apellido, apellido 1, apellido materno, ap materno, materno,
+  segundo apellido, apellido 2`;
+
+/** Words in a balance's heading that tell its age and its sign. */
+export const BALANCE_WORDS = {
+  closing: 'closing, final, अंतिम',
+  arrears: 'arrear, arrears, overdue, vencido, atrasado',
+  opening: `opening, op, previous, prev, old, last, past, prior, brought, bf, anterior, inicial, previo, पिछला,
+    पिछली, पिछले, पुराना, पुरानी, पूर्व, प्रारंभिक`,
+  advance: 'advance, advances, adv, excess, अग्रिम, एडवांस, favor, anticipo, adelanto',
+  credit: 'credit, cr, acreedor',
+  debit: `debit, dr, due, dues, deudor, less, after, before, with, without, incl, including, excl, excluding,
+    adjusted, and, or, if, brackets`,
+  neutral: 'amount, amt, bal, paid, payment, total, net, current, a, राशि',
+};
+
+/** A price with one of these words is paid once, or is for the box and not the package. */
+export const ONE_OFF_WORDS = `box, stb, decoder, installation, install, activation, setup, reconnection, remote, late,
+  बॉक्स, instalacion, decodificador, deco, caja, equipo, reconexion`;
+export const PRICE_WORDS = `price, cost, rent, rate, fee, fees, charge, charges, amount, precio, costo, कीमत, मूल्य,
+  शुल्क, किराया`;
+export const MONTHLY_WORDS = 'monthly, month, package, pack, plan, mensual, मासिक';
 
 /** Words that name whose column it is, or join other words. */
 export const FILLER_WORDS = `customer, customers, cust, subscriber, client, consumer, of, the, s, in, rs, inr, ग्राहक,
@@ -65,8 +88,9 @@ export const TELLING_WORDS: Partial<Record<ImportField, string>> = {
   address: 'address, पता, direccion',
   box_number: 'stb, बॉक्स, decodificador',
   monthly_price: 'rent, price, किराया, शुल्क, precio, mensualidad',
-  old_balance: 'balance, due, dues, arrear, arrears, outstanding, बकाया, saldo, deuda',
+  old_balance:
+    'balance, bal, due, dues, arrear, arrears, outstanding, बकाया, शेष, saldo, deuda, adeudo',
 };
 
 export const UNLESS = `date, day, days, months, on, type, model, make, count, status, email, mail, mac, ip, agent,
-  wallet, तारीख, तिथि, दिनांक, fecha, tipo, modelo`;
+  wallet, security, deposit, next, तारीख, तिथि, दिनांक, fecha, tipo, modelo`;

@@ -1,15 +1,18 @@
-import { fold } from '../../../src/lib/domain/search';
 import { IMPORT_FIELDS, type ImportField } from '../../../src/lib/domain/types/imports';
-import type { Cell } from '../files/sheet';
+import { cellText, type Cell } from '../files/sheet';
+import { AGE, ageOf, holdsAdvances, namesAdvance } from './balanceHeadings';
 import {
   FILLER_WORDS,
   HEADINGS,
+  MONTHLY_WORDS,
+  NAME_PARTS,
   NUMBER_WORDS,
-  SURNAMES,
+  ONE_OFF_WORDS,
+  PRICE_WORDS,
   TELLING_WORDS,
   UNLESS,
 } from './headingWords';
-import { wordKey, wordList, wordsOf } from './words';
+import { headingWordsOf, wordKey, wordList } from './words';
 
 /** The column that each field is read from. */
 export type ColumnIndexes = Partial<Record<ImportField, number>>;
@@ -20,6 +23,12 @@ interface Guess {
   rank: number;
 }
 
+interface NamedColumn extends Guess {
+  column: number;
+  /** Comes before the rank: balances go by their age, and advances last. */
+  tier: number;
+}
+
 const MAX_HEADING = 80;
 const MISSPELT = 100;
 const BY_ONE_WORD = 200;
@@ -27,7 +36,10 @@ const SHORTEST_MISSPELLING = 7;
 
 const fillers = new Set(wordList(FILLER_WORDS));
 const numberWords = new Set(wordList(NUMBER_WORDS));
-const surnames = new Set(wordList(SURNAMES));
+const nameParts = wordList(NAME_PARTS);
+const oneOff = new Set(wordList(ONE_OFF_WORDS));
+const priceWords = new Set(wordList(PRICE_WORDS));
+const monthly = new Set(wordList(MONTHLY_WORDS));
 const unless = new Set(wordList(UNLESS));
 const known = new Map<string, Guess>();
 const telling = new Map<string, Guess>();
@@ -62,7 +74,10 @@ function misspelt(typed: string): Guess | undefined {
 }
 
 function guessOf(heading: string): Guess | undefined {
-  const words = wordsOf(fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replace(/(\D)1$/, '$1'));
+  const words = headingWordsOf(heading.replace(/(\D)[1१]$/, '$1'));
+  if (namesAdvance(words)) {
+    return { field: 'old_balance', rank: BY_ONE_WORD };
+  }
   const unfilled = words.filter(word => !fillers.has(word));
   const bare = unfilled.filter(word => !numberWords.has(word)).join('');
   const numbered = known.get(bare) ?? known.get(bare.replace(/(number|no)$/, ''));
@@ -78,6 +93,12 @@ function guessOf(heading: string): Guess | undefined {
   );
 }
 
+function isOneOffPrice(heading: string): boolean {
+  const words = headingWordsOf(heading);
+  const says = (set: Set<string>): boolean => words.some(word => set.has(word));
+  return says(oneOff) && says(priceWords) && !says(monthly);
+}
+
 /** A heading may carry a unit or a second language: "Balance (Rs)", "Name / नाम". */
 function guessOfCell(cell: Cell): Guess | undefined {
   if (typeof cell !== 'string' || cell === '' || cell.length > MAX_HEADING || /\d{5}/.test(cell)) {
@@ -86,20 +107,39 @@ function guessOfCell(cell: Cell): Guess | undefined {
   const pieces = cell.split(/[/([\n]/);
   const byWhole = guessOf(cell);
   const isSure = byWhole !== undefined && byWhole.rank < MISSPELT;
-  return isSure || pieces.length === 1 ? byWhole : (guessOf(pieces[0] ?? '') ?? byWhole);
+  const guess = isSure || pieces.length === 1 ? byWhole : (guessOf(pieces[0] ?? '') ?? byWhole);
+  return guess && guess.field !== 'old_balance' && isOneOffPrice(cell) ? undefined : guess;
+}
+
+function balanceTier(heading: string): number {
+  return ageOf(heading) + (holdsAdvances(heading) ? AGE.opening + 1 : 0);
+}
+
+/** The surest first. */
+function namedColumns(headings: readonly Cell[]): NamedColumn[] {
+  return headings
+    .flatMap((heading, column) => {
+      const guess = guessOfCell(heading);
+      const tier = guess?.field === 'old_balance' ? balanceTier(cellText(heading)) : 0;
+      return guess ? [{ ...guess, column, tier }] : [];
+    })
+    .sort((left, right) => left.tier - right.tier || left.rank - right.rank);
+}
+
+export function columnsNaming(field: ImportField, headings: readonly Cell[]): NamedColumn[] {
+  return namedColumns(headings).filter(named => named.field === field);
 }
 
 export function guessColumns(headings: readonly Cell[]): ColumnIndexes {
   const columns: ColumnIndexes = {};
-  const ranks = new Map<ImportField, number>();
-  headings.forEach((heading, index) => {
-    const guess = guessOfCell(heading);
-    if (guess && guess.rank < (ranks.get(guess.field) ?? Infinity)) {
-      ranks.set(guess.field, guess.rank);
-      columns[guess.field] = index;
-    }
-  });
+  for (const { field, column } of namedColumns(headings)) {
+    columns[field] ??= column;
+  }
   return columns;
+}
+
+export function looksLikeData(cell: Cell): boolean {
+  return typeof cell !== 'string' || /\p{Nd}{5}|^[\p{Nd}\s.,/-]+$/u.test(cell);
 }
 
 /** How many fields the cells would name if they were the headings. */
@@ -107,10 +147,13 @@ export function headingScore(cells: readonly Cell[]): number {
   return Object.keys(guessColumns(cells)).length;
 }
 
-/** The column that completes the name, or -1. */
-export function surnameColumn(headings: readonly string[], columns: ColumnIndexes): number {
-  const column = headings.findIndex(heading => surnames.has(wordKey(heading)));
-  return Object.values(columns).includes(column) ? -1 : column;
+/** The columns that complete the name. */
+export function namePartColumns(headings: readonly string[], columns: ColumnIndexes): number[] {
+  const keys = headings.map(wordKey);
+  const taken = Object.values(columns);
+  return nameParts
+    .map(part => keys.indexOf(part))
+    .filter(column => column >= 0 && !taken.includes(column));
 }
 
 export function namesCustomers(columns: ColumnIndexes): boolean {

@@ -4,12 +4,14 @@ import type { DecimalMark } from '../../../src/lib/domain/typedMoney';
 import {
   IMPORT_FIELDS,
   type DateOrder,
+  type ImportField,
   type ImportOptions,
 } from '../../../src/lib/domain/types/imports';
 import { invalid } from '../../refusal';
 import type { Row } from '../files/sheet';
+import { guessBalance } from './balanceColumns';
 import type { Convention } from './convention';
-import { namesCustomers, type ColumnIndexes } from './headings';
+import type { ColumnIndexes } from './headings';
 import { openRegister, type Register } from './openRegister';
 import { RowReader, type Entry, type RowProblem } from './rowReader';
 import type { Table } from './table';
@@ -24,9 +26,12 @@ export interface ReadRow {
 /** Everything that the file and the options say, before the company's own records are looked at. */
 export interface Reading extends Register {
   columns: ColumnIndexes;
+  openColumns: ImportField[];
+  /** The balance's column, and that of advances beside it. */
+  balanceColumns: number[];
   dateOrder: Convention<DateOrder>;
   decimalMark: Convention<DecimalMark>;
-  /** Empty while the name or the box number has no column. */
+  /** Empty while a column is open. */
   rows: ReadRow[];
 }
 
@@ -34,6 +39,8 @@ export interface CompanyDay {
   today: Day;
   timeZone: string;
 }
+
+const REQUIRED: ImportField[] = ['name', 'box_number'];
 
 function columnOf(headings: readonly string[], heading: string): number {
   const exact = headings.indexOf(heading);
@@ -46,9 +53,10 @@ function columnOf(headings: readonly string[], heading: string): number {
 
 /** A heading that the user gave to one field is no longer guessed for another. */
 function chosenColumns(
-  { headings, guesses }: Table,
+  table: Table,
   given: ImportOptions['columns'] = {},
-): ColumnIndexes {
+): Pick<Reading, 'columns' | 'openColumns'> {
+  const { headings, guesses } = table;
   const columns: ColumnIndexes = {};
   for (const field of IMPORT_FIELDS) {
     const heading = given[field];
@@ -57,13 +65,19 @@ function chosenColumns(
     }
   }
   const taken = new Set(Object.values(columns));
+  const openColumns: ImportField[] = [];
   for (const field of IMPORT_FIELDS) {
-    const guess = guesses[field];
-    if (given[field] === undefined && guess !== undefined && !taken.has(guess)) {
+    const guessOf = (): number | 'open' | undefined =>
+      field === 'old_balance' ? guessBalance(table, taken) : guesses[field];
+    const guess = given[field] === undefined ? guessOf() : undefined;
+    if (typeof guess === 'number' && !taken.has(guess)) {
       columns[field] = guess;
     }
+    if (guess === 'open' || (REQUIRED.includes(field) && columns[field] === undefined)) {
+      openColumns.push(field);
+    }
   }
-  return columns;
+  return { columns, openColumns };
 }
 
 export async function readRegister(
@@ -75,10 +89,10 @@ export async function readRegister(
   if (options.sheet !== undefined && options.sheet !== register.sheet) {
     throw invalid('sheet', `The file has no sheet "${options.sheet}".`);
   }
-  const columns = chosenColumns(register.table, options.columns);
+  const { columns, openColumns } = chosenColumns(register.table, options.columns);
   const { date_order, decimal_mark } = options;
   const reader = new RowReader(register.table, columns, { ...day, date_order, decimal_mark });
-  const rows = (namesCustomers(columns) ? register.table.rows : []).map(row => {
+  const rows = (openColumns.length === 0 ? register.table.rows : []).map(row => {
     const result = reader.read(row);
     const box = 'problem' in result ? reader.boxOf(row) : result.box_number;
     return { row, boxKey: box ? uniqueKey(box) : null, result };
@@ -86,6 +100,10 @@ export async function readRegister(
   return {
     ...register,
     columns,
+    openColumns,
+    balanceColumns: [columns.old_balance, reader.balanceLayout.advance].filter(
+      column => column !== undefined,
+    ),
     dateOrder: reader.dateOrder,
     decimalMark: reader.decimalMark,
     rows,

@@ -5,9 +5,9 @@ import type { DateOrder } from '../../../src/lib/domain/types/imports';
 import type { Row } from '../files/sheet';
 import type { Evidence } from './convention';
 
-const LEAST_DATE_CELLS = 8;
-// Some operators connect everyone on the 1st or the 5th.
-const LEAST_DIFFERENT_DAYS = 4;
+const LEAST_DATE_CELLS = 3;
+// Some operators connect everyone on the 1st.
+const LEAST_DIFFERENT_DAYS = 2;
 
 /** Turns such date cells back into what was typed, and makes the order a question for the user. */
 export function restoreSwappedDates(

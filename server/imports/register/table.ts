@@ -1,29 +1,40 @@
 import { MAX_IMPORT_ROWS } from '../../../src/lib/domain/importProblems';
+import { IMPORT_FIELDS } from '../../../src/lib/domain/types/imports';
 import { columnLetters } from '../../workbooks/columnLetters';
+import { CUSTOMER_COLUMNS } from '../../workbooks/customerColumns';
 import { FileRefusal, overLimit } from '../files/refusal';
 import { cellText, isFilled, type Cell, type Row } from '../files/sheet';
 import { shortened } from './cellProblem';
-import { guessColumns, headingScore, namesCustomers, type ColumnIndexes } from './headings';
+import {
+  columnsNaming,
+  guessColumns,
+  headingScore,
+  looksLikeData,
+  namesCustomers,
+  type ColumnIndexes,
+} from './headings';
 import { readProblemHeading, type Conventions } from './problemHeading';
+import { slippedRows, type Slip } from './slips';
+import { headerAround, type Header } from './stackedHeadings';
 
 export interface Table {
   /** Unique and never blank. */
   headings: string[];
+  /** The headings as the file has them. */
+  headerCells: Cell[];
   guesses: ColumnIndexes;
   rows: Row[];
   /** Set for a file of problem rows. */
   remembered: Conventions | null;
   separator: string | undefined;
-  /** An unquoted separator inside a cell has pushed the row's later cells under the wrong headings. */
-  isShifted(row: Row): boolean;
+  /** Rows whose later cells stand under the wrong headings. */
+  slips: ReadonlyMap<Row, Slip>;
+  /** The Customers sheet of this product's own export. */
+  isOwnExport: boolean;
 }
 
 function filledCount(row: Row): number {
   return row.cells.filter(isFilled).length;
-}
-
-function looksLikeData(cell: Cell): boolean {
-  return typeof cell !== 'string' || /\p{Nd}{5}|^[\p{Nd}\s.,/-]+$/u.test(cell);
 }
 
 /** The row that names the most fields. With unknown headings, the first that is about as wide as the list. */
@@ -56,8 +67,12 @@ function uniqueHeadings(cells: readonly Cell[], width: number): string[] {
 }
 
 /** Printed reports repeat the headings on each page. Other headings start a list that would be misread. */
-function isRepeatedHeader(row: Row, header: Row, guesses: ColumnIndexes): boolean {
-  if (header.cells.every((cell, column) => cell === (row.cells[column] ?? ''))) {
+function isRepeatedHeader(row: Row, header: Header, guesses: ColumnIndexes): boolean {
+  if (
+    header.rows.some(({ cells }) =>
+      cells.every((cell, column) => cell === (row.cells[column] ?? '')),
+    )
+  ) {
     return true;
   }
   if (row.cells.some(cell => typeof cell !== 'string' || /\p{Nd}\p{Nd}/u.test(cell))) {
@@ -67,25 +82,33 @@ function isRepeatedHeader(row: Row, header: Row, guesses: ColumnIndexes): boolea
   if (!namesCustomers(own)) {
     return false;
   }
-  if (JSON.stringify(own) !== JSON.stringify(guesses)) {
+  if (IMPORT_FIELDS.some(field => own[field] !== guesses[field])) {
     throw new FileRefusal('secondList', { row: String(row.number) });
   }
   return true;
 }
 
-function commonestLength(rows: readonly Row[]): number {
-  const counts: number[] = [];
-  for (const { cells } of rows) {
-    counts[cells.length] = (counts[cells.length] ?? 0) + 1;
-  }
-  return counts.indexOf(Math.max(...counts.filter(Boolean)));
+/** Printed registers fill a page with two lists, whose second half would be lost. */
+function hasListBeside(header: Header, rows: readonly Row[]): boolean {
+  const unnumbered = header.cells.map(cell => cellText(cell).replace(/[ ._]*\(?\d\)?$/, ''));
+  return (['name', 'box_number'] as const).every(field => {
+    const [best, ...others] = columnsNaming(field, unnumbered);
+    return others.some(
+      ({ rank, column }) => rank === best?.rank && rows.some(row => isFilled(row.cells[column])),
+    );
+  });
 }
 
-export function tableOf(sheetRows: readonly Row[], header: Row, separator?: string): Table {
+export function tableOf(sheetRows: readonly Row[], found: Row, separator?: string): Table {
+  const header = headerAround(sheetRows, found);
   const guesses = guessColumns(header.cells);
+  const headerEnd = Math.max(...header.rows.map(row => row.number));
   const rows = sheetRows.filter(
-    row => row.number > header.number && !isRepeatedHeader(row, header, guesses),
+    row => row.number > headerEnd && !isRepeatedHeader(row, header, guesses),
   );
+  if (hasListBeside(header, rows)) {
+    throw new FileRefusal('sideBySide');
+  }
   if (rows.length === 0) {
     throw new FileRefusal('empty');
   }
@@ -101,17 +124,18 @@ export function tableOf(sheetRows: readonly Row[], header: Row, separator?: stri
     lastColumn + 1,
   );
   const limit = remembered ? lastColumn + 1 : header.cells.length;
-  const usualLength = Math.max(header.cells.length, commonestLength(rows));
   const width = canSlip ? Math.min(usedWidth, limit) : usedWidth;
   return {
     headings: uniqueHeadings(header.cells, remembered ? lastColumn : width),
+    headerCells: header.cells,
     guesses,
     rows,
     remembered,
     separator,
-    isShifted: ({ cells }) =>
-      canSlip &&
-      cells.length > limit &&
-      (cells.length > usualLength || cells.slice(limit).some(isFilled)),
+    slips: canSlip
+      ? slippedRows(rows, { header: header.cells, guesses, limit, separator })
+      : new Map(),
+    isOwnExport:
+      !canSlip && CUSTOMER_COLUMNS.every(({ heading }, column) => heading === header.cells[column]),
   };
 }

@@ -26,6 +26,8 @@ export const ROW_CAUSES = {
   amount: '"{{value}}" is not an amount. Type it like 1200 or 1200.50.',
   amountSign:
     '"{{value}}" could be a due or an advance. Type 500 for a due, or -500 for an advance.',
+  unclearAdvance:
+    'It is unclear what is owed beside the advance "{{value}}". Put the final amount under the due or the advance, without a sign, and empty the other. If this column is a deposit, delete it.',
   amountMark: '"{{value}}" does not fit the decimal mark of this file, which is "{{mark}}".',
   amountDecimals: '{{value}} has more than two decimals. Round it.',
   amountTooLarge: '{{value}} is above the largest amount, 99,999,999.99.',

@@ -9,7 +9,7 @@ const LIST = [
 ];
 
 function rowsOf(count: number) {
-  return `Title\nName,Box\n${Array.from({ length: count }, (_, index) => `A,${index}\n`).join('')}`;
+  return `Title\nName,Box\n${Array.from({ length: count }, (_, index) => `A,${index + 1}\n`).join('')}`;
 }
 
 test.each<[string, string, () => string | Buffer]>([
@@ -91,7 +91,10 @@ test('the last allowed row is read, and the list of problems is cut off', async 
 });
 
 test('quoted cells survive wherever the parser cuts a large file', async () => {
-  const rows = Array.from({ length: 60_000 }, (_, index) => `"A ""${index}""\nB" ,"${index}"\n`);
+  const rows = Array.from(
+    { length: 60_000 },
+    (_, index) => `"A ""${index}""\nB" ,"${index + 1}"\n`,
+  );
   expect(await preview(`Name,Box\n${rows.join('')}`)).toMatchObject({
     ready: 60_000,
     problem_count: 0,

@@ -1,0 +1,18 @@
+import { dateColumn, moneyColumn, textColumn } from './columns';
+
+/** The export's list of customers. The importer knows it by these headings, and takes its text as it stands. */
+export const CUSTOMER_COLUMNS = [
+  textColumn('Name', 28),
+  textColumn('Box number'),
+  textColumn('Phone', 16),
+  textColumn('Address', 36),
+  textColumn('Area'),
+  textColumn('Agent'),
+  textColumn('Package'),
+  moneyColumn('Monthly price'),
+  moneyColumn('Balance'),
+  dateColumn('Registration date'),
+  textColumn('Status', 14),
+  textColumn('ID number'),
+  textColumn('Username'),
+];
