@@ -4,7 +4,7 @@ import type { Page } from '../../src/lib/domain/types/http';
 import type { Customer, CustomerFilter } from '../../src/lib/domain/types/records';
 import { previousBalance } from '../bills/figures';
 import type { Db } from '../db/database';
-import { allOf, among, keyOf, matches } from '../db/expressions';
+import { allOf, among, keyOf, matches, sumOf } from '../db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../db/paging';
 import { flag, type Flag } from '../db/tables';
 import type { Scope } from '../scope';
@@ -26,10 +26,12 @@ interface Row
   bill_amount: Money | null;
   previous_balance: Money;
   later_charges: Money;
+  later_discounts: Money;
 }
 
 function present(scope: Scope, row: Row): Customer {
-  const { connected, bill_amount, previous_balance, later_charges, ...shown } = row;
+  const { connected, bill_amount, previous_balance, later_charges, later_discounts, ...shown } =
+    row;
   return {
     ...shown,
     company_id: scope.companyId,
@@ -45,6 +47,7 @@ function present(scope: Scope, row: Row): Customer {
             amount: toAmount(bill_amount),
             previous_balance: toAmount(previous_balance),
             later_charges: toAmount(later_charges),
+            later_discounts: toAmount(later_discounts),
           },
   };
 }
@@ -94,6 +97,9 @@ export async function loadCustomers(
       balance.as('balance'),
       previousBalance.as('previous_balance'),
       sql<Money>`s.debits - b.debits_before - b.amount`.as('later_charges'),
+      sql<Money>`(select ${sumOf(sql`j.amount`)} from adjustments as j where j.customer_key = s.customer_key and j.seq > b.seq and j.kind = 'discount' and j.voided = 0)`.as(
+        'later_discounts',
+      ),
       sql<Flag>`case when c.portal_password is null then 0 else 1 end`.as('has_portal_password'),
     ])
     .where(inScope(scope))

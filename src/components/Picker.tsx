@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, TouchableRipple } from 'react-native-paper';
+import { DialogFocus } from '../lib/device/DialogFocus';
 import { fold } from '../lib/domain/search';
 import { colors, dialogStyles, size, space } from '../lib/theme';
 import { Button } from './Button';
@@ -29,8 +30,6 @@ export function Picker<T>({
 }: PickerProps<T> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  // The keyboard of the form behind would cover the last options.
-  useEffect(() => Keyboard.dismiss(), []);
   const renderOption = ({ item }: { item: Option<T> }): ReactElement => (
     <TouchableRipple
       role="radio"
@@ -54,6 +53,7 @@ export function Picker<T>({
     <Portal>
       <Dialog visible onDismiss={onClose} style={dialogStyles.box}>
         <Dialog.Title>{label}</Dialog.Title>
+        <DialogFocus onClose={onClose} />
         {options.length > MOST_WITHOUT_SEARCH && (
           <Dialog.Content style={styles.search}>
             <SearchBar hint={t('common.search')} onSearch={setQuery} />

@@ -1,11 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { DialogFocus } from '../lib/device/DialogFocus';
 import { useQuestion, type Question } from '../lib/questions';
 import { dialogStyles, space } from '../lib/theme';
 import { Button } from './Button';
 import { TextBox } from './inputs/TextBox';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 function QuestionDialog({
@@ -19,7 +21,6 @@ function QuestionDialog({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
-  useEffect(() => Keyboard.dismiss(), []);
   const problem = input?.problemWith(text);
   const confirm = (): void => (problem ? setTried(true) : answer(text));
   return (
@@ -31,6 +32,7 @@ function QuestionDialog({
         style={[dialogStyles.box, input && styles.aboveKeyboard]}
       >
         <Dialog.Title>{title}</Dialog.Title>
+        <DialogFocus onClose={() => answer(null)} />
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           {message ? <Text>{message}</Text> : null}
           {input && (
@@ -52,6 +54,7 @@ function QuestionDialog({
           />
           {confirmLabel && <Button label={confirmLabel} onPress={confirm} />}
         </View>
+        <TapShield />
       </Dialog>
     </Portal>
   );

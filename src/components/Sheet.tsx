@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { DialogFocus } from '../lib/device/DialogFocus';
 import { colors, size, space } from '../lib/theme';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 /** A menu that rises from the bottom, within reach of the thumb. */
@@ -26,6 +28,7 @@ export function Sheet({
         style={styles.place}
         contentContainerStyle={styles.sheet}
       >
+        <DialogFocus onClose={onClose} />
         <View style={styles.top}>
           <Text role="heading" variant="title" style={styles.title}>
             {title}
@@ -33,6 +36,7 @@ export function Sheet({
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView>{children}</ScrollView>
+        <TapShield />
       </Modal>
     </Portal>
   );

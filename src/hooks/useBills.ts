@@ -1,89 +1,68 @@
-import { useIsFetching } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
-import {
-  billsQuery,
-  cancelRun,
-  generateBills,
-  previewQuery,
-  recentRunsQuery,
-  summaryQuery,
-  type BillFilter,
-} from '../api/bills';
-import { changesSince, type Change, type Marked } from '../api/sync/changes';
+import { useMemo } from 'react';
+import { billsQuery, type BillFilter } from '../api/bills';
+import { changesSince, isAnswered, type Change, type Marked } from '../api/sync/changes';
 import { withBillChanges } from '../api/sync/overlay/bills';
-import { withSummaryChanges } from '../api/sync/overlay/figures';
+import { customerMatcher } from '../lib/customerFilter';
 import type { Period } from '../lib/domain/calendar';
-import type {
-  Bill,
-  BillPreview,
-  BillRun,
-  BillRunResult,
-  Summary,
-} from '../lib/domain/types/ledger';
-import type { Loaded, LoadedList } from '../lib/loading';
-import { useCompany } from './useCompany';
+import type { BillState } from '../lib/domain/ledger';
+import type { Bill } from '../lib/domain/types/ledger';
+import type { LoadedList } from '../lib/loading';
 import { useBook } from './useCustomers';
-import { useOnlineCall } from './useOnlineCall';
-import { asRead, usePages, useRead } from './useRead';
-import { useSession, useSyncState } from './WorkspaceProvider';
+import { usePages, type PagedRead } from './useRead';
+import { useSummary } from './useSummary';
+import { useSyncState } from './WorkspaceProvider';
 
-// A month that began while the phone was offline.
-const NEW_MONTH: Summary = {
-  customers: { total: 0, connected: 0, disconnected: 0 },
-  billed: '0.00',
-  collected: '0.00',
-  payment_count: 0,
-  pending: '0.00',
-  bills: { pending: 0, partial: 0, paid: 0 },
-};
-
-export function useSummary(period: Period): Loaded<Summary> {
-  const book = useBook();
-  const { agent_id: agentId } = useSession();
-  const timeZone = useCompany().time_zone;
-  const overlay = useCallback(
-    (summary: Summary, changes: readonly Change[]) =>
-      withSummaryChanges(summary, changes, { period, book, agentId, timeZone }),
-    [period, book, agentId, timeZone],
-  );
-  return useRead(summaryQuery(period), overlay, agentId && book.whole ? NEW_MONTH : undefined);
+function everyChange(): boolean {
+  return true;
 }
 
-export function useBills(filter: BillFilter): LoadedList<Marked<Bill>> {
-  const { pages, ...list } = usePages(billsQuery(filter));
+function useBillRows(
+  { pages }: PagedRead<Bill>,
+  counts: (change: Change) => boolean = everyChange,
+): Marked<Bill>[] | undefined {
   const sync = useSyncState();
-  const data = useMemo(
+  const book = useBook();
+  return useMemo(
     () =>
       pages?.flatMap(page => {
-        const changes = changesSince(page, sync);
-        return page.data.items.map(bill => withBillChanges(bill, changes));
+        const changes = changesSince(page, sync).filter(counts);
+        return page.data.items.map(bill =>
+          withBillChanges(bill, changes, book.find(bill.customer_id)?.balance),
+        );
       }),
-    [pages, sync],
+    [pages, sync, book, counts],
   );
-  return { ...list, data };
 }
 
-export function useBillPreview(period: Period): Loaded<BillPreview> & { fresh: boolean } {
-  const query = previewQuery(period);
-  const preview = useRead(query, asRead);
-  const isBeingRead = useIsFetching({ queryKey: [query.key] }) > 0;
-  return { ...preview, fresh: !preview.failed && !isBeingRead };
-}
-
-export interface BillRuns {
-  recent: readonly BillRun[];
-  busy: boolean;
-  generate(period: Period, onDone: (result: BillRunResult) => void): void;
-  cancel(run: BillRun, reason: string): void;
-}
-
-export function useBillRuns(): BillRuns {
-  const { data } = useRead(recentRunsQuery, asRead);
-  const { busy, call } = useOnlineCall({ rereads: true });
-  return {
-    recent: data?.items ?? [],
-    busy,
-    generate: (period, onDone) => call(client => generateBills(client, period), onDone),
-    cancel: (run, reason) => call(client => cancelRun(client, run.id, reason)),
+/** Offline, a filter that was never read is applied to the month's bills that were. */
+export function useBills(filter: BillFilter): LoadedList<Marked<Bill>> {
+  const book = useBook();
+  const read = usePages(billsQuery(filter));
+  const rows = useBillRows(read);
+  const month = useBillRows(usePages(billsQuery({ period: filter.period })));
+  if (rows || !read.failed) {
+    return { ...read, data: rows };
+  }
+  const isFound = customerMatcher({ q: filter.q });
+  const matches = ({ state, customer_id }: Bill): boolean => {
+    const customer = book.find(customer_id);
+    return state === (filter.state ?? state) && (customer ? isFound(customer) : !filter.q);
   };
+  return { ...read, data: month?.filter(matches) };
+}
+
+/** The server's counts, moved by the waiting entries of the bills that are loaded. */
+export function useBillCounts(period: Period): ((state: BillState) => number) | undefined {
+  const counts = useSummary(period).data?.bills;
+  const month = usePages(billsQuery({ period }));
+  const before = useBillRows(month, isAnswered) ?? [];
+  const after = useBillRows(month) ?? [];
+  const inState = (rows: Bill[], state: BillState): number =>
+    rows.filter(row => row.state === state).length;
+  return counts && (state => counts[state] - inState(before, state) + inState(after, state));
+}
+
+/** Reads the month's first bills, so that Payments opens at once and offline. */
+export function useBillsReadAhead(period: Period): void {
+  usePages(billsQuery({ period }));
 }

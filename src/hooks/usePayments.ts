@@ -6,7 +6,7 @@ import { dayIn, type Day } from '../lib/domain/calendar';
 import { fold } from '../lib/domain/search';
 import type { Payment } from '../lib/domain/types/ledger';
 import type { LoadedList } from '../lib/loading';
-import { useCompany } from './useCompany';
+import { useCompany, useToday } from './useCompany';
 import { usePagedRead, useRead } from './useRead';
 import { useSession } from './WorkspaceProvider';
 
@@ -27,11 +27,18 @@ function usePaymentOverlay(
 /** What one collector took on a day. A null agent is the office. */
 export function useDayPayments(day: Day, agentId: string | null): LoadedList<PaymentRow> {
   const timeZone = useCompany().time_zone;
+  const ownAgentId = useSession().agent_id;
   const belongs = useCallback(
     (row: PaymentRow) => row.agent_id === agentId && dayIn(timeZone, row.paid_at) === day,
     [agentId, day, timeZone],
   );
-  return useRead(dayPaymentsQuery(day, agentId), usePaymentOverlay(belongs), NO_PAYMENTS);
+  // Only the user's own today is known without a read: it is what this device has saved.
+  const isOwnToday = useToday() === day && ownAgentId === agentId;
+  return useRead(
+    dayPaymentsQuery(day, agentId),
+    usePaymentOverlay(belongs),
+    isOwnToday ? NO_PAYMENTS : undefined,
+  );
 }
 
 export function useReceipts(q: string): LoadedList<PaymentRow> {

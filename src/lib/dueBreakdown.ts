@@ -15,11 +15,13 @@ export function dueBreakdown(
   const bill = toMoney(last_bill.amount);
   const earlier = toMoney(last_bill.previous_balance);
   const charges = toMoney(last_bill.later_charges);
-  const paid = subtract(sum([bill, earlier, charges]), toMoney(balance));
+  const discounts = toMoney(last_bill.later_discounts);
+  const paid = subtract(sum([bill, earlier, charges]), sum([discounts, toMoney(balance)]));
   const terms = [
     [earlier, '+', 'earlier'],
     [-earlier, '\u2212', 'advance'],
     [charges, '+', 'charges'],
+    [discounts, '\u2212', 'discount'],
     [paid, '\u2212', 'paid'],
     [-paid, '+', 'earlier'],
   ] as const;

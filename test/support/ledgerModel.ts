@@ -82,6 +82,9 @@ export class ModelLedger {
       amount: decimal(bill.amount),
       previous_balance: decimal(this.balance(place)),
       later_charges: decimal(total(this.entries.slice(place + 1).filter(isDebit))),
+      later_discounts: decimal(
+        total(this.entries.slice(place + 1).filter(({ kind }) => kind === 'discount')),
+      ),
     };
   }
 

@@ -2,19 +2,19 @@ import { customerIdOf } from './effects';
 import type { Entry } from './entry';
 import { isPayment, referencesOf } from './writes';
 
-/** Whether `entry` makes no sense until the earlier one has been accepted. */
-function dependsOn({ write }: Entry, { write: earlier }: Entry): boolean {
-  return (
-    write.id === earlier.id ||
-    (earlier.action === 'create' && referencesOf(write).includes(earlier.id))
-  );
+/** Whether `entry` makes no sense until the server holds what the earlier one creates. */
+function dependsOn({ write }: Entry, { write: earlier, review }: Entry): boolean {
+  const isMissing = earlier.action === 'create' && review?.state !== 'accepted';
+  return isMissing && [write.id, ...referencesOf(write)].includes(earlier.id);
 }
 
-/** One customer's entries also keep their order, so that at most one of them is in doubt. */
+/** One record's entries keep their order unless one is refused, and one customer has one in doubt at most. */
 export function waitsFor(entry: Entry, earlier: Entry): boolean {
   const customerId = customerIdOf(entry.write);
-  const sameCustomer = customerId !== undefined && customerId === customerIdOf(earlier.write);
-  return dependsOn(entry, earlier) || (sameCustomer && !earlier.refusal);
+  const isSameCustomer = customerId !== undefined && customerId === customerIdOf(earlier.write);
+  const follows =
+    entry.write.id === earlier.write.id || (isSameCustomer && earlier.doubt !== undefined);
+  return dependsOn(entry, earlier) || (follows && !earlier.refusal);
 }
 
 /** The entries that need this one, directly or through another. */

@@ -125,10 +125,18 @@ export class Outbox {
   }
 
   /** Turns an entry into its answer in one step, so that no screen counts it twice or not at all. */
-  settle({ key, write, label, savedAt }: Entry, record: object | null): Promise<void> {
+  settle({ key, write, label, savedAt, doubt }: Entry, record: object | null): Promise<void> {
     return this.inTurn(async () => {
       const serial = nextStamp(latestSerial(this.state.getState()));
-      const answer: Answered = { key, write: withoutSecret(write), label, savedAt, serial, record };
+      const answer: Answered = {
+        key,
+        write: withoutSecret(write),
+        label,
+        savedAt,
+        doubt,
+        serial,
+        record,
+      };
       this.unstored.delete(key);
       // Without its answer on the disk the entry stays there, or a restart would show the old due.
       if (await this.shelf.write({ [ANSWERED + key]: answer })) {
@@ -141,7 +149,7 @@ export class Outbox {
     });
   }
 
-  /** Takes back an entry that the server refused while its form still holds the contents. */
+  /** Takes back an entry that the server does not hold, and that a form or another entry stands in for. */
   withdraw(key: string): Promise<void> {
     return this.inTurn(async () => {
       this.state.setState({ entries: this.without(key) });

@@ -33,7 +33,10 @@ type Step = 'done' | 'held' | 'stop';
 
 /** An answer gives the new balance, but not how these writes change the rest of the customer. */
 function changesMoreThanBalance(write: Write, record: object | null): boolean {
-  return isPayment(write) ? (record as Payment).state === 'voided' : balanceEffect(write) !== null;
+  const payment = record as Payment;
+  return isPayment(write)
+    ? payment.state === 'voided' || payment.customer_balance === null
+    : balanceEffect(write) !== null;
 }
 
 /** Sends the outbox in order, one entry at a time. It never drops an entry. */
@@ -110,7 +113,7 @@ export class Sender {
       const doubt = entry.doubt ?? { balance: await this.balanceBefore(entry.write) };
       await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
       const record = await client<object | ''>(callFor(entry.write));
-      return await this.settle(entry, record || null);
+      return await this.settle({ ...entry, doubt }, record || null);
     } catch (thrown) {
       const failure = failureOf(thrown);
       if (signal.aborted) {
@@ -185,13 +188,20 @@ export class Sender {
   /** Puts refused payments on the administrator's list, and asks after those that are on it. */
   private async handInRefused(): Promise<void> {
     const { outbox, client } = this.parts;
-    for (const { key, write, refusal, review } of outbox.entries) {
+    for (const entry of outbox.entries) {
+      const { key, write, refusal, review } = entry;
       if (!refusal || !isPayment(write) || (review && review.state !== 'open')) {
         continue;
       }
       try {
         const answer = await handIn(client, { ...write.body, id: write.id, reason: refusal.code });
         if (answer.state !== review?.state) {
+          const voids = dependentsOf(entry, outbox.entries);
+          // A payment that is rejected leaves nothing to void. One that is accepted lets its void go.
+          if (answer.state === 'rejected') {
+            await Promise.all(voids.map(voiding => outbox.withdraw(voiding.key)));
+          }
+          this.wanted ||= voids.length > 0;
           await outbox.update(key, {
             review: { state: answer.state, reason: answer.decision_reason },
           });

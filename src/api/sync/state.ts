@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Draft, Entry } from './entry';
 
 /** A write that the server accepted. It is kept until everything cached is newer. */
-export interface Answered extends Draft {
+export interface Answered extends Draft, Pick<Entry, 'doubt'> {
   /** Grows with each answer on this device. */
   serial: number;
   savedAt: string;

@@ -1,4 +1,6 @@
 import { joinTabs, type Tabs } from '../../lib/device/tabs';
+import { toMoney } from '../../lib/domain/money';
+import type { Summary } from '../../lib/domain/types/ledger';
 import type { Role } from '../../lib/domain/types/accounts';
 import { newId } from '../../lib/ids';
 import type { Stores } from '../../lib/storage';
@@ -12,6 +14,7 @@ import type { Query } from '../query';
 import { openBook, type Book } from './book';
 import { Cache } from './cache';
 import { changesSince } from './changes';
+import { correct } from './corrections';
 import { succeeds } from './disk';
 import type { Draft } from './entry';
 import { Outbox } from './outbox';
@@ -21,7 +24,7 @@ import { Sender } from './sender';
 import { Shelf } from './shelf';
 import { latestSerial, type SyncState } from './state';
 import { Timeline } from './timeline';
-import type { Write } from './writes';
+import { isPayment, type Write } from './writes';
 
 const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
 
@@ -72,10 +75,15 @@ export class Workspace {
   }
 
   /** The one path of every record write: onto the disk, and only then to the server. */
-  async save(draft: Draft): Promise<void> {
-    const mayBeStored = this.outbox.find(draft.key)?.doubt && this.outbox.find(draft.key)?.refusal;
+  async save(typed: Draft): Promise<void> {
+    const earlier = this.outbox.find(typed.key);
+    const isCorrection = earlier?.refusal !== undefined && !isPayment(earlier.write);
+    const { draft, absorbed } = isCorrection
+      ? correct(earlier, typed, this.outbox.entries)
+      : { draft: typed, absorbed: [] };
     await this.outbox.save(draft);
-    if (mayBeStored && draft.write.action === 'create') {
+    await Promise.all(absorbed.map(({ key }) => this.outbox.withdraw(key)));
+    if (isCorrection && earlier.doubt && draft.write.action === 'create') {
       // The server ignores a repeated create, and would keep the password that was blanked.
       await this.outbox.save({
         ...draft,
@@ -111,6 +119,18 @@ export class Workspace {
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
       failureOf(thrown);
+    }
+  }
+
+  /** Downloads the round again if a fresh summary shows that someone else has changed it. */
+  checkRound({ customers, pending }: Summary): void {
+    const { whole, tally } = this.confirmedBook();
+    const agrees =
+      tally.total === customers.total &&
+      tally.connected === customers.connected &&
+      tally.pending === toMoney(pending);
+    if (whole && !agrees) {
+      this.round.refresh().catch(failureOf);
     }
   }
 

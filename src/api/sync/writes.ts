@@ -84,6 +84,11 @@ export function secretFieldOf(write: Write): string | undefined {
   return SECRET_FIELDS.find(field => fieldsOf(write)[field]);
 }
 
+export function secretOf(write: Write): object {
+  const field = secretFieldOf(write);
+  return field ? { [field]: fieldsOf(write)[field] } : {};
+}
+
 export function withoutSecret(write: Write): Write {
   const field = secretFieldOf(write);
   return field ? ({ ...write, body: { ...write.body, [field]: undefined } } as Write) : write;

@@ -51,10 +51,12 @@ export function useRecordForm<
     };
   });
   const isNew = !record || refused?.write.action === 'create';
+  // A refused new record is on show already, with its later edits. A refused edit is not.
+  const refusedEdit = recordFields((!isNew && refused?.write.body) || {});
 
   const form = useWriteForm({
     entryKey,
-    initialValues: toValues(record && { ...record, ...recordFields(refused?.write.body ?? {}) }),
+    initialValues: toValues(record && { ...record, ...refusedEdit }),
     schema: isNew ? schemas.create : schemas.change,
     toBody: toInput,
     prepare,

@@ -4,6 +4,7 @@ import { Button, Dialog, Portal } from 'react-native-paper';
 import { isDay } from '../domain/calendar';
 import { colors, dialogStyles, size, space, typeScale } from '../theme';
 import type { DatePickerProps } from './DatePicker';
+import { DialogFocus } from './DialogFocus';
 
 const input: CSSProperties = {
   font: `${typeScale.name.fontSize}px system-ui, sans-serif`,
@@ -20,11 +21,11 @@ export function DatePicker({ title, value, onPick, onCancel }: DatePickerProps):
     <Portal>
       <Dialog visible onDismiss={onCancel} style={dialogStyles.box}>
         <Dialog.Title>{title}</Dialog.Title>
+        <DialogFocus onClose={onCancel} />
         <Dialog.Content>
           <input
             type="date"
             aria-label={title}
-            autoFocus
             value={day}
             style={input}
             onChange={event => setDay(event.target.value)}

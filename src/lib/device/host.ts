@@ -8,6 +8,8 @@ export interface Host {
   /** The page's path, where there is a browser history to keep. */
   pagePath: string | null;
   askToKeepStorage(): void;
+  /** Has a browser ask before it reloads or closes the page, until the answer is called. */
+  guardPage(): () => void;
   /** Tells screen readers and font fallback which language the page is in. */
   declareLanguage(locale: string): void;
 }
@@ -18,5 +20,6 @@ export const host: Host = {
   opensOffline: true,
   pagePath: null,
   askToKeepStorage: () => undefined,
+  guardPage: () => () => undefined,
   declareLanguage: () => undefined,
 };

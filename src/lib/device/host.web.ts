@@ -8,6 +8,11 @@ export const host: Host = {
   declareLanguage: locale => {
     document.documentElement.lang = locale;
   },
+  guardPage: () => {
+    const hold = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', hold);
+    return () => window.removeEventListener('beforeunload', hold);
+  },
   askToKeepStorage: () => {
     if (window.isSecureContext) {
       navigator.storage.persist();

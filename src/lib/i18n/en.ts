@@ -66,6 +66,7 @@ export const en = {
     bill: 'Bill {{amount}}',
     earlier: 'earlier {{amount}}',
     advance: 'advance {{amount}}',
+    discount: 'discount {{amount}}',
     charges: 'charges {{amount}}',
     paid: 'paid {{amount}}',
   },
@@ -389,6 +390,10 @@ export const en = {
     confirm_other: 'Confirm {{count, number}} bills',
     nothing: 'Nothing to bill',
     otherMonth: '{{month}} is not the current month. Check before you confirm.',
+    unsent_one:
+      '{{count, number}} change on this device has not reached the server, and the bills will not follow it.',
+    unsent_other:
+      '{{count, number}} changes on this device have not reached the server, and the bills will not follow them.',
     needsConnection: 'Making bills needs a connection.',
     made_one: 'Made {{count, number}} bill for {{month}}.',
     made_other: 'Made {{count, number}} bills for {{month}}.',
@@ -435,6 +440,8 @@ export const en = {
     reviewFirst: '{{amount}} more is in review. It counts once you accept it.',
     receiveLeaving: 'Receive {{amount}}, leaving {{left}} with {{name}}',
     receiveOver: 'Receive {{amount}}, {{over}} more than expected',
+    savedEarlier:
+      'An earlier try had already saved this amount. If it is wrong, void it under Hand-overs and receive the cash again.',
     received: 'Received {{amount}} from {{name}}',
   },
   review: {
@@ -521,6 +528,7 @@ export const en = {
     sheet: 'Sheet',
     sheetHint: 'Several sheets look like customer lists. Choose one.',
     noColumn: 'Not in the file',
+    columnOpen: 'Several columns could hold this. Choose the right one.',
     columnNeeded: 'Every customer needs this. Choose its column.',
     field: {
       name: 'Name',

@@ -67,6 +67,7 @@ export const es: Translation = {
     bill: 'Factura {{amount}}',
     earlier: 'anterior {{amount}}',
     advance: 'anticipo {{amount}}',
+    discount: 'descuento {{amount}}',
     charges: 'cargos {{amount}}',
     paid: 'pagado {{amount}}',
   },
@@ -391,6 +392,10 @@ export const es: Translation = {
     confirm_other: 'Confirmar {{count, number}} facturas',
     nothing: 'Nada que facturar',
     otherMonth: 'Atención: {{month}} no es el mes actual. Revise antes de confirmar.',
+    unsent_one:
+      '{{count, number}} cambio de este dispositivo no ha llegado al servidor, y las facturas no lo tendrán en cuenta.',
+    unsent_other:
+      '{{count, number}} cambios de este dispositivo no han llegado al servidor, y las facturas no los tendrán en cuenta.',
     needsConnection: 'Para facturar hace falta conexión.',
     made_one: 'Se hizo {{count, number}} factura de {{month}}.',
     made_other: 'Se hicieron {{count, number}} facturas de {{month}}.',
@@ -438,6 +443,8 @@ export const es: Translation = {
     reviewFirst: 'Hay {{amount}} más en revisión. Se suman cuando usted los acepte.',
     receiveLeaving: 'Recibir {{amount}} y dejar {{left}} con {{name}}',
     receiveOver: 'Recibir {{amount}}, {{over}} más de lo esperado',
+    savedEarlier:
+      'Un intento anterior ya había guardado este importe. Si no es correcto, anúlelo en Entregas y reciba el efectivo otra vez.',
     received: 'Se recibieron {{amount}} de {{name}}',
   },
   review: {
@@ -529,6 +536,7 @@ export const es: Translation = {
     sheet: 'Hoja',
     sheetHint: 'Varias hojas parecen listas de clientes. Elija una.',
     noColumn: 'No está en el archivo',
+    columnOpen: 'Varias columnas podrían tener este dato. Elija la correcta.',
     columnNeeded: 'Todo cliente necesita este dato. Elija su columna.',
     field: {
       name: 'Nombre',
@@ -679,6 +687,12 @@ export const es: Translation = {
     totalRow: 'Parece un total, no un cliente. Queda fuera.',
     extraCells:
       'Esta fila tiene más celdas que encabezados. Ponga sus valores bajo el encabezado correcto, o ponga entre comillas el valor que lleve una coma.',
+    missingCells:
+      'Esta fila tiene menos celdas que las demás, así que sus valores pueden estar bajo otro encabezado. Agregue la celda que falta.',
+    amountSign:
+      '"{{value}}" puede ser una deuda o un anticipo. Escriba 500 para una deuda, o -500 para un anticipo.',
+    dateAhead:
+      '"{{value}}" se lee como {{day}}, a más de un año de hoy. Escríbala como 2026-03-25.',
     runOnRow:
       'Unas comillas de esta fila no se cierran y se le unieron las filas siguientes. Quite las comillas.',
     cellError: 'La celda muestra el error {{value}}. Escriba su valor.',
@@ -693,6 +707,8 @@ export const es: Translation = {
     notText: 'La celda tiene caracteres que no son texto. Escríbala de nuevo.',
     phone: '"{{value}}" no es un solo teléfono de 7 a 15 dígitos.',
     amount: '"{{value}}" no es un importe. Escríbalo como 1200 o 1200,50.',
+    unclearAdvance:
+      'No está claro cuánto se debe junto al anticipo "{{value}}". Ponga el importe final, sin signo, en la deuda o en el anticipo, y vacíe el otro. Si esta columna es un depósito, elimínela.',
     amountMark: '"{{value}}" no usa el signo decimal de este archivo, que es "{{mark}}".',
     amountDecimals: '{{value}} tiene más de dos decimales. Redondéelo.',
     amountTooLarge: '{{value}} supera el importe máximo, 99.999.999,99.',
@@ -719,6 +735,8 @@ export const es: Translation = {
     openQuote: 'Unas comillas de la fila {{row}} están fuera de lugar o no se cierran. Quítelas.',
     secondList:
       'En la fila {{row}} empieza otra lista con otros encabezados. Pásela a un archivo aparte.',
+    sideBySide:
+      'El archivo tiene dos listas una al lado de la otra. Ponga la segunda debajo de la primera.',
     tooManyBytes: 'El archivo supera los {{limit}} MB. Divídalo en archivos más pequeños.',
     tooManyRows: 'El archivo tiene más de {{limit}} filas. Divídalo en archivos más pequeños.',
     tooManyColumns: 'El archivo tiene más de {{limit}} columnas. Elimine las que no hagan falta.',

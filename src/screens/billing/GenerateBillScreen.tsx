@@ -10,8 +10,9 @@ import { Unloaded } from '../../components/Message';
 import { Notice } from '../../components/Notice';
 import { MonthStepper } from '../../components/Stepper';
 import { useIsOffline } from '../../hooks/DeviceProvider';
-import { useBillPreview, useBillRuns } from '../../hooks/useBills';
+import { useBillPreview, useBillRuns } from '../../hooks/useBillRuns';
 import { useToday } from '../../hooks/useCompany';
+import { useOutboxCounts } from '../../hooks/useOutbox';
 import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
 import type { BillPreview } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
@@ -66,6 +67,7 @@ export function GenerateBillScreen({
   const period = route.params?.period ?? thisMonth;
   const preview = useBillPreview(period);
   const runs = useBillRuns();
+  const { unsent } = useOutboxCounts();
   const count = preview.data?.new_count ?? 0;
   const isUnfinished = runs.recent.some(run => run.period === period && run.state === 'billing');
 
@@ -82,6 +84,9 @@ export function GenerateBillScreen({
       {isOffline && <Notice tone="waiting" text={t('runs.needsConnection')} />}
       {!isOffline && count > 0 && period !== thisMonth && (
         <Notice tone="waiting" text={t('runs.otherMonth', { month: format.month(period) })} />
+      )}
+      {!isOffline && count > 0 && unsent > 0 && (
+        <Notice tone="waiting" text={t('runs.unsent', { count: unsent })} />
       )}
       <Button
         kind="main"

@@ -8,7 +8,7 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { SearchBar } from '../../components/SearchBar';
 import { MonthStepper } from '../../components/Stepper';
-import { useBills, useSummary } from '../../hooks/useBills';
+import { useBillCounts, useBills } from '../../hooks/useBills';
 import { useToday } from '../../hooks/useCompany';
 import type { Marked } from '../../hooks/useRecords';
 import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
@@ -59,9 +59,9 @@ export function PaymentsScreen({
   const [state, setState] = useState<BillState>();
   const [query, setQuery] = useState('');
   const bills = useBills({ period, state, q: query || undefined });
-  const counts = useSummary(period).data?.bills;
+  const countOf = useBillCounts(period);
   const counted = (states: readonly BillState[]): string =>
-    counts ? format.count(states.reduce((total, one) => total + counts[one], 0)) : '';
+    countOf ? format.count(states.reduce((total, one) => total + countOf(one), 0)) : '';
 
   const filters = (
     <Toolbar>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Heading } from '../../components/layout';
 import { Row } from '../../components/Row';
-import type { BillRuns } from '../../hooks/useBills';
+import type { BillRuns } from '../../hooks/useBillRuns';
 import type { BillRun } from '../../lib/domain/types/ledger';
 import { joinFacts, useFormat } from '../../lib/format';
 import { undoneText } from '../../lib/undoneText';

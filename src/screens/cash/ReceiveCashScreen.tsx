@@ -9,6 +9,7 @@ import { negate, subtract, toMoney, type Money } from '../../lib/domain/money';
 import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Collection } from '../../lib/domain/types/cash';
 import { useFormat } from '../../lib/format';
+import { ask } from '../../lib/questions';
 import { showToast } from '../../lib/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
@@ -26,9 +27,14 @@ function HandoverForm({
   const { t } = useTranslation();
   const format = useFormat();
   const { name, cash_held, in_review } = collector;
-  const form = useHandoverForm(agentId, ({ amount }) => {
-    // The stored amount is named, because a retry answers with what the first try saved.
-    showToast({ message: t('cash.received', { amount: format.money(amount), name }) });
+  const form = useHandoverForm(agentId, async ({ amount }) => {
+    const message = t('cash.received', { amount: format.money(amount), name });
+    // A retry answers with what the first try saved, even if the amount was changed since.
+    if (toMoney(amount) === parseTypedMoney(form.formik.values.amount)) {
+      showToast({ message });
+    } else {
+      await ask({ title: message, message: t('cash.savedEarlier') });
+    }
     onDone();
   });
   const counted = parseTypedMoney(form.formik.values.amount);

@@ -8,8 +8,11 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useCompany';
 import { useCustomers, type CustomerRow } from '../../hooks/useCustomers';
 import { useAgents, useAreas } from '../../hooks/useRecords';
+import { useSummary } from '../../hooks/useSummary';
+import { periodOf } from '../../lib/domain/calendar';
 import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/records';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
@@ -40,6 +43,8 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
   const [chosen, setChosen] = useState<CustomerFilter>(route.params ?? {});
   const filter = useMemo(() => ({ ...chosen, q: query || undefined }), [chosen, query]);
   const customers = useCustomers(filter);
+  // Finds out whether an agent has collected since the phone's list was read.
+  useSummary(periodOf(useToday()));
   const count = customers.total ?? customers.data?.length;
   const isFiltered = Object.values(filter).some(Boolean);
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useBillPreview } from '../../hooks/useBills';
+import { useBillPreview } from '../../hooks/useBillRuns';
 import { useCompany, useToday } from '../../hooks/useCompany';
 import { useReviews } from '../../hooks/useReviews';
 import { periodOf } from '../../lib/domain/calendar';

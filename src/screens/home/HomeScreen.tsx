@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/Board';
 import { Page } from '../../components/List';
 import { Unloaded } from '../../components/Message';
-import { useSummary } from '../../hooks/useBills';
+import { useBillsReadAhead } from '../../hooks/useBills';
+import { useSummary } from '../../hooks/useSummary';
 import { useCompany, useToday } from '../../hooks/useCompany';
 import { periodOf, type Period } from '../../lib/domain/calendar';
 import type { Summary } from '../../lib/domain/types/ledger';
@@ -64,6 +65,7 @@ function Figures({ summary, period }: { summary: Summary; period: Period }): Rea
 export function HomeScreen(): ReactElement {
   const period = periodOf(useToday());
   const summary = useSummary(period);
+  useBillsReadAhead(period);
   return (
     <Screen title={useCompany().name}>
       <Page refresh={summary.refresh}>

@@ -28,7 +28,12 @@ function closeOverlays(): void {
 export function Navigator({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => closeOverlays, []);
   return (
-    <NavigationContainer theme={theme} linking={browserHistory} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      onStateChange={dismissQuestion}
+      linking={browserHistory}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenLayout={scenes.layout}
         screenOptions={{ headerShown: false, ...scenes.stackOptions }}

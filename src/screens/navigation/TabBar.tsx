@@ -1,5 +1,5 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FAB, TouchableRipple } from 'react-native-paper';
@@ -20,6 +20,8 @@ const ICONS: Record<keyof TabRoutes, string> = {
 export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
+  // The browser's Back button can change the tab under the sheet.
+  useEffect(() => setAdding(false), [state.index]);
   const { bottom } = useSafeAreaInsets();
 
   const tab = (name: keyof TabRoutes): ReactElement => {

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
 import { SearchBar } from '../../components/SearchBar';
-import { useSummary } from '../../hooks/useBills';
+import { useSummary } from '../../hooks/useSummary';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
 import { useCustomers } from '../../hooks/useCustomers';

@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, type FormikValues } from 'formik';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormLock } from '../../components/inputs/fields';
 import { Footer } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { host } from '../../lib/device/host';
 import { KeyboardLayout } from '../../lib/device/keyboard';
 import type { FormControl } from '../../lib/formControl';
 import { ask } from '../../lib/questions';
@@ -37,7 +38,9 @@ export function FormScreen<Values extends FormikValues>({
   const isQueued = phase === 'waiting' || phase === 'delayed';
   const hasErrors = formik.submitCount > 0 && !formik.isValid;
 
-  usePreventRemove(formik.dirty && phase === 'editing' && !leavesFreely, async ({ data }) => {
+  const wouldLoseText = formik.dirty && phase === 'editing' && !leavesFreely;
+  useEffect(() => (wouldLoseText ? host.guardPage() : undefined), [wouldLoseText]);
+  usePreventRemove(wouldLoseText, async ({ data }) => {
     const question = {
       title: t('form.discardTitle'),
       message: t('form.discardMessage'),

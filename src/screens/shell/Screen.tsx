@@ -1,10 +1,16 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Footer } from '../../components/layout';
+import { TapShield } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { useIsSignedIn } from '../../hooks/WorkspaceProvider';
 import { colors, size, space } from '../../lib/theme';
@@ -20,6 +26,10 @@ interface Props {
   /** Leaves out the sync button and the receipt offer, as forms do. */
   plain?: boolean;
   children: ReactNode;
+}
+
+function ArrivalShield(): ReactElement | null {
+  return useIsFocused() ? <TapShield /> : null;
 }
 
 export function Screen({ title, actions, footer, plain, children }: Props): ReactElement {
@@ -57,9 +67,12 @@ export function Screen({ title, actions, footer, plain, children }: Props): Reac
         {actions}
       </View>
       <OfflineBanner />
-      <View style={styles.screen}>{children}</View>
-      {atWork && <ReceiptOffer />}
-      {footer && <Footer>{footer}</Footer>}
+      <View style={styles.screen}>
+        <View style={styles.screen}>{children}</View>
+        {atWork && <ReceiptOffer />}
+        {footer && <Footer>{footer}</Footer>}
+        <ArrivalShield />
+      </View>
     </View>
   );
 }

@@ -23,13 +23,20 @@ export function ImportColumns({
     detail: joinFacts(...(answer.heading_samples[at] ?? [])),
   }));
 
+  const isOpen = (field: ImportField): boolean =>
+    answer.open_columns.includes(field) && options.columns?.[field] === undefined;
+  const errorOf = (field: ImportField): string | undefined => {
+    if (NEEDED.includes(field) && !columns[field]) {
+      return t('import.columnNeeded');
+    }
+    return isOpen(field) ? t('import.columnOpen') : undefined;
+  };
   const choose = (field: ImportField, heading: string | null): void => {
     // One column fills one field, so the field that had it lets go.
-    const rest = Object.entries(columns).map(([other, taken]) => [
-      other,
-      taken === heading ? null : taken,
-    ]);
-    importer.choose({ columns: { ...Object.fromEntries(rest), [field]: heading } });
+    const former = IMPORT_FIELDS.find(other => heading !== null && columns[other] === heading);
+    importer.choose({
+      columns: { ...options.columns, ...(former && { [former]: null }), [field]: heading },
+    });
   };
   return (
     <>
@@ -48,9 +55,9 @@ export function ImportColumns({
           key={field}
           label={t(`import.field.${field}`)}
           options={[{ value: null, label: t('import.noColumn') }, ...headings]}
-          value={columns[field]}
+          value={isOpen(field) ? undefined : columns[field]}
           hint={headings.find(({ value }) => value === columns[field])?.detail}
-          error={NEEDED.includes(field) && !columns[field] ? t('import.columnNeeded') : undefined}
+          error={errorOf(field)}
           onChange={heading => choose(field, heading)}
         />
       ))}

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Block, Footer, Heading } from '../../components/layout';
 import { Message } from '../../components/Message';
 import { Notice } from '../../components/Notice';
+import { TapShield } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { useImport } from '../../hooks/useImport';
 import { useWorkbooks } from '../../hooks/useWorkbooks';
@@ -112,6 +113,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
           <ImportPreview job={job} importer={importer} />
         )}
       </KeyboardLayout>
+      <TapShield key={`shield ${job?.step}`} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import {
+  negate,
   shiftAmount,
   subtract,
   toAmount,
   toMoney,
+  ZERO,
   type Amount,
   type Money,
 } from '../../../lib/domain/money';
-import type { Payment } from '../../../lib/domain/types/ledger';
+import type { AdjustmentKind, Payment } from '../../../lib/domain/types/ledger';
 import type { Area, Customer, Package } from '../../../lib/domain/types/records';
 import { isAnswered, markOf, type Change, type Marked } from '../changes';
 import { balanceEffect } from '../effects';
@@ -64,9 +66,10 @@ export function inheritedFields(customer: Customer, write: Write): Partial<Custo
 }
 
 function balanceAfter(customer: Customer, change: Change, by: Money): Amount {
-  if (isAnswered(change)) {
-    // A customer who has moved away comes with no balance, and leaves with the next round.
-    return (change.record as Payment).customer_balance ?? shiftAmount(customer.balance, by);
+  // The answer about a customer who has moved away gives no balance.
+  const answered = isAnswered(change) ? (change.record as Payment).customer_balance : null;
+  if (answered !== null) {
+    return answered;
   }
   const before = change.doubt ? change.doubt.balance : customer.balance;
   // With no balance from before the attempt, the one that was read may include it already.
@@ -82,15 +85,17 @@ function withMoney(customer: CustomerRow, change: Change): CustomerRow {
   const isVoided = isAnswered(change) && (change.record as Payment).state === 'voided';
   const paidAt = isPayment(change.write) && !isVoided ? change.write.body.paid_at : null;
   const balance = balanceAfter(customer, change, effect.by);
-  // A copy that was read after the server took the charge has it already.
-  const addsCharge = effect.kind === 'charge' && balance !== customer.balance;
+  // A copy that was read after the server took a charge or discount has it already.
+  const by = (kind: AdjustmentKind): Money =>
+    effect.kind === kind && balance !== customer.balance ? effect.by : ZERO;
   return {
     ...customer,
     balance,
-    last_bill:
-      last_bill && addsCharge
-        ? { ...last_bill, later_charges: shiftAmount(last_bill.later_charges, effect.by) }
-        : last_bill,
+    last_bill: last_bill && {
+      ...last_bill,
+      later_charges: shiftAmount(last_bill.later_charges, by('charge')),
+      later_discounts: shiftAmount(last_bill.later_discounts, negate(by('discount'))),
+    },
     last_paid_at: paidAt && paidAt > (last_paid_at ?? '') ? paidAt : last_paid_at,
   };
 }

@@ -58,8 +58,9 @@ export type CustomerStatus = (typeof CUSTOMER_STATUSES)[number];
 export interface LastBill {
   amount: Amount;
   previous_balance: Amount;
-  /** Live charges recorded after the bill. */
+  /** Live charges and discounts recorded after the bill. */
   later_charges: Amount;
+  later_discounts: Amount;
 }
 
 export interface Customer {

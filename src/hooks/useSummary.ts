@@ -1,0 +1,42 @@
+import { useCallback, useEffect } from 'react';
+import { summaryQuery } from '../api/bills';
+import type { Change } from '../api/sync/changes';
+import { withSummaryChanges } from '../api/sync/overlay/figures';
+import type { Period } from '../lib/domain/calendar';
+import type { Summary } from '../lib/domain/types/ledger';
+import type { Loaded } from '../lib/loading';
+import { useCompany } from './useCompany';
+import { useBook } from './useCustomers';
+import { useRead } from './useRead';
+import { useSession, useWorkspace } from './WorkspaceProvider';
+
+// A month that began while the phone was offline.
+const NEW_MONTH: Summary = {
+  customers: { total: 0, connected: 0, disconnected: 0 },
+  billed: '0.00',
+  collected: '0.00',
+  payment_count: 0,
+  pending: '0.00',
+  bills: { pending: 0, partial: 0, paid: 0 },
+};
+
+/** Also keeps the phone's customers in step with the server's figures. */
+export function useSummary(period: Period): Loaded<Summary> {
+  const workspace = useWorkspace();
+  const book = useBook();
+  const { agent_id: agentId } = useSession();
+  const timeZone = useCompany().time_zone;
+  const overlay = useCallback(
+    (summary: Summary, changes: readonly Change[]) =>
+      withSummaryChanges(summary, changes, { period, book, agentId, timeZone }),
+    [period, book, agentId, timeZone],
+  );
+  const summary = useRead(
+    summaryQuery(period),
+    overlay,
+    agentId && book.whole ? NEW_MONTH : undefined,
+  );
+  const read = workspace.cache.get(summaryQuery(period));
+  useEffect(() => read && workspace.checkRound(read.data), [workspace, read]);
+  return summary;
+}
