@@ -1,23 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { RefreshControl } from '../lib/device/RefreshControl';
 import type { LoadedList } from '../lib/loading';
+import { useRefreshing } from '../lib/useRefreshing';
 import { Message, Unloaded, type MessageProps } from './Message';
 
 const NOTHING: never[] = [];
 // A browser takes any scroll for a drag, also the one back to the top while typing a search.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_OFFSET = { disabled: true };
-
-function usePull(refresh: () => Promise<void>): { refreshing: boolean; onRefresh(): void } {
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = (): void => {
-    setRefreshing(true);
-    refresh().finally(() => setRefreshing(false));
-  };
-  return { refreshing, onRefresh };
-}
 
 interface Props<T> {
   list: LoadedList<T>;
@@ -54,7 +46,7 @@ export function List<T extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_KEYBOARD}
       tabIndex={0}
-      refreshControl={<RefreshControl {...usePull(list.refresh)} />}
+      refreshControl={<RefreshControl {...useRefreshing(list.refresh)} />}
     />
   );
 }
@@ -71,7 +63,7 @@ export function Page({
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl {...usePull(refresh)} />}
+      refreshControl={<RefreshControl {...useRefreshing(refresh)} />}
     >
       {children}
     </ScrollView>

@@ -17,7 +17,7 @@ function everyChange(): boolean {
 }
 
 function useBillRows(
-  { pages }: PagedRead<Bill>,
+  pages: PagedRead<Bill>['pages'],
   counts: (change: Change) => boolean = everyChange,
 ): Marked<Bill>[] | undefined {
   const sync = useSyncState();
@@ -38,9 +38,10 @@ function useBillRows(
 export function useBills(filter: BillFilter): LoadedList<Marked<Bill>> {
   const book = useBook();
   const read = usePages(billsQuery(filter));
-  const rows = useBillRows(read);
-  const month = useBillRows(usePages(billsQuery({ period: filter.period })));
-  if (rows || !read.failed) {
+  const month = usePages(billsQuery({ period: filter.period }));
+  const isUnread = read.failed && !read.pages;
+  const rows = useBillRows(isUnread ? month.pages : read.pages);
+  if (!isUnread) {
     return { ...read, data: rows };
   }
   const isFound = customerMatcher({ q: filter.q });
@@ -48,15 +49,15 @@ export function useBills(filter: BillFilter): LoadedList<Marked<Bill>> {
     const customer = book.find(customer_id);
     return state === (filter.state ?? state) && (customer ? isFound(customer) : !filter.q);
   };
-  return { ...read, data: month?.filter(matches) };
+  return { ...read, data: rows?.filter(matches) };
 }
 
 /** The server's counts, moved by the waiting entries of the bills that are loaded. */
 export function useBillCounts(period: Period): ((state: BillState) => number) | undefined {
   const counts = useSummary(period).data?.bills;
   const month = usePages(billsQuery({ period }));
-  const before = useBillRows(month, isAnswered) ?? [];
-  const after = useBillRows(month) ?? [];
+  const before = useBillRows(month.pages, isAnswered) ?? [];
+  const after = useBillRows(month.pages) ?? [];
   const inState = (rows: Bill[], state: BillState): number =>
     rows.filter(row => row.state === state).length;
   return counts && (state => counts[state] - inState(before, state) + inState(after, state));

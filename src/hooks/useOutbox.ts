@@ -1,7 +1,7 @@
 import { refusalText } from '../api/failureText';
 import { blockerOf, canDiscard } from '../api/sync/dependencies';
 import { balanceEffect } from '../api/sync/effects';
-import { isUnsent, type Entry } from '../api/sync/entry';
+import { isCorrectable, isUnsent, type Entry } from '../api/sync/entry';
 import { isPayment } from '../api/sync/writes';
 import { hundredths, type Money } from '../lib/domain/money';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
@@ -58,7 +58,7 @@ export function useOutbox(): {
       amount: effect && hundredths(Math.abs(effect.by)),
       reason: refusalReason(entry),
       waitsFor: blockerOf(entry, entries)?.label ?? null,
-      canRetry: refusal !== undefined && refusal.code !== 'PASSWORD_NEEDED' && !isPayment(write),
+      canRetry: isCorrectable(entry) && refusal?.code !== 'PASSWORD_NEEDED',
       canDiscard: canDiscard(entry, entries),
     };
   });

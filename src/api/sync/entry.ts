@@ -70,6 +70,11 @@ export function readEntry(text: string): Entry | null {
   }
 }
 
+/** A refused payment is never changed: the administrator decides on it as it was saved. */
+export function isCorrectable({ refusal, write }: Entry): boolean {
+  return refusal !== undefined && !isPayment(write);
+}
+
 /** True until the server holds the entry, as a record or in its review list. */
 export function isUnsent(entry: Entry): boolean {
   return !entry.review;

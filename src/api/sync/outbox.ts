@@ -3,10 +3,10 @@ import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
 import { canDiscard } from './dependencies';
 import { readUnder, removeKeys, succeeds } from './disk';
-import { ENTRY_FORMAT, readEntry, type Draft, type Entry } from './entry';
+import { ENTRY_FORMAT, isCorrectable, readEntry, type Draft, type Entry } from './entry';
 import type { Shelf } from './shelf';
 import { createSyncStore, latestSerial, nextStamp, type Answered } from './state';
-import { isPayment, secretFieldOf, withoutSecret } from './writes';
+import { secretFieldOf, withoutSecret } from './writes';
 
 const ANSWERED = 'answered/';
 
@@ -90,9 +90,8 @@ export class Outbox {
   save(draft: Draft): Promise<void> {
     return this.inTurn(async () => {
       const earlier = this.find(draft.key);
-      const isCorrection = earlier?.refusal && !isPayment(earlier.write);
       if (
-        (earlier && !isCorrection) ||
+        (earlier && !isCorrectable(earlier)) ||
         this.state.getState().answered.some(({ key }) => key === draft.key)
       ) {
         return;

@@ -39,7 +39,7 @@ function changesMoreThanBalance(write: Write, record: object | null): boolean {
     : balanceEffect(write) !== null;
 }
 
-/** Sends the outbox in order, one entry at a time. It never drops an entry. */
+/** Sends the outbox in order, one entry at a time. No failure makes it drop one. */
 export class Sender {
   private readonly forms = new Map<string, (failure: Failure) => void>();
   private running: Promise<void> | null = null;

@@ -16,7 +16,7 @@ import { Cache } from './cache';
 import { changesSince } from './changes';
 import { correct } from './corrections';
 import { succeeds } from './disk';
-import type { Draft } from './entry';
+import { isCorrectable, type Draft } from './entry';
 import { Outbox } from './outbox';
 import { withRecordChanges, type Records } from './overlay/records';
 import { Round, type RoundState } from './round';
@@ -24,7 +24,7 @@ import { Sender } from './sender';
 import { Shelf } from './shelf';
 import { latestSerial, type SyncState } from './state';
 import { Timeline } from './timeline';
-import { isPayment, type Write } from './writes';
+import type { Write } from './writes';
 
 const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
 
@@ -77,7 +77,7 @@ export class Workspace {
   /** The one path of every record write: onto the disk, and only then to the server. */
   async save(typed: Draft): Promise<void> {
     const earlier = this.outbox.find(typed.key);
-    const isCorrection = earlier?.refusal !== undefined && !isPayment(earlier.write);
+    const isCorrection = earlier !== undefined && isCorrectable(earlier);
     const { draft, absorbed } = isCorrection
       ? correct(earlier, typed, this.outbox.entries)
       : { draft: typed, absorbed: [] };

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayIn } from '../../lib/domain/calendar';
 import { paymentLimit } from '../../lib/domain/ledger';
-import { negate, shiftAmount, toMoney, type Money } from '../../lib/domain/money';
+import { isAboveZero, negate, shiftAmount, toMoney, type Money } from '../../lib/domain/money';
 import { paymentSchema } from '../../lib/domain/schemas';
 import type { PaymentMethod } from '../../lib/domain/types/ledger';
 import type { Customer } from '../../lib/domain/types/records';
@@ -31,7 +31,7 @@ export interface PaymentForm extends FormControl<PaymentValues> {
 }
 
 function valuesFor(balance: string): PaymentValues {
-  return { amount: toMoney(balance) > 0 ? balance : '', method: 'cash', note: '' };
+  return { amount: isAboveZero(balance) ? balance : '', method: 'cash', note: '' };
 }
 
 function limitOf({ balance, monthly_price }: Customer): Money {

@@ -43,6 +43,11 @@ export function toAmount(money: Money): Amount {
   return `${money < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+/** An amount from a request, such as 350, as the server would answer it: "350.00". */
+export function normalAmount(value: Amount | number): Amount {
+  return toAmount(toMoney(value));
+}
+
 export function add(left: Money, right: Money): Money {
   return hundredths(left + right);
 }

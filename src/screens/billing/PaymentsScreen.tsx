@@ -13,7 +13,7 @@ import { useToday } from '../../hooks/useCompany';
 import type { Marked } from '../../hooks/useRecords';
 import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
 import { BILL_STATES, type BillState } from '../../lib/domain/ledger';
-import { toMoney } from '../../lib/domain/money';
+import { isAboveZero } from '../../lib/domain/money';
 import type { Bill } from '../../lib/domain/types/ledger';
 import { joinFacts, useFormat } from '../../lib/format';
 import type { TabRoutes } from '../navigation/routes';
@@ -28,7 +28,7 @@ const BillLine = memo(function Line({ bill }: { bill: Marked<Bill> }): ReactElem
     <Row
       title={bill.customer_name}
       figure={
-        toMoney(remaining) > 0
+        isAboveZero(remaining)
           ? t('bills.remaining', { amount: format.money(remaining) })
           : undefined
       }

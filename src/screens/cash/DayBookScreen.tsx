@@ -11,7 +11,7 @@ import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
 import { useDayPayments } from '../../hooks/usePayments';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
-import { sum, toMoney } from '../../lib/domain/money';
+import { isAboveZero, sum, toMoney } from '../../lib/domain/money';
 import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
@@ -37,10 +37,9 @@ export function DayBookScreen({ navigation, route }: ScreenProps<'DayBook'>): Re
             lead={{
               label: t(isAdmin ? 'cash.heldLabel' : 'cash.toHandOver'),
               value: format.money(collector.cash_held),
-              note:
-                toMoney(collector.in_review) > 0
-                  ? t('cash.inReview', { amount: format.money(collector.in_review) })
-                  : null,
+              note: isAboveZero(collector.in_review)
+                ? t('cash.inReview', { amount: format.money(collector.in_review) })
+                : null,
             }}
           />
           <Row

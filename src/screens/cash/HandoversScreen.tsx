@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
+import { VoidButton } from '../../components/VoidButton';
 import { useHandovers } from '../../hooks/useCash';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { subtract, toMoney } from '../../lib/domain/money';
@@ -48,15 +48,7 @@ export function HandoversScreen({ route }: ScreenProps<'Handovers'>): ReactEleme
         ]}
         states={[voided && 'voided']}
       >
-        {isAdmin && !voided && (
-          <Button
-            kind="danger"
-            icon="cancel"
-            label={t('history.void')}
-            spoken={t('history.voidNamed', named)}
-            onPress={voidIt}
-          />
-        )}
+        {isAdmin && !voided && <VoidButton amount={amount} onPress={voidIt} />}
       </Row>
     );
   };

@@ -5,7 +5,7 @@ import { TextField } from '../../components/inputs/fields';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useCollections, useHandoverForm } from '../../hooks/useCash';
-import { negate, subtract, toMoney, type Money } from '../../lib/domain/money';
+import { isAboveZero, negate, subtract, toMoney, type Money } from '../../lib/domain/money';
 import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Collection } from '../../lib/domain/types/cash';
 import { useFormat } from '../../lib/format';
@@ -52,7 +52,7 @@ function HandoverForm({
     >
       <Text variant="title">{name}</Text>
       <Fact label={t('cash.expected')} value={format.money(cash_held)} />
-      {toMoney(in_review) > 0 && (
+      {isAboveZero(in_review) && (
         <Notice tone="waiting" text={t('cash.reviewFirst', { amount: format.money(in_review) })} />
       )}
       <TextField

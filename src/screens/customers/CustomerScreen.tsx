@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useHistory, type CustomerRow } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
-import { toMoney } from '../../lib/domain/money';
+import { isAboveZero } from '../../lib/domain/money';
 import { dueBreakdown } from '../../lib/dueBreakdown';
 import { useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
@@ -80,7 +80,7 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
             onPress={() => navigate('History', { id })}
           />
         </Block>
-        {toMoney(balance) > 0 && (
+        {isAboveZero(balance) && (
           <>
             <Heading>{t('customer.remind')}</Heading>
             <Block>

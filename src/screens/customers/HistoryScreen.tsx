@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/Board';
-import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { SendButtons } from '../../components/SendButtons';
+import { VoidButton } from '../../components/VoidButton';
 import { useHistory, type HistoryRow } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useWrite } from '../../hooks/useWrite';
@@ -73,15 +73,7 @@ function EntryControls({ entry, customer }: { entry: Voidable; customer: Custome
   return (
     <>
       {receipt && <SendButtons what="receipt" iconsOnly channels={messages.receipt(receipt)} />}
-      {isAdmin && !voided && (
-        <Button
-          kind="danger"
-          icon="cancel"
-          label={t('history.void')}
-          spoken={t('history.voidNamed', named)}
-          onPress={voidEntry}
-        />
-      )}
+      {isAdmin && !voided && <VoidButton amount={amount} onPress={voidEntry} />}
     </>
   );
 }

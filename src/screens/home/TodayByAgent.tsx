@@ -5,7 +5,7 @@ import { Heading } from '../../components/layout';
 import { Unloaded } from '../../components/Message';
 import { Row } from '../../components/Row';
 import { useCollections } from '../../hooks/useCash';
-import { sum, toMoney } from '../../lib/domain/money';
+import { isAboveZero, sum, toMoney } from '../../lib/domain/money';
 import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
 import { joinFacts, useFormat } from '../../lib/format';
 
@@ -29,7 +29,7 @@ export function TodayByAgent(): ReactElement {
                 t('cash.payments', { count: row.count }),
                 agentId && t('cash.held', { amount: format.money(cash_held) }),
               ),
-              toMoney(in_review) > 0 && t('cash.inReview', { amount: format.money(in_review) }),
+              isAboveZero(in_review) && t('cash.inReview', { amount: format.money(in_review) }),
               agentId &&
                 (last_seen_at
                   ? t('agent.seen', { when: format.dayAndTime(last_seen_at) })

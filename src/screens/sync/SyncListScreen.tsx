@@ -1,27 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Block } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { useRefresh } from '../../hooks/useRead';
 import { host } from '../../lib/device/host';
+import { useRefreshing } from '../../lib/useRefreshing';
 import { Screen } from '../shell/Screen';
 import { OutboxList } from './OutboxList';
 
 export function SyncListScreen(): ReactElement {
   const { t } = useTranslation();
-  const refresh = useRefresh();
-  const [busy, setBusy] = useState(false);
-  const syncNow = (): void => {
-    setBusy(true);
-    refresh().finally(() => setBusy(false));
-  };
+  const { refreshing, onRefresh } = useRefreshing(useRefresh());
   return (
     <Screen
       plain
       title={t('sync.title')}
       footer={
-        <Button kind="main" icon="sync" label={t('sync.now')} busy={busy} onPress={syncNow} />
+        <Button
+          kind="main"
+          icon="sync"
+          label={t('sync.now')}
+          busy={refreshing}
+          onPress={onRefresh}
+        />
       }
     >
       {!host.opensOffline && (

@@ -1,8 +1,8 @@
 import {
   negate,
+  normalAmount,
   shiftAmount,
   subtract,
-  toAmount,
   toMoney,
   ZERO,
   type Amount,
@@ -60,7 +60,7 @@ export function inheritedFields(customer: Customer, write: Write): Partial<Custo
     customer.package_id === write.id &&
     write.body.monthly_price !== undefined
   ) {
-    return { monthly_price: toAmount(toMoney(write.body.monthly_price)) };
+    return { monthly_price: normalAmount(write.body.monthly_price) };
   }
   return null;
 }

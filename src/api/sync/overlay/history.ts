@@ -2,6 +2,7 @@ import { billStanding, receiptNumber } from '../../../lib/domain/ledger';
 import {
   add,
   negate,
+  normalAmount,
   positivePart,
   shiftAmount,
   subtract,
@@ -46,7 +47,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
     const { amount, method, note, paid_at } = write.body;
     return {
       ...line,
-      amount: toAmount(toMoney(amount)),
+      amount: normalAmount(amount),
       kind: 'payment',
       method,
       note: note ?? '',
@@ -57,7 +58,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
   }
   if (write.resource === 'adjustments' && write.action === 'create') {
     const { amount, kind, reason } = write.body;
-    return { ...line, amount: toAmount(toMoney(amount)), kind, reason };
+    return { ...line, amount: normalAmount(amount), kind, reason };
   }
   return null;
 }
@@ -71,7 +72,7 @@ function editedRow(row: HistoryRow, change: Change, writer: Writer): HistoryRow 
         : undefined;
     return amount === undefined
       ? row
-      : { ...row, amount: toAmount(toMoney(amount)), sync: markOf(change) };
+      : { ...row, amount: normalAmount(amount), sync: markOf(change) };
   }
   return write.action === 'void' && write.id === row.id && !row.voided
     ? {

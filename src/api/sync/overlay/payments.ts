@@ -1,5 +1,5 @@
 import { receiptNumber } from '../../../lib/domain/ledger';
-import { toAmount, toMoney } from '../../../lib/domain/money';
+import { normalAmount } from '../../../lib/domain/money';
 import type { Payment } from '../../../lib/domain/types/ledger';
 import { markOf, type Change, type Marked } from '../changes';
 import { isPayment } from '../writes';
@@ -38,7 +38,7 @@ export function withPaymentChanges(
         id: write.id,
         customer_id,
         customer_name: label,
-        amount: toAmount(toMoney(amount)),
+        amount: normalAmount(amount),
         method,
         state: 'successful',
         receipt_number: receiptNumber(write.id),

@@ -1,4 +1,4 @@
-import { toAmount, toMoney } from '../../../lib/domain/money';
+import { normalAmount } from '../../../lib/domain/money';
 import { naturalKey } from '../../../lib/domain/search';
 import type { Agent, Area, Company, Package } from '../../../lib/domain/types/records';
 import { isAnswered, markOf, type Change, type Marked } from '../changes';
@@ -32,10 +32,7 @@ export function recordFields(body: object): object {
   return Object.fromEntries(
     Object.entries(body)
       .filter(([field, value]) => value !== undefined && !field.endsWith('password'))
-      .map(([field, value]) => [
-        field,
-        MONEY_FIELDS.includes(field) ? toAmount(toMoney(value)) : value,
-      ]),
+      .map(([field, value]) => [field, MONEY_FIELDS.includes(field) ? normalAmount(value) : value]),
   );
 }
 
