@@ -1,5 +1,5 @@
-import './smallHeap';
-import { program } from './cli/program';
-import { exitWith } from './serve';
+import './running/serving/smallHeap';
+import { program } from './running/cli/program';
+import { exitWith } from './running/serving/serve';
 
 program.parseAsync().catch(exitWith);

@@ -45,7 +45,7 @@ export const targets = {
   demo: {
     sources: SERVER_SOURCES,
     folder: 'dist/server',
-    make: folder => bundleForNode({ demo: fromRoot('server/demo/main.ts') }, folder),
+    make: folder => bundleForNode({ demo: fromRoot('server/running/demo/main.ts') }, folder),
   },
   // Beside the server, so that server code bundled into it finds the workers.
   bench: {

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { keyFileIn } from '../../server/secretKey';
+import { keyFileIn } from '../../server/running/data/secretKey';
 import { PORTAL_PASSWORD, portalPasswordOf } from '../support/books';
 import { runCommand, startServer, type ServerProcess } from '../support/serverProcess';
 import { startCluster, type Cluster } from './cluster';

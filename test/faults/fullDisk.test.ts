@@ -2,8 +2,8 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { inspect } from '../../server/backups/inspect';
-import { sqliteFileIn } from '../../server/db/sqlite';
+import { inspect } from '../../server/running/backups/inspect';
+import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
 import { runCommand, startServer, type ServerProcess } from '../support/serverProcess';
 import { attempt, openTown, periodAt, report } from './town';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inspect } from '../../server/backups/inspect';
-import { sqliteFileIn } from '../../server/db/sqlite';
+import { inspect } from '../../server/running/backups/inspect';
+import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
 import { startServer, type ServerProcess } from '../support/serverProcess';
 import { startCluster, type Cluster } from './cluster';
 import { attempt, NO_ANSWER, openTown, periodAt, report } from './town';

@@ -1,4 +1,4 @@
-import { CUSTOMERS_PER_STEP } from '../../server/bills/steps';
+import { CUSTOMERS_PER_STEP } from '../../server/business/bills/steps';
 import { Client } from '../support/client';
 import { openCompany, paymentOf } from '../support/company';
 import { addCrowd } from '../support/crowd';

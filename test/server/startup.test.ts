@@ -4,10 +4,10 @@ import { request } from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
 
-import { SCHEMA_VERSION } from '../../server/db/migrate';
-import { keyFileIn } from '../../server/secretKey';
-import { readSettings } from '../../server/settings';
-import { openServices, startServer } from '../../server/start';
+import { SCHEMA_VERSION } from '../../server/plumbing/migrations/migrate';
+import { keyFileIn } from '../../server/running/data/secretKey';
+import { readSettings } from '../../server/plumbing/settings';
+import { openServices, startServer } from '../../server/running/serving/start';
 import { Client } from '../support/client';
 import { openCompany } from '../support/company';
 import { scratchDatabase } from '../support/scratchDatabase';

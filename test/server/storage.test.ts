@@ -3,7 +3,7 @@ import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { sqliteFileIn } from '../../server/db/sqlite';
+import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
 import { Client, outcomeOf } from '../support/client';
 import { openCompany, paymentOf } from '../support/company';
 import { expectConsistentLedger } from '../support/ledgerModel';

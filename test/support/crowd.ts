@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { authenticate } from '../../server/accounts/tokens';
-import { liveArea } from '../../server/areas/queries';
-import { insertCustomers } from '../../server/customers/rows';
-import { liveKey, writeRecords } from '../../server/db/records';
-import { inventCustomer, seededDice } from '../../server/demo/people';
+import { authenticate } from '../../server/business/accounts/tokens';
+import { liveArea } from '../../server/business/areas/queries';
+import { insertCustomers } from '../../server/business/customers/rows';
+import { liveKey } from '../../server/business/records/named';
+import { writeRecords } from '../../server/plumbing/db/companyLock';
+import { inventCustomer, seededDice } from '../../server/running/demo/people';
 import { ZERO } from '../../src/lib/domain/money';
 import type { TestCompany } from './company';
 import type { TestServer } from './server';

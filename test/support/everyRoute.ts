@@ -1,7 +1,7 @@
 // One valid request for each route of the API, for the tests that must cover them all.
 import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
-import { ROUTES } from '../../server/routes';
+import { ROUTES } from '../../server/running/serving/routes';
 import { openCompany, PASSWORD, paymentOf, unique } from './company';
 import type { TestServer } from './server';
 

@@ -1,5 +1,9 @@
-import { readSettings } from '../../server/settings';
-import { startServer, type RunningServer, type StartOptions } from '../../server/start';
+import { readSettings } from '../../server/plumbing/settings';
+import {
+  startServer,
+  type RunningServer,
+  type StartOptions,
+} from '../../server/running/serving/start';
 import { Client } from './client';
 import { scratchDatabase } from './scratchDatabase';
 

@@ -1,11 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { backUpByHand, backUpDaily } from '../../../server/backups/backUp';
-import { inspect } from '../../../server/backups/inspect';
-import { scheduleBackups } from '../../../server/backups/schedule';
-import { sqliteFileIn } from '../../../server/db/sqlite';
-import { readSettings } from '../../../server/settings';
+import { backUpByHand, backUpDaily } from '../../../server/running/backups/backUp';
+import { inspect } from '../../../server/running/backups/inspect';
+import { scheduleBackups } from '../../../server/running/backups/schedule';
+import { sqliteFileIn } from '../../../server/plumbing/db/sqlite';
+import { readSettings } from '../../../server/plumbing/settings';
 import { keepBooks } from '../../support/books';
 import { openCompany } from '../../support/company';
 import { startTestServer } from '../../support/server';
@@ -84,8 +84,10 @@ describe('beside a server process', () => {
     await server.stop();
     let openServices;
     jest.isolateModules(() => {
-      require('../../../server/migrations').MIGRATIONS.push(() => ['create table later (a text)']);
-      ({ openServices } = require('../../../server/start'));
+      require('../../../server/plumbing/migrations').MIGRATIONS.push(() => [
+        'create table later (a text)',
+      ]);
+      ({ openServices } = require('../../../server/running/serving/start'));
     });
     const live = sqliteFileIn(server.dataDir);
     const { schema } = inspect(live, live);

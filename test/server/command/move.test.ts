@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { Client as Postgres } from 'pg';
-import { sqliteFileIn } from '../../../server/db/sqlite';
+import { sqliteFileIn } from '../../../server/plumbing/db/sqlite';
 import { keepBooks, PORTAL_PASSWORD, portalPasswordOf, readBooks } from '../../support/books';
 import { onPostgres, scratchDatabase } from '../../support/scratchDatabase';
 import { runCommand, startServer, type ServerProcess } from '../../support/serverProcess';

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { keyFileIn } from '../../../server/secretKey';
-import { sqliteFileIn } from '../../../server/db/sqlite';
+import { keyFileIn } from '../../../server/running/data/secretKey';
+import { sqliteFileIn } from '../../../server/plumbing/db/sqlite';
 import { keepBooks, PORTAL_PASSWORD, portalPasswordOf, readBooks } from '../../support/books';
 import { paymentOf } from '../../support/company';
 import { runCommand, startServer, type ServerProcess } from '../../support/serverProcess';

@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { PAGE } from '../../../server/exports/extract';
-import { wallClock } from '../../../server/exports/wallClock';
+import { PAGE } from '../../../server/spreadsheets/exports/extract';
+import { wallClock } from '../../../server/spreadsheets/exports/wallClock';
 import { openCompany, PASSWORD, paymentOf } from '../../support/company';
 import { serverForFile } from '../../support/server';
 import { csv } from '../imports/files';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { openDatabase } from '../../../server/db/open';
-import { readSettings } from '../../../server/settings';
+import { openDatabase } from '../../../server/plumbing/db/open';
+import { readSettings } from '../../../server/plumbing/settings';
 import { MAX_IMPORT_BYTES } from '../../../src/lib/domain/importProblems';
 import { IMPORT_FIELDS } from '../../../src/lib/domain/types/imports';
 import { Client } from '../../support/client';

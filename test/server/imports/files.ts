@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
-import { previewOf } from '../../../server/imports/answer';
-import { planImport } from '../../../server/imports/plan';
-import { readRegister } from '../../../server/imports/register/readRegister';
+import { previewOf } from '../../../server/spreadsheets/imports/answer';
+import { planImport } from '../../../server/spreadsheets/imports/plan';
+import { readRegister } from '../../../server/spreadsheets/imports/register/readRegister';
 
 export const TODAY = '2026-10-15';
 const SETTLED = {

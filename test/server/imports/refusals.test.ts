@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { FileRefusal } from '../../../server/imports/files/refusal';
+import { FileError } from '../../../server/spreadsheets/imports/files/fileError';
 import { MAX_IMPORT_ROWS } from '../../../src/lib/domain/importProblems';
 import { fixture, preview, workbook, zip } from './files';
 
@@ -116,7 +116,7 @@ test.each(['own-ledger.xlsx', 'typed-by-hand.csv', 'provider-report.xls'])(
         changes.forEach(([at, byte]) => file.writeUInt8(byte, at));
         const outcome = await preview(file).catch(error => error);
         if (!('sample' in outcome)) {
-          expect(outcome).toBeInstanceOf(FileRefusal);
+          expect(outcome).toBeInstanceOf(FileError);
         } else if (name.endsWith('.xlsx')) {
           expect(outcome.sample).toEqual(sample);
         }

@@ -1,0 +1,85 @@
+// Counted in the database, so that the limits hold across restarts and server processes.
+import { sql } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { Db } from '../../plumbing/db/database';
+import { HttpError } from '../../plumbing/httpError';
+import { later, type Services } from '../../plumbing/services';
+import { digestOf } from './tokens';
+
+const QUARTER_HOUR = 15 * 60_000;
+const HOUR = 60 * 60_000;
+
+export interface Limit {
+  bucket: string;
+  most: number;
+  windowMs: number;
+}
+
+function limit(most: number, windowMs: number, ...counted: string[]): Limit {
+  return { bucket: digestOf(JSON.stringify(counted)), most, windowMs };
+}
+
+export function addressLimit(address: string): Limit {
+  return limit(100, QUARTER_HOUR, 'sign-in', address);
+}
+
+/** The account's limit is per address too, so that a stranger cannot lock its owner out. */
+export function signInLimits(account: string, address: string): Limit[] {
+  return [addressLimit(address), limit(10, QUARTER_HOUR, 'sign-in', address, account)];
+}
+
+export function codeLimits(purpose: string, email: string, address: string): Limit[] {
+  return [limit(30, HOUR, purpose, address), limit(5, HOUR, 'codes', email)];
+}
+
+async function useOne(tx: Db, { bucket, most, windowMs }: Limit, now: Instant): Promise<void> {
+  const spent = sql`rate_limits.resets_at <= ${now} or rate_limits.used <= 0`;
+  const { used, resets_at } = await tx
+    .insertInto('rate_limits')
+    .values({ bucket, used: 1, resets_at: later(now, windowMs) })
+    .onConflict(conflict =>
+      conflict.column('bucket').doUpdateSet({
+        used: sql`case when ${spent} then 1 else rate_limits.used + 1 end`,
+        resets_at: sql`case when ${spent} then excluded.resets_at else rate_limits.resets_at end`,
+      }),
+    )
+    .returning(['used', 'resets_at'])
+    .executeTakeFirstOrThrow();
+  if (used > most) {
+    const seconds = Math.ceil((Date.parse(resets_at) - Date.parse(now)) / 1000);
+    const refusal = new HttpError(
+      'RATE_LIMITED',
+      `Too many attempts. Try again in ${Math.ceil(seconds / 60)} min.`,
+    );
+    refusal.headers = { 'retry-after': String(seconds) };
+    throw refusal;
+  }
+}
+
+/** Counts an attempt before it is made, so that guesses sent at the same time are all counted. */
+export function countAttempt({ database, clock }: Services, limits: Limit[]): Promise<void> {
+  const now = clock();
+  return database.write(async tx => {
+    for (const each of limits) {
+      await useOne(tx, each, now);
+    }
+    const expired = tx
+      .selectFrom('rate_limits')
+      .select('bucket')
+      .where('resets_at', '<=', now)
+      .forUpdate()
+      .skipLocked();
+    await tx.deleteFrom('rate_limits').where('bucket', 'in', expired).execute();
+  });
+}
+
+/** Takes back an attempt that turned out not to be a failure of the caller's. */
+export async function forgiveAttempt(tx: Db, limits: Limit[]): Promise<void> {
+  for (const { bucket } of limits) {
+    await tx
+      .updateTable('rate_limits')
+      .set({ used: sql`used - 1` })
+      .where('bucket', '=', bucket)
+      .execute();
+  }
+}

@@ -1,0 +1,146 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { Role, SignIn } from '../../../src/lib/domain/types/accounts';
+import type { Db } from '../../plumbing/db/database';
+import { prepared } from '../../plumbing/db/prepared';
+import type { Scope } from '../../plumbing/scope';
+import { later, type Services } from '../../plumbing/services';
+
+const MAX_IDLE_MS = 90 * 24 * 3600_000;
+// Noting every request would cost a sync to disk for each.
+const SEEN_PRECISION_MS = 60_000;
+
+export interface Caller {
+  userKey: number;
+  tokenDigest: string;
+  role: Role;
+  active: boolean;
+  /** Null for an administrator who has registered no company. */
+  scope: Scope | null;
+}
+
+export function digestOf(text: string): string {
+  return createHash('sha256').update(text).digest('hex');
+}
+
+async function markSeen(tx: Db, userKey: number, now: Instant): Promise<void> {
+  await tx.updateTable('users').set({ last_seen_at: now }).where('key', '=', userKey).execute();
+}
+
+export async function issueToken(tx: Db, userKey: number, now: Instant): Promise<SignIn> {
+  const token = randomBytes(32).toString('base64url');
+  await markSeen(tx, userKey, now);
+  await tx
+    .deleteFrom('tokens')
+    .where('user_key', '=', userKey)
+    .where('used_at', '<', later(now, -MAX_IDLE_MS))
+    .execute();
+  await tx
+    .insertInto('tokens')
+    .values({ digest: digestOf(token), user_key: userKey, used_at: now })
+    .execute();
+  const user = await tx
+    .selectFrom('users as u')
+    .leftJoin('companies as c', 'c.key', 'u.company_key')
+    .leftJoin('agents as a', 'a.key', 'u.key')
+    .select([
+      'u.id as user_id',
+      'u.name',
+      'c.id as company_id',
+      'c.code as company_code',
+      'a.id as agent_id',
+    ])
+    .where('u.key', '=', userKey)
+    .executeTakeFirstOrThrow();
+  return { token, role: user.agent_id ? 'agent' : 'admin', ...user };
+}
+
+export async function endToken(tx: Db, caller: Caller): Promise<void> {
+  await tx.deleteFrom('tokens').where('digest', '=', caller.tokenDigest).execute();
+}
+
+export async function endTokens(tx: Db, userKey: number, keptDigest = ''): Promise<void> {
+  await tx
+    .deleteFrom('tokens')
+    .where('user_key', '=', userKey)
+    .where('digest', '!=', keptDigest)
+    .execute();
+}
+
+/** Sets the password, and ends the person's tokens but the one named. */
+export async function replacePassword(
+  tx: Db,
+  userKey: number,
+  passwordHash: string,
+  keptDigest?: string,
+): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set({ password_hash: passwordHash })
+    .where('key', '=', userKey)
+    .execute();
+  await endTokens(tx, userKey, keptDigest);
+}
+
+// Not awaited, so that reading goes on while the disk is full or an import holds the lock.
+function noteUse({ database, log }: Services, caller: Caller, now: Instant): void {
+  database
+    .write(async tx => {
+      await markSeen(tx, caller.userKey, now);
+      await tx
+        .updateTable('tokens')
+        .set({ used_at: now })
+        .where('digest', '=', caller.tokenDigest)
+        .execute();
+    })
+    .catch((error: Error) => log(`Could not note when a user was last seen: ${error.message}`));
+}
+
+const holderOf = prepared((db, { digest }: { digest: string }) =>
+  db
+    .selectFrom('tokens as t')
+    .innerJoin('users as u', 'u.key', 't.user_key')
+    .leftJoin('companies as c', 'c.key', 'u.company_key')
+    .leftJoin('agents as a', 'a.key', 'u.key')
+    .select([
+      't.used_at',
+      'u.key',
+      'u.name',
+      'u.created_at',
+      'u.company_key',
+      'c.id as company_id',
+      'c.time_zone',
+      'a.key as agent_key',
+      'a.active',
+    ])
+    .where('t.digest', '=', digest),
+);
+
+export async function authenticate(services: Services, token: string): Promise<Caller | undefined> {
+  const tokenDigest = digestOf(token);
+  const [row] = await holderOf(services.database.read, { digest: tokenDigest });
+  const now = services.clock();
+  const idle = row ? Date.parse(now) - Date.parse(row.used_at) : Infinity;
+  if (!row || idle > MAX_IDLE_MS) {
+    return undefined;
+  }
+  const { company_key: companyKey, company_id: companyId, time_zone: timeZone } = row;
+  const person = {
+    userKey: row.key,
+    userName: row.name,
+    userSince: row.created_at,
+    agentKey: row.agent_key,
+  };
+  const caller: Caller = {
+    userKey: row.key,
+    tokenDigest,
+    role: row.agent_key === null ? 'admin' : 'agent',
+    active: row.active !== 0,
+    scope:
+      companyKey && companyId && timeZone ? { companyKey, companyId, timeZone, ...person } : null,
+  };
+  if (idle >= SEEN_PRECISION_MS) {
+    noteUse(services, caller, now);
+  }
+  return caller;
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { toAmount, toMoney } from '../../../src/lib/domain/money';
+import type { AdjustmentInput } from '../../../src/lib/domain/schemas';
+import type { Adjustment } from '../../../src/lib/domain/types/ledger';
+import { createOnce, type Saved } from '../../plumbing/db/createOnce';
+import type { Db } from '../../plumbing/db/database';
+import { found, referenced } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { lockLedger, postEntry, reverseEntry, voidingBy } from '../ledger/entries';
+import { balance, inScope } from '../ledger/scoping';
+
+const NOUN = 'charge or discount';
+const SIDE = { charge: 'debits', discount: 'credits' } as const;
+
+async function findAdjustment(db: Db, scope: Scope, id: string): Promise<Adjustment | undefined> {
+  const row = await db
+    .selectFrom('adjustments as j')
+    .innerJoin('customers as c', 'c.key', 'j.customer_key')
+    .innerJoin('subscriptions as s', 's.customer_key', 'j.customer_key')
+    .select([
+      'j.id',
+      'c.id as customer_id',
+      'kind',
+      'amount',
+      'reason',
+      'recorded_by_name',
+      'j.created_at',
+      balance.as('customer_balance'),
+    ])
+    .select(['voided', 'voided_at', 'voided_by_name', 'void_reason'])
+    .where(inScope(scope))
+    .where('j.company_key', '=', scope.companyKey)
+    .where('j.id', '=', id)
+    .executeTakeFirst();
+  return (
+    row && {
+      ...row,
+      amount: toAmount(row.amount),
+      customer_balance: toAmount(row.customer_balance),
+      voided: row.voided === 1,
+    }
+  );
+}
+
+export function recordAdjustment(
+  { database, clock }: Services,
+  scope: Scope,
+  input: AdjustmentInput,
+): Promise<Saved<Adjustment>> {
+  const { id = randomUUID(), kind } = input;
+  const amount = toMoney(input.amount);
+  const insert = async (tx: Db): Promise<void> => {
+    const ledger = referenced(await lockLedger(tx, scope, input.customer_id), 'customer');
+    const seq = await postEntry(tx, ledger, { side: SIDE[kind], amount });
+    await tx
+      .insertInto('adjustments')
+      .values({
+        id,
+        company_key: scope.companyKey,
+        customer_key: ledger.customer_key,
+        seq,
+        kind,
+        amount,
+        reason: input.reason.trim(),
+        recorded_by_name: scope.userName,
+        created_at: clock(),
+      })
+      .execute();
+  };
+  return database.write(tx =>
+    createOnce(
+      () => findAdjustment(tx, scope, id),
+      () => insert(tx),
+    ),
+  );
+}
+
+export function voidAdjustment(
+  { database, clock }: Services,
+  scope: Scope,
+  id: string,
+  reason: string,
+): Promise<Adjustment> {
+  return database.write(async tx => {
+    const { customer_id } = found(await findAdjustment(tx, scope, id), NOUN);
+    const ledger = found(await lockLedger(tx, scope, customer_id), 'customer');
+    const voided = await tx
+      .updateTable('adjustments')
+      .set(voidingBy(scope, clock(), reason))
+      .where(where => where.and({ company_key: scope.companyKey, id, voided: 0 }))
+      .returning(['kind', 'amount', 'seq'])
+      .executeTakeFirst();
+    if (voided) {
+      await reverseEntry(tx, ledger, { ...voided, side: SIDE[voided.kind] });
+    }
+    return found(await findAdjustment(tx, scope, id), NOUN);
+  });
+}

@@ -1,0 +1,121 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import type { CompanyInput } from '../../../src/lib/domain/schemas';
+import type { Company } from '../../../src/lib/domain/types/records';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import type { Saved } from '../../plumbing/db/createOnce';
+import type { Db } from '../../plumbing/db/database';
+import { invalid, HttpError } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { storedPhone } from '../records/storedText';
+
+// No 0, O, 1, I or L: agents type this from a note or a phone call.
+const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+const CODE_LENGTH = 6;
+
+type Profile = Omit<Company, 'id' | 'code' | 'owner_user_id' | 'created_at'>;
+
+function profileOf(input: CompanyInput): Profile {
+  return {
+    name: input.name.trim(),
+    phone: storedPhone(input.phone),
+    billing_day: input.billing_day ?? 1,
+    currency: input.currency.toUpperCase(),
+    time_zone: input.time_zone ?? 'UTC',
+    country: input.country?.toUpperCase() || null,
+  };
+}
+
+async function freeCode(tx: Db): Promise<string> {
+  const code = Array.from(
+    { length: CODE_LENGTH },
+    () => CODE_LETTERS[randomInt(CODE_LETTERS.length)],
+  ).join('');
+  const taken = await tx
+    .selectFrom('companies')
+    .select('key')
+    .where('code', '=', code)
+    .executeTakeFirst();
+  return taken ? freeCode(tx) : code;
+}
+
+async function hasMoneyRecorded(tx: Db, { companyKey }: Scope): Promise<boolean> {
+  const anyIn = (table: 'bill_runs' | 'payments'): Promise<unknown> =>
+    tx
+      .selectFrom(table)
+      .select('key')
+      .where('company_key', '=', companyKey)
+      .limit(1)
+      .executeTakeFirst();
+  return Boolean((await anyIn('bill_runs')) ?? (await anyIn('payments')));
+}
+
+export function getCompany(db: Db, scope: Pick<Scope, 'companyKey'>): Promise<Company> {
+  return db
+    .selectFrom('companies')
+    .select([
+      'id',
+      'name',
+      'phone',
+      'billing_day',
+      'currency',
+      'time_zone',
+      'country',
+      'code',
+      'owner_user_id',
+      'created_at',
+    ])
+    .where('key', '=', scope.companyKey)
+    .executeTakeFirstOrThrow();
+}
+
+export function registerCompany(
+  { database, clock }: Services,
+  userKey: number,
+  input: CompanyInput,
+): Promise<Saved<Company>> {
+  return database.write(async tx => {
+    const owner = await tx
+      .selectFrom('users')
+      .select(['id', 'company_key'])
+      .where('key', '=', userKey)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (owner.company_key !== null) {
+      const record = await getCompany(tx, { companyKey: owner.company_key });
+      if (record.id !== input.id) {
+        throw new HttpError('CONFLICT', 'You have already registered a company.');
+      }
+      return { record, isNew: false };
+    }
+    const { key } = await tx
+      .insertInto('companies')
+      .values({
+        ...profileOf(input),
+        id: input.id ?? randomUUID(),
+        code: await freeCode(tx),
+        owner_user_id: owner.id,
+        created_at: clock(),
+      })
+      .returning('key')
+      .executeTakeFirstOrThrow();
+    await tx.updateTable('users').set({ company_key: key }).where('key', '=', userKey).execute();
+    return { record: await getCompany(tx, { companyKey: key }), isNew: true };
+  });
+}
+
+export function changeCompany(
+  { database }: Services,
+  scope: Scope,
+  change: Partial<CompanyInput>,
+): Promise<Company> {
+  return writeRecords(database, scope, async tx => {
+    const company = await getCompany(tx, scope);
+    const profile = profileOf({ ...company, ...change });
+    if (profile.currency !== company.currency && (await hasMoneyRecorded(tx, scope))) {
+      throw invalid('currency', 'The currency cannot change once there are bills or payments.');
+    }
+    await tx.updateTable('companies').set(profile).where('key', '=', scope.companyKey).execute();
+    return { ...company, ...profile };
+  });
+}

@@ -1,0 +1,126 @@
+// How customers are stored, for the form's one and an import's thousands alike.
+import { randomUUID } from 'node:crypto';
+import type { Insertable } from 'kysely';
+import type { Day, Instant, Period } from '../../../src/lib/domain/calendar';
+import { ZERO, type Money } from '../../../src/lib/domain/money';
+import type { CustomerInput } from '../../../src/lib/domain/schemas';
+import { searchText, uniqueKey } from '../../../src/lib/domain/search';
+import type { CustomerStatus } from '../../../src/lib/domain/types/records';
+import type { Db } from '../../plumbing/db/database';
+import { flag, type CustomersTable } from '../../plumbing/db/tables';
+import type { Scope } from '../../plumbing/scope';
+import { optionalText, sortName, storedPhone } from '../records/storedText';
+
+// Keeps a statement well within both databases' limits on parameters.
+const ROWS_PER_STATEMENT = 500;
+
+export type Identity = Pick<
+  CustomerInput,
+  'name' | 'phone' | 'address' | 'id_number' | 'box_number' | 'portal_username'
+>;
+
+export interface NewCustomer extends Identity {
+  id: string;
+  area_key: number;
+  agent_key: number;
+  package_key: number;
+  status: CustomerStatus;
+  registration_date: Day;
+  old_balance: Money;
+  first_period?: Period | null;
+  /** Already encrypted. */
+  portal_password?: string | null;
+  /** Money paid ahead before the customer was added. It opens their ledger. */
+  opening_discount?: { amount: Money; reason: string };
+}
+
+type IdentityColumns = Omit<
+  Insertable<CustomersTable>,
+  'id' | 'company_key' | 'created_at' | 'status_changed_at'
+>;
+
+export function identityColumns(identity: Identity): IdentityColumns {
+  const searchable = {
+    name: identity.name.trim(),
+    phone: storedPhone(identity.phone),
+    address: optionalText(identity.address),
+    box_number: identity.box_number.trim(),
+    portal_username: optionalText(identity.portal_username),
+  };
+  // Spreads come last in this file: V8 builds an object that starts with one several times slower.
+  return {
+    id_number: optionalText(identity.id_number) || null,
+    unique_box: uniqueKey(identity.box_number),
+    sort_name: sortName(identity.name),
+    search_text: searchText(searchable),
+    ...searchable,
+  };
+}
+
+async function insertSome(
+  tx: Db,
+  scope: Scope,
+  customers: NewCustomer[],
+  now: Instant,
+): Promise<void> {
+  const company_key = scope.companyKey;
+  const inserted = await tx
+    .insertInto('customers')
+    .values(
+      customers.map(customer => ({
+        id: customer.id,
+        company_key,
+        portal_password: customer.portal_password ?? null,
+        status_changed_at: now,
+        created_at: now,
+        ...identityColumns(customer),
+      })),
+    )
+    .returning(['id', 'key'])
+    .execute();
+  const keys = new Map(inserted.map(row => [row.id, row.key]));
+  const keyOf = (id: string): number => keys.get(id) as number;
+
+  const subscriptions = customers.map(customer => ({
+    company_key,
+    customer_key: keyOf(customer.id),
+    area_key: customer.area_key,
+    agent_key: customer.agent_key,
+    package_key: customer.package_key,
+    connected: flag(customer.status === 'connected'),
+    registration_date: customer.registration_date,
+    first_period: customer.first_period ?? null,
+    old_balance: customer.old_balance,
+    credits: customer.opening_discount?.amount ?? ZERO,
+    last_seq: customer.opening_discount ? 1 : 0,
+  }));
+  await tx.insertInto('subscriptions').values(subscriptions).execute();
+
+  const discount = {
+    company_key,
+    kind: 'discount' as const,
+    seq: 1,
+    recorded_by_name: scope.userName,
+    created_at: now,
+  };
+  const discounts = customers.flatMap(({ id, opening_discount }) =>
+    opening_discount
+      ? [{ id: randomUUID(), customer_key: keyOf(id), ...discount, ...opening_discount }]
+      : [],
+  );
+  if (discounts.length > 0) {
+    await tx.insertInto('adjustments').values(discounts).execute();
+  }
+}
+
+/** The caller holds the company's lock, and has checked the boxes and the keys. */
+export async function insertCustomers(
+  tx: Db,
+  scope: Scope,
+  customers: NewCustomer[],
+  now: Instant,
+): Promise<void> {
+  for (let start = 0; start < customers.length; start += ROWS_PER_STATEMENT) {
+    await insertSome(tx, scope, customers.slice(start, start + ROWS_PER_STATEMENT), now);
+  }
+}

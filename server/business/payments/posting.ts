@@ -1,0 +1,129 @@
+// The steps that a payment and an accepted review share.
+import { randomUUID } from 'node:crypto';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import { toMoney, type Money } from '../../../src/lib/domain/money';
+import type { PaymentInput } from '../../../src/lib/domain/schemas';
+import type { Db } from '../../plumbing/db/database';
+import { prepared } from '../../plumbing/db/prepared';
+import type { PaymentsTable } from '../../plumbing/db/tables';
+import type { Scope } from '../../plumbing/scope';
+import { IN_STATE } from '../ledger/billFigures';
+import { shiftCashHeld } from '../ledger/cashHeld';
+import { postEntry, type Ledger } from '../ledger/entries';
+import { optionalText } from '../records/storedText';
+
+/** Money that a collector says they took. */
+export type Claim = Pick<
+  Selectable<PaymentsTable>,
+  'id' | 'collector_key' | 'amount' | 'method' | 'note' | 'paid_at'
+>;
+
+type Identity = Pick<Selectable<PaymentsTable>, 'customer_key' | 'amount' | 'collector_key'>;
+
+interface Terms {
+  monthly_price: Money;
+  /** The run of the newest live bill, if that is unpaid. */
+  unpaid_run_key: number | null;
+}
+
+interface CompanyId {
+  companyKey: number;
+  id: string;
+}
+
+/** Phone clocks go wrong, so a time that cannot be true becomes now. */
+function timeAtDoor(scope: Scope, claimed: Instant | undefined, now: Instant): Instant {
+  const time = new Date(claimed ?? now).toISOString();
+  return time > now || (scope.agentKey !== null && time < scope.userSince) ? now : time;
+}
+
+export function claimOf(scope: Scope, input: PaymentInput, now: Instant): Claim {
+  return {
+    id: input.id ?? randomUUID(),
+    collector_key: scope.userKey,
+    amount: toMoney(input.amount),
+    method: input.method,
+    note: optionalText(input.note),
+    paid_at: timeAtDoor(scope, input.paid_at, now),
+  };
+}
+
+const paymentWithId = prepared((db, { companyKey, id }: CompanyId) =>
+  db
+    .selectFrom('payments')
+    .select(['customer_key', 'amount', 'collector_key'])
+    .where('company_key', '=', companyKey)
+    .where('id', '=', id),
+);
+
+export async function storedPayment(
+  db: Db,
+  { companyKey }: Scope,
+  id: string,
+): Promise<Identity | undefined> {
+  return (await paymentWithId(db, { companyKey, id }))[0];
+}
+
+export function isSamePayment(stored: Identity, claim: Claim, ledger: Ledger | undefined): boolean {
+  return (
+    stored.customer_key === ledger?.customer_key &&
+    stored.amount === claim.amount &&
+    stored.collector_key === claim.collector_key
+  );
+}
+
+const reviewWithId = prepared((db, { companyKey, id }: CompanyId) =>
+  db
+    .selectFrom('payment_reviews')
+    .select('key')
+    .where('company_key', '=', companyKey)
+    .where('id', '=', id),
+);
+
+export async function isHeldInReview(db: Db, { companyKey }: Scope, id: string): Promise<boolean> {
+  return (await reviewWithId(db, { companyKey, id })).length > 0;
+}
+
+const terms = prepared((db, ledger: Ledger) =>
+  db
+    .selectFrom('subscriptions as s')
+    .innerJoin('packages', 'packages.key', 's.package_key')
+    .leftJoin('bills as b', join =>
+      join
+        .onRef('b.run_key', '=', 's.last_run_key')
+        .onRef('b.customer_key', '=', 's.customer_key')
+        .on(sql<boolean>`not ${IN_STATE.paid}`),
+    )
+    .select(['packages.monthly_price', 'b.run_key as unpaid_run_key'])
+    .where('s.company_key', '=', ledger.company_key)
+    .where('s.customer_key', '=', ledger.customer_key),
+);
+
+export async function termsOf(tx: Db, ledger: Ledger): Promise<Terms> {
+  return (await terms(tx, ledger))[0] as Terms;
+}
+
+const insertPayment = prepared((db, row: Insertable<PaymentsTable>) =>
+  db.insertInto('payments').values(row),
+);
+
+/** Records a payment with no further check. The caller holds the customer's lock. */
+export async function postPayment(
+  tx: Db,
+  ledger: Ledger,
+  payment: Claim & Pick<PaymentsTable, 'bill_run_key' | 'created_at'>,
+): Promise<void> {
+  const { company_key, customer_key, last_paid_at } = ledger;
+  const { amount, paid_at } = payment;
+  const paid = {
+    ...ledger,
+    payment_count: ledger.payment_count + 1,
+    last_paid_at: last_paid_at && last_paid_at > paid_at ? last_paid_at : paid_at,
+  };
+  const seq = await postEntry(tx, paid, { side: 'credits', amount });
+  await insertPayment(tx, { ...payment, company_key, customer_key, seq });
+  if (payment.method === 'cash') {
+    await shiftCashHeld(tx, { collectorKey: payment.collector_key, by: amount });
+  }
+}

@@ -1,0 +1,85 @@
+import { sql, type RawBuilder, type Compilable, type SqlBool } from 'kysely';
+import { receiptNumber } from '../../../src/lib/domain/ledger';
+import { toAmount, type Money } from '../../../src/lib/domain/money';
+import type { Payment } from '../../../src/lib/domain/types/ledger';
+import type { Db } from '../../plumbing/db/database';
+import { among } from '../../plumbing/db/expressions';
+import { prepared } from '../../plumbing/db/prepared';
+import type { Flag } from '../../plumbing/db/tables';
+import type { Scope } from '../../plumbing/scope';
+import { billId } from '../ledger/billFigures';
+import { balance } from '../ledger/scoping';
+
+type Amounts = 'amount' | 'customer_balance';
+
+interface Row
+  extends
+    Omit<Payment, Amounts | 'company_id' | 'bill_id' | 'state' | 'receipt_number'>,
+    Record<Amounts, Money> {
+  voided: Flag;
+  run_id: string | null;
+  customer_key: number;
+  agent_key: number;
+}
+
+function paymentsWhere(
+  db: Db,
+  condition: RawBuilder<SqlBool>,
+): Compilable<Row> & { execute(): Promise<Row[]> } {
+  return db
+    .selectFrom('payments as p')
+    .innerJoin('customers as c', 'c.key', 'p.customer_key')
+    .innerJoin('subscriptions as s', join =>
+      join
+        .onRef('s.company_key', '=', 'p.company_key')
+        .onRef('s.customer_key', '=', 'p.customer_key'),
+    )
+    .innerJoin('users as u', 'u.key', 'p.collector_key')
+    .leftJoin('agents as a', 'a.key', 'p.collector_key')
+    .leftJoin('bill_runs as r', 'r.key', 'p.bill_run_key')
+    .select([
+      'p.id',
+      'p.amount',
+      'p.method',
+      'p.note',
+      'p.paid_at',
+      'p.created_at',
+      'p.customer_key',
+      's.agent_key',
+    ])
+    .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason', 'r.id as run_id'])
+    .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
+    .select(['u.id as collected_by', 'u.name as collector_name', 'a.id as agent_id'])
+    .select(balance.as('customer_balance'))
+    .where(condition)
+    .orderBy('p.paid_at', 'desc')
+    .orderBy('p.key', 'desc');
+}
+
+function present(scope: Scope, { voided, run_id, customer_key, agent_key, ...row }: Row): Payment {
+  const hasMovedAway = scope.agentKey !== null && agent_key !== scope.agentKey;
+  return {
+    ...row,
+    company_id: scope.companyId,
+    bill_id: run_id && billId(run_id, customer_key),
+    amount: toAmount(row.amount),
+    state: voided ? 'voided' : 'successful',
+    receipt_number: receiptNumber(row.id),
+    customer_balance: hasMovedAway ? null : toAmount(row.customer_balance),
+  };
+}
+
+/** The payments with keys that a scoped query gave, newest first. */
+export async function loadPayments(db: Db, scope: Scope, keys: number[]): Promise<Payment[]> {
+  const rows = await paymentsWhere(db, among('p.key', keys)).execute();
+  return rows.map(row => present(scope, row));
+}
+
+const paymentById = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>
+  paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`),
+);
+
+export async function findPayment(db: Db, scope: Scope, id: string): Promise<Payment | undefined> {
+  const [row] = await paymentById(db, { companyKey: scope.companyKey, id });
+  return row && present(scope, row);
+}

@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import { paymentLimit } from '../../../src/lib/domain/ledger';
+import { negate, toAmount } from '../../../src/lib/domain/money';
+import type { PaymentInput } from '../../../src/lib/domain/schemas';
+import type { Payment } from '../../../src/lib/domain/types/ledger';
+import type { Saved } from '../../plumbing/db/createOnce';
+import { found, referenced, HttpError } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { shiftCashHeld } from '../ledger/cashHeld';
+import { balanceOf, lockLedger, reverseEntry, voidingBy } from '../ledger/entries';
+import {
+  claimOf,
+  isHeldInReview,
+  isSamePayment,
+  postPayment,
+  storedPayment,
+  termsOf,
+} from './posting';
+import { findPayment } from './queries';
+
+export function recordPayment(
+  { database, clock }: Services,
+  scope: Scope,
+  input: PaymentInput,
+): Promise<Saved<Payment>> {
+  return database.write(async tx => {
+    const now = clock();
+    const claim = claimOf(scope, input, now);
+    const answer = async (isNew: boolean): Promise<Saved<Payment>> => ({
+      record: found(await findPayment(tx, scope, claim.id), 'payment'),
+      isNew,
+    });
+    const locked = await lockLedger(tx, scope, input.customer_id);
+
+    const stored = await storedPayment(tx, scope, claim.id);
+    if (stored) {
+      if (!isSamePayment(stored, claim, locked)) {
+        throw new HttpError('ID_REUSED', 'Another payment has this id.');
+      }
+      return answer(false);
+    }
+    if (await isHeldInReview(tx, scope, claim.id)) {
+      throw new HttpError(
+        'CONFLICT',
+        "This payment was handed in for the administrator's decision.",
+      );
+    }
+    const ledger = referenced(locked, 'customer');
+    if (scope.agentKey !== null && ledger.agent_key !== scope.agentKey) {
+      throw new HttpError('CONFLICT', 'This customer belongs to another agent.');
+    }
+    const terms = await termsOf(tx, ledger);
+    const limit = paymentLimit(balanceOf(ledger), terms.monthly_price);
+    if (claim.amount > limit) {
+      throw new HttpError(
+        'OVER_LIMIT',
+        `The most this customer can pay now is ${toAmount(limit)}.`,
+        'amount',
+      );
+    }
+    await postPayment(tx, ledger, {
+      ...claim,
+      bill_run_key: terms.unpaid_run_key,
+      created_at: now,
+    });
+    return answer(true);
+  });
+}
+
+export function voidPayment(
+  { database, clock }: Services,
+  scope: Scope,
+  id: string,
+  reason?: string | null,
+): Promise<Payment> {
+  return database.write(async tx => {
+    const { customer_id } = found(await findPayment(tx, scope, id), 'payment');
+    const ledger = found(await lockLedger(tx, scope, customer_id), 'customer');
+    const voided = await tx
+      .updateTable('payments')
+      .set(voidingBy(scope, clock(), reason))
+      .where(where => where.and({ company_key: scope.companyKey, id, voided: 0 }))
+      .returning(['amount', 'seq', 'method', 'collector_key'])
+      .executeTakeFirst();
+    if (voided) {
+      const latest = await tx
+        .selectFrom('payments')
+        .select(sql<Instant | null>`max(paid_at)`.as('last_paid_at'))
+        .where('customer_key', '=', ledger.customer_key)
+        .where('voided', '=', 0)
+        .executeTakeFirstOrThrow();
+      await reverseEntry(tx, { ...ledger, ...latest }, { ...voided, side: 'credits' });
+      if (voided.method === 'cash') {
+        await shiftCashHeld(tx, { collectorKey: voided.collector_key, by: negate(voided.amount) });
+      }
+    }
+    return found(await findPayment(tx, scope, id), 'payment');
+  });
+}

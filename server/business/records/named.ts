@@ -1,0 +1,56 @@
+// What packages, agents and areas have in common: a unique name, which archiving frees.
+import { uniqueKey } from '../../../src/lib/domain/search';
+import type { Db } from '../../plumbing/db/database';
+import { HttpError } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+
+type NamedTable = 'packages' | 'agents' | 'areas';
+
+const TAKEN: Record<NamedTable, [message: string, field: string]> = {
+  packages: ['Another package has this name.', 'name'],
+  areas: ['Another area has this name.', 'name'],
+  agents: ['Another agent has this username.', 'username'],
+};
+
+export async function requireFreeName(
+  tx: Db,
+  scope: Scope,
+  table: NamedTable,
+  record: { id: string; name: string },
+): Promise<void> {
+  const other = await tx
+    .selectFrom(table)
+    .select('key')
+    .where('company_key', '=', scope.companyKey)
+    .where('unique_name', '=', uniqueKey(record.name))
+    .where('id', '!=', record.id)
+    .executeTakeFirst();
+  if (other) {
+    throw new HttpError('DUPLICATE', ...TAKEN[table]);
+  }
+}
+
+/** The key of a record that is not archived. */
+export async function liveKey(
+  db: Db,
+  scope: Scope,
+  table: NamedTable,
+  id: string,
+): Promise<number | undefined> {
+  const row = await db
+    .selectFrom(table)
+    .select('key')
+    .where('company_key', '=', scope.companyKey)
+    .where('id', '=', id)
+    .where('archived', '=', 0)
+    .executeTakeFirst();
+  return row?.key;
+}
+
+export async function archive(tx: Db, table: NamedTable, key: number): Promise<void> {
+  await tx
+    .updateTable(table)
+    .set({ archived: 1, unique_name: null })
+    .where('key', '=', key)
+    .execute();
+}

@@ -1,0 +1,84 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { toAmount } from '../../../src/lib/domain/money';
+import type { PaymentReview, ReviewState } from '../../../src/lib/domain/types/cash';
+import type { Page } from '../../../src/lib/domain/types/http';
+import type { Db } from '../../plumbing/db/database';
+import { newestFirst, pageOf, type PageRequest } from '../../plumbing/db/paging';
+import { found } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import { balance } from '../ledger/scoping';
+
+function reviewsWhere(
+  db: Db,
+  scope: Scope,
+  condition: RawBuilder<SqlBool>,
+  request: PageRequest,
+): Promise<Page<PaymentReview>> {
+  const isAgent = scope.agentKey !== null;
+  const query = db
+    .selectFrom('payment_reviews as v')
+    .innerJoin('users as u', 'u.key', 'v.collector_key')
+    .leftJoin('agents as a', 'a.key', 'v.collector_key')
+    // An agent learns nothing about the customer here, not even that there is one.
+    .leftJoin('customers as c', join =>
+      join
+        .onRef('c.company_key', '=', 'v.company_key')
+        .onRef('c.id', '=', 'v.customer_id')
+        .on(sql.lit(!isAgent)),
+    )
+    .leftJoin('subscriptions as s', join =>
+      join.onRef('s.company_key', '=', 'c.company_key').onRef('s.customer_key', '=', 'c.key'),
+    )
+    .select([
+      'v.id',
+      'v.claimed_id',
+      'v.state',
+      'v.customer_id',
+      'v.amount',
+      'v.method',
+      'v.note',
+      'v.reason',
+      'v.paid_at',
+      'v.created_at',
+      'v.decided_at',
+      'v.decision_reason',
+    ])
+    .select([
+      'c.name as customer_name',
+      'c.box_number',
+      'a.id as agent_id',
+      'u.name as collector_name',
+      balance.as('balance'),
+    ])
+    .where('v.company_key', '=', scope.companyKey)
+    .$if(isAgent, own => own.where('v.collector_key', '=', scope.userKey))
+    .where(condition);
+  return pageOf(query, {
+    order: newestFirst('v'),
+    request,
+    present: ({ claimed_id, balance: owed, ...row }) => ({
+      ...row,
+      id: isAgent ? claimed_id : row.id,
+      amount: toAmount(row.amount),
+      customer_balance: row.customer_name === null ? null : toAmount(owed),
+    }),
+  });
+}
+
+export function listReviews(
+  db: Db,
+  scope: Scope,
+  request: PageRequest & { state?: ReviewState },
+): Promise<Page<PaymentReview>> {
+  return reviewsWhere(
+    db,
+    scope,
+    request.state ? sql`v.state = ${request.state}` : sql`true`,
+    request,
+  );
+}
+
+export async function loadReview(db: Db, scope: Scope, key: number): Promise<PaymentReview> {
+  const { items } = await reviewsWhere(db, scope, sql`v.key = ${key}`, {});
+  return found(items[0], 'review');
+}

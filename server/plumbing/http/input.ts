@@ -1,0 +1,92 @@
+import type { FastifyRequest } from 'fastify';
+import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import * as field from '../../../src/lib/domain/fields';
+import { MAX_PAGE, MAX_TEXT } from '../../../src/lib/domain/limits';
+import { isProblem, PROBLEMS } from '../../../src/lib/domain/problems';
+import { found, invalid, HttpError } from '../httpError';
+
+const ID_FIELD = /(^|_)id$/;
+
+export const emptySchema = object({});
+
+export const pageQuery = object({
+  limit: string()
+    .typeError('text')
+    .test(
+      'limit',
+      `Use a whole number from 1 to ${MAX_PAGE}.`,
+      value => value === undefined || (/^[1-9]\d*$/.test(value) && Number(value) <= MAX_PAGE),
+    ),
+  cursor: string().typeError('text'),
+});
+
+export const searchQuery = pageQuery.shape({ q: field.text });
+
+/** The filters that bills and payments share. */
+export const ledgerQuery = searchQuery.shape({
+  period: field.period,
+  area_id: field.id,
+  agent_id: field.id,
+  customer_id: field.id,
+});
+
+function validated<S extends AnyObjectSchema>(
+  schema: S,
+  input: Record<string, unknown>,
+): InferType<S> {
+  try {
+    schema.validateSync(input, { strict: true, disableStackTrace: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    throw invalid(
+      error.path ?? '',
+      isProblem(error.message) ? PROBLEMS[error.message] : error.message,
+    );
+  }
+  for (const [name, value] of Object.entries(input)) {
+    if (typeof value === 'string' && ID_FIELD.test(name)) {
+      input[name] = value.toLowerCase();
+    }
+  }
+  return input;
+}
+
+/** Checks parsed JSON strictly, refuses unknown fields, and puts ids in lower case. */
+export function checked<S extends AnyObjectSchema>(schema: S, input: unknown): InferType<S> {
+  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+    throw new HttpError('INVALID', 'Send a JSON object.');
+  }
+  const unknown = Object.keys(input).find(name => !Object.hasOwn(schema.fields, name));
+  if (unknown !== undefined) {
+    throw invalid(unknown.slice(0, MAX_TEXT), 'This field is unknown or cannot be set.');
+  }
+  return validated(schema, { ...input });
+}
+
+export function bodyOf<S extends AnyObjectSchema>(
+  request: FastifyRequest,
+  schema: S,
+): InferType<S> {
+  return checked(schema, request.body === undefined ? {} : request.body);
+}
+
+/** Blank and unknown parameters count as absent. */
+export function queryOf<S extends AnyObjectSchema>(
+  request: FastifyRequest,
+  schema: S,
+): InferType<S> {
+  const given = Object.entries(request.query as Record<string, unknown>);
+  return validated(
+    schema,
+    Object.fromEntries(
+      given.filter(([name, value]) => value !== '' && Object.hasOwn(schema.fields, name)),
+    ),
+  );
+}
+
+export function idOf(request: FastifyRequest): string {
+  const { id } = request.params as { id: string };
+  return found(field.isUuid(id) ? id.toLowerCase() : undefined, 'record');
+}

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import type { Database, DatabaseKind, Db } from '../db/database';
+import { StartupError } from '../startupError';
+import { MIGRATIONS } from '.';
+
+const SETUP_LOCK = 0xcab1e;
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** Makes processes that start together take turns. SQLite's write transaction does so by itself. */
+export async function lockSetup(tx: Db, kind: DatabaseKind): Promise<void> {
+  if (kind === 'postgres') {
+    await sql`select pg_advisory_xact_lock(${sql.lit(SETUP_LOCK)})`.execute(tx);
+  }
+}
+
+/** Applies the missing migrations, all or none. */
+export function migrate(database: Database): Promise<void> {
+  return database.write(async tx => {
+    await lockSetup(tx, database.kind);
+    await sql`create table if not exists migrations (version integer primary key)`.execute(tx);
+    const applied = (await tx.selectFrom('migrations').select('version').execute()).map(
+      row => row.version,
+    );
+    const current = Math.max(0, ...applied);
+    if (current > SCHEMA_VERSION) {
+      throw new StartupError(
+        `This database was made by a newer version of Cable Manager (schema ${current}; this version knows ${SCHEMA_VERSION}). Install the newer version.`,
+      );
+    }
+    for (const [offset, statementsFor] of MIGRATIONS.slice(current).entries()) {
+      for (const statement of statementsFor(database.kind)) {
+        await sql.raw(statement).execute(tx);
+      }
+      await tx
+        .insertInto('migrations')
+        .values({ version: current + offset + 1 })
+        .execute();
+    }
+  });
+}

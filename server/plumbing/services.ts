@@ -1,0 +1,23 @@
+import type { Instant } from '../../src/lib/domain/calendar';
+import type { Database } from './db/database';
+import type { Mailer } from './mailer';
+import type { Settings } from './settings';
+
+export type Clock = () => Instant;
+export type Log = (line: string) => void;
+
+/** All that the server takes from the outside world. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  secretKey: Buffer;
+  log: Log;
+}
+
+export const systemClock: Clock = () => new Date().toISOString();
+
+export function later(instant: Instant, milliseconds: number): Instant {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
+}

@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+import { StartupError } from '../../plumbing/startupError';
+
+const UNREADABLE = /^SQLITE_(CORRUPT|NOTADB)/;
+
+export interface Contents {
+  schema: number;
+  keyDigest: string;
+  customers: number;
+  payments: number;
+}
+
+export function withSqlite<T>(file: string, work: (connection: Sqlite.Database) => T): T {
+  const connection = new Sqlite(file, { fileMustExist: true });
+  try {
+    return work(connection);
+  } finally {
+    connection.close();
+  }
+}
+
+function contentsOf(connection: Sqlite.Database, label: string): Contents {
+  const ask = <T>(question: string): T => connection.prepare(question).pluck().get() as T;
+  const verdict = ask<string>('pragma integrity_check(1)');
+  if (verdict !== 'ok') {
+    throw new StartupError(`${label} is damaged: ${verdict.split('\n').pop()}.`);
+  }
+  const ourTables = ask<number>(
+    "select count(*) from sqlite_schema where name in ('migrations', 'key_check', 'customers', 'payments')",
+  );
+  if (ourTables < 4) {
+    throw new StartupError(`${label} is not a Cable Manager database.`);
+  }
+  return {
+    schema: ask('select max(version) from migrations'),
+    keyDigest: ask('select digest from key_check'),
+    customers: ask('select count(*) from customers'),
+    payments: ask('select count(*) from payments'),
+  };
+}
+
+/** Reads every page of the file, and refuses it as `label` unless it is whole and ours. */
+export function inspect(file: string, label: string): Contents {
+  try {
+    return withSqlite(file, connection => contentsOf(connection, label));
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && UNREADABLE.test(error.code)) {
+      throw new StartupError(`${label} is damaged, or is no database: ${error.message}.`);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,110 @@
+// Who may use DATA_DIR, and when.
+import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, statSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { isBusy } from '../../plumbing/db/faults';
+import { sqliteFileIn } from '../../plumbing/db/sqlite';
+import { StartupError } from '../../plumbing/startupError';
+
+export type Release = () => void;
+
+interface Lock {
+  name: string;
+  statement: string;
+  waitMs: number;
+  refusal: string;
+}
+
+const SHARED = 'begin; select count(*) from sqlite_schema';
+const EXCLUSIVE = 'begin exclusive';
+
+/** Node has no file locks, so an empty SQLite file lends its own. They end with their process. */
+function take(dataDir: string, { name, statement, waitMs, refusal }: Lock): Release {
+  const file = path.join(dataDir, name);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // Closing any descriptor of a file that this process has locked would drop the lock.
+  if (!existsSync(file)) {
+    closeSync(openSync(file, 'a', 0o600));
+  }
+  const holder = new Sqlite(file, { timeout: waitMs });
+  try {
+    holder.exec(`pragma journal_mode = memory; ${statement}`);
+  } catch (error) {
+    holder.close();
+    throw isBusy(error) ? new StartupError(refusal) : error;
+  }
+  return () => holder.close();
+}
+
+/** For servers and backups, which can run side by side. */
+export function shareData(dataDir: string): Release {
+  return take(dataDir, {
+    name: 'in-use.lock',
+    statement: SHARED,
+    waitMs: 1000,
+    refusal: `A restore or a move is under way in ${dataDir}. Wait for it to finish.`,
+  });
+}
+
+export function claimData(dataDir: string): Release {
+  return take(dataDir, {
+    name: 'in-use.lock',
+    statement: EXCLUSIVE,
+    waitMs: 1000,
+    refusal: `A server or another command is using ${dataDir}. Stop it first.`,
+  });
+}
+
+export function claimBackupTurn(dataDir: string): Release {
+  return take(dataDir, {
+    name: 'backup.lock',
+    statement: EXCLUSIVE,
+    waitMs: 5 * 60_000,
+    refusal: 'Another backup is still under way. Try again later.',
+  });
+}
+
+/** Files that root made here would lock the server's own user out. */
+export function requireOwner(dataDir: string): void {
+  const owner = statSync(dataDir, { throwIfNoEntry: false })?.uid;
+  if (owner && process.geteuid?.() === 0) {
+    throw new StartupError(`Run this as the user who owns ${dataDir} (uid ${owner}), not as root.`);
+  }
+}
+
+export function requireDatabase(dataDir: string): string {
+  const file = sqliteFileIn(dataDir);
+  if (!existsSync(file)) {
+    throw new StartupError(`There is no database in ${dataDir}. Check DATA_DIR.`);
+  }
+  return file;
+}
+
+export function movedNoteIn(dataDir: string): string {
+  return path.join(dataDir, 'moved-to-postgres.txt');
+}
+
+/** Payments taken into the copy that was left behind would be missing from the real books. */
+export function requireNotMoved(dataDir: string): void {
+  const note = movedNoteIn(dataDir);
+  if (existsSync(note)) {
+    throw new StartupError(
+      `These books were moved to PostgreSQL, so set DATABASE_URL. To use the old SQLite file all the same, delete ${note}.`,
+    );
+  }
+}
+
+/** Makes a file's content, or a folder's renames, outlast a power cut. */
+export function syncToDisk(place: string): void {
+  const isFolder = statSync(place).isDirectory();
+  // Windows cannot open a folder.
+  if (isFolder && process.platform === 'win32') {
+    return;
+  }
+  const descriptor = openSync(place, isFolder ? 'r' : 'r+');
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}

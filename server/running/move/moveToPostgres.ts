@@ -1,0 +1,110 @@
+import { writeFileSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { balance } from '../../business/ledger/scoping';
+import type { Database, Db } from '../../plumbing/db/database';
+import { openDatabase } from '../../plumbing/db/open';
+import { sqliteFileIn } from '../../plumbing/db/sqlite';
+import { lockSetup, migrate } from '../../plumbing/migrations/migrate';
+import { systemClock } from '../../plumbing/services';
+import type { Settings } from '../../plumbing/settings';
+import { failingAs, StartupError } from '../../plumbing/startupError';
+import {
+  claimData,
+  movedNoteIn,
+  requireDatabase,
+  requireNotMoved,
+  requireOwner,
+} from '../data/dataFolder';
+import { loadSecretKey } from '../data/secretKey';
+import { openServices } from '../serving/start';
+import { copyTable, parentsFirst, tablesOf, Tally, type Table } from './tables';
+
+// A server that was merely started on the target has filled these, and they hold no books.
+const HOUSEKEEPING = ['migrations', 'key_check', 'rate_limits'];
+
+interface Moved {
+  rows: number;
+  balances: number;
+}
+
+async function requireEmpty(source: Sqlite.Database, tx: Db): Promise<void> {
+  const ours = source.prepare("select name from sqlite_schema where type = 'table'").pluck().all();
+  for (const { name } of (await tablesOf(tx)).filter(isBooks)) {
+    const refusal = new StartupError(
+      `The database at DATABASE_URL is not empty: see its table ${name}. Nothing was moved.`,
+    );
+    if (!ours.includes(name)) {
+      throw refusal;
+    }
+    await sql`lock table ${sql.id(name)} in exclusive mode`.execute(tx);
+    if ((await sql`select 1 from ${sql.id(name)} limit 1`.execute(tx)).rows.length > 0) {
+      throw refusal;
+    }
+  }
+}
+
+function isBooks(table: Table): boolean {
+  return !HOUSEKEEPING.includes(table.name);
+}
+
+async function balancesIn(db: Db): Promise<Tally> {
+  const rows = await db
+    .selectFrom('subscriptions as s')
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .select(['c.company_key', 'c.id', balance.as('balance')])
+    .execute();
+  return new Tally().add(rows);
+}
+
+/** The schema, the rows and the comparison share one transaction, so a failure leaves nothing. */
+async function copyBooks(settings: Settings, expected: Tally): Promise<Moved> {
+  const target = await openDatabase(settings);
+  const source = new Sqlite(sqliteFileIn(settings.dataDir), { fileMustExist: true });
+  const moving = target.write(async tx => {
+    await lockSetup(tx, target.kind);
+    await requireEmpty(source, tx);
+    const withinMove: Database = { ...target, write: work => work(tx) };
+    await migrate(withinMove);
+    await loadSecretKey(withinMove, settings);
+    let rows = 0;
+    for (const table of parentsFirst(source, (await tablesOf(tx)).filter(isBooks))) {
+      rows += await copyTable(source, tx, table);
+    }
+    if (!expected.equals(await balancesIn(tx))) {
+      throw new StartupError('A balance differs in PostgreSQL, so nothing was moved.');
+    }
+    return { rows, balances: expected.count };
+  });
+  return moving.finally(() => {
+    source.close();
+    return target.close();
+  });
+}
+
+export function moveToPostgres(settings: Settings): Promise<Moved> {
+  const { dataDir } = settings;
+  return failingAs('The move to DATABASE_URL failed', async () => {
+    if (!settings.databaseUrl) {
+      throw new StartupError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
+    }
+    requireOwner(dataDir);
+    requireDatabase(dataDir);
+    requireNotMoved(dataDir);
+    const release = claimData(dataDir);
+    try {
+      // Brings the source to this version's schema, and checks its key.
+      const { database } = await openServices({ ...settings, databaseUrl: null });
+      const balances = await balancesIn(database.read).finally(() => database.close());
+      const moved = await copyBooks(settings, balances);
+      writeFileSync(
+        movedNoteIn(dataDir),
+        `The books were moved to PostgreSQL at ${systemClock()}. The SQLite file has nothing later.\n`,
+        { mode: 0o600, flush: true },
+      );
+      return moved;
+    } finally {
+      release();
+    }
+  });
+}

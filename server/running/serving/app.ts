@@ -1,0 +1,42 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { guardRoutes } from '../../business/accounts/access';
+import { acceptJson, MAX_BODY_BYTES } from '../../plumbing/http/bodies';
+import { answerErrors, refuseBadUrl } from '../../plumbing/http/errors';
+import { addHeaders } from '../../plumbing/http/headers';
+import { stopPromptly } from '../../plumbing/http/stopping';
+import { serveWebApp } from '../../plumbing/http/webApp';
+import type { Services } from '../../plumbing/services';
+import { ROUTES } from './routes';
+
+const SLOWEST_UPLOAD_MS = 120_000;
+
+export async function buildApp(services: Services, webRoot?: string): Promise<FastifyInstance> {
+  const { trustedProxies } = services.settings;
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // Only the addresses that our own proxies appended count. A client can write the earlier ones.
+    trustProxy: trustedProxies > 0 && ((_address, hop) => hop < trustedProxies),
+    frameworkErrors: refuseBadUrl,
+    return503OnClosing: false,
+  });
+  addHeaders(app);
+  await app.register(compress, {
+    // Brotli at a speed fit for live answers saves 4% on a round, and needs far more memory.
+    encodings: ['gzip'],
+    threshold: 2048,
+    globalDecompression: false,
+  });
+  stopPromptly(app);
+  acceptJson(app);
+  answerErrors(app, services.log);
+  guardRoutes(app, services);
+  for (const addRoutes of ROUTES) {
+    app.register(async part => addRoutes(part, services));
+  }
+  if (webRoot) {
+    serveWebApp(app, webRoot);
+  }
+  return app;
+}

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import type { Settings } from '../../plumbing/settings';
+import { StartupError } from '../../plumbing/startupError';
+import { backUpInChild, scheduleBackups } from '../backups/schedule';
+import { startServer, type RunningServer } from './start';
+
+/** Serves the API and the web app until the process is told to stop. */
+export async function serve(
+  settings: Settings,
+  { dailyBackups = false } = {},
+): Promise<RunningServer> {
+  // This file runs as part of a bundle in dist/server.
+  const server = await startServer(settings, { webRoot: path.join(__dirname, '../web') });
+  const stopBackups =
+    dailyBackups && !settings.databaseUrl && settings.backupKeep > 0
+      ? scheduleBackups(server.services, backUpInChild)
+      : null;
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => {
+      stopBackups?.();
+      stopping ??= server.stop().catch(exitWith);
+    });
+  }
+  console.log(`Cable Manager is running at ${server.url}/app/`);
+  if (!settings.smtp) {
+    console.log('SMTP_URL is not set, so sign-up and reset codes are printed here.');
+  }
+  return server;
+}
+
+export function exitWith(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

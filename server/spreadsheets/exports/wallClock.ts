@@ -1,0 +1,36 @@
+import type { Day, Instant } from '../../../src/lib/domain/calendar';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+export interface WallTime {
+  day: Day;
+  /** Since midnight. */
+  minutes: number;
+}
+
+/** Tells what a zone's clocks showed. Asking Intl for each of a year's payments would take seconds. */
+export function wallClock(timeZone: string): (at: Instant) => WallTime {
+  const format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+  const offsetAt = (time: number): number => {
+    const [, sign, hours = 0, minutes = 0] =
+      /GMT([+-])(\d\d):(\d\d)/.exec(format.format(time)) ?? [];
+    return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+  };
+  const offsets = new Map<number, number>();
+  const offsetOn = (dayNumber: number): number => {
+    const offset = offsets.get(dayNumber) ?? offsetAt(dayNumber * DAY_MS);
+    offsets.set(dayNumber, offset);
+    return offset;
+  };
+  return at => {
+    const time = Date.parse(at);
+    const dayNumber = Math.floor(time / DAY_MS);
+    const clocksChange = offsetOn(dayNumber) !== offsetOn(dayNumber + 1);
+    const shown = new Date(time + (clocksChange ? offsetAt(time) : offsetOn(dayNumber)));
+    return {
+      day: shown.toISOString().slice(0, 10),
+      minutes: shown.getUTCHours() * 60 + shown.getUTCMinutes(),
+    };
+  };
+}

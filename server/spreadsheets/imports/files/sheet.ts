@@ -1,0 +1,130 @@
+import type { Day } from '../../../../src/lib/domain/calendar';
+import { MAX_IMPORT_ROWS } from '../../../../src/lib/domain/importProblems';
+import { FileError, overLimit } from './fileError';
+
+/** Only workbooks have numbers, dates and formulas without a saved value. */
+export type Cell = string | number | { kind: 'date'; day: Day } | { kind: 'unsaved' };
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: Cell[];
+  /** Columns whose cell is the lower part of a merged one, and repeats its value. */
+  merged?: number[];
+}
+
+/** Rows without any value are left out. */
+export interface Sheet {
+  name: string | null;
+  /** Set for delimited text. */
+  separator?: string;
+  /** The first `TOP_ROWS` rows, which is cheap even for a large sheet. */
+  top(): Promise<Row[]>;
+  rows(): Promise<Row[]>;
+}
+
+/** The headings must be among this many rows. */
+export const TOP_ROWS = 50;
+export const MAX_COLUMNS = 1000;
+const MAX_CELLS = 4_000_000;
+const MAX_CELL_CHARACTERS = 100_000;
+const LAST_SPREADSHEET_ROW = 1_048_576;
+// Joiners stay, because they change how Indic letters are drawn.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\u001a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
+export function cleanText(text: string): string {
+  return text
+    .replace(INVISIBLE, '')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .trim();
+}
+
+export function cellText(cell: Cell | undefined): string {
+  if (typeof cell === 'object') {
+    return cell.kind === 'date' ? cell.day : '#N/A';
+  }
+  if (typeof cell === 'number' && Math.abs(cell) >= 1e15) {
+    // A spreadsheet keeps 15 digits, so the rest must not be shown as if they were real.
+    return cell.toExponential().toUpperCase();
+  }
+  return String(cell ?? '');
+}
+
+export function isFilled(cell: Cell | undefined): boolean {
+  return cell !== undefined && cell !== '';
+}
+
+/** Blank for the lower part of a merged cell: a balance merged over a customer's two boxes is owed once. */
+export function ownCell(row: Row, column: number | undefined): Cell {
+  return column === undefined || row.merged?.includes(column) ? '' : (row.cells[column] ?? '');
+}
+
+export function checkRowNumber(number: number): void {
+  if (number > LAST_SPREADSHEET_ROW) {
+    throw overLimit('tooManyRows', MAX_IMPORT_ROWS);
+  }
+}
+
+/** Comes before any replacing in a cell, whose cost grows with the matches. */
+export function checkedLength(text: string): string {
+  if (text.length > MAX_CELL_CHARACTERS) {
+    throw new FileError('tooMuchInside');
+  }
+  return text;
+}
+
+function checkWidth(columns: number): void {
+  if (columns > MAX_COLUMNS) {
+    throw overLimit('tooManyColumns', MAX_COLUMNS);
+  }
+}
+
+/** Gathers a sheet's rows, and refuses the file as soon as it passes a limit. */
+export class RowCollector {
+  readonly rows: Row[] = [];
+  private cellCount = 0;
+
+  add(row: Row): void {
+    checkRowNumber(row.number);
+    if (this.rows.length > MAX_IMPORT_ROWS + TOP_ROWS) {
+      throw overLimit('tooManyRows', MAX_IMPORT_ROWS);
+    }
+    if (!row.cells.some(isFilled)) {
+      this.spend(row.merged?.length ?? 0);
+      return;
+    }
+    checkWidth(row.cells.length);
+    this.spend(row.cells.length);
+    this.rows.push(row);
+  }
+
+  spend(cells: number): void {
+    this.cellCount += cells;
+    if (this.cellCount > MAX_CELLS) {
+      throw new FileError('tooMuchInside');
+    }
+  }
+}
+
+export function putCell(row: Row, column: number, cell: Cell): void {
+  checkWidth(column + 1);
+  while (row.cells.length < column) {
+    row.cells.push('');
+  }
+  row.cells[column] = cell;
+}
+
+export function putMergedCell(row: Row, column: number, cell: Cell): void {
+  putCell(row, column, cell);
+  (row.merged ??= []).push(column);
+}
+
+export function loadedSheet(rows: Row[], separator?: string): Sheet {
+  return {
+    name: null,
+    separator,
+    top: async () => rows.slice(0, TOP_ROWS),
+    rows: async () => rows,
+  };
+}

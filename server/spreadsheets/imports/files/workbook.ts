@@ -1,0 +1,88 @@
+// read-excel-file unpacks every sheet into memory and reads error cells as blank, which
+// would turn a broken balance into 0. So this walks the format itself, on yauzl and saxes.
+import { posix } from 'node:path';
+import { FileError } from './fileError';
+import { readNumberFormats } from './numberFormats';
+import { TOP_ROWS, type Sheet } from './sheet';
+import { WorkbookParts } from './workbookParts';
+import { readSharedStrings, readWorksheet, type Workbook } from './worksheet';
+
+// Parts that only OpenDocument, binary Excel and Numbers files have.
+const OTHER_WORKBOOKS = ['content.xml', 'xl/workbook.bin', 'Index/Document.iwa'];
+
+interface Link {
+  id: string;
+  type: string;
+  path: string;
+}
+
+async function readLinks(parts: WorkbookParts, from: string): Promise<Link[]> {
+  const { dir, base } = posix.parse(from);
+  const links: Link[] = [];
+  await parts.read(posix.join(dir, '_rels', `${base}.rels`), {
+    open(tag, { Id = '', Type = '', Target = '' }) {
+      if (tag === 'Relationship') {
+        links.push({
+          id: Id,
+          type: posix.basename(Type),
+          path: posix.resolve('/', dir, Target).slice(1),
+        });
+      }
+    },
+  });
+  return links;
+}
+
+/** The zip and XML parsers throw plain errors at a file that is cut short or garbled. */
+async function orDamaged<T>(reading: Promise<T>): Promise<T> {
+  try {
+    return await reading;
+  } catch (error) {
+    throw error instanceof FileError ? error : new FileError('damaged');
+  }
+}
+
+async function visibleSheets(file: Buffer): Promise<Sheet[]> {
+  const parts = await WorkbookParts.open(file);
+  if (OTHER_WORKBOOKS.some(path => parts.has(path))) {
+    throw new FileError('otherWorkbook');
+  }
+  const packageLinks = parts.has('_rels/.rels') ? await readLinks(parts, '') : [];
+  const main = packageLinks.find(link => link.type === 'officeDocument')?.path ?? 'xl/workbook.xml';
+  if (!main.startsWith('xl/') || !parts.has(main)) {
+    throw new FileError('notRegister');
+  }
+  const links = await readLinks(parts, main);
+  const pathOf = (type: string): string | undefined =>
+    links.find(link => link.type === type && parts.has(link.path))?.path;
+  const [stringsPath, stylesPath] = [pathOf('sharedStrings'), pathOf('styles')];
+  const workbook: Workbook = {
+    parts,
+    sharedStrings: stringsPath ? await readSharedStrings(parts, stringsPath) : [],
+    formats: stylesPath ? await readNumberFormats(parts, stylesPath) : [],
+    countsFrom1904: false,
+  };
+  const sheets: Sheet[] = [];
+  await parts.read(main, {
+    open(tag, attributes) {
+      if (tag === 'workbookPr') {
+        workbook.countsFrom1904 ||= attributes.date1904 === '1' || attributes.date1904 === 'true';
+      } else if (tag === 'sheet' && (attributes.state ?? 'visible') === 'visible') {
+        const id = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
+        const path = links.find(link => link.id === id && link.type === 'worksheet')?.path;
+        if (path) {
+          sheets.push({
+            name: attributes.name ?? '',
+            top: () => orDamaged(readWorksheet(workbook, path, TOP_ROWS)),
+            rows: () => orDamaged(readWorksheet(workbook, path)),
+          });
+        }
+      }
+    },
+  });
+  return sheets;
+}
+
+export function readWorkbook(file: Buffer): Promise<Sheet[]> {
+  return orDamaged(visibleSheets(file));
+}

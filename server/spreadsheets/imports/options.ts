@@ -1,0 +1,47 @@
+import { mixed, object, type MixedSchema, type Schema } from 'yup';
+import * as field from '../../../src/lib/domain/fields';
+import {
+  DATE_ORDERS,
+  IMPORT_FIELDS,
+  type ImportOptions,
+} from '../../../src/lib/domain/types/imports';
+import { checked } from '../../plumbing/http/input';
+
+function byName(
+  value: Schema,
+  problem: string,
+  isName = (name: string): boolean => field.text.isValidSync(name),
+): MixedSchema {
+  const isSound = (given: unknown): boolean =>
+    typeof given === 'object' &&
+    given !== null &&
+    !Array.isArray(given) &&
+    Object.entries(given).every(
+      ([name, item]) => isName(name) && value.isValidSync(item, { strict: true }),
+    );
+  return mixed()
+    .nonNullable('required')
+    .test('byName', problem, given => given === undefined || isSound(given));
+}
+
+const optionsSchema = object({
+  commit: field.flag,
+  sheet: field.text,
+  columns: byName(
+    field.text.nullable(),
+    `Give a heading or null for any of ${IMPORT_FIELDS.join(', ')}.`,
+    name => IMPORT_FIELDS.some(known => known === name),
+  ),
+  agent_id: field.id,
+  area_agents: byName(field.id, "Give an agent's id for each area."),
+  default_area: field.text,
+  default_package: field.text,
+  package_prices: byName(field.amount, 'Give a price such as 350.00 for each package.'),
+  date_order: field.choice(DATE_ORDERS),
+  decimal_mark: field.choice(['.', ',']),
+  first_period: field.period,
+});
+
+export function importOptions(json: unknown): ImportOptions {
+  return checked(optionsSchema, json) as ImportOptions;
+}

@@ -1,0 +1,96 @@
+import type { ImportField } from '../../../../src/lib/domain/types/imports';
+
+/**
+ * What operators and providers call each column, in English, Hindi and Spanish. An earlier heading wins
+ * over a later one, so a file with both "STB No" and "VC No" is keyed by the box.
+ * Spaces, punctuation, accents and `FILLER_WORDS` do not count.
+ */
+export const HEADINGS: Record<ImportField, string> = {
+  name: `name, full name, names, alias name, party name, account name, account holder, customer, subscriber,
+    client, consumer, party, first name, नाम, पूरा नाम, ग्राहक, उपभोक्ता, naam, nombre, nombre completo,
+    nombres, nombre y apellido, nombre y apellidos, nombres y apellidos, apellidos y nombres, cliente,
+    abonado, suscriptor, titular`,
+  phone: `mobile, phone, mobile phone, telephone, contact, cell, cell phone, mob, ph, tel, rmn,
+    registered mobile, whatsapp, मोबाइल, मोबाईल, फोन, फ़ोन, दूरभाष, संपर्क, मो, telefono, celular, movil,
+    telefono movil, tlf, cel, contacto`,
+  address: `address, full address, installation address, address line, addr, house, door, street, पता,
+    pata, मकान, direccion, domicilio, calle`,
+  id_number: `id number, id no, id proof, id card, national id, identity, aadhaar, aadhar, adhar,
+    aadhaar card, aadhar card, voter id, cnic, nid, आधार, आधार कार्ड, पहचान, पहचान पत्र, cedula, dni,
+    documento, identificacion, documento identidad, curp, rut, nif`,
+  box_number: `box, set top box, setup box, stb, stb id, box id, stb serial, box serial, decoder,
+    decoder serial, बॉक्स, बाक्स, सेट टॉप बॉक्स, सेटअप बॉक्स, एसटीबी, decodificador, deco, caja,
+    serie decodificador, serial decodificador, receptor, vc, vc id, vc card, vsc, viewing card, smart card,
+    card, वीसी, कार्ड, tarjeta`,
+  area: `area, area name, locality, zone, colony, village, ward, sector, route, block, neighbourhood,
+    neighborhood, location, mohalla, क्षेत्र, इलाका, इलाक़ा, एरिया, मोहल्ला, कॉलोनी, गांव, गाँव, वार्ड, zona,
+    barrio, colonia, localidad, ruta`,
+  package: `package, package name, plan, plan name, pack, pack name, base pack, base plan, pkg, bouquet,
+    scheme, पैकेज, पैक, प्लान, योजना, paquete, nombre plan, nombre paquete`,
+  monthly_price: `monthly price, price, monthly rent, rent, rental, monthly fee, monthly fees, monthly charge,
+    monthly charges, monthly amount, monthly rate, monthly bill, package price, plan price, pack price,
+    package amount, plan amount, rate, fee, fees, tariff, monthly, mrp, मासिक शुल्क, मासिक किराया,
+    मासिक मूल्य, मासिक कीमत, किराया, शुल्क, कीमत, मूल्य, दर, kiraya, precio, precio mensual, mensualidad,
+    cuota, cuota mensual, tarifa, tarifa mensual, valor mensual, renta`,
+  old_balance: `closing balance, current balance, balance, balance due, total due, old balance, opening balance,
+    previous balance, prev balance, old bal, prev bal, bal, due, dues, amount due, previous due, prev due,
+    old due, outstanding, arrears, pending, pending amount, owed, owes, बकाया, बकाया राशि, कुल बकाया,
+    पिछला बकाया, पुराना बकाया, बाकी, बाक़ी, शेष, शेष राशि, बैलेंस, bakaya, baki, saldo, saldo actual,
+    saldo pendiente, saldo anterior, deuda, adeudo, pendiente, remaining, remaining amount,
+    closing, opening, net payable, restante`,
+  registration_date: `registration date, date registration, reg date, registered, registered on,
+    connection date, date connection, activation date, date activation, activated on, installation date,
+    date installation, install date, joining date, date joining, join date, joined, joined on, doj,
+    start date, since, date, पंजीकरण तिथि, पंजीकरण तारीख, पंजीकरण दिनांक, कनेक्शन तिथि, कनेक्शन तारीख,
+    कनेक्शन दिनांक, तारीख, तारीख़, दिनांक, तिथि, fecha alta, fecha registro, fecha instalacion, fecha ingreso,
+    fecha inicio, fecha conexion, alta, fecha`,
+  status: `connection status, status, stb status, box status, active inactive, active, is active, connected,
+    स्थिति, कनेक्शन स्थिति, स्टेटस, estatus, estado, estado servicio, situacion, activo`,
+  portal_username: `portal username, username, user id, login, login id, portal login, यूज़रनेम, यूजरनेम,
+    उपयोगकर्ता नाम, usuario, nombre usuario`,
+};
+
+/** Such columns are joined to the name, in this order. */
+export const NAME_PARTS = `middle name, segundo nombre, last name, surname, family name, उपनाम, apellido, apellidos,
+  apellido paterno, ap paterno, paterno, primer apellido, apellido 1, apellido materno, ap materno, materno,
+  segundo apellido, apellido 2`;
+
+/** Words in a balance's heading that tell its age and its sign. */
+export const BALANCE_WORDS = {
+  closing: 'closing, final, अंतिम',
+  arrears: 'arrear, arrears, overdue, vencido, atrasado',
+  opening: `opening, op, previous, prev, old, last, past, prior, brought, bf, anterior, inicial, previo, पिछला,
+    पिछली, पिछले, पुराना, पुरानी, पूर्व, प्रारंभिक`,
+  advance: 'advance, advances, adv, excess, अग्रिम, एडवांस, favor, anticipo, adelanto',
+  credit: 'credit, cr, acreedor',
+  debit: `debit, dr, due, dues, deudor, less, after, before, with, without, incl, including, excl, excluding,
+    adjusted, and, or, if, brackets`,
+  neutral: 'amount, amt, bal, paid, payment, total, net, current, a, राशि',
+};
+
+/** A price with one of these words is paid once, or is for the box and not the package. */
+export const ONE_OFF_WORDS = `box, stb, decoder, installation, install, activation, setup, reconnection, remote, late,
+  बॉक्स, instalacion, decodificador, deco, caja, equipo, reconexion`;
+export const PRICE_WORDS = `price, cost, rent, rate, fee, fees, charge, charges, amount, precio, costo, कीमत, मूल्य,
+  शुल्क, किराया`;
+export const MONTHLY_WORDS = 'monthly, month, package, pack, plan, mensual, मासिक';
+
+/** Words that name whose column it is, or join other words. */
+export const FILLER_WORDS = `customer, customers, cust, subscriber, client, consumer, of, the, s, in, rs, inr, ग्राहक,
+  उपभोक्ता, का, की, के, रु, cliente, abonado, de, del`;
+
+/** They follow a kind of number. "Customer No" is an account number, so they never make a name. */
+export const NUMBER_WORDS = 'number, no, nos, num, nbr, नंबर, नम्बर, नं, संख्या, क्रमांक, numero, nro, n';
+
+/** A heading with one of these words is the field, unless a listed heading is, or it also says `UNLESS`. */
+export const TELLING_WORDS: Partial<Record<ImportField, string>> = {
+  phone: 'mobile, phone, मोबाइल, फोन, telefono, celular',
+  address: 'address, पता, direccion',
+  box_number: 'stb, बॉक्स, decodificador',
+  monthly_price: 'rent, price, किराया, शुल्क, precio, mensualidad',
+  old_balance:
+    'balance, bal, due, dues, arrear, arrears, outstanding, बकाया, शेष, saldo, deuda, adeudo',
+};
+
+export const UNLESS = `date, day, days, months, on, type, model, make, count, status, email, mail, mac, ip, agent,
+  wallet, security, deposit, next, तारीख, तिथि, दिनांक, fecha, tipo, modelo`;

@@ -1,0 +1,66 @@
+import type { FastifyMultipartBaseOptions, Multipart } from '@fastify/multipart';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../../src/lib/domain/importProblems';
+import type { ImportOptions } from '../../../src/lib/domain/types/imports';
+import { invalid, HttpError } from '../../plumbing/httpError';
+import { overLimit } from './files/fileError';
+import { importOptions } from './options';
+
+const MAX_OPTIONS_BYTES = 1024 * 1024;
+
+export const UPLOAD_LIMITS: FastifyMultipartBaseOptions['limits'] = {
+  fileSize: MAX_IMPORT_BYTES,
+  fieldSize: MAX_OPTIONS_BYTES,
+  parts: 2,
+};
+
+export interface Upload {
+  file: Uint8Array;
+  options: ImportOptions;
+}
+
+/** Clients send the options as a plain field, as a JSON field or as a small file. */
+function jsonOf(content: unknown): unknown {
+  if (typeof content !== 'string' && !Buffer.isBuffer(content)) {
+    return content;
+  }
+  try {
+    return JSON.parse(content.toString('utf8', 0, MAX_OPTIONS_BYTES));
+  } catch {
+    throw invalid('options', 'Send the options as JSON.');
+  }
+}
+
+async function contentsOf(parts: AsyncIterable<Multipart>): Promise<Map<string, unknown>> {
+  const contents = new Map<string, unknown>();
+  try {
+    for await (const part of parts) {
+      contents.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    throw (error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE'
+      ? overLimit('tooManyBytes', MAX_IMPORT_MEGABYTES)
+      : new HttpError(
+          'BAD_REQUEST',
+          'The upload could not be read. Send the parts "options" and "file".',
+        );
+  }
+  return contents;
+}
+
+export async function uploadOf(request: FastifyRequest): Promise<Upload> {
+  if (!request.isMultipart()) {
+    throw Object.assign(new HttpError('BAD_REQUEST', 'Send the file as multipart/form-data.'), {
+      status: 415,
+    });
+  }
+  if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + MAX_OPTIONS_BYTES) {
+    throw overLimit('tooManyBytes', MAX_IMPORT_MEGABYTES);
+  }
+  const contents = await contentsOf(request.parts());
+  const file = contents.get('file');
+  if (!Buffer.isBuffer(file)) {
+    throw invalid('file', 'Choose a file.');
+  }
+  return { file, options: importOptions(jsonOf(contents.get('options') ?? {})) };
+}

@@ -1,0 +1,78 @@
+// Imports and exports compute for seconds, so each runs in a thread while the server goes on answering.
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { ErrorBody } from '../../../src/lib/domain/types/http';
+import { HttpError } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import type { Settings } from '../../plumbing/settings';
+
+// Tests run this file as source, and the workers from the build.
+const WORKERS = __filename.endsWith('.ts')
+  ? path.join(__dirname, '../../../dist/server')
+  : __dirname;
+const HEAP = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 48 };
+
+export interface Job<Input> {
+  storage: Pick<Settings, 'databaseUrl' | 'dataDir'>;
+  scope: Scope;
+  now: Instant;
+  input: Input;
+}
+
+/** An error loses its class and its own fields between threads, so it travels as data. */
+export type Outcome<Result> =
+  | { result: Result }
+  | { refusal: ErrorBody }
+  | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code' | 'syscall'> };
+
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+function refusalWith(body: ErrorBody): HttpError {
+  return Object.assign(new HttpError(body.code, body.message), { body });
+}
+
+export function isOutOfMemory(error: unknown): boolean {
+  return (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
+
+function run<Result>(worker: Worker): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    worker.once('error', reject);
+    worker.once('exit', () => reject(new Error('The worker ended without an answer.')));
+    worker.once('message', (outcome: Outcome<Result>) => {
+      if ('result' in outcome) {
+        resolve(outcome.result);
+      } else {
+        reject(
+          'refusal' in outcome
+            ? refusalWith(outcome.refusal)
+            : Object.assign(new Error(), outcome.failure),
+        );
+      }
+    });
+  });
+}
+
+/** Jobs take turns, so that together they never need more memory than the largest one. */
+export function runJob<Input, Result>(
+  name: 'import' | 'export',
+  { settings, clock }: Services,
+  scope: Scope,
+  input: Input,
+): Promise<Result> {
+  let ended: Promise<unknown> | undefined;
+  const result = lastInLine.then(() => {
+    const storage = { databaseUrl: settings.databaseUrl, dataDir: settings.dataDir };
+    const workerData: Job<Input> = { storage, scope, now: clock(), input };
+    const worker = new Worker(path.join(WORKERS, `${name}.worker.js`), {
+      workerData,
+      resourceLimits: HEAP,
+    });
+    ended = new Promise(resolve => worker.once('exit', resolve));
+    return run<Result>(worker);
+  });
+  lastInLine = Promise.allSettled([result]).then(() => ended);
+  return result;
+}

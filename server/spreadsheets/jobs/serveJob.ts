@@ -1,0 +1,29 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import type { Database } from '../../plumbing/db/database';
+import { openDatabase } from '../../plumbing/db/open';
+import { HttpError } from '../../plumbing/httpError';
+import type { Job, Outcome } from './runJob';
+
+function outcomeOfError(error: unknown): Outcome<never> {
+  if (error instanceof HttpError) {
+    return { refusal: error.body };
+  }
+  const { message, stack, code, syscall } = error as NodeJS.ErrnoException;
+  return { failure: { message, stack, code, syscall } };
+}
+
+/** The thread's side of `runJob`: does the one job on its own connection, answers, and ends. */
+export async function serveJob<Input, Result>(
+  work: (database: Database, job: Job<Input>) => Promise<Result>,
+): Promise<void> {
+  const job = workerData as Job<Input>;
+  let database: Database | undefined;
+  try {
+    database = await openDatabase(job.storage);
+    parentPort?.postMessage({ result: await work(database, job) });
+  } catch (error) {
+    parentPort?.postMessage(outcomeOfError(error));
+  } finally {
+    await database?.close();
+  }
+}

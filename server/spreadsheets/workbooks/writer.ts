@@ -1,0 +1,112 @@
+// Writes a workbook row by row, so that only its compressed bytes are ever held.
+import { Zip, ZipDeflate } from 'fflate';
+import type { Day } from '../../../src/lib/domain/calendar';
+import { toAmount, type Money } from '../../../src/lib/domain/money';
+import { invalid } from '../../plumbing/httpError';
+import { columnLetters } from './columnLetters';
+import { serialOfDay } from './serialDay';
+import { packageParts, STYLE, sheetEnd, sheetStart, xmlText, type ColumnLayout } from './xml';
+
+/** A string is always a text cell, so nothing that a user typed can become a formula or lose a zero. */
+export type Value = string | number | null | { money: Money } | { day: Day; minutes?: number };
+
+const FLUSH_AT = 256 * 1024;
+const MINUTES_A_DAY = 1440;
+// The last row that a spreadsheet can show.
+const MAX_ROWS = 1_048_576;
+
+export function requireRoom(rowsBelowHeadings: number): void {
+  if (rowsBelowHeadings >= MAX_ROWS) {
+    throw invalid(
+      'from',
+      'These dates hold more rows than a spreadsheet can show. Choose fewer months.',
+    );
+  }
+}
+
+function cellXml(address: string, value: Value, isBold: boolean): string {
+  if (value === null || value === '') {
+    return '';
+  }
+  if (typeof value === 'string') {
+    return `<c r="${address}" s="${isBold ? STYLE.boldText : STYLE.text}" t="inlineStr"><is>${xmlText(value)}</is></c>`;
+  }
+  if (typeof value === 'number') {
+    return `<c r="${address}"><v>${value}</v></c>`;
+  }
+  if ('money' in value) {
+    return `<c r="${address}" s="${isBold ? STYLE.boldMoney : STYLE.money}"><v>${toAmount(value.money)}</v></c>`;
+  }
+  const serial = serialOfDay(value.day) + (value.minutes ?? 0) / MINUTES_A_DAY;
+  return `<c r="${address}" s="${value.minutes === undefined ? STYLE.day : STYLE.time}"><v>${serial}</v></c>`;
+}
+
+export class SheetWriter {
+  private readonly letters: string[] = [];
+  private xml: string;
+  private rowCount = 0;
+
+  constructor(
+    private readonly part: ZipDeflate,
+    columns: readonly ColumnLayout[],
+  ) {
+    this.xml = sheetStart(columns);
+    this.addRow(
+      columns.map(column => column.heading),
+      { isBold: true },
+    );
+  }
+
+  addRow(values: readonly Value[], { isBold = false } = {}): void {
+    requireRoom(this.rowCount);
+    const row = ++this.rowCount;
+    let cells = '';
+    values.forEach((value, column) => {
+      cells += cellXml((this.letters[column] ??= columnLetters(column)) + row, value, isBold);
+    });
+    this.xml += `<row r="${row}">${cells}</row>`;
+    if (this.xml.length > FLUSH_AT) {
+      this.part.push(Buffer.from(this.xml));
+      this.xml = '';
+    }
+  }
+
+  end(): void {
+    this.part.push(Buffer.from(this.xml + sheetEnd()), true);
+  }
+}
+
+export class WorkbookWriter {
+  private readonly chunks: Uint8Array[] = [];
+  private readonly zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    this.chunks.push(chunk);
+  });
+
+  /** The tabs stand in this order, whatever order the sheets are written in. */
+  constructor(private readonly sheetNames: readonly string[]) {
+    for (const [path, xml] of Object.entries(packageParts(sheetNames))) {
+      this.addPart(path).push(Buffer.from(xml), true);
+    }
+  }
+
+  sheet(name: string, columns: readonly ColumnLayout[]): SheetWriter {
+    return new SheetWriter(
+      this.addPart(`xl/worksheets/sheet${this.sheetNames.indexOf(name) + 1}.xml`),
+      columns,
+    );
+  }
+
+  finish(): Buffer {
+    this.zip.end();
+    return Buffer.concat(this.chunks);
+  }
+
+  private addPart(path: string): ZipDeflate {
+    const part = new ZipDeflate(path, { level: 2 });
+    this.zip.add(part);
+    return part;
+  }
+}
