@@ -1,4 +1,5 @@
 import type { Instant } from '../../src/lib/domain/calendar';
+import type { Standing } from '../../src/lib/domain/routes/route';
 
 /** Who is asking, as their token says. Every query of company data takes one. */
 export interface Scope {
@@ -10,4 +11,13 @@ export interface Scope {
   userSince: Instant;
   /** Null for the administrator, who sees the whole company. */
   agentKey: number | null;
+}
+
+/** The holder of a token. */
+export interface Caller {
+  userKey: number;
+  tokenDigest: string;
+  standing: Standing;
+  /** Null for an administrator who has registered no company. */
+  scope: Scope | null;
 }

@@ -1,18 +1,43 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ROUTES, type RouteName, type Routes } from '../lib/domain/routes';
+import {
+  methodAndPath,
+  type BodyOf,
+  type QueryOf,
+  type Route,
+  type ValueOf,
+} from '../lib/domain/routes/route';
 import type { ErrorBody } from '../lib/domain/types/http';
 import { ApiError, type Failure } from './failure';
 
 const TIMEOUT_MS = 15_000;
-/** For work that grows with the company: bill runs, import and export. */
-export const LONG_TIMEOUT_MS = 10 * 60_000;
+const SLOW_TIMEOUT_MS = 10 * 60_000;
 
-export interface Call extends AxiosRequestConfig {
-  url: string;
-  /** Tells our server's answer from anything else that says 200. */
-  accepts(response: AxiosResponse): boolean;
+/** What a call must say, as its route declares it. */
+export type Input<Name extends RouteName> = (Name extends `${string}:id${string}`
+  ? { id: string }
+  : unknown) &
+  (Routes[Name] extends { body: 'upload' } ? { body: FormData } : unknown) &
+  (Routes[Name] extends { body: object } ? { body: BodyOf<Routes[Name]> } : unknown) & {
+    query?: QueryOf<Routes[Name]>;
+  };
+
+export type Output<Name extends RouteName> = Routes[Name]['answer']['kind'] extends 'workbook'
+  ? Blob
+  : ValueOf<Routes[Name]>;
+
+export interface CallOptions extends Pick<AxiosRequestConfig, 'baseURL' | 'onUploadProgress'> {
+  headers?: Record<string, string>;
+  /** The `id` that the answer must carry. */
+  expectedId?: string;
 }
 
-export type Client = <T>(call: Call) => Promise<T>;
+export type Client = <Name extends RouteName>(
+  name: Name,
+  input: Input<Name> & CallOptions,
+) => Promise<Output<Name>>;
+
+type AnyInput = CallOptions & { id?: string; query?: object; body?: object };
 
 export interface ClientOptions {
   address(): string;
@@ -22,11 +47,39 @@ export interface ClientOptions {
   onOutcome?(failure: Failure | null): void;
 }
 
-export function having(key: string): Call['accepts'] {
-  return ({ data }) => typeof data === 'object' && data !== null && key in data;
+function requestFor(
+  name: RouteName,
+  { id = '', query, body, headers, baseURL, onUploadProgress }: AnyInput,
+): AxiosRequestConfig {
+  const route: Route = ROUTES[name];
+  const [method, path] = methodAndPath(name);
+  return {
+    method,
+    baseURL,
+    url: path.replace(':id', id),
+    params: query,
+    data: body ?? (method === 'POST' ? {} : undefined),
+    headers:
+      route.body === 'upload' ? { ...headers, 'Content-Type': 'multipart/form-data' } : headers,
+    responseType: route.answer.kind === 'workbook' ? 'blob' : undefined,
+    timeout: route.slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS,
+    onUploadProgress,
+  };
 }
 
-export const noContent: Call['accepts'] = ({ status }) => status === 204;
+/** Tells our server's answer from anything else that says 200. */
+function isAnswer(
+  { answer }: Route,
+  { status, headers, data }: AxiosResponse,
+  expectedId?: string,
+): boolean {
+  if (answer.kind === 'workbook') {
+    return status === 200 && String(headers['content-type']).includes('spreadsheetml');
+  }
+  return answer.proof
+    ? status < 300 && data?.[answer.proof] !== undefined && data.id === (expectedId ?? data.id)
+    : status === 204;
+}
 
 function failureIn({ status, data }: AxiosResponse): Failure {
   const isOurs = typeof data?.code === 'string' && typeof data?.message === 'string';
@@ -45,7 +98,7 @@ async function withErrorBody(response: AxiosResponse): Promise<AxiosResponse> {
 }
 
 export function createClient({ address, token, signal, onOutcome }: ClientOptions): Client {
-  const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null, signal });
+  const http = axios.create({ validateStatus: null, signal });
   http.interceptors.request.use(config => {
     config.baseURL ??= address();
     if (token) {
@@ -55,9 +108,9 @@ export function createClient({ address, token, signal, onOutcome }: ClientOption
   });
   http.interceptors.response.use(withErrorBody);
 
-  return async <T>({ accepts, ...request }: Call): Promise<T> => {
-    const response = await http.request(request).catch(() => null);
-    const succeeded = response !== null && response.status < 300 && accepts(response);
+  return async (name, input) => {
+    const response = await http.request(requestFor(name, input as AnyInput)).catch(() => null);
+    const succeeded = response !== null && isAnswer(ROUTES[name], response, input.expectedId);
     const failure: Failure = response ? failureIn(response) : { kind: 'unreachable' };
     if (!signal?.aborted) {
       onOutcome?.(succeeded ? null : failure);
@@ -65,6 +118,6 @@ export function createClient({ address, token, signal, onOutcome }: ClientOption
     if (!succeeded) {
       throw new ApiError(failure);
     }
-    return response.data as T;
+    return response.data;
   };
 }

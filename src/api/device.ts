@@ -2,16 +2,21 @@ import { createStore } from 'zustand/vanilla';
 import { host } from '../lib/device/host';
 import { isInBackground, watchForeground, watchNetwork } from '../lib/device/network';
 import { joinTabs } from '../lib/device/tabs';
+import { createQueue } from '../lib/domain/queue';
+import type { RouteName, Routes } from '../lib/domain/routes';
+import type { BodyOf } from '../lib/domain/routes/route';
 import type { DisabledSignIn } from '../lib/domain/types/accounts';
-import { createQueue } from '../lib/queue';
 import { keysUnder, type Stores } from '../lib/storage';
-import * as accounts from './accounts';
-import { createClient } from './client';
+import { createClient, type Input } from './client';
 import { refusalOf, type Failure } from './failure';
 import { NO_SETTINGS, readSettings, writeSettings, type Session, type Settings } from './settings';
 import { Workspace } from './sync/workspace';
 
 const REFRESH_EVERY_MS = 60_000;
+
+export type SignInRoute =
+  `POST /auth/${'admin/login' | 'admin/verify' | 'admin/reset' | 'agent/login'}`;
+export type Credentials<Name extends RouteName> = BodyOf<Routes[Name]>;
 
 export interface DeviceState extends Settings {
   phase: 'loading' | 'ready' | 'unreadable';
@@ -74,15 +79,15 @@ export class Device {
   }
 
   async chooseServer(serverAddress: string): Promise<void> {
-    await accounts.checkServer(this.guest, serverAddress);
+    await this.guest('GET /health', { baseURL: serverAddress });
     await this.remember({ serverAddress });
     this.watchNetwork();
   }
 
-  async signIn(route: accounts.SignInRoute, credentials: object): Promise<void> {
-    const session = await accounts
-      .signIn(this.guest, route, credentials)
-      .catch(thrown => this.disabledSession(thrown));
+  async signIn<Name extends SignInRoute>(route: Name, body: Credentials<Name>): Promise<void> {
+    const session = await this.guest<SignInRoute>(route, { body } as Input<SignInRoute>).catch(
+      thrown => this.disabledSession(thrown),
+    );
     await this.inTurn(async () => {
       await this.open(session);
       await this.remember({
@@ -105,7 +110,9 @@ export class Device {
   signOut(): Promise<void> {
     const token = this.state.getState().session?.token;
     // Nobody waits for this: offline, the token is forgotten here and expires on the server.
-    accounts.signOut(createClient({ address: () => this.address, token })).catch(() => undefined);
+    createClient({ address: () => this.address, token })('POST /auth/logout', {}).catch(
+      () => undefined,
+    );
     return this.endSession(token, false);
   }
 

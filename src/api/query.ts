@@ -1,39 +1,47 @@
 import { MAX_PAGE } from '../lib/domain/limits';
+import type { RouteName } from '../lib/domain/routes';
 import type { Page } from '../lib/domain/types/http';
-import { having, type Client } from './client';
+import type { Client, Input, Output } from './client';
 
 /** A read that the phone keeps for offline use. */
 export interface Query<T> {
   key: string;
-  /** Set where the answer sums payments, so that it cannot show which of them it holds. */
-  sums?: boolean;
   fetch(client: Client): Promise<T>;
 }
 
 export type PagedQuery<T> = (cursor?: string) => Query<Page<T>>;
 
-export function getQuery<T>(
-  url: string,
-  provingKey: keyof T & string,
-  params: object = {},
-): Query<T> {
-  return {
-    key: url + JSON.stringify(params),
-    fetch: client => client<T>({ url, params, accepts: having(provingKey) }),
-  };
+type ReadName = Extract<RouteName, `GET ${string}`>;
+type ItemOf<Name extends ReadName> = Output<Name> extends Page<infer Item> ? Item : never;
+
+export function getQuery<Name extends ReadName>(
+  name: Name,
+  input: Input<Name>,
+): Query<Output<Name>> {
+  return { key: name + JSON.stringify(input), fetch: client => client(name, input) };
 }
 
-export function pagedQuery<T>(url: string, params: object = {}): PagedQuery<T> {
-  return cursor => getQuery<Page<T>>(url, 'items', { ...params, cursor });
+function withParameters<Name extends ReadName>(input: Input<Name>, more: object): Input<Name> {
+  return { ...input, query: { ...(input.query as object), ...more } } as Input<Name>;
+}
+
+export function pagedQuery<Name extends ReadName>(
+  name: Name,
+  input: Input<Name>,
+): PagedQuery<ItemOf<Name>> {
+  return cursor => getQuery(name, withParameters(input, { cursor })) as Query<Page<ItemOf<Name>>>;
 }
 
 /** Every page of a list that stays short. */
-export function wholeListQuery<T>(url: string, params: object = {}): Query<T[]> {
-  const page = pagedQuery<T>(url, { ...params, limit: MAX_PAGE });
+export function wholeListQuery<Name extends ReadName>(
+  name: Name,
+  input: Input<Name>,
+): Query<ItemOf<Name>[]> {
+  const page = pagedQuery(name, withParameters(input, { limit: MAX_PAGE }));
   return {
     key: `all:${page().key}`,
     async fetch(client) {
-      const items: T[] = [];
+      const items: ItemOf<Name>[] = [];
       let cursor: string | undefined;
       do {
         const answer = await page(cursor).fetch(client);

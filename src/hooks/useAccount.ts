@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { changePassword, requestCode, type SignInRoute } from '../api/accounts';
-import { registerCompany } from '../api/company';
+import type { Input } from '../api/client';
+import type { Credentials, Device } from '../api/device';
 import { failureOf, refusalOf } from '../api/failure';
-import type { CompanyInput } from '../lib/domain/schemas';
+import type { CompanyInput } from '../lib/domain/routes/company';
 import type { CodeDelivery } from '../lib/domain/types/accounts';
 import { ask } from '../lib/questions';
 import { showToast } from '../lib/toast';
@@ -12,12 +12,12 @@ import { useOutboxCounts } from './useOutbox';
 import { useWorkspace } from './WorkspaceProvider';
 
 export type Delivery = CodeDelivery['delivery'];
-type CodeRoute = 'signup' | 'forgot';
+type CodeRoute = `POST /auth/admin/${'signup' | 'forgot'}`;
 
 export interface GuestCalls {
-  signIn(route: SignInRoute, credentials: object): Promise<void>;
-  requestCode(route: CodeRoute, body: object): Promise<Delivery>;
-  resendCode(route: CodeRoute, body: object): void;
+  signIn: Device['signIn'];
+  requestCode<Name extends CodeRoute>(route: Name, body: Credentials<Name>): Promise<Delivery>;
+  resendCode<Name extends CodeRoute>(route: Name, body: Credentials<Name>): void;
   /** The error code of a refused call, for a form that answers it with another step. */
   codeOf(thrown: unknown): string | undefined;
 }
@@ -27,7 +27,8 @@ export function useGuestCalls(): GuestCalls {
   const device = useDevice();
   const calls: GuestCalls = {
     signIn: (route, credentials) => device.signIn(route, credentials),
-    requestCode: async (route, body) => (await requestCode(device.guest, route, body)).delivery,
+    requestCode: async (route, body) =>
+      (await device.guest<CodeRoute>(route, { body } as Input<CodeRoute>)).delivery,
     resendCode: (route, body) =>
       calls.requestCode(route, body).then(
         () => showToast({ message: t('account.codeResent') }),
@@ -39,15 +40,20 @@ export function useGuestCalls(): GuestCalls {
 }
 
 export function useAccountCalls(): {
-  changePassword(body: object): Promise<void>;
+  changePassword(body: Credentials<'POST /auth/password'>): Promise<void>;
   registerCompany(input: CompanyInput): Promise<void>;
 } {
   const device = useDevice();
   const { client } = useWorkspace();
   return {
-    changePassword: body => changePassword(client, body),
-    registerCompany: async input => {
-      const company = await registerCompany(client, input);
+    changePassword: body => client('POST /auth/password', { body }),
+    registerCompany: async body => {
+      const company = await client('POST /company', { body }).catch(thrown =>
+        // An earlier try was saved, and its answer lost.
+        refusalOf(thrown)?.code === 'CONFLICT'
+          ? client('GET /company', {})
+          : Promise.reject(thrown),
+      );
       await device.updateSession({ company_id: company.id, company_code: company.code });
     },
   };

@@ -1,5 +1,5 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { cancelRun, generateBills, previewQuery, recentRunsQuery } from '../api/bills';
+import { getQuery } from '../api/query';
 import type { Period } from '../lib/domain/calendar';
 import type { BillPreview, BillRun, BillRunResult } from '../lib/domain/types/ledger';
 import type { Loaded } from '../lib/loading';
@@ -7,7 +7,7 @@ import { useOnlineCall } from './useOnlineCall';
 import { asRead, useRead } from './useRead';
 
 export function useBillPreview(period: Period): Loaded<BillPreview> & { fresh: boolean } {
-  const query = previewQuery(period);
+  const query = getQuery('GET /bills/preview', { query: { period } });
   const preview = useRead(query, asRead);
   const isBeingRead = useIsFetching({ queryKey: [query.key] }) > 0;
   return { ...preview, fresh: !preview.failed && !isBeingRead };
@@ -21,12 +21,14 @@ export interface BillRuns {
 }
 
 export function useBillRuns(): BillRuns {
-  const { data } = useRead(recentRunsQuery, asRead);
+  const { data } = useRead(getQuery('GET /bill-runs', { query: { limit: '6' } }), asRead);
   const { busy, call } = useOnlineCall({ rereads: true });
   return {
     recent: data?.items ?? [],
     busy,
-    generate: (period, onDone) => call(client => generateBills(client, period), onDone),
-    cancel: (run, reason) => call(client => cancelRun(client, run.id, reason)),
+    generate: (period, onDone) =>
+      call(client => client('POST /bills/generate', { body: { period } }), onDone),
+    cancel: (run, reason) =>
+      call(client => client('POST /bill-runs/:id/cancel', { id: run.id, body: { reason } })),
   };
 }

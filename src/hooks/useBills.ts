@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { billsQuery, type BillFilter } from '../api/bills';
+import type { Input } from '../api/client';
+import { pagedQuery, type PagedQuery } from '../api/query';
 import { changesSince, isAnswered, type Change, type Marked } from '../api/sync/changes';
 import { withBillChanges } from '../api/sync/overlay/bills';
 import { customerMatcher } from '../lib/customerFilter';
@@ -11,6 +12,12 @@ import { useBook } from './useCustomers';
 import { usePages, type PagedRead } from './useRead';
 import { useSummary } from './useSummary';
 import { useSyncState } from './WorkspaceProvider';
+
+type BillFilter = Input<'GET /bills'>['query'] & { period: Period };
+
+function billsQuery(query: BillFilter): PagedQuery<Bill> {
+  return pagedQuery('GET /bills', { query });
+}
 
 function everyChange(): boolean {
   return true;

@@ -1,14 +1,9 @@
 import { useCallback, useState } from 'react';
-import {
-  collectionsQuery,
-  handoversQuery,
-  receiveCash,
-  voidHandover,
-  type DayCollections,
-} from '../api/cash';
+import { pagedQuery, wholeListQuery, type Query } from '../api/query';
 import type { Change } from '../api/sync/changes';
-import { withCollectionChanges } from '../api/sync/overlay/figures';
-import { handoverSchema } from '../lib/domain/schemas';
+import { withCollectionChanges, type DayCollections } from '../api/sync/overlay/figures';
+import type { Day } from '../lib/domain/calendar';
+import { handoverSchema } from '../lib/domain/routes/cash';
 import type { Collection, Handover } from '../lib/domain/types/cash';
 import type { FormControl } from '../lib/formControl';
 import { newId } from '../lib/ids';
@@ -19,6 +14,12 @@ import { useCompany, useToday } from './useCompany';
 import { useOnlineCall } from './useOnlineCall';
 import { asRead, usePagedRead, useRead } from './useRead';
 import { useSession, useWorkspace } from './WorkspaceProvider';
+
+/** Kept under one key whatever the day, so that cash held is still known offline tomorrow. */
+function collectionsQuery(date: Day): Query<DayCollections> {
+  const rows = wholeListQuery('GET /collections', { query: { date } });
+  return { key: 'collections', fetch: async client => ({ date, rows: await rows.fetch(client) }) };
+}
 
 /** Today's takings and the cash held, for each collector that the user may see. */
 export function useCollections(): LoadedList<Collection> {
@@ -38,8 +39,12 @@ export function useHandovers(
 ): LoadedList<Handover> & { voidOne(id: string, reason: string): void } {
   const { call } = useOnlineCall({ rereads: true });
   return {
-    ...usePagedRead<Handover, Handover>(handoversQuery(agentId), asRead),
-    voidOne: (id, reason) => call(client => voidHandover(client, id, reason)),
+    ...usePagedRead<Handover, Handover>(
+      pagedQuery('GET /handovers', { query: { agent_id: agentId } }),
+      asRead,
+    ),
+    voidOne: (id, reason) =>
+      call(client => client('POST /handovers/:id/void', { id, body: { reason } })),
   };
 }
 
@@ -55,7 +60,7 @@ export function useHandoverForm(
     initialValues: { amount: '', note: '' },
     schema: handoverSchema,
     toBody: ({ amount, note }) => ({ id, agent_id: agentId, amount: typedAmount(amount), note }),
-    send: async body => setRecorded(await receiveCash(workspace.client, body)),
+    send: async body => setRecorded(await workspace.client('POST /handovers', { body })),
     onDone: () => {
       workspace.reread();
       onDone(recorded as Handover);

@@ -6,11 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { companyQuery } from '../api/company';
+import { companyQuery } from '../api/setUp';
 import type { Change, Marked } from '../api/sync/changes';
 import { withRecordChanges } from '../api/sync/overlay/records';
 import { dayIn, type Day } from '../lib/domain/calendar';
-import type { Company } from '../lib/domain/types/records';
+import type { Company } from '../lib/domain/types/company';
 import { TimeZoneContext } from '../lib/format';
 import type { Loaded } from '../lib/loading';
 import { useRead } from './useRead';

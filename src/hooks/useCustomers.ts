@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { customersQuery, historyQuery, revealPortalPassword } from '../api/customers';
+import { pagedQuery } from '../api/query';
 import type { Book } from '../api/sync/book';
 import type { Change } from '../api/sync/changes';
 import type { CustomerRow } from '../api/sync/overlay/customers';
 import { withHistoryChanges, type HistoryRow } from '../api/sync/overlay/history';
 import { customerMatcher, prepareSearch } from '../lib/customerFilter';
+import type { Customer, CustomerFilter } from '../lib/domain/types/customers';
 import type { HistoryEntry } from '../lib/domain/types/ledger';
-import type { Customer, CustomerFilter } from '../lib/domain/types/records';
 import type { Loaded, LoadedList } from '../lib/loading';
 import { useOnlineCall } from './useOnlineCall';
 import { usePagedRead, usePages, useRefresh } from './useRead';
@@ -30,7 +30,7 @@ export function useBook(): Book {
 /** The server's list, for a phone that does not hold every customer. Its rows join the book. */
 function useListedCustomers(filter: CustomerFilter, book: Book): LoadedList<CustomerRow> {
   const { round } = useWorkspace();
-  const { pages, ...list } = usePages(customersQuery(filter), !book.whole);
+  const { pages, ...list } = usePages(pagedQuery('GET /customers', { query: filter }), !book.whole);
   useEffect(() => {
     if (!book.whole) {
       pages?.forEach(page => round.keep(page.data.items, page));
@@ -87,7 +87,7 @@ export function useHistory({ id, balance }: Customer): LoadedList<HistoryRow> {
       withHistoryChanges(rows, changes, { id, balance }, { name, agentId }),
     [id, balance, name, agentId],
   );
-  return usePagedRead(historyQuery(id), overlay, NO_HISTORY);
+  return usePagedRead(pagedQuery('GET /customers/:id/history', { id }), overlay, NO_HISTORY);
 }
 
 /** The password is fetched for each reveal and lives only in this screen. */
@@ -98,7 +98,10 @@ export function usePortalPassword(id: string): { password: string | null; toggle
     password,
     toggle: () =>
       password === null
-        ? call(client => revealPortalPassword(client, id), setPassword)
+        ? call(
+            client => client('GET /customers/:id/portal-password', { id }),
+            answer => setPassword(answer.portal_password),
+          )
         : setPassword(null),
   };
 }

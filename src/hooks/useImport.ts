@@ -2,7 +2,6 @@ import i18next from 'i18next';
 import { useRef, useState } from 'react';
 import { failureOf } from '../api/failure';
 import { failureText, refusalText } from '../api/failureText';
-import { fetchProblemRows, importCustomers } from '../api/spreadsheets';
 import { pickFile, type PickedFile } from '../lib/device/files';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../lib/domain/importProblems';
 import type { ImportAnswer, ImportOptions, ImportQuestion } from '../lib/domain/types/imports';
@@ -36,6 +35,13 @@ export interface Importer {
 }
 
 const COLUMN_QUESTIONS: ImportQuestion[] = ['sheet', 'columns'];
+
+function uploadOf(file: PickedFile, options: ImportOptions): FormData {
+  const form = new FormData();
+  form.append('options', JSON.stringify(options));
+  form.append('file', file.part as Blob);
+  return form;
+}
 
 function stepAfter(answer: ImportAnswer, options: ImportOptions): ImportStep {
   if (options.commit) {
@@ -72,7 +78,10 @@ export function useImport(): Importer {
     try {
       // The file may name an agent, area or package that still waits in the outbox.
       await workspace.sender.wake();
-      const answer = await importCustomers(workspace.client, file, options, setProgress);
+      const answer = await workspace.client('POST /customers/import', {
+        body: uploadOf(file, options),
+        onUploadProgress: sent => setProgress(sent.progress ?? 0),
+      });
       const open = answer.questions.filter(question => !COLUMN_QUESTIONS.includes(question));
       if (
         !step &&
@@ -142,7 +151,9 @@ export function useImport(): Importer {
       job &&
       download.call(
         saving('rows-to-fix.xlsx', client =>
-          fetchProblemRows(client, job.file, { ...job.options, commit: false }),
+          client('POST /customers/import/problems', {
+            body: uploadOf(job.file, { ...job.options, commit: false }),
+          }),
         ),
       ),
   };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { countryOf } from '../lib/country';
 import { sendSms, sendWhatsApp, shareText } from '../lib/device/sharing';
-import type { Customer } from '../lib/domain/types/records';
+import type { Customer } from '../lib/domain/types/customers';
 import { useFormat } from '../lib/format';
 import {
   receiptText,

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { dayPaymentsQuery, receiptsQuery } from '../api/payments';
+import { pagedQuery, wholeListQuery } from '../api/query';
 import type { Change } from '../api/sync/changes';
 import { withPaymentChanges, type PaymentRow } from '../api/sync/overlay/payments';
 import { dayIn, type Day } from '../lib/domain/calendar';
@@ -35,7 +35,9 @@ export function useDayPayments(day: Day, agentId: string | null): LoadedList<Pay
   // Only the user's own today is known without a read: it is what this device has saved.
   const isOwnToday = useToday() === day && ownAgentId === agentId;
   return useRead(
-    dayPaymentsQuery(day, agentId),
+    wholeListQuery('GET /payments', {
+      query: agentId ? { date: day, agent_id: agentId } : { date: day, office: 'true' },
+    }),
     usePaymentOverlay(belongs),
     isOwnToday ? NO_PAYMENTS : undefined,
   );
@@ -46,5 +48,9 @@ export function useReceipts(q: string): LoadedList<PaymentRow> {
     (row: PaymentRow) => fold(`${row.receipt_number} ${row.customer_name}`).includes(fold(q)),
     [q],
   );
-  return usePagedRead(receiptsQuery(q), usePaymentOverlay(belongs), NO_PAYMENTS);
+  return usePagedRead(
+    pagedQuery('GET /payments', { query: { q: q || undefined } }),
+    usePaymentOverlay(belongs),
+    NO_PAYMENTS,
+  );
 }

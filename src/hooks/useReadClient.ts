@@ -1,12 +1,9 @@
 // When the screens' reads go to the server. The workspace keeps what they bring.
 import { QueryClient, type Query as Read } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { agentsQuery } from '../api/agents';
-import { areasQuery } from '../api/areas';
-import { companyQuery } from '../api/company';
-import { packagesQuery } from '../api/packages';
 import type { Query } from '../api/query';
 import type { Session } from '../api/settings';
+import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../api/setUp';
 import { latestSerial } from '../api/sync/state';
 import type { Workspace } from '../api/sync/workspace';
 import { isPayment } from '../api/sync/writes';

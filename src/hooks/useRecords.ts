@@ -1,8 +1,6 @@
 import { useCallback, useMemo } from 'react';
-import { agentsQuery, setAgentPassword, signOutAgent } from '../api/agents';
-import { areasQuery } from '../api/areas';
-import { packagesQuery } from '../api/packages';
 import type { Query } from '../api/query';
+import { agentsQuery, areasQuery, packagesQuery } from '../api/setUp';
 import type { Change, Marked } from '../api/sync/changes';
 import { withRecordChanges, type Records } from '../api/sync/overlay/records';
 import type { Agent, Area, Package } from '../lib/domain/types/records';
@@ -56,7 +54,7 @@ export function useAgentAccess(id: string): {
   const { call } = useOnlineCall();
   return {
     setPassword: (password, onDone) =>
-      call(client => setAgentPassword(client, id, password), onDone),
-    signOutPhones: onDone => call(client => signOutAgent(client, id), onDone),
+      call(client => client('PATCH /agents/:id', { id, body: { password } }), onDone),
+    signOutPhones: onDone => call(client => client('POST /agents/:id/sign-out', { id }), onDone),
   };
 }

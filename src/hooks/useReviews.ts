@@ -1,12 +1,15 @@
 import { refusalText } from '../api/failureText';
-import { acceptReview, rejectReview, reviewsQuery } from '../api/reviews';
+import { pagedQuery } from '../api/query';
 import type { PaymentReview, ReviewState } from '../lib/domain/types/cash';
 import type { LoadedList } from '../lib/loading';
 import { useOnlineCall } from './useOnlineCall';
 import { asRead, usePagedRead } from './useRead';
 
 export function useReviews(state: ReviewState): LoadedList<PaymentReview> {
-  return usePagedRead<PaymentReview, PaymentReview>(reviewsQuery(state), asRead);
+  return usePagedRead<PaymentReview, PaymentReview>(
+    pagedQuery('GET /payment-reviews', { query: { state } }),
+    asRead,
+  );
 }
 
 export function useReviewDecisions(): {
@@ -17,8 +20,9 @@ export function useReviewDecisions(): {
   const { busy, call } = useOnlineCall({ rereads: true });
   return {
     busy,
-    accept: id => call(client => acceptReview(client, id)),
-    reject: (id, reason) => call(client => rejectReview(client, id, reason)),
+    accept: id => call(client => client('POST /payment-reviews/:id/accept', { id })),
+    reject: (id, reason) =>
+      call(client => client('POST /payment-reviews/:id/reject', { id, body: { reason } })),
   };
 }
 

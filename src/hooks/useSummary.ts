@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { summaryQuery } from '../api/bills';
+import { getQuery } from '../api/query';
 import type { Change } from '../api/sync/changes';
 import { withSummaryChanges } from '../api/sync/overlay/figures';
 import type { Period } from '../lib/domain/calendar';
@@ -26,17 +26,14 @@ export function useSummary(period: Period): Loaded<Summary> {
   const book = useBook();
   const { agent_id: agentId } = useSession();
   const timeZone = useCompany().time_zone;
+  const query = getQuery('GET /summary', { query: { period } });
   const overlay = useCallback(
     (summary: Summary, changes: readonly Change[]) =>
       withSummaryChanges(summary, changes, { period, book, agentId, timeZone }),
     [period, book, agentId, timeZone],
   );
-  const summary = useRead(
-    summaryQuery(period),
-    overlay,
-    agentId && book.whole ? NEW_MONTH : undefined,
-  );
-  const read = workspace.cache.get(summaryQuery(period));
+  const summary = useRead(query, overlay, agentId && book.whole ? NEW_MONTH : undefined);
+  const read = workspace.cache.get(query);
   useEffect(() => read && workspace.checkRound(read.data), [workspace, read]);
   return summary;
 }

@@ -1,6 +1,5 @@
 import type { Client } from '../api/client';
 import { ApiError } from '../api/failure';
-import { fetchExport, fetchTemplate } from '../api/spreadsheets';
 import { saveFile } from '../lib/device/files';
 import type { Day } from '../lib/domain/calendar';
 import { useOnlineCall } from './useOnlineCall';
@@ -26,8 +25,15 @@ export function useWorkbooks(): {
   const { busy, call } = useOnlineCall();
   return {
     busy,
-    saveTemplate: () => call(saving('customers-template.xlsx', fetchTemplate)),
+    saveTemplate: () =>
+      call(
+        saving('customers-template.xlsx', client => client('GET /customers/import/template', {})),
+      ),
     saveExport: (from, to) =>
-      call(saving(`books-${from}-to-${to}.xlsx`, client => fetchExport(client, { from, to }))),
+      call(
+        saving(`books-${from}-to-${to}.xlsx`, client =>
+          client('GET /export', { query: { from, to } }),
+        ),
+      ),
   };
 }

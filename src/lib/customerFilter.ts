@@ -1,6 +1,6 @@
 import { isAboveZero } from './domain/money';
 import { searchTerms, searchText } from './domain/search';
-import type { Customer, CustomerFilter } from './domain/types/records';
+import type { Customer, CustomerFilter } from './domain/types/customers';
 
 const searchTexts = new WeakMap<Customer, string>();
 

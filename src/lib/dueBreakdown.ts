@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { hundredths, subtract, sum, toMoney } from './domain/money';
-import type { Customer } from './domain/types/records';
+import type { Customer } from './domain/types/customers';
 import type { Format } from './format';
 
 /** "Bill 350.00 + earlier 200.00 − paid 100.00 = 450.00", or null where there is nothing to add up. */

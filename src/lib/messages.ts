@@ -4,8 +4,9 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/
 import type { Instant } from './domain/calendar';
 import { receiptNumber } from './domain/ledger';
 import { negate, toMoney, type Amount } from './domain/money';
+import type { Company } from './domain/types/company';
+import type { Customer } from './domain/types/customers';
 import type { PaymentMethod } from './domain/types/ledger';
-import type { Company, Customer } from './domain/types/records';
 import type { Format } from './format';
 
 export interface Receipt {

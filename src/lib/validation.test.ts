@@ -1,4 +1,4 @@
-import { packageSchema } from './domain/schemas';
+import { packageSchema } from './domain/routes/packages';
 import './i18n';
 import { problemsIn, typedAmount, typedCount } from './validation';
 

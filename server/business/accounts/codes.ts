@@ -71,6 +71,7 @@ export async function signUp(
       .insertInto('users')
       .values({
         id: randomUUID(),
+        role: 'admin',
         name: email,
         email,
         verified: 0,

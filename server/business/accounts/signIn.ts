@@ -2,11 +2,12 @@ import { uniqueKey } from '../../../src/lib/domain/search';
 import type { DisabledSignIn, SignIn } from '../../../src/lib/domain/types/accounts';
 import type { Db } from '../../plumbing/db/database';
 import { invalid, HttpError } from '../../plumbing/httpError';
+import type { Caller } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { optionalText } from '../records/storedText';
 import { hashPassword, passwordMatches } from './passwords';
 import { countAttempt, forgiveAttempt, signInLimits, type Limit } from './rateLimits';
-import { issueToken, replacePassword, type Caller } from './tokens';
+import { issueToken, replacePassword } from './tokens';
 
 interface Account {
   key: number;

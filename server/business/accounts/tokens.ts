@@ -1,23 +1,16 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Instant } from '../../../src/lib/domain/calendar';
+import type { Standing } from '../../../src/lib/domain/routes/route';
 import type { Role, SignIn } from '../../../src/lib/domain/types/accounts';
 import type { Db } from '../../plumbing/db/database';
+import { pruneWrites } from '../../plumbing/db/heldWrites';
 import { prepared } from '../../plumbing/db/prepared';
-import type { Scope } from '../../plumbing/scope';
+import type { Caller } from '../../plumbing/scope';
 import { later, type Services } from '../../plumbing/services';
 
 const MAX_IDLE_MS = 90 * 24 * 3600_000;
 // Noting every request would cost a sync to disk for each.
 const SEEN_PRECISION_MS = 60_000;
-
-export interface Caller {
-  userKey: number;
-  tokenDigest: string;
-  role: Role;
-  active: boolean;
-  /** Null for an administrator who has registered no company. */
-  scope: Scope | null;
-}
 
 export function digestOf(text: string): string {
   return createHash('sha256').update(text).digest('hex');
@@ -46,13 +39,14 @@ export async function issueToken(tx: Db, userKey: number, now: Instant): Promise
     .select([
       'u.id as user_id',
       'u.name',
+      'u.role',
       'c.id as company_id',
       'c.code as company_code',
       'a.id as agent_id',
     ])
     .where('u.key', '=', userKey)
     .executeTakeFirstOrThrow();
-  return { token, role: user.agent_id ? 'agent' : 'admin', ...user };
+  return { token, ...user };
 }
 
 export async function endToken(tx: Db, caller: Caller): Promise<void> {
@@ -87,6 +81,7 @@ function noteUse({ database, log }: Services, caller: Caller, now: Instant): voi
   database
     .write(async tx => {
       await markSeen(tx, caller.userKey, now);
+      await pruneWrites(tx, caller.userKey, later(now, -MAX_IDLE_MS));
       await tx
         .updateTable('tokens')
         .set({ used_at: now })
@@ -106,15 +101,26 @@ const holderOf = prepared((db, { digest }: { digest: string }) =>
       't.used_at',
       'u.key',
       'u.name',
+      'u.role',
       'u.created_at',
       'u.company_key',
       'c.id as company_id',
       'c.time_zone',
-      'a.key as agent_key',
       'a.active',
     ])
     .where('t.digest', '=', digest),
 );
+
+function standingOf(user: {
+  role: Role;
+  company_key: number | null;
+  active: number | null;
+}): Standing {
+  if (user.role === 'admin') {
+    return user.company_key === null ? 'newAdministrator' : 'administrator';
+  }
+  return user.active ? 'agent' : 'formerAgent';
+}
 
 export async function authenticate(services: Services, token: string): Promise<Caller | undefined> {
   const tokenDigest = digestOf(token);
@@ -129,13 +135,12 @@ export async function authenticate(services: Services, token: string): Promise<C
     userKey: row.key,
     userName: row.name,
     userSince: row.created_at,
-    agentKey: row.agent_key,
+    agentKey: row.role === 'admin' ? null : row.key,
   };
   const caller: Caller = {
     userKey: row.key,
     tokenDigest,
-    role: row.agent_key === null ? 'admin' : 'agent',
-    active: row.active !== 0,
+    standing: standingOf(row),
     scope:
       companyKey && companyId && timeZone ? { companyKey, companyId, timeZone, ...person } : null,
   };

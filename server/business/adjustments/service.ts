@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { SIDE_OF } from '../../../src/lib/domain/ledger';
 import { toAmount, toMoney } from '../../../src/lib/domain/money';
-import type { AdjustmentInput } from '../../../src/lib/domain/schemas';
+import type { AdjustmentInput } from '../../../src/lib/domain/routes/adjustments';
 import type { Adjustment } from '../../../src/lib/domain/types/ledger';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
@@ -11,7 +12,6 @@ import { lockLedger, postEntry, reverseEntry, voidingBy } from '../ledger/entrie
 import { balance, inScope } from '../ledger/scoping';
 
 const NOUN = 'charge or discount';
-const SIDE = { charge: 'debits', discount: 'credits' } as const;
 
 async function findAdjustment(db: Db, scope: Scope, id: string): Promise<Adjustment | undefined> {
   const row = await db
@@ -52,7 +52,7 @@ export function recordAdjustment(
   const amount = toMoney(input.amount);
   const insert = async (tx: Db): Promise<void> => {
     const ledger = referenced(await lockLedger(tx, scope, input.customer_id), 'customer');
-    const seq = await postEntry(tx, ledger, { side: SIDE[kind], amount });
+    const seq = await postEntry(tx, ledger, { side: SIDE_OF[kind], amount });
     await tx
       .insertInto('adjustments')
       .values({
@@ -92,7 +92,7 @@ export function voidAdjustment(
       .returning(['kind', 'amount', 'seq'])
       .executeTakeFirst();
     if (voided) {
-      await reverseEntry(tx, ledger, { ...voided, side: SIDE[voided.kind] });
+      await reverseEntry(tx, ledger, { ...voided, side: SIDE_OF[voided.kind] });
     }
     return found(await findAdjustment(tx, scope, id), NOUN);
   });

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
-import type { AgentInput } from '../../../src/lib/domain/schemas';
+import type { AgentInput } from '../../../src/lib/domain/routes/agents';
 import { fold, uniqueKey } from '../../../src/lib/domain/search';
 import type { Agent } from '../../../src/lib/domain/types/records';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
 import { keyOf } from '../../plumbing/db/expressions';
-import { flag, type Tables } from '../../plumbing/db/tables';
+import type { Tables } from '../../plumbing/db/tables';
+import { flag } from '../../plumbing/db/tables/common';
 import { found, invalid, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
@@ -65,7 +66,14 @@ export async function createAgent(
     const origin = { company_key: scope.companyKey, created_at: clock() };
     const { key } = await tx
       .insertInto('users')
-      .values({ ...origin, id: randomUUID(), name: input.name.trim(), verified: 1, password_hash })
+      .values({
+        ...origin,
+        id: randomUUID(),
+        role: 'agent',
+        name: input.name.trim(),
+        verified: 1,
+        password_hash,
+      })
       .returning('key')
       .executeTakeFirstOrThrow();
     await tx

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Instant } from '../../../src/lib/domain/calendar';
-import type { AreaInput } from '../../../src/lib/domain/schemas';
+import type { AreaInput } from '../../../src/lib/domain/routes/areas';
 import type { Area } from '../../../src/lib/domain/types/records';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';

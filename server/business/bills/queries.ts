@@ -88,6 +88,7 @@ export async function listBills(
       'b.run_key',
       'b.customer_key',
       'b.amount',
+      'b.seq',
       's.last_run_key',
     ])
     .select([
@@ -126,6 +127,8 @@ export async function listBills(
         previous_balance: toAmount(row.previous_balance),
         total_due: toAmount(row.total_due),
         paid_amount: toAmount(standing.paid),
+        credited_since: toAmount(row.since),
+        seq: row.seq,
         remaining: toAmount(standing.remaining),
         state: standing.state,
         carried_forward: standing.state !== 'paid' && row.run_key !== row.last_run_key,

@@ -4,7 +4,7 @@ import { sql, type RawBuilder, type Selectable, type SqlBool, type Updateable } 
 import { add } from '../../../src/lib/domain/money';
 import type { Db } from '../../plumbing/db/database';
 import { rowCount, sumOf } from '../../plumbing/db/expressions';
-import type { BillRunsTable } from '../../plumbing/db/tables';
+import type { BillRunsTable } from '../../plumbing/db/tables/ledger';
 import type { Scope } from '../../plumbing/scope';
 import { inScope } from '../ledger/scoping';
 import { owesFor, unbilledIn } from './eligibility';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { negate, toAmount, toMoney } from '../../../src/lib/domain/money';
-import type { HandoverInput } from '../../../src/lib/domain/schemas';
+import type { HandoverInput } from '../../../src/lib/domain/routes/cash';
 import type { Handover } from '../../../src/lib/domain/types/cash';
 import type { Page } from '../../../src/lib/domain/types/http';
 import { writeRecords } from '../../plumbing/db/companyLock';

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { CompanyInput } from '../../../src/lib/domain/schemas';
-import type { Company } from '../../../src/lib/domain/types/records';
+import type { CompanyInput } from '../../../src/lib/domain/routes/company';
+import type { Company } from '../../../src/lib/domain/types/company';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import type { Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';

@@ -1,14 +1,15 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Period } from '../../../src/lib/domain/calendar';
 import { toAmount, type Money } from '../../../src/lib/domain/money';
+import type { Customer, CustomerFilter } from '../../../src/lib/domain/types/customers';
 import type { Page } from '../../../src/lib/domain/types/http';
-import type { Customer, CustomerFilter } from '../../../src/lib/domain/types/records';
 import type { Db } from '../../plumbing/db/database';
 import { allOf, among, keyOf, matches, sumOf } from '../../plumbing/db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../../plumbing/db/paging';
-import { flag, type Flag } from '../../plumbing/db/tables';
+import { flag, type Flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { previousBalance } from '../ledger/billFigures';
-import { balance, chosen, inScope, isNarrowed } from '../ledger/scoping';
+import { balance, chosen, inScope, isNarrowed, price } from '../ledger/scoping';
 import { isSearch, searchFor } from './search';
 
 // Up to this many customers, sorting them is quicker than looking for them among all the names.
@@ -24,14 +25,24 @@ interface Row
   connected: Flag;
   has_portal_password: Flag;
   bill_amount: Money | null;
+  bill_seq: number | null;
+  bill_period: Period | null;
   previous_balance: Money;
   later_charges: Money;
   later_discounts: Money;
 }
 
 function present(scope: Scope, row: Row): Customer {
-  const { connected, bill_amount, previous_balance, later_charges, later_discounts, ...shown } =
-    row;
+  const {
+    connected,
+    bill_amount,
+    bill_seq,
+    bill_period,
+    previous_balance,
+    later_charges,
+    later_discounts,
+    ...shown
+  } = row;
   return {
     ...shown,
     company_id: scope.companyId,
@@ -41,9 +52,11 @@ function present(scope: Scope, row: Row): Customer {
     old_balance: toAmount(row.old_balance),
     balance: toAmount(row.balance),
     last_bill:
-      bill_amount === null
+      bill_amount === null || bill_seq === null || bill_period === null
         ? null
         : {
+            period: bill_period,
+            seq: bill_seq,
             amount: toAmount(bill_amount),
             previous_balance: toAmount(previous_balance),
             later_charges: toAmount(later_charges),
@@ -64,6 +77,7 @@ export async function loadCustomers(
     .innerJoin('areas', 'areas.key', 's.area_key')
     .innerJoin('agents', 'agents.key', 's.agent_key')
     .innerJoin('packages', 'packages.key', 's.package_key')
+    .leftJoin('bill_runs as r', 'r.key', 's.last_run_key')
     .leftJoin('bills as b', join =>
       join.onRef('b.run_key', '=', 's.last_run_key').onRef('b.customer_key', '=', 's.customer_key'),
     )
@@ -83,7 +97,7 @@ export async function loadCustomers(
       'areas.name as area_name',
       'agents.id as agent_id',
       'packages.id as package_id',
-      'packages.monthly_price',
+      price.as('monthly_price'),
     ])
     .select([
       's.connected',
@@ -92,6 +106,8 @@ export async function loadCustomers(
       's.registration_date',
       's.last_paid_at',
       'b.amount as bill_amount',
+      'b.seq as bill_seq',
+      'r.period as bill_period',
     ])
     .select([
       balance.as('balance'),

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { MAX_PAGE, MAX_ROUND } from '../../../src/lib/domain/limits';
-import type { RoundPage } from '../../../src/lib/domain/types/records';
+import type { RoundPage } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
 import { pageOf, type Order } from '../../plumbing/db/paging';
 import type { Scope } from '../../plumbing/scope';

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import type { Day, Instant, Period } from '../../../src/lib/domain/calendar';
 import { ZERO, type Money } from '../../../src/lib/domain/money';
-import type { CustomerInput } from '../../../src/lib/domain/schemas';
+import type { CustomerInput } from '../../../src/lib/domain/routes/customers';
 import { searchText, uniqueKey } from '../../../src/lib/domain/search';
-import type { CustomerStatus } from '../../../src/lib/domain/types/records';
+import type { CustomerStatus } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
-import { flag, type CustomersTable } from '../../plumbing/db/tables';
+import { flag } from '../../plumbing/db/tables/common';
+import type { CustomersTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
 import { optionalText, sortName, storedPhone } from '../records/storedText';
 

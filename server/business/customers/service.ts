@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn, type Day, type Instant } from '../../../src/lib/domain/calendar';
 import { toMoney } from '../../../src/lib/domain/money';
-import type { CustomerInput } from '../../../src/lib/domain/schemas';
+import type { CustomerInput } from '../../../src/lib/domain/routes/customers';
 import { uniqueKey } from '../../../src/lib/domain/search';
-import type { Customer } from '../../../src/lib/domain/types/records';
+import type { Customer } from '../../../src/lib/domain/types/customers';
 import { decrypt, encrypt } from '../../plumbing/cipher';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
-import { flag } from '../../plumbing/db/tables';
+import { flag } from '../../plumbing/db/tables/common';
 import { found, referenced, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
@@ -141,11 +141,12 @@ export function reRegister(
 }
 
 export async function revealPortalPassword(
-  { database, secretKey }: Services,
+  db: Db,
+  secretKey: Buffer,
   scope: Scope,
   id: string,
 ): Promise<{ portal_password: string }> {
-  const row = await database.read
+  const row = await db
     .selectFrom('customers')
     .select('portal_password')
     .where('company_key', '=', scope.companyKey)

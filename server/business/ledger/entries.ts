@@ -6,7 +6,7 @@ import type { Voiding } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import { keyOf } from '../../plumbing/db/expressions';
 import { prepared } from '../../plumbing/db/prepared';
-import type { SubscriptionsTable } from '../../plumbing/db/tables';
+import type { SubscriptionsTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
 import { optionalText } from '../records/storedText';
 

@@ -1,5 +1,5 @@
-import { billStanding, receiptNumber } from '../../../src/lib/domain/ledger';
-import { add, negate, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import { billStanding, receiptNumber, signed } from '../../../src/lib/domain/ledger';
+import { add, toAmount, toMoney, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { HistoryEntry } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
@@ -11,12 +11,10 @@ import { chosen } from './scoping';
 
 const VOIDING = ['voided', 'voided_at', 'voided_by_name', 'void_reason'] as const;
 
-type Unplaced<Entry> = Entry extends unknown ? Omit<Entry, 'running_balance'> : never;
+type Unplaced<Entry> = Entry extends unknown ? Omit<Entry, 'seq' | 'running_balance'> : never;
 
 interface Line {
   seq: number;
-  /** What it adds to the balance unless it is voided. */
-  effect: Money;
   entry: Unplaced<HistoryEntry>;
 }
 
@@ -50,7 +48,6 @@ async function billLines(db: Db, scope: Scope, customerKey: number): Promise<Lin
     .execute();
   return rows.map(row => ({
     seq: row.seq,
-    effect: row.amount,
     entry: {
       id: billId(row.id, customerKey),
       kind: 'bill',
@@ -88,7 +85,6 @@ async function paymentLines(db: Db, customerKey: number): Promise<Line[]> {
     .execute();
   return rows.map(({ seq, amount, voided, ...shown }) => ({
     seq,
-    effect: negate(amount),
     entry: {
       ...shown,
       kind: 'payment',
@@ -107,7 +103,6 @@ async function adjustmentLines(db: Db, customerKey: number): Promise<Line[]> {
     .execute();
   return rows.map(({ seq, amount, voided, ...shown }) => ({
     seq,
-    effect: shown.kind === 'charge' ? amount : negate(amount),
     entry: { ...shown, amount: toAmount(amount), voided: voided === 1 },
   }));
 }
@@ -130,7 +125,6 @@ async function openingLine(
   }));
   return {
     seq: 0,
-    effect: old_balance,
     entry: { id, kind: 'opening', amount: toAmount(old_balance), voided: false, created_at, edits },
   };
 }
@@ -160,9 +154,9 @@ export async function historyPage(
   let running = ZERO;
   const earlier = lines
     .filter(line => line.seq < before)
-    .map(({ seq, effect, entry }) => {
-      running = entry.voided ? running : add(running, effect);
-      return { seq, entry: { ...entry, running_balance: toAmount(running) } };
+    .map(({ seq, entry }) => {
+      running = entry.voided ? running : add(running, signed(entry.kind, toMoney(entry.amount)));
+      return { seq, entry: { ...entry, seq, running_balance: toAmount(running) } };
     });
   const page = earlier.slice(-limitOf(request));
   const [oldest] = page;

@@ -15,6 +15,9 @@ export interface CustomerChoice {
 
 export const balance = sql<Money>`(s.old_balance + s.debits - s.credits)`;
 
+/** What a month costs the customer. */
+export const price = sql<Money>`coalesce(s.own_price, (select monthly_price from packages where key = s.package_key))`;
+
 /** The company's customers for the administrator, and their own for an agent. */
 export function inScope({ companyKey, agentKey }: Scope): RawBuilder<SqlBool> {
   return agentKey === null

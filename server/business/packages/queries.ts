@@ -5,7 +5,8 @@ import type { Package } from '../../../src/lib/domain/types/records';
 import type { Db } from '../../plumbing/db/database';
 import { matches } from '../../plumbing/db/expressions';
 import { byName, pageOf, type PageRequest } from '../../plumbing/db/paging';
-import type { Flag, Tables } from '../../plumbing/db/tables';
+import type { Tables } from '../../plumbing/db/tables';
+import type { Flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { customerCount } from '../ledger/scoping';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { toMoney } from '../../../src/lib/domain/money';
-import type { PackageInput } from '../../../src/lib/domain/schemas';
+import type { PackageInput } from '../../../src/lib/domain/routes/packages';
 import type { Package } from '../../../src/lib/domain/types/records';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';

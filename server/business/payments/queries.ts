@@ -5,7 +5,7 @@ import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import { among } from '../../plumbing/db/expressions';
 import { prepared } from '../../plumbing/db/prepared';
-import type { Flag } from '../../plumbing/db/tables';
+import type { Flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { billId } from '../ledger/billFigures';
 import { balance } from '../ledger/scoping';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { paymentLimit } from '../../../src/lib/domain/ledger';
 import { negate, toAmount } from '../../../src/lib/domain/money';
-import type { PaymentInput } from '../../../src/lib/domain/schemas';
+import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
 import { found, referenced, HttpError } from '../../plumbing/httpError';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
-import type { ReviewInput } from '../../../src/lib/domain/schemas';
+import type { ReviewInput } from '../../../src/lib/domain/routes/reviews';
 import type { PaymentReview } from '../../../src/lib/domain/types/cash';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
-import type { PaymentReviewsTable } from '../../plumbing/db/tables';
+import type { PaymentReviewsTable } from '../../plumbing/db/tables/cash';
 import { found, referenced, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';

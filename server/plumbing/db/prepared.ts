@@ -11,26 +11,31 @@ interface Plan<Values, Row> {
 }
 
 /**
- * Builds a query once per connection instead of once per call, for the few that every payment runs.
+ * Builds a query once for each set of values' names instead of once per call, for the few that every payment runs.
  * `build` gets placeholders: it may put them into the query, but not look at them.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  const plans = new WeakMap<Db, Plan<Values, Row>>();
-  const planFor = (db: Db, values: Values): Plan<Values, Row> => {
-    const placeholders = Object.fromEntries(Object.keys(values).map(name => [name, MARK + name]));
+  // By dialect, which a connection shares with its transactions, and then by the values' names.
+  const plans = new WeakMap<object, Map<string, Plan<Values, Row>>>();
+  const planFor = (db: Db, names: string[]): Plan<Values, Row> => {
+    const placeholders = Object.fromEntries(names.map(name => [name, MARK + name]));
     const query = build(db, placeholders as Values).compile();
     const fillers = query.parameters.map(each => {
       const name = typeof each === 'string' && each.startsWith(MARK) && each.slice(1);
       return (given: Values) => (name ? given[name as keyof Values] : each);
     });
-    plans.set(db, { query, fillers });
     return { query, fillers };
   };
   return async (db, values) => {
-    const { query, fillers } = plans.get(db) ?? planFor(db, values);
-    const parameters = fillers.map(fill => fill(values));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const { adapter } = db.getExecutor();
+    const known = plans.get(adapter) ?? new Map<string, Plan<Values, Row>>();
+    const names = Object.keys(values).filter(name => values[name as keyof Values] !== undefined);
+    const shape = names.join();
+    const plan = known.get(shape) ?? planFor(db, names);
+    plans.set(adapter, known.set(shape, plan));
+    const parameters = plan.fillers.map(fill => fill(values));
+    return (await db.executeQuery<Row>({ ...plan.query, parameters })).rows;
   };
 }

@@ -1,5 +1,4 @@
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { Saved } from '../db/createOnce';
+import type { FastifyInstance } from 'fastify';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
@@ -13,15 +12,4 @@ export function acceptJson(app: FastifyInstance): void {
     }
     done();
   });
-}
-
-export async function created<T>(reply: FastifyReply, saving: Promise<Saved<T>>): Promise<T> {
-  const { record, isNew } = await saving;
-  reply.code(isNew ? 201 : 200);
-  return record;
-}
-
-export async function noContent(reply: FastifyReply, doing: Promise<unknown>): Promise<void> {
-  await doing;
-  reply.code(204);
 }

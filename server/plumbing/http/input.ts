@@ -1,34 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import * as field from '../../../src/lib/domain/fields';
-import { MAX_PAGE, MAX_TEXT } from '../../../src/lib/domain/limits';
+import { MAX_TEXT } from '../../../src/lib/domain/limits';
 import { isProblem, PROBLEMS } from '../../../src/lib/domain/problems';
 import { found, invalid, HttpError } from '../httpError';
 
 const ID_FIELD = /(^|_)id$/;
-
-export const emptySchema = object({});
-
-export const pageQuery = object({
-  limit: string()
-    .typeError('text')
-    .test(
-      'limit',
-      `Use a whole number from 1 to ${MAX_PAGE}.`,
-      value => value === undefined || (/^[1-9]\d*$/.test(value) && Number(value) <= MAX_PAGE),
-    ),
-  cursor: string().typeError('text'),
-});
-
-export const searchQuery = pageQuery.shape({ q: field.text });
-
-/** The filters that bills and payments share. */
-export const ledgerQuery = searchQuery.shape({
-  period: field.period,
-  area_id: field.id,
-  agent_id: field.id,
-  customer_id: field.id,
-});
 
 function validated<S extends AnyObjectSchema>(
   schema: S,

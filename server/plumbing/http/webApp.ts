@@ -1,6 +1,5 @@
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { openTo } from '../../business/accounts/access';
 
 const HOME = '/app/';
 
@@ -13,9 +12,9 @@ export function serveWebApp(app: FastifyInstance, root: string): void {
       dotfiles: 'ignore',
     });
     for (const url of ['/', '/app']) {
-      web.get(url, openTo('everyone'), (_request, reply) => reply.redirect(HOME));
+      web.get(url, (_request, reply) => reply.redirect(HOME));
     }
-    web.get<{ Params: { '*': string } }>(`${HOME}*`, openTo('everyone'), (request, reply) => {
+    web.get<{ Params: { '*': string } }>(`${HOME}*`, (request, reply) => {
       const path = request.params['*'];
       // A path without an extension is one of the app's own screens.
       return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html');

@@ -1,5 +1,6 @@
-import type { DatabaseKind } from '../db/database';
 import { initial } from './001-initial';
+import { second } from './002';
+import type { Migration } from './step';
 
 /** A migration's number is its place here. Add to the end, and never edit a released one. */
-export const MIGRATIONS: ((kind: DatabaseKind) => string[])[] = [initial];
+export const MIGRATIONS: Migration[] = [initial, second];

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database, DatabaseKind, Db } from '../db/database';
 import { StartupError } from '../startupError';
 import { MIGRATIONS } from '.';
+import { runStep } from './step';
 
 const SETUP_LOCK = 0xcab1e;
 
@@ -28,9 +29,9 @@ export function migrate(database: Database): Promise<void> {
         `This database was made by a newer version of Cable Manager (schema ${current}; this version knows ${SCHEMA_VERSION}). Install the newer version.`,
       );
     }
-    for (const [offset, statementsFor] of MIGRATIONS.slice(current).entries()) {
-      for (const statement of statementsFor(database.kind)) {
-        await sql.raw(statement).execute(tx);
+    for (const [offset, stepsFor] of MIGRATIONS.slice(current).entries()) {
+      for (const step of stepsFor(database.kind)) {
+        await runStep(tx, step);
       }
       await tx
         .insertInto('migrations')

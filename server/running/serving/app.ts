@@ -1,13 +1,12 @@
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { guardRoutes } from '../../business/accounts/access';
 import { acceptJson, MAX_BODY_BYTES } from '../../plumbing/http/bodies';
 import { answerErrors, refuseBadUrl } from '../../plumbing/http/errors';
 import { addHeaders } from '../../plumbing/http/headers';
 import { stopPromptly } from '../../plumbing/http/stopping';
 import { serveWebApp } from '../../plumbing/http/webApp';
 import type { Services } from '../../plumbing/services';
-import { ROUTES } from './routes';
+import { addRoutes } from './routes';
 
 const SLOWEST_UPLOAD_MS = 120_000;
 
@@ -31,10 +30,7 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
   stopPromptly(app);
   acceptJson(app);
   answerErrors(app, services.log);
-  guardRoutes(app, services);
-  for (const addRoutes of ROUTES) {
-    app.register(async part => addRoutes(part, services));
-  }
+  addRoutes(app, services);
   if (webRoot) {
     serveWebApp(app, webRoot);
   }

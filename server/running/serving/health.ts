@@ -1,15 +1,10 @@
-import type { FastifyInstance } from 'fastify';
 import { version } from '../../../package.json';
-import type { Health } from '../../../src/lib/domain/types/http';
-import { openTo } from '../../business/accounts/access';
-import type { Db } from '../../plumbing/db/database';
-import type { Services } from '../../plumbing/services';
+import type { HEALTH_ROUTES } from '../../../src/lib/domain/routes/health';
+import type { Handlers } from '../../plumbing/http/handlers';
 
-async function checkHealth(db: Db): Promise<Health> {
-  await db.selectFrom('migrations').select('version').limit(1).execute();
-  return { service: 'cable-manager', version };
-}
-
-export function healthRoutes(app: FastifyInstance, { database }: Services): void {
-  app.get('/health', openTo('everyone'), () => checkHealth(database.read));
-}
+export const healthHandlers: Handlers<typeof HEALTH_ROUTES> = {
+  'GET /health': async ({ services }) => {
+    await services.database.read.selectFrom('migrations').select('version').limit(1).execute();
+    return { service: 'cable-manager', version };
+  },
+};

@@ -1,36 +1,65 @@
+import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-import { accountRoutes } from '../../business/accounts/routes';
-import { adjustmentRoutes } from '../../business/adjustments/routes';
-import { agentRoutes } from '../../business/agents/routes';
-import { areaRoutes } from '../../business/areas/routes';
-import { billRoutes } from '../../business/bills/routes';
-import { cashRoutes } from '../../business/cash/routes';
-import { companyRoutes } from '../../business/companies/routes';
-import { customerRoutes } from '../../business/customers/routes';
-import { packageRoutes } from '../../business/packages/routes';
-import { paymentRoutes } from '../../business/payments/routes';
-import { reviewRoutes } from '../../business/reviews/routes';
-import { summaryRoutes } from '../../business/summary/routes';
+import { ROUTES, type RouteName, type Routes } from '../../../src/lib/domain/routes';
+import type { Route } from '../../../src/lib/domain/routes/route';
+import { admit } from '../../business/accounts/access';
+import { accountHandlers } from '../../business/accounts/handlers';
+import { adjustmentHandlers } from '../../business/adjustments/handlers';
+import { agentHandlers } from '../../business/agents/handlers';
+import { areaHandlers } from '../../business/areas/handlers';
+import { billHandlers } from '../../business/bills/handlers';
+import { cashHandlers } from '../../business/cash/handlers';
+import { companyHandlers } from '../../business/companies/handlers';
+import { customerHandlers } from '../../business/customers/handlers';
+import { outboxHandlers } from '../../business/outbox/handlers';
+import { packageHandlers } from '../../business/packages/handlers';
+import { paymentHandlers } from '../../business/payments/handlers';
+import { reviewHandlers } from '../../business/reviews/handlers';
+import { summaryHandlers } from '../../business/summary/handlers';
+import { addRoute, type Served } from '../../plumbing/http/addRoute';
+import type { Handlers } from '../../plumbing/http/handlers';
 import type { Services } from '../../plumbing/services';
-import { exportRoutes } from '../../spreadsheets/exports/routes';
-import { importRoutes } from '../../spreadsheets/imports/routes';
-import { healthRoutes } from './health';
+import { exportHandlers } from '../../spreadsheets/exports/handlers';
+import { importHandlers } from '../../spreadsheets/imports/handlers';
+import { UPLOAD_LIMITS } from '../../spreadsheets/imports/upload';
+import { healthHandlers } from './health';
 
-/** Each runs as its own Fastify plugin, so a body parser that it registers stays its own. */
-export const ROUTES: ((app: FastifyInstance, services: Services) => void | Promise<void>)[] = [
-  healthRoutes,
-  accountRoutes,
-  companyRoutes,
-  packageRoutes,
-  agentRoutes,
-  areaRoutes,
-  customerRoutes,
-  summaryRoutes,
-  billRoutes,
-  paymentRoutes,
-  reviewRoutes,
-  cashRoutes,
-  adjustmentRoutes,
-  importRoutes,
-  exportRoutes,
-];
+const HANDLERS: Handlers<Routes> = {
+  ...accountHandlers,
+  ...adjustmentHandlers,
+  ...agentHandlers,
+  ...areaHandlers,
+  ...billHandlers,
+  ...cashHandlers,
+  ...companyHandlers,
+  ...customerHandlers,
+  ...exportHandlers,
+  ...healthHandlers,
+  ...importHandlers,
+  ...outboxHandlers,
+  ...packageHandlers,
+  ...paymentHandlers,
+  ...reviewHandlers,
+  ...summaryHandlers,
+};
+
+export function addRoutes(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('caller');
+  for (const [name, route] of Object.entries<Route>(ROUTES)) {
+    const served: Served = {
+      name,
+      route,
+      handler: HANDLERS[name as RouteName] as Served['handler'],
+      admit: (audience, authorization) => admit(services, audience, authorization),
+    };
+    if (route.body === 'upload') {
+      // A plugin of its own, so that no other route takes multipart.
+      app.register(async uploads => {
+        await uploads.register(multipart, { limits: UPLOAD_LIMITS });
+        addRoute(uploads, services, served);
+      });
+    } else {
+      addRoute(app, services, served);
+    }
+  }
+}

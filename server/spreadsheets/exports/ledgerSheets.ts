@@ -5,7 +5,7 @@ import type { Money } from '../../../src/lib/domain/money';
 import type { AdjustmentKind, PaymentMethod, Voiding } from '../../../src/lib/domain/types/ledger';
 import type { Run } from '../../business/bills/steps';
 import { rowCount } from '../../plumbing/db/expressions';
-import type { Flag } from '../../plumbing/db/tables';
+import type { Flag } from '../../plumbing/db/tables/common';
 import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import { requireRoom, type Value, type WorkbookWriter } from '../workbooks/writer';

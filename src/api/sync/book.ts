@@ -1,7 +1,7 @@
 import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib/domain/money';
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
-import type { Customer } from '../../lib/domain/types/records';
+import type { Customer } from '../../lib/domain/types/customers';
 import { changesSince, isAnswered, markOf, type Change } from './changes';
 import { customerIdOf } from './effects';
 import {

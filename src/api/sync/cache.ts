@@ -42,7 +42,9 @@ export class Cache {
   read<T>(query: Query<T>): Promise<Snapshot<T>> {
     return this.timeline.read(async start => {
       const data = await query.fetch(this.client);
-      const doubted = query.sums ? doubtedSince(start, this.sync.getState()) : [];
+      const doubted = /^(GET \/(bills\{|summary)|collections)/.test(query.key)
+        ? doubtedSince(start, this.sync.getState())
+        : [];
       const earlier = this.get(query);
       if (earlier && (doubted.length > 0 || earlier.readAt > start.readAt)) {
         return earlier;

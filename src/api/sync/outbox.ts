@@ -1,4 +1,4 @@
-import { createQueue } from '../../lib/queue';
+import { createQueue } from '../../lib/domain/queue';
 import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
 import { canDiscard } from './dependencies';

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_ROUND } from '../../lib/domain/limits';
-import type { Customer } from '../../lib/domain/types/records';
-import { createQueue } from '../../lib/queue';
+import { createQueue } from '../../lib/domain/queue';
+import type { Customer } from '../../lib/domain/types/customers';
 import type { Client } from '../client';
-import { fetchCustomer, fetchRoundPage } from '../customers';
 import { refusalOf } from '../failure';
 import type { Shelf } from './shelf';
 import type { Reading, Timeline } from './timeline';
@@ -80,7 +79,7 @@ export class Round {
   async refreshCustomer(id: string): Promise<void> {
     try {
       await this.timeline.read(async start =>
-        this.keep([await fetchCustomer(this.client, id)], start),
+        this.keep([await this.client('GET /customers/:id', { id })], start),
       );
     } catch (thrown) {
       if (refusalOf(thrown)?.code !== 'NOT_FOUND') {
@@ -131,9 +130,8 @@ export class Round {
     let whole: boolean;
     do {
       const known = before.pages[pages.length];
-      const { version, items, total, next_cursor } = await fetchRoundPage(this.client, {
-        cursor,
-        version: known?.version,
+      const { version, items, total, next_cursor } = await this.client('GET /round', {
+        query: { cursor, version: known?.version },
       });
       whole = total <= MAX_ROUND;
       pages.push(known && items === null ? known : { version, items: items ?? [] });

@@ -3,14 +3,12 @@ import type { Amount } from '../../lib/domain/money';
 import type { ErrorBody, ErrorCode } from '../../lib/domain/types/http';
 import type { Payment } from '../../lib/domain/types/ledger';
 import type { Client } from '../client';
-import { fetchCustomer } from '../customers';
 import { failureOf, type Failure } from '../failure';
-import { handIn } from '../reviews';
 import { dependentsOf, waitsFor } from './dependencies';
 import { balanceEffect } from './effects';
 import type { Entry } from './entry';
 import type { Outbox } from './outbox';
-import { callFor, isPayment, type Write } from './writes';
+import { sendWrite, isPayment, type Write } from './writes';
 
 const INLINE_CODES: readonly ErrorCode[] = ['INVALID', 'DUPLICATE', 'OVER_LIMIT'];
 const SERVER_ERRORS_BEFORE_PASSING = 3;
@@ -112,7 +110,7 @@ export class Sender {
     try {
       const doubt = entry.doubt ?? { balance: await this.balanceBefore(entry.write) };
       await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
-      const record = await client<object | ''>(callFor(entry.write));
+      const record = await sendWrite(client, entry.write);
       return await this.settle({ ...entry, doubt }, record || null);
     } catch (thrown) {
       const failure = failureOf(thrown);
@@ -130,7 +128,7 @@ export class Sender {
     const { client, confirmedBalance } = this.parts;
     const id = balanceEffect(write)?.customerId;
     try {
-      return id && (confirmedBalance(id) ?? (await fetchCustomer(client, id)).balance);
+      return id && (confirmedBalance(id) ?? (await client('GET /customers/:id', { id })).balance);
     } catch (thrown) {
       if (failureOf(thrown).kind === 'unreachable') {
         throw thrown;
@@ -194,7 +192,10 @@ export class Sender {
         continue;
       }
       try {
-        const answer = await handIn(client, { ...write.body, id: write.id, reason: refusal.code });
+        const answer = await client('POST /payment-reviews', {
+          body: { ...write.body, id: write.id, reason: refusal.code },
+          expectedId: write.id,
+        });
         if (answer.state !== review?.state) {
           const voids = dependentsOf(entry, outbox.entries);
           // A payment that is rejected leaves nothing to void. One that is accepted lets its void go.

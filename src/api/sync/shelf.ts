@@ -1,4 +1,4 @@
-import { createQueue } from '../../lib/queue';
+import { createQueue } from '../../lib/domain/queue';
 import { keysUnder, parseStored, type Store } from '../../lib/storage';
 import { readUnder, removeKeys, succeeds } from './disk';
 

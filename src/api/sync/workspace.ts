@@ -1,16 +1,13 @@
 import { joinTabs, type Tabs } from '../../lib/device/tabs';
 import { toMoney } from '../../lib/domain/money';
-import type { Summary } from '../../lib/domain/types/ledger';
 import type { Role } from '../../lib/domain/types/accounts';
+import type { Summary } from '../../lib/domain/types/ledger';
 import { newId } from '../../lib/ids';
 import type { Stores } from '../../lib/storage';
-import { agentsQuery } from '../agents';
-import { areasQuery } from '../areas';
 import { createClient, type Client, type ClientOptions } from '../client';
-import { companyQuery } from '../company';
 import { failureOf } from '../failure';
-import { packagesQuery } from '../packages';
 import type { Query } from '../query';
+import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../setUp';
 import { openBook, type Book } from './book';
 import { Cache } from './cache';
 import { changesSince } from './changes';

@@ -1,17 +1,16 @@
 // A Write is stored in the outbox as it stands here, so a change to its shape needs a new entry format.
 import type { Day, Instant } from '../../lib/domain/calendar';
 import type { Amount } from '../../lib/domain/money';
-import type {
-  AdjustmentInput,
-  AgentInput,
-  AreaInput,
-  CompanyInput,
-  CustomerInput,
-  PackageInput,
-  PaymentInput,
-} from '../../lib/domain/schemas';
+import type { RouteName } from '../../lib/domain/routes';
+import type { AdjustmentInput } from '../../lib/domain/routes/adjustments';
+import type { AgentInput } from '../../lib/domain/routes/agents';
+import type { AreaInput } from '../../lib/domain/routes/areas';
+import type { CompanyInput } from '../../lib/domain/routes/company';
+import type { CustomerInput } from '../../lib/domain/routes/customers';
+import type { PackageInput } from '../../lib/domain/routes/packages';
+import type { PaymentInput } from '../../lib/domain/routes/payments';
 import type { AdjustmentKind, PaymentMethod } from '../../lib/domain/types/ledger';
-import { noContent, type Call } from '../client';
+import type { Client } from '../client';
 
 export interface RecordInputs {
   company: CompanyInput;
@@ -94,18 +93,19 @@ export function withoutSecret(write: Write): Write {
   return field ? ({ ...write, body: { ...write.body, [field]: undefined } } as Write) : write;
 }
 
-export function callFor(write: Write): Call {
-  const { resource, action, id, body } = write;
-  const url = resource === 'company' ? '/company' : `/${resource}/${id}`;
-  const accepts: Call['accepts'] = ({ data }) => data?.id === id;
-  switch (action) {
-    case 'create':
-      return { method: 'POST', url: `/${resource}`, data: { ...body, id }, accepts };
-    case 'update':
-      return { method: 'PATCH', url, data: body, accepts };
-    case 'delete':
-      return { method: 'DELETE', url, accepts: noContent };
-    default:
-      return { method: 'POST', url: `${url}/${action}`, data: body, accepts };
-  }
+export function sendWrite(
+  client: Client,
+  { resource, action, id, body }: Write,
+): Promise<object | ''> {
+  const path = resource === 'company' ? '/company' : `/${resource}/:id`;
+  const names: Record<string, string> = {
+    create: `POST /${resource}`,
+    update: `PATCH ${path}`,
+    delete: `DELETE ${path}`,
+  };
+  const input = { id, body: action === 'create' ? { ...body, id } : body, expectedId: id };
+  return client(
+    (names[action] ?? `POST ${path}/${action}`) as RouteName,
+    input as never,
+  ) as Promise<object | ''>;
 }

@@ -1,7 +1,22 @@
-import { add, positivePart, subtract, type Money } from './money';
+import { add, negate, positivePart, subtract, type Money } from './money';
 
 export const BILL_STATES = ['pending', 'partial', 'paid'] as const;
 export type BillState = (typeof BILL_STATES)[number];
+
+/** Which of a customer's totals each kind of ledger line adds to. */
+export const SIDE_OF = {
+  opening: 'debits',
+  bill: 'debits',
+  charge: 'debits',
+  payment: 'credits',
+  discount: 'credits',
+} as const;
+export type LineKind = keyof typeof SIDE_OF;
+
+/** What a line adds to the balance. */
+export function signed(kind: LineKind, amount: Money): Money {
+  return SIDE_OF[kind] === 'debits' ? amount : negate(amount);
+}
 
 export interface BillStanding {
   paid: Money;

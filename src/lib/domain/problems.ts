@@ -23,6 +23,7 @@ export const PROBLEMS = {
   period: 'Use a month, written as YYYY-MM.',
   instant: 'Use a time such as 2026-01-31T18:45:00Z.',
   id: 'Use a UUID.',
+  idList: 'Use a list of UUIDs that is neither empty nor above the limit.',
   choice: 'Choose one of the offered values.',
   flag: 'Use true or false.',
 } as const;

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { adminLoginSchema } from '../../lib/domain/schemas';
+import { adminLoginSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 
@@ -16,13 +16,13 @@ export function AdminSignInScreen({ navigation }: ScreenProps<'AdminSignIn'>): R
     schema: adminLoginSchema,
     toBody: values => values,
     send: body =>
-      guest.signIn('admin/login', body).catch(async thrown => {
+      guest.signIn('POST /auth/admin/login', body).catch(async thrown => {
         if (guest.codeOf(thrown) !== 'EMAIL_NOT_VERIFIED') {
           throw thrown;
         }
         navigation.navigate('Verify', {
           ...body,
-          delivery: await guest.requestCode('signup', body),
+          delivery: await guest.requestCode('POST /auth/admin/signup', body),
         });
       }),
   });

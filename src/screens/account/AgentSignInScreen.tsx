@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useDeviceState } from '../../hooks/DeviceProvider';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { agentLoginSchema } from '../../lib/domain/schemas';
+import { agentLoginSchema } from '../../lib/domain/routes/accounts';
 import { FormScreen } from '../shell/FormScreen';
 
 export function AgentSignInScreen(): ReactElement {
@@ -22,13 +22,13 @@ export function AgentSignInScreen(): ReactElement {
       company_code: (asksForCode && values.company_code) || undefined,
     }),
     send: body =>
-      guest.signIn('agent/login', body).catch(thrown => {
+      guest.signIn('POST /auth/agent/login', body).catch(thrown => {
         if (asksForCode || guest.codeOf(thrown) !== 'COMPANY_REQUIRED') {
           throw thrown;
         }
         setAsksForCode(true);
         return rememberedCode
-          ? guest.signIn('agent/login', { ...body, company_code: rememberedCode })
+          ? guest.signIn('POST /auth/agent/login', { ...body, company_code: rememberedCode })
           : undefined;
       }),
   });

@@ -4,7 +4,7 @@ import { TextField } from '../../components/inputs/fields';
 import { Text } from '../../components/Text';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useAccountCalls } from '../../hooks/useAccount';
-import { changePasswordSchema } from '../../lib/domain/schemas';
+import { changePasswordSchema } from '../../lib/domain/routes/accounts';
 import { showToast } from '../../lib/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { forgotSchema } from '../../lib/domain/schemas';
+import { forgotSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 
@@ -20,7 +20,7 @@ export function ForgotPasswordScreen({
     send: async body =>
       navigation.navigate('ResetPassword', {
         ...body,
-        delivery: await guest.requestCode('forgot', body),
+        delivery: await guest.requestCode('POST /auth/admin/forgot', body),
       }),
   });
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { resetSchema } from '../../lib/domain/schemas';
+import { resetSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { CodeEntry } from './CodeEntry';
@@ -16,7 +16,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     initialValues: { code: '', password: '' },
     schema: resetSchema,
     toBody: values => ({ ...values, email }),
-    send: body => guest.signIn('admin/reset', body),
+    send: body => guest.signIn('POST /auth/admin/reset', body),
   });
   return (
     <FormScreen
@@ -28,7 +28,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
       <CodeEntry
         email={email}
         delivery={delivery}
-        onResend={() => guest.resendCode('forgot', { email })}
+        onResend={() => guest.resendCode('POST /auth/admin/forgot', { email })}
       />
       <TextField
         submits

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { signUpSchema } from '../../lib/domain/schemas';
+import { signUpSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 
@@ -15,7 +15,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     schema: signUpSchema,
     toBody: values => values,
     send: async body =>
-      navigation.navigate('Verify', { ...body, delivery: await guest.requestCode('signup', body) }),
+      navigation.navigate('Verify', {
+        ...body,
+        delivery: await guest.requestCode('POST /auth/admin/signup', body),
+      }),
   });
   return (
     <FormScreen

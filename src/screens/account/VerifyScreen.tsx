@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useAccount';
-import { verifySchema } from '../../lib/domain/schemas';
+import { verifySchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { CodeEntry } from './CodeEntry';
@@ -16,7 +16,7 @@ export function VerifyScreen({ route }: ScreenProps<'Verify'>): ReactElement {
     schema: verifySchema,
     // Sent again, so that a stranger's sign-up with this email cannot choose the password.
     toBody: ({ code }) => ({ email, code, password }),
-    send: body => guest.signIn('admin/verify', body),
+    send: body => guest.signIn('POST /auth/admin/verify', body),
   });
   return (
     <FormScreen
@@ -28,7 +28,7 @@ export function VerifyScreen({ route }: ScreenProps<'Verify'>): ReactElement {
       <CodeEntry
         email={email}
         delivery={delivery}
-        onResend={() => guest.resendCode('signup', { email, password })}
+        onResend={() => guest.resendCode('POST /auth/admin/signup', { email, password })}
       />
     </FormScreen>
   );

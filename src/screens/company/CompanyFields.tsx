@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { deviceLocale } from '../../lib/device/locale';
-import type { CompanyInput } from '../../lib/domain/schemas';
-import type { Company } from '../../lib/domain/types/records';
+import type { CompanyInput } from '../../lib/domain/routes/company';
+import type { Company } from '../../lib/domain/types/company';
 import { typedCount } from '../../lib/validation';
 
 type Values = Record<

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useCompany } from '../../hooks/useCompany';
-import { companyChangeSchema, companySchema } from '../../lib/domain/schemas';
+import { companyChangeSchema, companySchema } from '../../lib/domain/routes/company';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { CompanyCode } from './CompanyCode';

@@ -6,7 +6,7 @@ import { useToday } from '../../hooks/useCompany';
 import { useWrite } from '../../hooks/useWrite';
 import { DatePicker } from '../../lib/device/DatePicker';
 import type { Day } from '../../lib/domain/calendar';
-import type { Customer, CustomerStatus } from '../../lib/domain/types/records';
+import type { Customer, CustomerStatus } from '../../lib/domain/types/customers';
 import { ask } from '../../lib/questions';
 
 /** What only the administrator does to a customer. */

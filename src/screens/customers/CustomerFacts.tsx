@@ -6,7 +6,7 @@ import { Block } from '../../components/layout';
 import { usePortalPassword } from '../../hooks/useCustomers';
 import { useAgents, usePackages } from '../../hooks/useRecords';
 import { useIsAdmin, useSession } from '../../hooks/WorkspaceProvider';
-import type { Customer } from '../../lib/domain/types/records';
+import type { Customer } from '../../lib/domain/types/customers';
 import { joinFacts, useFormat } from '../../lib/format';
 
 const MASK = '••••••••';

@@ -13,7 +13,7 @@ import { useCustomers, type CustomerRow } from '../../hooks/useCustomers';
 import { useAgents, useAreas } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';
 import { periodOf } from '../../lib/domain/calendar';
-import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/records';
+import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/customers';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
 import { AddButton } from '../home/AddButton';

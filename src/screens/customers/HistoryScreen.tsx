@@ -8,7 +8,7 @@ import { useHistory, type HistoryRow } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useWrite } from '../../hooks/useWrite';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
-import type { Customer } from '../../lib/domain/types/records';
+import type { Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
 import { askReason } from '../shell/askReason';

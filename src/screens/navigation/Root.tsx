@@ -1,13 +1,13 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Message, Unloaded } from '../../components/Message';
 import { Button } from '../../components/Button';
+import { Message, Unloaded } from '../../components/Message';
 import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
 import { useSignOut } from '../../hooks/useAccount';
 import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
 import { useSession, WorkspaceProvider } from '../../hooks/WorkspaceProvider';
 import { countryOf } from '../../lib/country';
-import type { Company } from '../../lib/domain/types/records';
+import type { Company } from '../../lib/domain/types/company';
 import { AccountDisabledScreen } from '../account/AccountDisabledScreen';
 import { RegisterCompanyScreen } from '../company/RegisterCompanyScreen';
 import { Stage } from '../shell/Stage';

@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native-stack';
 import type { Delivery } from '../../hooks/useAccount';
 import type { Period } from '../../lib/domain/calendar';
+import type { CustomerFilter } from '../../lib/domain/types/customers';
 import type { AdjustmentKind } from '../../lib/domain/types/ledger';
-import type { CustomerFilter } from '../../lib/domain/types/records';
 
 export type TabRoutes = {
   Home: undefined;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
 import { useAgentAccess } from '../../hooks/useRecords';
-import { agentChangeSchema } from '../../lib/domain/schemas';
+import { agentChangeSchema } from '../../lib/domain/routes/agents';
 import type { Agent } from '../../lib/domain/types/records';
 import { useFormat } from '../../lib/format';
 import { ask, askForText } from '../../lib/questions';

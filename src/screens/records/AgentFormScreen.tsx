@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
 import { useWrite } from '../../hooks/useWrite';
-import { agentChangeSchema, agentSchema } from '../../lib/domain/schemas';
+import { agentChangeSchema, agentSchema } from '../../lib/domain/routes/agents';
 import type { Agent } from '../../lib/domain/types/records';
 import { useFormat } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';

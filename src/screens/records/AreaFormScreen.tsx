@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField, TextField } from '../../components/inputs/fields';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
-import { areaChangeSchema, areaSchema } from '../../lib/domain/schemas';
+import { areaChangeSchema, areaSchema } from '../../lib/domain/routes/areas';
 import type { Area } from '../../lib/domain/types/records';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';

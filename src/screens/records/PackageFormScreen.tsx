@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useCustomerCount, usePackages } from '../../hooks/useRecords';
-import { packageChangeSchema, packageSchema } from '../../lib/domain/schemas';
+import { packageChangeSchema, packageSchema } from '../../lib/domain/routes/packages';
 import type { Package } from '../../lib/domain/types/records';
 import { typedAmount, typedCount } from '../../lib/validation';
 import type { ScreenProps } from '../navigation/routes';

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
-import { reasonSchema, voidPaymentSchema } from '../../lib/domain/schemas';
+import { reasonSchema } from '../../lib/domain/routes/common';
+import { voidPaymentSchema } from '../../lib/domain/routes/payments';
 import { askForText, type Question } from '../../lib/questions';
 import { problemsIn } from '../../lib/validation';
 

@@ -1,6 +1,5 @@
 // Schedules that would show a payment twice, or bring a paid due back.
 import { randomUUID } from 'node:crypto';
-import { historyQuery } from '../../../src/api/customers';
 import { changesSince } from '../../../src/api/sync/changes';
 import { paymentOf } from '../../support/company';
 import { paymentDraft } from './phone';

@@ -1,11 +1,6 @@
 // What an administrator sees offline must be what the server says once the writes have reached it.
 import { randomUUID } from 'node:crypto';
-import { areasQuery } from '../../../src/api/areas';
-import { billsQuery, summaryQuery } from '../../../src/api/bills';
-import { collectionsQuery } from '../../../src/api/cash';
-import { historyQuery } from '../../../src/api/customers';
-import { packagesQuery } from '../../../src/api/packages';
-import { dayPaymentsQuery } from '../../../src/api/payments';
+import { areasQuery, packagesQuery } from '../../../src/api/setUp';
 import { changesSince } from '../../../src/api/sync/changes';
 import { withBillChanges } from '../../../src/api/sync/overlay/bills';
 import { withCollectionChanges, withSummaryChanges } from '../../../src/api/sync/overlay/figures';

@@ -101,12 +101,12 @@ export class Phone {
   }
 
   async signIn(agent: { credentials: object }) {
-    await this.device.signIn('agent/login', agent.credentials);
+    await this.device.signIn('POST /auth/agent/login', agent.credentials);
     await this.sync();
   }
 
   async signInAsOwner({ email }: TestCompany) {
-    await this.device.signIn('admin/login', { email, password: PASSWORD });
+    await this.device.signIn('POST /auth/admin/login', { email, password: PASSWORD });
     await this.sync();
   }
 

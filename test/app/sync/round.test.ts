@@ -1,4 +1,3 @@
-import { customersQuery } from '../../../src/api/customers';
 import { MAX_ROUND } from '../../../src/lib/domain/limits';
 import { importCustomers, reassign, worldForEachTest } from './world';
 

@@ -247,7 +247,7 @@ class Run {
       } else {
         this.tally.signIns++;
         await this.alive(() =>
-          this.phone.device.signIn('agent/login', this.lane.agent.credentials),
+          this.phone.device.signIn('POST /auth/agent/login', this.lane.agent.credentials),
         );
       }
     }

@@ -236,14 +236,17 @@ describe('an administrator', () => {
       expect(phone.entries[0].refusal).toEqual({ code: 'PASSWORD_NEEDED', field: 'password' });
       await phone.save(newAgent(id, 'second secret'));
       expect(phone.disk.text).not.toContain('secret');
-      await phone.device.signIn('agent/login', { username: id, password: 'second secret' });
+      await phone.device.signIn('POST /auth/agent/login', {
+        username: id,
+        password: 'second secret',
+      });
       expect(phone.device.state.getState().session.agent_id).toBe(id);
     },
   );
 
   test('stays signed in when a sign-in call answers 401', async () => {
     const { phone, company } = world;
-    const attempt = phone.device.signIn('admin/login', {
+    const attempt = phone.device.signIn('POST /auth/admin/login', {
       email: company.email,
       password: `not ${PASSWORD}`,
     });

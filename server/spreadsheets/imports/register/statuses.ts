@@ -1,4 +1,4 @@
-import type { CustomerStatus } from '../../../../src/lib/domain/types/records';
+import type { CustomerStatus } from '../../../../src/lib/domain/types/customers';
 import { headingWordsOf, wordKey, wordList } from './words';
 
 const CONNECTED =

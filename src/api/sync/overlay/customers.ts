@@ -8,8 +8,9 @@ import {
   type Amount,
   type Money,
 } from '../../../lib/domain/money';
+import type { Customer } from '../../../lib/domain/types/customers';
 import type { AdjustmentKind, Payment } from '../../../lib/domain/types/ledger';
-import type { Area, Customer, Package } from '../../../lib/domain/types/records';
+import type { Area, Package } from '../../../lib/domain/types/records';
 import { isAnswered, markOf, type Change, type Marked } from '../changes';
 import { balanceEffect } from '../effects';
 import type { Entry } from '../entry';

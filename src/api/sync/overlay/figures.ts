@@ -11,10 +11,14 @@ import {
 } from '../../../lib/domain/money';
 import type { Collection } from '../../../lib/domain/types/cash';
 import type { Summary } from '../../../lib/domain/types/ledger';
-import type { DayCollections } from '../../cash';
 import type { Book } from '../book';
 import type { Change } from '../changes';
 import { balanceEffect, cashEffect, type CashEffect } from '../effects';
+
+export interface DayCollections {
+  date: Day;
+  rows: Collection[];
+}
 
 export interface Viewer {
   agentId: string | null;

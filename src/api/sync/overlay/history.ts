@@ -34,6 +34,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
   const { write, savedAt } = change;
   const line = {
     id: write.id,
+    seq: Infinity,
     running_balance: '',
     created_at: savedAt,
     recorded_by_name: writer.name,

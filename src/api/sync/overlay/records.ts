@@ -1,6 +1,7 @@
 import { normalAmount } from '../../../lib/domain/money';
 import { naturalKey } from '../../../lib/domain/search';
-import type { Agent, Area, Company, Package } from '../../../lib/domain/types/records';
+import type { Company } from '../../../lib/domain/types/company';
+import type { Agent, Area, Package } from '../../../lib/domain/types/records';
 import { isAnswered, markOf, type Change, type Marked } from '../changes';
 
 export interface Records {

@@ -2,8 +2,8 @@ import type { Day, Period } from '../calendar';
 import type { CauseValues, FileCause, RowCause } from '../importProblems';
 import type { Amount } from '../money';
 import type { DecimalMark } from '../typedMoney';
+import type { CustomerStatus } from './customers';
 import type { ErrorBody } from './http';
-import type { CustomerStatus } from './records';
 
 export const IMPORT_FIELDS = [
   'name',

@@ -26,6 +26,10 @@ export interface Bill {
   previous_balance: Amount;
   total_due: Amount;
   paid_amount: Amount;
+  /** Live payments and discounts recorded after it, also those beyond its total. */
+  credited_since: Amount;
+  /** Its place in the customer's ledger. */
+  seq: number;
   remaining: Amount;
   state: BillState;
   carried_forward: boolean;
@@ -106,6 +110,8 @@ export interface Adjustment extends Voiding {
 
 interface HistoryLine {
   id: string;
+  /** Its place in the customer's ledger. The old balance has 0. */
+  seq: number;
   amount: Amount;
   voided: boolean;
   running_balance: Amount;

@@ -1,0 +1,45 @@
+import type { Generated } from 'kysely';
+import type { Instant } from '../../../../src/lib/domain/calendar';
+import type { Money } from '../../../../src/lib/domain/money';
+import type { Role } from '../../../../src/lib/domain/types/accounts';
+import type { Archivable, CompanyRecord, Flag } from './common';
+
+export interface CompaniesTable extends Omit<CompanyRecord, 'company_key'> {
+  code: string;
+  owner_user_id: string;
+  name: string;
+  phone: string;
+  billing_day: number;
+  currency: string;
+  time_zone: string;
+  country: string | null;
+}
+
+interface UsersTable extends Omit<CompanyRecord, 'company_key'> {
+  company_key: number | null;
+  role: Role;
+  name: string;
+  /** Null for an agent. */
+  email: string | null;
+  verified: Flag;
+  password_hash: string;
+  last_seen_at: Instant | null;
+}
+
+/** An agent has the key of their user. */
+interface AgentsTable extends Archivable {
+  phone: string;
+  username: string;
+  active: Flag;
+  /** Successful cash payments less live hand-overs. */
+  cash_held: Generated<Money>;
+}
+
+export interface AccountTables {
+  rate_limits: { bucket: string; used: number; resets_at: Instant };
+  companies: CompaniesTable;
+  users: UsersTable;
+  tokens: { digest: string; user_key: number; used_at: Instant };
+  codes: { user_key: number; digest: string; tries_left: number; expires_at: Instant };
+  agents: AgentsTable;
+}

@@ -1,0 +1,5 @@
+import type { CompanyRecord } from './common';
+
+export interface ImportTables {
+  imports: CompanyRecord;
+}

@@ -1,0 +1,10 @@
+import { COLUMN_TYPES } from '../columnTypes';
+import type { Migration } from '../step';
+
+export const accounts: Migration = kind => {
+  const { text } = COLUMN_TYPES[kind];
+  return [
+    `alter table users add column role ${text} not null default 'agent'`,
+    "update users set role = 'admin' where key not in (select key from agents)",
+  ];
+};

@@ -1,0 +1,38 @@
+import { object, type InferType } from 'yup';
+import * as field from '../fields';
+import type { Collection, Handover } from '../types/cash';
+import type { Page } from '../types/http';
+import { pageQuery, positiveAmount, reasonSchema, reference } from './common';
+import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
+
+export const handoverSchema = object({
+  id: field.id,
+  agent_id: reference,
+  amount: positiveAmount,
+  note: field.longText.nullable(),
+});
+
+export type HandoverInput = InferType<typeof handoverSchema>;
+
+export const CASH_ROUTES = {
+  'GET /collections': {
+    audience: STAFF,
+    query: pageQuery.shape({ date: field.day }),
+    answer: json<Page<Collection>>('items'),
+  },
+  'GET /handovers': {
+    audience: STAFF,
+    query: pageQuery.shape({ agent_id: field.id }),
+    answer: json<Page<Handover>>('items'),
+  },
+  'POST /handovers': {
+    audience: ADMINISTRATOR,
+    body: handoverSchema,
+    answer: created<Handover>('id'),
+  },
+  'POST /handovers/:id/void': {
+    audience: ADMINISTRATOR,
+    body: reasonSchema,
+    answer: json<Handover>('id'),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,39 @@
+// The parts that several routes' bodies and queries share. Validate with `strict: true`.
+import { array, object, string, type Schema } from 'yup';
+import * as field from '../fields';
+import { MAX_PAGE } from '../limits';
+
+export const REQUIRED = 'required';
+export const name = field.filled(field.text).defined(REQUIRED);
+export const reference = field.id.defined(REQUIRED);
+export const reason = field.filled(field.longText).defined(REQUIRED);
+export const newPassword = field.newPassword.defined(REQUIRED);
+export const positiveAmount = field.positiveAmount.defined(REQUIRED);
+
+export function idList(most: number): Schema<string[]> {
+  const problem = 'idList';
+  return array(reference).typeError(problem).min(1, problem).max(most, problem).required(REQUIRED);
+}
+
+export const reasonSchema = object({ reason });
+
+export const pageQuery = object({
+  limit: string()
+    .typeError('text')
+    .test(
+      'limit',
+      `Use a whole number from 1 to ${MAX_PAGE}.`,
+      value => value === undefined || (/^[1-9]\d*$/.test(value) && Number(value) <= MAX_PAGE),
+    ),
+  cursor: string().typeError('text'),
+});
+
+export const searchQuery = pageQuery.shape({ q: field.text });
+
+/** The filters that bills and payments share. */
+export const ledgerQuery = searchQuery.shape({
+  period: field.period,
+  area_id: field.id,
+  agent_id: field.id,
+  customer_id: field.id,
+});

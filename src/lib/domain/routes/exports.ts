@@ -1,0 +1,13 @@
+import { object } from 'yup';
+import * as field from '../fields';
+import { REQUIRED } from './common';
+import { ADMINISTRATOR, WORKBOOK, type RouteTable } from './route';
+
+export const EXPORT_ROUTES = {
+  'GET /export': {
+    audience: ADMINISTRATOR,
+    query: object({ from: field.day.defined(REQUIRED), to: field.day.defined(REQUIRED) }),
+    answer: WORKBOOK,
+    slow: true,
+  },
+} as const satisfies RouteTable;

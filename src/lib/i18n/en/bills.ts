@@ -1,0 +1,55 @@
+export const bills = {
+  bills: {
+    state: 'Bill state',
+    amount: 'Bill {{amount}}',
+    previous: 'Previous {{amount}}',
+    total: 'Total {{amount}}',
+    remaining: '{{amount}} due',
+    owesNow: 'Owes {{amount}} in all',
+    empty: 'There are no bills for {{month}}.',
+    make: 'Make the bills',
+    noMatch: 'No bill matches. Change the search or the filter.',
+  },
+  runs: {
+    toMake: 'Bills to make',
+    new_one: '{{count, number}} new',
+    new_other: '{{count, number}} new',
+    total: 'Total',
+    skipped: 'Skipped',
+    skip: {
+      already_billed: 'Already billed',
+      disconnected: 'Disconnected',
+      registered_later: 'Registered later',
+      covered_by_import: 'Imported balance covers this month',
+    },
+    confirm_one: 'Confirm {{count, number}} bill',
+    confirm_other: 'Confirm {{count, number}} bills',
+    nothing: 'Nothing to bill',
+    otherMonth: '{{month}} is not the current month. Check before you confirm.',
+    unsent_one:
+      '{{count, number}} change on this device has not reached the server, and the bills will not follow it.',
+    unsent_other:
+      '{{count, number}} changes on this device have not reached the server, and the bills will not follow them.',
+    needsConnection: 'Making bills needs a connection.',
+    made_one: 'Made {{count, number}} bill for {{month}}.',
+    made_other: 'Made {{count, number}} bills for {{month}}.',
+    recent: 'Recent runs',
+    bills_one: '{{count, number}} bill',
+    bills_other: '{{count, number}} bills',
+    finish: {
+      billing: 'Confirm this month again to finish it.',
+      cancelling: 'Cancel it again to finish.',
+    },
+    cancel: 'Cancel this run',
+    cancelTitle: 'Cancel the run for {{month}}?',
+    cancelEffect_one:
+      'Its {{count, number}} bill of {{amount}} will no longer count. Payments stay.',
+    cancelEffect_other:
+      'Its {{count, number}} bills, {{amount}} in all, will no longer count. Payments stay.',
+    notRebilled_one: 'A new run would no longer bill {{count, number}} of these customers.',
+    notRebilled_other: 'A new run would no longer bill {{count, number}} of these customers.',
+    allRebilled: 'A new run would bill all of these customers again.',
+    cancelConfirm_one: 'Cancel {{count, number}} bill',
+    cancelConfirm_other: 'Cancel {{count, number}} bills',
+  },
+};

@@ -1,0 +1,48 @@
+export const history = {
+  history: {
+    title: 'History',
+    last: 'Last transactions',
+    empty: 'No bills or payments yet.',
+    dueOf: 'Due from {{name}}',
+    bill: 'Bill, {{month}}',
+    payment: 'Payment, {{method}}',
+    charge: 'Charge',
+    discount: 'Discount',
+    opening: 'Old balance',
+    balance: 'Balance {{amount}}',
+    recordedBy: 'Recorded by {{name}}',
+    edited: 'Changed from {{from}} to {{to}} by {{name}}, {{when}}',
+    voidedBy: 'Voided by {{name}}, {{when}}',
+    cancelledBy: 'Cancelled by {{name}}, {{when}}',
+    void: 'Void',
+    voidNamed: 'Void {{amount}}',
+    voidTitle: {
+      payment: 'Void the payment of {{amount}}?',
+      charge: 'Void the charge of {{amount}}?',
+      discount: 'Void the discount of {{amount}}?',
+    },
+    voidEffect: {
+      rises: '{{name}} will owe {{amount}} more. The entry stays in History, marked.',
+      falls: '{{name}} will owe {{amount}} less. The entry stays in History, marked.',
+    },
+  },
+  adjustment: {
+    charge: 'Add a charge',
+    discount: 'Give a discount',
+    before: 'Balance before',
+    after: 'Balance after',
+    save: { charge: 'Charge {{amount}}', discount: 'Give {{amount}} off' },
+    hint: {
+      charge: 'Such as a new remote or a reconnection fee.',
+      discount: 'Such as days without signal. It is not counted as collected.',
+    },
+  },
+  breakdown: {
+    bill: 'Bill {{amount}}',
+    earlier: 'earlier {{amount}}',
+    advance: 'advance {{amount}}',
+    discount: 'discount {{amount}}',
+    charges: 'charges {{amount}}',
+    paid: 'paid {{amount}}',
+  },
+};

@@ -1,0 +1,28 @@
+export const records = {
+  package: {
+    one: 'Package',
+    list: 'Packages',
+    edit: 'Edit package',
+    save: 'Save package',
+    delete: 'Delete package',
+    empty: 'No packages yet. Tap + to add the first.',
+    inUse: 'Customers use this package. Move them to another one first.',
+    price: 'Monthly price',
+    priceHint: 'A new price applies to later bills only.',
+    channelCount: 'Channel count (optional)',
+    description: 'Description',
+    channels_one: '{{count, number}} channel',
+    channels_other: '{{count, number}} channels',
+  },
+  area: {
+    one: 'Area',
+    list: 'Areas',
+    edit: 'Edit area',
+    save: 'Save area',
+    delete: 'Delete area',
+    empty: 'No areas yet. Tap + to add the first.',
+    inUse: 'This area has customers. Move them to another one first.',
+    name: 'Area name',
+    agentHint: 'A new agent takes over this area’s customers, except those given to someone else.',
+  },
+};

@@ -1,0 +1,48 @@
+export const history = {
+  history: {
+    title: 'Historial',
+    last: 'Últimos movimientos',
+    empty: 'Aún no hay facturas ni pagos.',
+    dueOf: 'Saldo de {{name}}',
+    bill: 'Factura, {{month}}',
+    payment: 'Pago, {{method}}',
+    charge: 'Cargo',
+    discount: 'Descuento',
+    opening: 'Saldo anterior',
+    balance: 'Saldo {{amount}}',
+    recordedBy: 'Registrado por {{name}}',
+    edited: 'Cambiado de {{from}} a {{to}} por {{name}}, {{when}}',
+    voidedBy: 'Anulado por {{name}}, {{when}}',
+    cancelledBy: 'Anulada por {{name}}, {{when}}',
+    void: 'Anular',
+    voidNamed: 'Anular {{amount}}',
+    voidTitle: {
+      payment: '¿Anular el pago de {{amount}}?',
+      charge: '¿Anular el cargo de {{amount}}?',
+      discount: '¿Anular el descuento de {{amount}}?',
+    },
+    voidEffect: {
+      rises: '{{name}} deberá {{amount}} más. El movimiento queda marcado en el historial.',
+      falls: '{{name}} deberá {{amount}} menos. El movimiento queda marcado en el historial.',
+    },
+  },
+  adjustment: {
+    charge: 'Agregar un cargo',
+    discount: 'Dar un descuento',
+    before: 'Saldo antes',
+    after: 'Saldo después',
+    save: { charge: 'Cargar {{amount}}', discount: 'Descontar {{amount}}' },
+    hint: {
+      charge: 'Por ejemplo, un control nuevo o una reconexión.',
+      discount: 'Por ejemplo, días sin señal. No cuenta como cobrado.',
+    },
+  },
+  breakdown: {
+    bill: 'Factura {{amount}}',
+    earlier: 'anterior {{amount}}',
+    advance: 'anticipo {{amount}}',
+    discount: 'descuento {{amount}}',
+    charges: 'cargos {{amount}}',
+    paid: 'pagado {{amount}}',
+  },
+};

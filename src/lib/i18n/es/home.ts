@@ -1,0 +1,25 @@
+export const home = {
+  home: {
+    pending: 'Pendiente',
+    pendingNote: 'Incluye deudas anteriores',
+    billed: 'Facturado',
+    collected: 'Cobrado',
+    total: 'Clientes',
+    connected: 'Conectados',
+    disconnected: 'Desconectados',
+    todayByAgent: 'Hoy por cobrador',
+    unbilled_one: '{{count, number}} cliente sin factura de {{month}}',
+    unbilled_other: '{{count, number}} clientes sin factura de {{month}}',
+    toReview_one: '{{count, number}} pago por revisar',
+    toReview_other: '{{count, number}} pagos por revisar',
+    start: 'Para empezar',
+    step: {
+      package: '1. Un plan para vender',
+      agent: '2. Un cobrador',
+      area: '3. Una zona para el cobrador',
+      customer: '4. Sus clientes',
+    },
+    orImport: 'Importar una hoja de cálculo',
+    orImportHint: 'O siga los cuatro pasos de abajo.',
+  },
+};

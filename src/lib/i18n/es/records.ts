@@ -1,0 +1,28 @@
+export const records = {
+  package: {
+    one: 'Plan',
+    list: 'Planes',
+    edit: 'Editar plan',
+    save: 'Guardar plan',
+    delete: 'Eliminar plan',
+    empty: 'Aún no hay planes. Toque + para agregar el primero.',
+    inUse: 'Hay clientes con este plan. Páselos antes a otro.',
+    price: 'Precio mensual',
+    priceHint: 'El precio nuevo solo se aplica a las próximas facturas.',
+    channelCount: 'Número de canales (opcional)',
+    description: 'Descripción',
+    channels_one: '{{count, number}} canal',
+    channels_other: '{{count, number}} canales',
+  },
+  area: {
+    one: 'Zona',
+    list: 'Zonas',
+    edit: 'Editar zona',
+    save: 'Guardar zona',
+    delete: 'Eliminar zona',
+    empty: 'Aún no hay zonas. Toque + para agregar la primera.',
+    inUse: 'Esta zona tiene clientes. Páselos antes a otra.',
+    name: 'Nombre de la zona',
+    agentHint: 'El nuevo cobrador recibe los clientes de la zona, salvo los asignados a otro.',
+  },
+};

@@ -1,0 +1,48 @@
+export const history = {
+  history: {
+    title: 'इतिहास',
+    last: 'पिछले लेन-देन',
+    empty: 'अभी कोई बिल या भुगतान नहीं है।',
+    dueOf: '{{name}} पर बकाया',
+    bill: 'बिल, {{month}}',
+    payment: 'भुगतान, {{method}}',
+    charge: 'शुल्क',
+    discount: 'छूट',
+    opening: 'पुराना बकाया',
+    balance: 'शेष {{amount}}',
+    recordedBy: '{{name}} ने दर्ज किया',
+    edited: '{{name}} ने {{from}} से {{to}} किया, {{when}}',
+    voidedBy: '{{name}} ने रद्द किया, {{when}}',
+    cancelledBy: '{{name}} ने रद्द किया, {{when}}',
+    void: 'रद्द करें',
+    voidNamed: '{{amount}} रद्द करें',
+    voidTitle: {
+      payment: '{{amount}} का भुगतान रद्द करें?',
+      charge: '{{amount}} का शुल्क रद्द करें?',
+      discount: '{{amount}} की छूट रद्द करें?',
+    },
+    voidEffect: {
+      rises: '{{name}} का बकाया {{amount}} बढ़ेगा। एंट्री निशान के साथ इतिहास में रहेगी।',
+      falls: '{{name}} का बकाया {{amount}} घटेगा। एंट्री निशान के साथ इतिहास में रहेगी।',
+    },
+  },
+  adjustment: {
+    charge: 'शुल्क जोड़ें',
+    discount: 'छूट दें',
+    before: 'पहले का शेष',
+    after: 'बाद का शेष',
+    save: { charge: '{{amount}} शुल्क लगाएँ', discount: '{{amount}} की छूट दें' },
+    hint: {
+      charge: 'जैसे नया रिमोट या दोबारा कनेक्शन का शुल्क।',
+      discount: 'जैसे बिना सिग्नल के दिन। यह वसूली में नहीं गिनी जाती।',
+    },
+  },
+  breakdown: {
+    bill: 'बिल {{amount}}',
+    earlier: 'पिछला {{amount}}',
+    advance: 'एडवांस {{amount}}',
+    discount: 'छूट {{amount}}',
+    charges: 'शुल्क {{amount}}',
+    paid: 'जमा {{amount}}',
+  },
+};

@@ -1,0 +1,25 @@
+export const home = {
+  home: {
+    pending: 'बकाया',
+    pendingNote: 'पुराना बकाया भी शामिल',
+    billed: 'बिल बने',
+    collected: 'वसूली',
+    total: 'कुल ग्राहक',
+    connected: 'चालू',
+    disconnected: 'बंद',
+    todayByAgent: 'आज, एजेंट के हिसाब से',
+    unbilled_one: '{{count, number}} ग्राहक का {{month}} का बिल नहीं बना',
+    unbilled_other: '{{count, number}} ग्राहकों का {{month}} का बिल नहीं बना',
+    toReview_one: '{{count, number}} भुगतान जाँचना है',
+    toReview_other: '{{count, number}} भुगतान जाँचने हैं',
+    start: 'शुरू करें',
+    step: {
+      package: '1. बेचने के लिए पैकेज',
+      agent: '2. वसूली के लिए एजेंट',
+      area: '3. एजेंट का इलाका',
+      customer: '4. आपके ग्राहक',
+    },
+    orImport: 'स्प्रेडशीट इम्पोर्ट करें',
+    orImportHint: 'या नीचे के चार कदम पूरे करें।',
+  },
+};
