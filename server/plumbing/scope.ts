@@ -11,6 +11,8 @@ export interface Scope {
   userSince: Instant;
   /** Null for the administrator, who sees the whole company. */
   agentKey: number | null;
+  /** In bytes. Only a server where anyone may sign up has a limit. */
+  storage?: { used: number; limit: number };
 }
 
 /** The holder of a token. */

@@ -27,7 +27,13 @@ export async function startTestServer(
   options: StartOptions = {},
 ): Promise<TestServer> {
   const scratch = await scratchDatabase();
-  const environment = { PORT: '0', TRUST_PROXY: 'true', ...scratch.environment, ...settings };
+  const environment = {
+    PORT: '0',
+    TRUST_PROXY: 'true',
+    SIGNUP: 'open',
+    ...scratch.environment,
+    ...settings,
+  };
   const state = { now: START_TIME, output: '' };
   const running = await startServer(readSettings(environment), {
     clock: () => state.now,

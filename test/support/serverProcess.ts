@@ -13,6 +13,7 @@ type Command = [program: string, ...args: string[]];
 export const SERVER_MAIN = path.resolve('dist/server/main.js');
 
 const WAIT_MS = 30_000;
+const SEVERAL_COMPANIES = { SIGNUP: 'open', COMPANY_LIMIT_MB: '100000' };
 
 /** Runs the `cable-manager` command to its end. */
 export function runCommand(args: string[], settings: Settings = {}) {
@@ -137,7 +138,12 @@ export async function startServer(
 ): Promise<ServerProcess> {
   const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
   const server = new ServerProcess(
-    { PORT: String(await freePort()), DATA_DIR: path.join(scratch, 'data'), ...settings },
+    {
+      PORT: String(await freePort()),
+      DATA_DIR: path.join(scratch, 'data'),
+      ...SEVERAL_COMPANIES,
+      ...settings,
+    },
     scratch,
     command,
   );

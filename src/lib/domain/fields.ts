@@ -87,6 +87,7 @@ export const phone = check(
   text,
 );
 export const currency = check('currency', value => /^[A-Za-z]{3}$/.test(value));
+export const advanceMonths = wholeNumber('advanceMonths', 1, 24);
 export const country = check('country', value => /^([A-Za-z]{2})?$/.test(value));
 export const timeZone = check('timeZone', isTimeZone, text);
 export const day = check('day', isDay);

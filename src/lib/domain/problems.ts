@@ -15,6 +15,7 @@ export const PROBLEMS = {
   zero: 'The amount must be above 0.',
   tooLarge: 'The largest amount is 99,999,999.99.',
   billingDay: 'Choose a day from 1 to 28.',
+  advanceMonths: 'Type a number of months from 1 to 24.',
   count: 'Type a whole number from 0 to 100000.',
   currency: 'Type a three-letter currency code such as INR.',
   country: 'Type a two-letter country code such as IN.',

@@ -10,9 +10,12 @@ export interface CompaniesTable extends Omit<CompanyRecord, 'company_key'> {
   name: string;
   phone: string;
   billing_day: number;
+  advance_months: number;
   currency: string;
   time_zone: string;
   country: string | null;
+  /** What counts against the storage limit. Counted only while anyone may sign up. */
+  stored_bytes: Generated<number>;
 }
 
 interface UsersTable extends Omit<CompanyRecord, 'company_key'> {

@@ -9,6 +9,7 @@ export const companySchema = object({
   name,
   phone: field.phone.nullable(),
   billing_day: field.billingDay,
+  advance_months: field.advanceMonths,
   currency: field.currency.defined(REQUIRED),
   time_zone: field.timeZone,
   country: field.country.nullable(),

@@ -5,6 +5,8 @@ export interface Company {
   name: string;
   phone: string;
   billing_day: number;
+  /** How many months a customer may pay ahead. */
+  advance_months: number;
   currency: string;
   time_zone: string;
   country: string | null;

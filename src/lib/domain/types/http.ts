@@ -6,6 +6,7 @@ export type ErrorCode =
   | 'ACCOUNT_DISABLED'
   | 'EMAIL_NOT_VERIFIED'
   | 'FORBIDDEN'
+  | 'SIGNUP_CLOSED'
   | 'NOT_FOUND'
   | 'DUPLICATE'
   | 'IN_USE'
@@ -18,6 +19,7 @@ export type ErrorCode =
   | 'UNREADABLE_FILE'
   | 'RATE_LIMITED'
   | 'MAIL_FAILED'
+  | 'STORAGE_LIMIT'
   | 'STORAGE_FULL'
   | 'UNAVAILABLE'
   | 'INTERNAL';

@@ -24,10 +24,14 @@ export const errors = {
       'More than one company has this username. Type your company’s code; the administrator has it.',
     INVALID: 'The server cannot accept this value.',
     INVALID_CODE: 'That code is wrong or has expired. Check it, or ask for a new one.',
-    OVER_LIMIT: 'The amount is above the due plus one month. The due may have changed.',
+    OVER_LIMIT:
+      'The amount is above the due plus the advance that is allowed. The due may have changed.',
     UNREADABLE_FILE: 'The file cannot be read.',
     RATE_LIMITED: 'Too many tries. Wait a while and try again.',
     MAIL_FAILED: 'The server could not send the email. Try again, or check its mail settings.',
+    STORAGE_LIMIT:
+      'Your company has used up its space on this server. Ask whoever runs it for more.',
+    SIGNUP_CLOSED: 'This server takes no new accounts or companies. Ask whoever runs it.',
     STORAGE_FULL: 'The server’s disk is full. Tell the owner.',
     UNAVAILABLE: 'The server is not available right now.',
     INTERNAL: 'Something went wrong on the server.',

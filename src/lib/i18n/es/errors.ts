@@ -26,11 +26,15 @@ export const errors = {
       'Varias empresas tienen este usuario. Escriba el código de la suya; lo tiene el administrador.',
     INVALID: 'El servidor no admite este valor.',
     INVALID_CODE: 'El código es incorrecto o venció. Revíselo o pida otro.',
-    OVER_LIMIT: 'El importe supera la deuda más un mes. La deuda puede haber cambiado.',
+    OVER_LIMIT:
+      'El importe supera la deuda más el adelanto permitido. La deuda puede haber cambiado.',
     UNREADABLE_FILE: 'No se puede leer el archivo.',
     RATE_LIMITED: 'Demasiados intentos. Espere un rato e inténtelo de nuevo.',
     MAIL_FAILED:
       'El servidor no pudo enviar el correo. Reinténtelo o revise su configuración de correo.',
+    STORAGE_LIMIT: 'Su empresa agotó su espacio en este servidor. Pida más a quien lo administra.',
+    SIGNUP_CLOSED:
+      'Este servidor no admite cuentas ni empresas nuevas. Consulte a quien lo administra.',
     STORAGE_FULL: 'El disco del servidor está lleno. Avise al dueño.',
     UNAVAILABLE: 'El servidor no está disponible ahora.',
     INTERNAL: 'Algo falló en el servidor.',
@@ -68,6 +72,7 @@ export const errors = {
     zero: 'El importe debe ser mayor que 0.',
     tooLarge: 'El importe máximo es 99.999.999,99.',
     billingDay: 'Elija un día del 1 al 28.',
+    advanceMonths: 'Escriba un número de meses del 1 al 24.',
     count: 'Escriba un número entero de 0 a 100000.',
     currency: 'Escriba un código de moneda de tres letras, como COP.',
     country: 'Escriba un código de país de dos letras, como CO.',
