@@ -40,6 +40,11 @@ module.exports = {
       testMatch: ['<rootDir>/test/faults/**/*.test.ts'],
     },
     {
+      ...onNode,
+      displayName: 'native',
+      testMatch: ['<rootDir>/test/native/**/*.test.ts'],
+    },
+    {
       ...shared,
       displayName: 'app',
       preset: '@react-native/jest-preset',

@@ -1,5 +1,7 @@
-import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { MAX_IMPORT_BYTES } from '../domain/importProblems';
 
 // Android leaves a downloaded file's type blank, and the share sheet then offers few apps.
 const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -11,14 +13,28 @@ export interface PickedFile {
   part: unknown;
 }
 
+/** Each step of an import sends the file again, and iOS soon deletes the one that it lent. */
+async function keptCopyOf(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'register' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  return copy.localUri;
+}
+
 /** Null if the user backs out. Any file may be picked, because its content decides the format. */
 export async function pickFile(): Promise<PickedFile | null> {
   try {
     const [{ uri, name, size }] = await pick();
+    // A file that will be refused for its size is not worth the wait for a copy.
+    const kept = (size ?? 0) > MAX_IMPORT_BYTES ? uri : await keptCopyOf(uri);
     return {
       name: name ?? '',
       size: size ?? 0,
-      part: { uri, name: 'register', type: 'application/octet-stream' },
+      part: { uri: kept, name: 'register', type: 'application/octet-stream' },
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -35,11 +51,13 @@ export async function saveFile(name: string, file: Blob): Promise<void> {
     reader.onerror = reject;
     reader.readAsDataURL(file);
   });
-  // The library's file provider covers only the app's internal cache.
   await Share.open({
-    urls: [url.replace(/^data:[^;]*/, `data:${WORKBOOK_TYPE}`)],
-    filenames: [name],
+    // With `urls`, Android would offer only the apps that take several files at once.
+    url: url.replace(/^data:[^;]*/, `data:${WORKBOOK_TYPE}`),
+    // On Android the library adds the type's ending itself.
+    filename: Platform.OS === 'android' ? name.replace(/\.xlsx$/, '') : name,
     type: WORKBOOK_TYPE,
+    // The library's file provider covers only the app's internal cache.
     useInternalStorage: true,
     failOnCancel: false,
   });

@@ -1,5 +1,5 @@
 // React Native's way with files, where it differs from Node's.
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import axios from 'axios';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -43,13 +43,19 @@ export function handleFilesAsAndroid() {
 
 export function offerRegister(name: string, facts: object = {}) {
   const file = path.resolve('test/fixtures/registers', name);
-  const picked = { uri: pathToFileURL(file).href, name, size: statSync(file).size, ...facts };
+  // As on an iPhone after a minute, only the copy can be read.
+  const picked = { uri: 'file:///deleted', name, size: statSync(file).size, ...facts };
   jest.mocked(pick).mockResolvedValueOnce([picked as never]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      { status: 'success', sourceUri: picked.uri, localUri: pathToFileURL(file).href },
+    ]);
 }
 
-/** What the share sheet was last given. */
+/** What the share sheet was last given, under the name that Android gives it. */
 export async function sharedFile() {
   await eventually(() => expect(Share.open).toHaveBeenCalled());
-  const { urls, filenames, type } = jest.mocked(Share.open).mock.lastCall[0];
-  return { name: filenames[0], type, bytes: Buffer.from(urls[0].split(',')[1], 'base64') };
+  const { url, filename, type } = jest.mocked(Share.open).mock.lastCall[0];
+  return { name: `${filename}.xlsx`, type, bytes: Buffer.from(url.split(',')[1], 'base64') };
 }

@@ -1,0 +1,77 @@
+// Stand-ins for the native modules, by the names under which the bundle asks for them.
+import { randomBytes } from 'node:crypto';
+import { SCREEN } from './views';
+
+/** Each AsyncStorage database, by its name. It outlives the app. */
+export type Disk = Record<string, Map<string, string>>;
+
+/** Any method that is not given does nothing. */
+export function inert<T extends object>(given: T = {} as T): T {
+  return new Proxy(given, {
+    get: (known, name) => (name in known ? known[name] : () => undefined),
+  });
+}
+
+const constants = (values: object) => ({ getConstants: () => values });
+
+const WINDOW = { ...SCREEN, scale: 2, fontScale: 1 };
+
+export function storageModule(disk: Disk) {
+  const open = (name: string) => (disk[name] ??= new Map());
+  return {
+    getKeys: async name => [...open(name).keys()],
+    getValues: async (name, keys) => keys.map(key => ({ key, value: open(name).get(key) ?? null })),
+    setValues: async (name, entries) => {
+      entries.forEach(({ key, value }) => open(name).set(key, value));
+      return entries;
+    },
+    removeValues: async (name, keys) => keys.forEach(key => open(name).delete(key)),
+    clearStorage: async name => open(name).clear(),
+  };
+}
+
+/** Those that hold nothing a test looks at. */
+export const PLAIN_MODULES = {
+  AccessibilityInfo: {
+    isReduceMotionEnabled: answer => answer(false),
+    isTouchExplorationEnabled: answer => answer(false),
+  },
+  Appearance: { getColorScheme: () => 'light' },
+  AppState: constants({ initialAppState: 'active' }),
+  DeviceEventManager: {},
+  DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
+  I18nManager: constants({ isRTL: false }),
+  ImageLoader: {},
+  IntentAndroid: { getInitialURL: async () => null },
+  KeyboardController: constants({ keyboardBorderRadius: 0 }),
+  NativeAnimatedModule: {},
+  NativeIdleCallbacksCxx: {},
+  NativeMicrotasksCxx: { queueMicrotask },
+  NativeReactNativeFeatureFlagsCxx: {},
+  PermissionsAndroid: { checkPermission: async () => false },
+  PlatformConstants: constants({
+    Version: 25,
+    reactNativeVersion: { major: 0, minor: 86, patch: 3 },
+  }),
+  ReanimatedModule: { installTurboModule: () => true },
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCSafeAreaContext: constants({}),
+  RNCTimePicker: {},
+  RNGetRandomValues: {
+    getRandomBase64: (length: number) => randomBytes(length).toString('base64'),
+  },
+  RNSModule: {},
+  SoundManager: {},
+  SourceCode: constants({ scriptURL: 'assets://index.android.bundle' }),
+  StatusBarManager: constants({ HEIGHT: 24 }),
+  WebSocketModule: {},
+  WorkletsModule: {},
+};
+
+/** Worklets belong to the UI thread. Here they are accepted and never run, so nothing animates. */
+export const WORKLETS = new Proxy(
+  {},
+  { get: (_, name: string) => () => (name.startsWith('create') ? {} : undefined) },
+);
