@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, TouchableRipple } from 'react-native-paper';
 import { DialogFocus } from '../lib/device/DialogFocus';
+import { AboveKeyboard } from '../lib/device/keyboard';
 import { fold } from '../lib/domain/search';
 import { colors, dialogStyles, size, space } from '../lib/theme';
-import { Button } from './Button';
 import type { Option } from './Choices';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { SearchBar } from './SearchBar';
 import { Text } from './Text';
 
@@ -30,6 +31,8 @@ export function Picker<T>({
 }: PickerProps<T> & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const searchable = options.length > MOST_WITHOUT_SEARCH;
+  const shown = searchable ? found(options, value, query) : options;
   const renderOption = ({ item }: { item: Option<T> }): ReactElement => (
     <TouchableRipple
       role="radio"
@@ -51,34 +54,56 @@ export function Picker<T>({
   );
   return (
     <Portal>
-      <Dialog visible onDismiss={onClose} style={dialogStyles.box}>
-        <Dialog.Title>{label}</Dialog.Title>
-        <DialogFocus onClose={onClose} />
-        {options.length > MOST_WITHOUT_SEARCH && (
-          <Dialog.Content style={styles.search}>
-            <SearchBar hint={t('common.search')} onSearch={setQuery} />
-          </Dialog.Content>
-        )}
-        <FlatList
-          role="radiogroup"
-          aria-label={label}
-          data={options.filter(option => fold(option.label).includes(fold(query)))}
-          keyExtractor={option => String(option.value)}
-          renderItem={renderOption}
-          keyboardShouldPersistTaps="handled"
-          style={styles.list}
-        />
-        <View style={styles.actions}>
-          <Button kind="link" label={t('common.cancel')} onPress={onClose} />
-        </View>
-      </Dialog>
+      <AboveKeyboard>
+        <Dialog visible onDismiss={onClose} style={[dialogStyles.box, searchable && styles.tall]}>
+          <DialogFocus onClose={onClose} />
+          <View style={styles.top}>
+            <Text role="heading" variant="title" style={styles.texts}>
+              {label}
+            </Text>
+            <IconButton icon="close" label={t('common.cancel')} onPress={onClose} />
+          </View>
+          {searchable && (
+            <View style={styles.search}>
+              <SearchBar hint={t('common.search')} onSearch={setQuery} />
+            </View>
+          )}
+          <FlatList
+            role={shown.length > 0 ? 'radiogroup' : undefined}
+            aria-label={shown.length > 0 ? label : undefined}
+            data={shown}
+            keyExtractor={option => String(option.value)}
+            renderItem={renderOption}
+            ListEmptyComponent={
+              searchable ? <Text style={styles.option}>{t('common.noMatch')}</Text> : null
+            }
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+          />
+        </Dialog>
+      </AboveKeyboard>
     </Portal>
   );
 }
 
+/** The present choice comes first, since it could be hundreds of rows down. */
+function found<T>(options: readonly Option<T>[], value: T | undefined, query: string): Option<T>[] {
+  const term = fold(query);
+  const matching = options.filter(({ label, detail }) =>
+    fold(`${label} ${detail ?? ''}`).includes(term),
+  );
+  return [
+    ...matching.filter(option => option.value === value),
+    ...matching.filter(option => option.value !== value),
+  ];
+}
+
 const styles = StyleSheet.create({
-  search: { paddingBottom: space.s },
-  list: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
+  // A fixed height keeps the search box still while the list shrinks.
+  tall: { height: '94%', maxHeight: '100%', marginVertical: 0 },
+  top: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.xl },
+  search: { flexDirection: 'row', paddingHorizontal: space.l, paddingBottom: space.s },
+  list: { flexGrow: 0, marginBottom: space.s, borderTopWidth: 1, borderColor: colors.rule },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,5 +113,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   texts: { flex: 1 },
-  actions: { alignItems: 'flex-end', padding: space.s },
 });

@@ -1,6 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -40,3 +44,21 @@ export function KeyboardLayout({
     </>
   );
 }
+
+/** Holds a dialog in the part of the screen that the keyboard leaves free. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      {/* A dialog is placed absolutely, and would ignore its own parent's padding. */}
+      <View pointerEvents="box-none" style={styles.free}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ free: { flex: 1 } });
