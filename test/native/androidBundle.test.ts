@@ -65,5 +65,6 @@ test('the owner shares a workbook as one file, and sends a picked file to the im
 
   phone.offer('test/fixtures/registers/typed-by-hand.csv');
   await phone.tap('Choose a file');
-  await phone.see(/STB No/);
+  // Its picker stands on the keyboard library's worklets.
+  await phone.tap(/STB No/, 'Cancel');
 });

@@ -4,9 +4,11 @@ import { phoneForFile } from '../../support/app/phone';
 import { openCustomer, signInAsAdmin } from '../../support/app/steps';
 import {
   choose,
+  control,
   doubleTap,
   field,
   fill,
+  hasControl,
   pickDate,
   pressAndroidBack,
   search,
@@ -194,9 +196,9 @@ describe('saving', () => {
     await seeNo('Add package');
 
     await tap('Areas', 'Add area', /^Agent: /);
-    await see('Cancel');
+    await control('Cancel');
     pressAndroidBack();
-    await seeNo('Cancel');
+    expect(hasControl('Cancel')).toBe(false);
     await see('Add area', 'Area name');
   });
 
