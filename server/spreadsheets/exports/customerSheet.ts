@@ -1,7 +1,7 @@
 import type { InferResult } from 'kysely';
 import { periodOf } from '../../../src/lib/domain/calendar';
 import { ZERO } from '../../../src/lib/domain/money';
-import { inScope } from '../../business/ledger/scoping';
+import { inScope, price } from '../../business/ledger/scoping';
 import { CUSTOMER_COLUMNS } from '../workbooks/customerColumns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { WorkbookWriter } from '../workbooks/writer';
@@ -41,7 +41,7 @@ export async function writeCustomers(
       'a.name as area',
       'u.name as agent',
       'p.name as package',
-      'monthly_price',
+      price.as('monthly_price'),
       'old_balance',
       'registration_date',
       'connected',

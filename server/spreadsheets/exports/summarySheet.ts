@@ -5,7 +5,8 @@ import {
   periodOf,
   type Period,
 } from '../../../src/lib/domain/calendar';
-import { add, subtract, sum, ZERO, type Money } from '../../../src/lib/domain/money';
+import { signed } from '../../../src/lib/domain/ledger';
+import { add, sum, ZERO, type Money } from '../../../src/lib/domain/money';
 import {
   PAYMENT_METHODS,
   type AdjustmentKind,
@@ -78,7 +79,14 @@ function reckon(opening: Money, figures: Figures): { cells: Value[]; closing: Mo
   const { broughtIn, billed, charge, discount } = figures;
   const byMethod = PAYMENT_METHODS.map(method => figures[method]);
   const collected = sum(byMethod);
-  const closing = subtract(sum([opening, broughtIn, billed, charge]), add(discount, collected));
+  const closing = sum([
+    opening,
+    signed('opening', broughtIn),
+    signed('bill', billed),
+    signed('charge', charge),
+    signed('discount', discount),
+    signed('payment', collected),
+  ]);
   const cells = [opening, broughtIn, billed, charge, discount, collected, closing, ...byMethod].map(
     money => ({ money }),
   );

@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { Instant } from '../../../src/lib/domain/calendar';
+import { createQueue } from '../../../src/lib/domain/queue';
 import type { ErrorBody } from '../../../src/lib/domain/types/http';
 import { HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
@@ -27,7 +28,7 @@ export type Outcome<Result> =
   | { refusal: ErrorBody }
   | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code' | 'syscall'> };
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 function refusalWith(body: ErrorBody): HttpError {
   return Object.assign(new HttpError(body.code, body.message), { body });
@@ -62,17 +63,14 @@ export function runJob<Input, Result>(
   scope: Scope,
   input: Input,
 ): Promise<Result> {
-  let ended: Promise<unknown> | undefined;
-  const result = lastInLine.then(() => {
+  return inTurn(async () => {
     const storage = { databaseUrl: settings.databaseUrl, dataDir: settings.dataDir };
     const workerData: Job<Input> = { storage, scope, now: clock(), input };
     const worker = new Worker(path.join(WORKERS, `${name}.worker.js`), {
       workerData,
       resourceLimits: HEAP,
     });
-    ended = new Promise(resolve => worker.once('exit', resolve));
-    return run<Result>(worker);
+    const ended = new Promise(resolve => worker.once('exit', resolve));
+    return run<Result>(worker).finally(() => ended);
   });
-  lastInLine = Promise.allSettled([result]).then(() => ended);
-  return result;
 }

@@ -30,8 +30,6 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 // eslint-disable-next-line no-control-regex
 const UNSAFE = /[&<>\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4}_)/g;
 
-export const WORKBOOK_TYPE = `${SPREADSHEET_TYPE}.sheet`;
-
 export function xmlText(text: string): string {
   const safe = text.replace(
     UNSAFE,

@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { headingScore } from '../register/headings';
 import { FileError } from './fileError';
 import {
   checkRowNumber,
@@ -7,6 +6,7 @@ import {
   loadedSheet,
   RowCollector,
   TOP_ROWS,
+  type HeadingTests,
   type Sheet,
 } from './sheet';
 
@@ -21,7 +21,7 @@ const LEFTOVER_QUOTES = /^(?:=| +)"([^"]*)" *$/;
  * Papa's own guess counts fields per line, which title rows and decimal commas both mislead.
  * The separator that yields known headings is right; failing that, the one that splits the most lines.
  */
-function separatorOf(text: string): string {
+function separatorOf(text: string, headings: HeadingTests): string {
   const top = text.slice(0, TOP_CHARACTERS);
   const merit = (delimiter: string): number => {
     const lines = Papa.parse<string[]>(top, {
@@ -29,7 +29,7 @@ function separatorOf(text: string): string {
       newline: '\n',
       skipEmptyLines: 'greedy',
     }).data.slice(0, TOP_ROWS);
-    const known = Math.max(0, ...lines.map(headingScore));
+    const known = Math.max(0, ...lines.map(headings.score));
     return (known > 1 ? known : 0) * (TOP_ROWS + 1) + lines.filter(line => line.length > 1).length;
   };
   const merits = SEPARATORS.map(merit);
@@ -45,12 +45,12 @@ function withPlainLineEnds(text: string): string {
   return text.replace(/\r?\r\n|\r/g, '\n');
 }
 
-export function readDelimited(content: string): Sheet {
+export function readDelimited(content: string, headings: HeadingTests): Sheet {
   const lines = withPlainLineEnds(content);
   // Excel hides its "sep=" line, so that line has no row number.
   const declared = SEPARATOR_LINE.exec(lines.slice(0, TOP_CHARACTERS));
   const text = lines.slice(declared?.[0].length ?? 0);
-  const separator = declared?.[1] ?? separatorOf(text);
+  const separator = declared?.[1] ?? separatorOf(text, headings);
   const collector = new RowCollector();
   let number = 0;
   // Papa takes a string in chunks too, though its types offer that only for files.

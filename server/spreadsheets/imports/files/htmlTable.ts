@@ -1,5 +1,4 @@
 import { Parser } from 'htmlparser2';
-import { guessColumns, namesCustomers } from '../register/headings';
 import { FileError } from './fileError';
 import { fieldValue, isSetApart, isUnseen } from './htmlElements';
 import {
@@ -11,6 +10,7 @@ import {
   putMergedCell,
   RowCollector,
   TOP_ROWS,
+  type HeadingTests,
   type Row,
   type Sheet,
 } from './sheet';
@@ -49,6 +49,8 @@ class TableReader {
   private unsearched: Row[] = [];
   private hasHeadings = false;
   private hanging = new Map<number, { text: string; lastRow: number }>();
+
+  constructor(private readonly headings: HeadingTests) {}
 
   get isInRow(): boolean {
     return this.row !== null;
@@ -123,7 +125,7 @@ class TableReader {
       .some(
         ({ cells }) =>
           (isPastFirst && cells.filter(isFilled).length >= LIST_WIDTH) ||
-          namesCustomers(guessColumns(cells)),
+          this.headings.isHeader(cells),
       );
     return this.hasHeadings;
   }
@@ -199,8 +201,8 @@ class TableReader {
   }
 }
 
-export function readHtmlTable(html: string): Sheet {
-  const reader = new TableReader();
+export function readHtmlTable(html: string, headings: HeadingTests): Sheet {
+  const reader = new TableReader(headings);
   const parser = new Parser(reader);
   for (let start = 0; start < html.length; start += SLICE) {
     // The parser keeps all of an unfinished tag, however many attributes it has.

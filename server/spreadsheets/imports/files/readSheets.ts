@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readDelimited } from './delimited';
 import { FileError } from './fileError';
-import type { Sheet } from './sheet';
+import type { HeadingTests, Sheet } from './sheet';
 
 const ZIP = '504b';
 const BINARY_OFFICE = 'd0cf11e0';
@@ -15,7 +15,7 @@ function isZip(start: string): boolean {
 }
 
 /** The content decides, since providers' portals name text and web pages ".xls". Parsers load only when needed. */
-export async function readSheets(file: Buffer): Promise<Sheet[]> {
+export async function readSheets(file: Buffer, headings: HeadingTests): Promise<Sheet[]> {
   const start = file.toString('hex', 0, 4);
   if (isZip(start)) {
     return (await import('./workbook')).readWorkbook(file);
@@ -35,10 +35,10 @@ export async function readSheets(file: Buffer): Promise<Sheet[]> {
   }
   const text = new TextDecoder().decode(file);
   if (!MARKUP.test(top)) {
-    return [readDelimited(text)];
+    return [readDelimited(text, headings)];
   }
   if (XML_SPREADSHEET.test(top)) {
     throw new FileError('otherWorkbook');
   }
-  return [(await import('./htmlTable')).readHtmlTable(text)];
+  return [(await import('./htmlTable')).readHtmlTable(text, headings)];
 }

@@ -23,6 +23,12 @@ export interface Sheet {
   rows(): Promise<Row[]>;
 }
 
+/** Text and web pages are taken apart in the way that yields known headings. */
+export interface HeadingTests {
+  score(cells: readonly Cell[]): number;
+  isHeader(cells: readonly Cell[]): boolean;
+}
+
 /** The headings must be among this many rows. */
 export const TOP_ROWS = 50;
 export const MAX_COLUMNS = 1000;

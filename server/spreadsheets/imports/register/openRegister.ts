@@ -42,7 +42,10 @@ function likeliest(glances: Glance[]): Glance | undefined {
 
 export async function openRegister(file: Buffer, wantedSheet?: string): Promise<Register> {
   const glances: Glance[] = [];
-  for (const sheet of await readSheets(file)) {
+  for (const sheet of await readSheets(file, {
+    score: headingScore,
+    isHeader: cells => namesCustomers(guessColumns(cells)),
+  })) {
     const top = await sheet.top();
     if (top.length > 0) {
       glances.push({ sheet, top, header: findHeader(top) });

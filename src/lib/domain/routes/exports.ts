@@ -3,6 +3,8 @@ import * as field from '../fields';
 import { REQUIRED } from './common';
 import { ADMINISTRATOR, WORKBOOK, type RouteTable } from './route';
 
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export const EXPORT_ROUTES = {
   'GET /export': {
     audience: ADMINISTRATOR,
