@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import type { AreaInput } from '../../../src/lib/domain/routes/areas';
 import type { Area } from '../../../src/lib/domain/types/records';
@@ -9,6 +10,7 @@ import { found, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { assignableAgent } from '../agents/queries';
+import { changeCustomers } from '../events/changes';
 import { hasCustomers } from '../ledger/scoping';
 import { archive, requireFreeName } from '../records/named';
 import { nameColumns } from '../records/storedText';
@@ -46,7 +48,7 @@ export function createArea(
 }
 
 export function changeArea(
-  { database }: Services,
+  { database, clock }: Services,
   scope: Scope,
   id: string,
   change: Partial<AreaInput>,
@@ -65,13 +67,8 @@ export function changeArea(
       .execute();
     if (agent_key !== area.agent_key) {
       // Customers who were given an agent of their own stay with that agent.
-      await tx
-        .updateTable('subscriptions')
-        .set({ agent_key })
-        .where('company_key', '=', scope.companyKey)
-        .where('area_key', '=', area.key)
-        .where('agent_key', '=', area.agent_key)
-        .execute();
+      const who = sql<SqlBool>`s.area_key = ${area.key} and s.agent_key = ${area.agent_key}`;
+      await changeCustomers(tx, scope, { who, change: { agent_key }, now: clock() });
     }
     return found(await findArea(tx, scope, id), 'area');
   });

@@ -2,9 +2,13 @@ import type { CUSTOMER_ROUTES } from '../../../src/lib/domain/routes/customers';
 import type { Handlers } from '../../plumbing/http/handlers';
 import { found } from '../../plumbing/httpError';
 import { historyPage } from '../ledger/history';
-import { findCustomer, listCustomers } from './queries';
+import { changeInBulk } from './bulk';
+import { closeAccount, reopenAccount } from './closing';
+import { listCustomers } from './list';
+import { findCustomer } from './queries';
 import { roundPage } from './round';
 import { changeCustomer, createCustomer, reRegister, revealPortalPassword } from './service';
+import { recordVisit } from './visits';
 
 export const customerHandlers: Handlers<typeof CUSTOMER_ROUTES> = {
   'GET /customers': ({ db, scope, query }) => listCustomers(db, scope, query),
@@ -15,8 +19,15 @@ export const customerHandlers: Handlers<typeof CUSTOMER_ROUTES> = {
     changeCustomer(services, scope, id, body),
   'POST /customers/:id/re-register': ({ services, scope, id, body }) =>
     reRegister(services, scope, id, body.registration_date),
+  'POST /customers/:id/close': ({ services, scope, id, body }) =>
+    closeAccount(services, scope, id, body),
+  'POST /customers/:id/reopen': ({ services, scope, id, body }) =>
+    reopenAccount(services, scope, id, body),
+  'POST /customers/bulk': ({ services, scope, body }) => changeInBulk(services, scope, body),
+  'POST /visits': ({ services, scope, body }) => recordVisit(services, scope, body),
   'GET /customers/:id/portal-password': ({ db, services, scope, id }) =>
     revealPortalPassword(db, services.secretKey, scope, id),
-  'GET /customers/:id/history': ({ db, scope, id, query }) => historyPage(db, scope, id, query),
+  'GET /customers/:id/history': ({ db, scope, id, query }) =>
+    historyPage(db, scope, id, query),
   'GET /round': ({ db, scope, query }) => roundPage(db, scope, query),
 };

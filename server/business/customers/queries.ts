@@ -1,27 +1,31 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Period } from '../../../src/lib/domain/calendar';
+import { DETAIL_FIELDS } from '../../../src/lib/domain/customerDetails';
 import { toAmount, type Money } from '../../../src/lib/domain/money';
-import type { Customer, CustomerFilter } from '../../../src/lib/domain/types/customers';
-import type { Page } from '../../../src/lib/domain/types/http';
+import type { Customer } from '../../../src/lib/domain/types/customers';
+import type { Visit } from '../../../src/lib/domain/types/visits';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, keyOf, matches, sumOf } from '../../plumbing/db/expressions';
-import { byName, countRows, pageOf, type PageRequest } from '../../plumbing/db/paging';
-import { flag, type Flag } from '../../plumbing/db/tables/common';
+import { keyOf, sumOf } from '../../plumbing/db/expressions';
+import type { Flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { previousBalance } from '../ledger/billFigures';
-import { balance, chosen, inScope, isNarrowed, price } from '../ledger/scoping';
-import { isSearch, searchFor } from './search';
+import { balance, inScope, price } from '../ledger/scoping';
+import { visitsByKey } from './visits';
 
-// Up to this many customers, sorting them is quicker than looking for them among all the names.
-const FEW_CUSTOMERS = 2500;
+type Amounts = 'monthly_price' | 'old_balance' | 'balance' | 'in_review';
+type Derived =
+  | 'company_id'
+  | 'status'
+  | 'own_price'
+  | 'last_bill'
+  | 'last_visit'
+  | 'last_promise'
+  | 'has_portal_password';
 
-type Named = { key: number; id: string };
-type Amounts = 'monthly_price' | 'old_balance' | 'balance';
-
-interface Row
-  extends
-    Omit<Customer, Amounts | 'company_id' | 'status' | 'last_bill' | 'has_portal_password'>,
-    Record<Amounts, Money> {
+interface Row extends Omit<Customer, Amounts | Derived>, Record<Amounts, Money> {
+  own_price: Money | null;
+  last_visit_key: number | null;
+  promise_key: number | null;
   connected: Flag;
   has_portal_password: Flag;
   bill_amount: Money | null;
@@ -32,9 +36,11 @@ interface Row
   later_discounts: Money;
 }
 
-function present(scope: Scope, row: Row): Customer {
+function present(scope: Scope, row: Row, visits: Map<number | null, Visit>): Customer {
   const {
     connected,
+    last_visit_key,
+    promise_key,
     bill_amount,
     bill_seq,
     bill_period,
@@ -43,12 +49,19 @@ function present(scope: Scope, row: Row): Customer {
     later_discounts,
     ...shown
   } = row;
+  const promise = visits.get(promise_key);
   return {
     ...shown,
     company_id: scope.companyId,
     status: connected ? 'connected' : 'disconnected',
     has_portal_password: row.has_portal_password === 1,
     monthly_price: toAmount(row.monthly_price),
+    own_price: row.own_price === null ? null : toAmount(row.own_price),
+    in_review: toAmount(row.in_review),
+    last_visit: visits.get(last_visit_key) ?? null,
+    last_promise: promise?.promised_on
+      ? { promised_on: promise.promised_on, visited_at: promise.visited_at }
+      : null,
     old_balance: toAmount(row.old_balance),
     balance: toAmount(row.balance),
     last_bill:
@@ -81,17 +94,8 @@ export async function loadCustomers(
     .leftJoin('bills as b', join =>
       join.onRef('b.run_key', '=', 's.last_run_key').onRef('b.customer_key', '=', 's.customer_key'),
     )
-    .select([
-      'c.id',
-      'c.name',
-      'c.phone',
-      'c.address',
-      'c.id_number',
-      'c.box_number',
-      'c.portal_username',
-      'c.status_changed_at',
-      'c.created_at',
-    ])
+    .select(DETAIL_FIELDS.map(field => `c.${field}` as const))
+    .select(['c.id', 'c.status_changed_at', 'c.created_at', 'c.last_visit_key'])
     .select([
       'areas.id as area_id',
       'areas.name as area_name',
@@ -101,6 +105,9 @@ export async function loadCustomers(
     ])
     .select([
       's.connected',
+      's.own_price',
+      's.closed_at',
+      's.promise_key',
       's.old_balance',
       's.first_period',
       's.registration_date',
@@ -116,13 +123,20 @@ export async function loadCustomers(
       sql<Money>`(select ${sumOf(sql`j.amount`)} from adjustments as j where j.customer_key = s.customer_key and j.seq > b.seq and j.kind = 'discount' and j.voided = 0)`.as(
         'later_discounts',
       ),
+      sql<Money>`(select ${sumOf(sql`v.amount`)} from payment_reviews as v where v.company_key = s.company_key and v.customer_id = c.id and v.state = 'open')`.as(
+        'in_review',
+      ),
       sql<Flag>`case when c.portal_password is null then 0 else 1 end`.as('has_portal_password'),
     ])
     .where(inScope(scope))
     .where(condition)
     .orderBy('s.customer_key')
     .execute();
-  return rows.map(row => present(scope, row));
+  const visits = await visitsByKey(
+    db,
+    rows.flatMap(row => [row.last_visit_key, row.promise_key]),
+  );
+  return rows.map(row => present(scope, row, visits));
 }
 
 export async function findCustomer(
@@ -136,59 +150,4 @@ export async function findCustomer(
     sql`s.customer_key = ${keyOf('customers', scope, id)}`,
   );
   return customer;
-}
-
-function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
-  return allOf([
-    chosen(scope, filter),
-    filter.status && sql`s.connected = ${flag(filter.status === 'connected')}`,
-    filter.state && (filter.state === 'pending' ? sql`${balance} > 0` : sql`${balance} <= 0`),
-  ]);
-}
-
-async function pageOfKeys(
-  db: Db,
-  scope: Scope,
-  request: CustomerFilter & PageRequest,
-): Promise<Page<Named>> {
-  const { q, status, state } = request;
-  const paging = { order: byName('c'), request, present: (row: Named): Named => row };
-  const everyone = db.selectFrom('customers as c').select(['c.key', 'c.id']);
-  const searched = everyone
-    .where('c.company_key', '=', scope.companyKey)
-    .where(matches('c.search_text', q));
-  const isFiltered = status || state || isNarrowed(scope, request);
-  if (isSearch(q) && !isFiltered) {
-    return pageOf(searched, paging);
-  }
-  const wanted = db
-    .selectFrom('subscriptions as s')
-    .where(passing(scope, request))
-    .where(await searchFor(db, scope, request));
-  const total = await countRows(wanted);
-  const query =
-    total <= FEW_CUSTOMERS
-      ? everyone.where('c.key', 'in', wanted.select('s.customer_key'))
-      : searched.where(
-          sql<SqlBool>`exists (select 1 from subscriptions as s where s.customer_key = c.key and ${passing(scope, request)})`,
-        );
-  return pageOf(query, { ...paging, count: async () => total });
-}
-
-export async function listCustomers(
-  db: Db,
-  scope: Scope,
-  request: CustomerFilter & PageRequest,
-): Promise<Page<Customer>> {
-  const page = await pageOfKeys(db, scope, request);
-  const customers = await loadCustomers(
-    db,
-    scope,
-    among(
-      's.customer_key',
-      page.items.map(row => row.key),
-    ),
-  );
-  const byId = new Map(customers.map(customer => [customer.id, customer]));
-  return { ...page, items: page.items.map(row => byId.get(row.id) as Customer) };
 }

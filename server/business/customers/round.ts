@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { MAX_PAGE, MAX_ROUND } from '../../../src/lib/domain/limits';
 import type { RoundPage } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
+import { allOf } from '../../plumbing/db/expressions';
 import { pageOf, type Order } from '../../plumbing/db/paging';
 import type { Scope } from '../../plumbing/scope';
-import { inScope } from '../ledger/scoping';
+import { inScope, isOpenOrOwing } from '../ledger/scoping';
 import { loadCustomers } from './queries';
 
 const AS_ADDED: Order = [{ column: 's.customer_key', type: 'number', direction: 'asc' }];
@@ -13,9 +14,10 @@ const AS_ADDED: Order = [{ column: 's.customer_key', type: 'number', direction: 
 export async function roundPage(
   db: Db,
   scope: Scope,
-  request: { cursor?: string; version?: string },
+  request: { cursor?: string; version?: string; all?: 'true' | 'false' },
 ): Promise<RoundPage> {
-  const round = db.selectFrom('subscriptions as s').select('s.customer_key').where(inScope(scope));
+  const kept = allOf([inScope(scope), request.all !== 'true' && isOpenOrOwing]);
+  const round = db.selectFrom('subscriptions as s').select('s.customer_key').where(kept);
   const {
     items: keys,
     total,
@@ -28,7 +30,11 @@ export async function roundPage(
   const fits = total <= MAX_ROUND;
   const items =
     fits && keys.length > 0
-      ? await loadCustomers(db, scope, sql`s.customer_key between ${keys[0]} and ${keys.at(-1)}`)
+      ? await loadCustomers(
+          db,
+          scope,
+          sql`${kept} and s.customer_key between ${keys[0]} and ${keys.at(-1)}`,
+        )
       : [];
   const version = createHash('sha256')
     .update(JSON.stringify(items))

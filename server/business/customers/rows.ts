@@ -1,24 +1,24 @@
 // How customers are stored, for the form's one and an import's thousands alike.
 import { randomUUID } from 'node:crypto';
-import type { Insertable } from 'kysely';
 import type { Day, Instant, Period } from '../../../src/lib/domain/calendar';
+import {
+  storedDetails,
+  type CustomerDetails,
+  type DetailsInput,
+} from '../../../src/lib/domain/customerDetails';
 import { ZERO, type Money } from '../../../src/lib/domain/money';
-import type { CustomerInput } from '../../../src/lib/domain/routes/customers';
 import { searchText, uniqueKey } from '../../../src/lib/domain/search';
 import type { CustomerStatus } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
 import { flag } from '../../plumbing/db/tables/common';
 import type { CustomersTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
-import { optionalText, sortName, storedPhone } from '../records/storedText';
+import { sortName } from '../records/storedText';
 
 // Keeps a statement well within both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 500;
 
-export type Identity = Pick<
-  CustomerInput,
-  'name' | 'phone' | 'address' | 'id_number' | 'box_number' | 'portal_username'
->;
+export type Identity = DetailsInput;
 
 export interface NewCustomer extends Identity {
   id: string;
@@ -28,6 +28,7 @@ export interface NewCustomer extends Identity {
   status: CustomerStatus;
   registration_date: Day;
   old_balance: Money;
+  own_price?: Money | null;
   first_period?: Period | null;
   /** Already encrypted. */
   portal_password?: string | null;
@@ -35,26 +36,18 @@ export interface NewCustomer extends Identity {
   opening_discount?: { amount: Money; reason: string };
 }
 
-type IdentityColumns = Omit<
-  Insertable<CustomersTable>,
-  'id' | 'company_key' | 'created_at' | 'status_changed_at'
->;
+type DetailColumns = CustomerDetails &
+  Pick<CustomersTable, 'unique_box' | 'sort_name' | 'sort_address' | 'search_text'>;
 
-export function identityColumns(identity: Identity): IdentityColumns {
-  const searchable = {
-    name: identity.name.trim(),
-    phone: storedPhone(identity.phone),
-    address: optionalText(identity.address),
-    box_number: identity.box_number.trim(),
-    portal_username: optionalText(identity.portal_username),
-  };
+export function detailColumns(input: DetailsInput): DetailColumns {
+  const details = storedDetails(input);
   // Spreads come last in this file: V8 builds an object that starts with one several times slower.
   return {
-    id_number: optionalText(identity.id_number) || null,
-    unique_box: uniqueKey(identity.box_number),
-    sort_name: sortName(identity.name),
-    search_text: searchText(searchable),
-    ...searchable,
+    unique_box: uniqueKey(details.box_number),
+    sort_name: sortName(details.name),
+    sort_address: sortName(details.address),
+    search_text: searchText(details),
+    ...details,
   };
 }
 
@@ -74,7 +67,7 @@ async function insertSome(
         portal_password: customer.portal_password ?? null,
         status_changed_at: now,
         created_at: now,
-        ...identityColumns(customer),
+        ...detailColumns(customer),
       })),
     )
     .returning(['id', 'key'])
@@ -92,6 +85,7 @@ async function insertSome(
     registration_date: customer.registration_date,
     first_period: customer.first_period ?? null,
     old_balance: customer.old_balance,
+    own_price: customer.own_price ?? null,
     credits: customer.opening_discount?.amount ?? ZERO,
     last_seq: customer.opening_discount ? 1 : 0,
   }));

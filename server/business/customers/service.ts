@@ -1,54 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn, type Day, type Instant } from '../../../src/lib/domain/calendar';
-import { toMoney } from '../../../src/lib/domain/money';
+import { toMoney, type Money } from '../../../src/lib/domain/money';
 import type { CustomerInput } from '../../../src/lib/domain/routes/customers';
-import { uniqueKey } from '../../../src/lib/domain/search';
 import type { Customer } from '../../../src/lib/domain/types/customers';
 import { decrypt, encrypt } from '../../plumbing/cipher';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
-import { flag } from '../../plumbing/db/tables/common';
-import { found, referenced, HttpError } from '../../plumbing/httpError';
+import { found } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
-import { assignableAgent } from '../agents/queries';
-import { liveArea } from '../areas/queries';
-import { lockLedger, setOldBalance, type Ledger } from '../ledger/entries';
-import { liveKey } from '../records/named';
+import { changeCustomers, onlyCustomer } from '../events/changes';
+import { lockLedger, setOldBalance } from '../ledger/entries';
+import { inScope } from '../ledger/scoping';
+import { requireFreeBox, saveDetails } from './details';
+import { changeOf, placementOf } from './placement';
 import { findCustomer } from './queries';
-import { identityColumns, insertCustomers, type NewCustomer } from './rows';
+import { insertCustomers, type NewCustomer } from './rows';
 
-type Placement = Pick<NewCustomer, 'area_key' | 'agent_key' | 'package_key'>;
-
-/** A new area brings its agent, unless the request names one. */
-async function placementOf(
-  tx: Db,
-  scope: Scope,
-  input: Pick<CustomerInput, 'area_id' | 'package_id' | 'agent_id'>,
-  current?: Ledger,
-): Promise<Placement> {
-  const area = referenced(await liveArea(tx, scope, input.area_id), 'area');
-  const package_key = referenced(await liveKey(tx, scope, 'packages', input.package_id), 'package');
-  const usualAgent = current?.area_key === area.key ? current.agent_key : area.agent_key;
-  const holders = [area.agent_key, current?.agent_key ?? usualAgent];
-  const agent_key = input.agent_id
-    ? await assignableAgent(tx, scope, { id: input.agent_id, holders })
-    : usualAgent;
-  return { area_key: area.key, agent_key, package_key };
-}
-
-async function requireFreeBox(tx: Db, scope: Scope, id: string, box: string): Promise<void> {
-  const other = await tx
-    .selectFrom('customers')
-    .select('key')
-    .where('company_key', '=', scope.companyKey)
-    .where('unique_box', '=', uniqueKey(box))
-    .where('id', '!=', id)
-    .executeTakeFirst();
-  if (other) {
-    throw new HttpError('DUPLICATE', 'Another customer has this box number.', 'box_number');
-  }
+function ownPriceOf({ own_price }: Pick<CustomerInput, 'own_price'>): Money | null | undefined {
+  return own_price === undefined || own_price === null ? own_price : toMoney(own_price);
 }
 
 function sealed(secretKey: Buffer, password: string | null | undefined): string | null {
@@ -69,6 +40,7 @@ export function createCustomer(
       status: input.status ?? 'connected',
       registration_date: input.registration_date ?? dayIn(scope.timeZone, now),
       old_balance: toMoney(input.old_balance ?? 0),
+      own_price: ownPriceOf(input),
       portal_password: sealed(secretKey, input.portal_password),
     };
     await requireFreeBox(tx, scope, id, input.box_number);
@@ -93,34 +65,25 @@ export function changeCustomer(
     const ledger = found(await lockLedger(tx, scope, id), 'customer');
     const customer = found(await findCustomer(tx, scope, id), 'customer');
     const changed = { ...customer, ...change };
-    const placement = await placementOf(
-      tx,
-      scope,
-      { ...changed, agent_id: change.agent_id },
-      ledger,
-    );
-    await requireFreeBox(tx, scope, id, changed.box_number);
+    const who = onlyCustomer(ledger.customer_key);
+    await changeCustomers(tx, scope, {
+      who,
+      change: { ...(await changeOf(tx, scope, who, change)), own_price: ownPriceOf(change) },
+      now,
+    });
+    await saveDetails(tx, scope, { ledger, before: customer, after: changed, now });
+    if (change.portal_password !== undefined) {
+      await tx
+        .updateTable('customers')
+        .set({ portal_password: sealed(secretKey, change.portal_password) })
+        .where('key', '=', ledger.customer_key)
+        .execute();
+    }
     await tx
-      .updateTable('customers')
-      .set({
-        ...identityColumns(changed),
-        portal_password:
-          change.portal_password === undefined
-            ? undefined
-            : sealed(secretKey, change.portal_password),
-        status_changed_at: changed.status === customer.status ? undefined : now,
-      })
-      .where('key', '=', ledger.customer_key)
-      .execute();
-    await tx
-      .updateTable('subscriptions')
-      .set({
-        ...placement,
-        connected: flag(changed.status === 'connected'),
-        registration_date: changed.registration_date,
-      })
-      .where('company_key', '=', scope.companyKey)
-      .where('customer_key', '=', ledger.customer_key)
+      .updateTable('subscriptions as s')
+      .set({ registration_date: changed.registration_date })
+      .where(inScope(scope))
+      .where(who)
       .execute();
     await setOldBalance(tx, ledger, toMoney(changed.old_balance), {
       edited_by_name: scope.userName,

@@ -10,13 +10,32 @@ type Link = 'agent_key' | 'area_key' | 'package_key';
 export interface CustomerChoice {
   area_id?: string;
   agent_id?: string;
+  package_id?: string;
   customer_id?: string;
 }
 
 export const balance = sql<Money>`(s.old_balance + s.debits - s.credits)`;
 
+export function priceOf(
+  ownPrice: RawBuilder<unknown>,
+  packageKey: RawBuilder<unknown>,
+): RawBuilder<Money> {
+  return sql`coalesce(${ownPrice}, (select monthly_price from packages where key = ${packageKey}))`;
+}
+
 /** What a month costs the customer. */
-export const price = sql<Money>`coalesce(s.own_price, (select monthly_price from packages where key = s.package_key))`;
+export const price = priceOf(sql`s.own_price`, sql`s.package_key`);
+
+/** Lists and counts leave closed accounts out. */
+export const isOpen = sql<SqlBool>`s.closed_at is null`;
+
+/** A closed account stays among the dues while it owes. */
+export const isOpenOrOwing = sql<SqlBool>`(${isOpen} or ${balance} > 0)`;
+
+/** Whether they owe, and at least so many months of their price. */
+export function isBehind(months: number): RawBuilder<SqlBool> {
+  return sql`(${balance} > 0 and ${balance} >= ${sql.lit(months)} * ${price})`;
+}
 
 /** The company's customers for the administrator, and their own for an agent. */
 export function inScope({ companyKey, agentKey }: Scope): RawBuilder<SqlBool> {
@@ -31,6 +50,7 @@ export function chosen(scope: Scope, choice: CustomerChoice): RawBuilder<SqlBool
     inScope(scope),
     choice.area_id && sql`s.area_key = ${keyOf('areas', scope, choice.area_id)}`,
     choice.agent_id && sql`s.agent_key = ${keyOf('agents', scope, choice.agent_id)}`,
+    choice.package_id && sql`s.package_key = ${keyOf('packages', scope, choice.package_id)}`,
     choice.customer_id && sql`s.customer_key = ${keyOf('customers', scope, choice.customer_id)}`,
   ]);
 }
@@ -40,11 +60,12 @@ export function isNarrowed(scope: Scope, choice: CustomerChoice): boolean {
   return Boolean(scope.agentKey || choice.area_id || choice.agent_id || choice.customer_id);
 }
 
-/** A subquery: how many customers in scope point to the record whose key is in `column`. */
+/** A subquery: how many open accounts in scope point to the record whose key is in `column`. */
 export function customerCount(scope: Scope, link: Link, column: string): RawBuilder<number> {
-  return sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
+  return sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${isOpen} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
 }
 
+/** Whether the record is in use. A closed account that owes nothing holds on to none. */
 export async function hasCustomers(
   db: Db,
   scope: Scope,
@@ -55,6 +76,7 @@ export async function hasCustomers(
     .selectFrom('subscriptions as s')
     .select('s.customer_key')
     .where(inScope(scope))
+    .where(isOpenOrOwing)
     .where(`s.${link}`, '=', key)
     .limit(1)
     .executeTakeFirst();

@@ -3,7 +3,7 @@ import type { Money } from '../../../src/lib/domain/money';
 import { searchTerms } from '../../../src/lib/domain/search';
 import type { Scope } from '../scope';
 
-type RecordTable = 'agents' | 'areas' | 'customers' | 'bill_runs';
+type RecordTable = 'agents' | 'areas' | 'customers' | 'packages' | 'bill_runs';
 
 export const rowCount = sql<number>`count(*)`;
 

@@ -1,3 +1,4 @@
+import { cleanText } from './cleanText';
 import { asciiDigits } from './digits';
 
 export interface Searchable {
@@ -36,7 +37,7 @@ export function searchTerms(query: string): string[] {
 
 /** What box numbers, usernames, names of areas and packages, and emails are compared by. */
 export function uniqueKey(text: string): string {
-  return asciiDigits(text).trim().normalize('NFC').toLowerCase();
+  return cleanText(asciiDigits(text)).normalize('NFC').toLowerCase();
 }
 
 /** Sorts "2 Temple St" before "10 Temple St" by plain comparison, which is fast in Hermes. */

@@ -1,6 +1,9 @@
 import type { Generated } from 'kysely';
 import type { Day, Instant, Period } from '../../../../src/lib/domain/calendar';
+import type { CustomerDetails } from '../../../../src/lib/domain/customerDetails';
 import type { Money } from '../../../../src/lib/domain/money';
+import type { EventField } from '../../../../src/lib/domain/types/customers';
+import type { Visit } from '../../../../src/lib/domain/types/visits';
 import type { Archivable, CompanyRecord, Flag, Listed } from './common';
 
 interface PackagesTable extends Archivable {
@@ -15,17 +18,14 @@ interface AreasTable extends Archivable {
   agent_key: number;
 }
 
-export interface CustomersTable extends CompanyRecord, Listed {
-  name: string;
-  phone: string;
-  address: string;
-  id_number: string | null;
-  box_number: string;
+export interface CustomersTable extends CompanyRecord, Listed, CustomerDetails {
+  /** The `uniqueKey` of the box. A closed account has a value that no box gives, which frees its box. */
   unique_box: string;
-  portal_username: string;
+  sort_address: string;
   /** Encrypted. */
   portal_password: string | null;
-  notes: Generated<string>;
+  /** By `visited_at`, since phones send late. */
+  last_visit_key: number | null;
   status_changed_at: Instant;
 }
 
@@ -54,6 +54,27 @@ export interface SubscriptionsTable {
   registration_date: Day;
   first_period: Period | null;
   last_paid_at: Instant | null;
+  /** A closed account is never connected. */
+  closed_at: Instant | null;
+  /** The visit of their `LastPromise`. */
+  promise_key: number | null;
+}
+
+interface CustomerEventsTable extends Omit<CompanyRecord, 'id'> {
+  customer_key: number;
+  field: EventField;
+  /** A price is in hundredths. */
+  from_value: string | null;
+  to_value: string;
+  reason: Generated<string>;
+  recorded_by_name: string | null;
+  /** The ledger's `last_seq` then, which places it in History. */
+  after_seq: number;
+}
+
+interface VisitsTable extends CompanyRecord, Omit<Visit, 'customer_id'> {
+  after_seq: number;
+  customer_key: number;
 }
 
 export interface CustomerTables {
@@ -61,4 +82,8 @@ export interface CustomerTables {
   areas: AreasTable;
   customers: CustomersTable;
   subscriptions: SubscriptionsTable;
+  customer_events: CustomerEventsTable;
+  visits: VisitsTable;
+  /** So that a repeat changes nothing, and gets the first answer. */
+  bulk_changes: { company_key: number; id: string; changed: number };
 }

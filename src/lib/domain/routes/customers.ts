@@ -1,46 +1,106 @@
-import { object, type InferType } from 'yup';
+import { object, string, type InferType } from 'yup';
+import { detailsSchema } from '../customerDetails';
 import * as field from '../fields';
-import { CUSTOMER_STATUSES, type Customer, type RoundPage } from '../types/customers';
+import { MAX_ROUND } from '../limits';
+import {
+  CUSTOMER_SORTS,
+  CUSTOMER_STATUSES,
+  type Customer,
+  type CustomerPage,
+  type RoundPage,
+} from '../types/customers';
 import type { Page } from '../types/http';
 import type { HistoryEntry } from '../types/ledger';
-import { name, pageQuery, reference, searchQuery } from './common';
+import { VISIT_OUTCOMES, type Visit } from '../types/visits';
+import { idList, pageQuery, reason, reference, REQUIRED, searchQuery } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
 
-const customerQuery = searchQuery.shape({
-  status: field.choice(CUSTOMER_STATUSES),
+export const MAX_BULK = MAX_ROUND;
+// A UUID with its quotes and comma, and room for indented JSON.
+const BYTES_PER_ID = 64;
+
+const status = field.choice(CUSTOMER_STATUSES);
+const yesOrNo = field.choice(['true', 'false'] as const);
+
+export const customerQuery = searchQuery.shape({
+  sort: field.choice(CUSTOMER_SORTS),
+  status,
   state: field.choice(['pending', 'paid'] as const),
   area_id: field.id,
   agent_id: field.id,
+  package_id: field.id,
+  min_months: string()
+    .typeError('text')
+    .matches(/^\d{1,3}$/, 'Use a whole number from 0 to 999.'),
+  promised_by: field.day,
+  closed: yesOrNo,
 });
 
-export const customerSchema = object({
+export const customerSchema = detailsSchema.shape({
   id: field.id,
-  name,
-  phone: field.phone.nullable(),
-  address: field.longText.nullable(),
-  id_number: field.text.nullable(),
   area_id: reference,
   agent_id: field.id,
   package_id: reference,
-  box_number: name,
-  portal_username: field.text.nullable(),
+  own_price: field.amount.nullable(),
   portal_password: field.text.nullable(),
   old_balance: field.amount,
   registration_date: field.day,
-  status: field.choice(CUSTOMER_STATUSES),
+  status,
 });
 
 export const customerChangeSchema = customerSchema.omit(['id']).partial();
 
 export const reRegisterSchema = object({ registration_date: field.day });
 
+export const closeSchema = object({ reason, write_off: field.flag });
+
+export const reopenSchema = object({ box_number: field.filled(field.text) });
+
+const SOME_CHANGE = 'Give any of package_id, area_id, agent_id and status, and nothing else.';
+
+export const bulkSchema = object({
+  id: field.id,
+  customer_ids: idList(MAX_BULK),
+  change: object({ package_id: field.id, area_id: field.id, agent_id: field.id, status })
+    .typeError(SOME_CHANGE)
+    .noUnknown(SOME_CHANGE)
+    .required(REQUIRED)
+    .test('some', SOME_CHANGE, change => Object.values(change).some(Boolean)),
+});
+
+export const visitSchema = object({
+  id: field.id,
+  customer_id: reference,
+  outcome: field.choice(VISIT_OUTCOMES).defined(REQUIRED),
+  promised_on: field.day
+    .nullable()
+    .when('outcome', ([outcome], day) =>
+      outcome === 'promised'
+        ? day.required(REQUIRED)
+        : day.test('promised', 'Only a promise has a date.', value => !value),
+    ),
+  note: field.longText.nullable(),
+  visited_at: field.instant,
+});
+
 export type CustomerInput = InferType<typeof customerSchema>;
+export type CloseInput = InferType<typeof closeSchema>;
+export type ReopenInput = InferType<typeof reopenSchema>;
+export type BulkInput = InferType<typeof bulkSchema>;
+export type VisitInput = InferType<typeof visitSchema>;
+
+export interface BulkResult {
+  /** The request's, if it had one. */
+  id?: string;
+  /** Those who were so already are not counted. */
+  changed: number;
+}
 
 export const CUSTOMER_ROUTES = {
   'GET /customers': {
     audience: STAFF,
     query: customerQuery,
-    answer: json<Page<Customer>>('items'),
+    answer: json<CustomerPage>('items'),
   },
   'GET /customers/:id': { audience: STAFF, answer: json<Customer>('id') },
   'POST /customers': {
@@ -58,18 +118,35 @@ export const CUSTOMER_ROUTES = {
     body: reRegisterSchema,
     answer: json<Customer>('id'),
   },
+  'POST /customers/:id/close': {
+    audience: ADMINISTRATOR,
+    body: closeSchema,
+    answer: json<Customer>('id'),
+  },
+  'POST /customers/:id/reopen': {
+    audience: ADMINISTRATOR,
+    body: reopenSchema,
+    answer: json<Customer>('id'),
+  },
+  'POST /customers/bulk': {
+    audience: ADMINISTRATOR,
+    body: bulkSchema,
+    answer: json<BulkResult>('changed'),
+    maxBytes: MAX_BULK * BYTES_PER_ID,
+  },
+  'POST /visits': { audience: STAFF, body: visitSchema, answer: created<Visit>('id') },
   'GET /customers/:id/portal-password': {
     audience: ADMINISTRATOR,
     answer: json<{ portal_password: string }>('portal_password'),
   },
   'GET /customers/:id/history': {
     audience: STAFF,
-    query: pageQuery,
+    query: pageQuery.shape({ events: yesOrNo }),
     answer: json<Page<HistoryEntry>>('items'),
   },
   'GET /round': {
     audience: STAFF,
-    query: pageQuery.pick(['cursor']).shape({ version: field.text }),
+    query: pageQuery.pick(['cursor']).shape({ version: field.text, all: yesOrNo }),
     answer: json<RoundPage>('version'),
   },
 } as const satisfies RouteTable;

@@ -1,6 +1,10 @@
 // Optional text is '' when blank, except where the type says null.
 import type { Day, Instant, Period } from '../calendar';
+import type { CustomerDetails } from '../customerDetails';
 import type { Amount } from '../money';
+import type { Page } from './http';
+import type { HistoryEntry } from './ledger';
+import type { LastPromise, Visit } from './visits';
 
 export const CUSTOMER_STATUSES = ['connected', 'disconnected'] as const;
 export type CustomerStatus = (typeof CUSTOMER_STATUSES)[number];
@@ -17,40 +21,81 @@ export interface LastBill {
   later_discounts: Amount;
 }
 
-export interface Customer {
+export interface Customer extends CustomerDetails {
   id: string;
   company_id: string;
-  name: string;
-  phone: string;
-  address: string;
-  id_number: string | null;
   area_id: string;
   area_name: string;
   agent_id: string;
   package_id: string;
+  /** Their own price, else their package's. */
   monthly_price: Amount;
-  box_number: string;
-  portal_username: string;
+  own_price: Amount | null;
   has_portal_password: boolean;
   old_balance: Amount;
   balance: Amount;
   last_bill: LastBill | null;
   /** The latest `paid_at` among successful payments. */
   last_paid_at: Instant | null;
+  /** The sum of their payments that wait for the owner's review. */
+  in_review: Amount;
+  last_visit: Visit | null;
+  last_promise: LastPromise | null;
   first_period: Period | null;
   registration_date: Day;
   status: CustomerStatus;
   status_changed_at: Instant;
+  closed_at: Instant | null;
   created_at: Instant;
 }
 
+/** `due` has the highest first, and `added` is the register's order. */
+export const CUSTOMER_SORTS = ['name', 'due', 'address', 'added'] as const;
+export type CustomerSort = (typeof CUSTOMER_SORTS)[number];
+
+/** The query of `GET /customers`, less its paging. */
 export interface CustomerFilter {
   q?: string;
+  sort?: CustomerSort;
   status?: CustomerStatus;
   area_id?: string;
   agent_id?: string;
+  package_id?: string;
   state?: 'pending' | 'paid';
+  /** A whole number: those who owe, and at least so many months of their price. */
+  min_months?: string;
+  /** Those who owe, promised to pay by this day, and have paid nothing since. */
+  promised_by?: Day;
+  /** Only closed accounts, or none. Without it they are among the results of a search and among the dues. */
+  closed?: 'true' | 'false';
 }
+
+export interface CustomerPage extends Page<Customer> {
+  /** The sum of the positive balances of all that match. */
+  due_total: Amount;
+}
+
+export type EventField = 'status' | 'box' | 'package' | 'price' | 'area' | 'agent' | 'account';
+
+/** A change to a customer that moves no money. */
+export interface CustomerEvent {
+  kind: 'event';
+  id: string;
+  field: EventField;
+  /**
+   * A status, a box, an amount, a name as it was then, or `open` and `closed` for the account.
+   * Null, like the name of who did it, where release 1.0.0 kept only the date.
+   */
+  from: string | null;
+  to: string;
+  /** Why an account was closed. */
+  reason: string;
+  recorded_by_name: string | null;
+  created_at: Instant;
+}
+
+/** A row of History with `events=true`. */
+export type TimelineEntry = HistoryEntry | CustomerEvent | (Visit & { kind: 'visit' });
 
 /** `GET /round?cursor&version`: the caller's customers in the order they were added, for the phone to keep. */
 export interface RoundPage {

@@ -1,0 +1,58 @@
+import type { BulkInput, BulkResult } from '../../../src/lib/domain/routes/customers';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import type { Db } from '../../plumbing/db/database';
+import { among } from '../../plumbing/db/expressions';
+import { invalid } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { changeCustomers } from '../events/changes';
+import { changeOf } from './placement';
+
+async function keysOf(tx: Db, scope: Scope, given: string[]): Promise<number[]> {
+  const ids = [...new Set(given.map(id => id.toLowerCase()))];
+  const rows = await tx
+    .selectFrom('customers')
+    .select(['key', 'id'])
+    .where('company_key', '=', scope.companyKey)
+    .where('id', 'in', ids)
+    .execute();
+  if (rows.length < ids.length) {
+    const known = new Set(rows.map(row => row.id));
+    const unknown = ids.find(id => !known.has(id));
+    throw invalid('customer_ids', `There is no customer ${unknown}, so nobody was changed.`);
+  }
+  return rows.map(row => row.key);
+}
+
+/** All or none. */
+export function changeInBulk(
+  { database, clock }: Services,
+  scope: Scope,
+  input: BulkInput,
+): Promise<BulkResult> {
+  const { id } = input;
+  const company_key = scope.companyKey;
+  // Ids and statuses alike are in lower case, and only a body's outer fields are put so for us.
+  const wanted = Object.fromEntries(
+    Object.entries(input.change).map(([field, value]) => [field, value.toLowerCase()]),
+  );
+  return writeRecords(database, scope, async tx => {
+    const earlier =
+      id &&
+      (await tx
+        .selectFrom('bulk_changes')
+        .select(['id', 'changed'])
+        .where(where => where.and({ company_key, id }))
+        .executeTakeFirst());
+    if (earlier) {
+      return earlier;
+    }
+    const who = among('s.customer_key', await keysOf(tx, scope, input.customer_ids));
+    const change = await changeOf(tx, scope, who, wanted);
+    const changed = await changeCustomers(tx, scope, { who, change, now: clock() });
+    if (id) {
+      await tx.insertInto('bulk_changes').values({ company_key, id, changed }).execute();
+    }
+    return { id, changed };
+  });
+}

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { CloseInput, ReopenInput } from '../../../src/lib/domain/routes/customers';
+import type { Customer } from '../../../src/lib/domain/types/customers';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import type { Db } from '../../plumbing/db/database';
+import { found, invalid } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { changeCustomers, noteEvent, onlyCustomer } from '../events/changes';
+import { balanceOf, lockLedger, postEntry, type Ledger } from '../ledger/entries';
+import { inScope } from '../ledger/scoping';
+import { liveKey } from '../records/named';
+import { saveDetails } from './details';
+import { findCustomer } from './queries';
+
+interface Account {
+  ledger: Ledger;
+  before: Customer;
+  now: Instant;
+}
+
+/** Runs `work` under the customer's lock, and answers the customer. */
+function withAccount(
+  { database, clock }: Services,
+  scope: Scope,
+  id: string,
+  work: (tx: Db, account: Account) => Promise<void>,
+): Promise<Customer> {
+  return writeRecords(database, scope, async tx => {
+    const ledger = found(await lockLedger(tx, scope, id), 'customer');
+    const before = found(await findCustomer(tx, scope, id), 'customer');
+    await work(tx, { ledger, before, now: clock() });
+    return found(await findCustomer(tx, scope, id), 'customer');
+  });
+}
+
+async function setClosed(
+  tx: Db,
+  scope: Scope,
+  account: Account,
+  { reason, ...change }: Pick<Customer, 'closed_at'> & ReopenInput & { reason?: string },
+): Promise<void> {
+  const { customer_key } = account.ledger;
+  const { closed_at } = change;
+  await saveDetails(tx, scope, { ...account, after: { ...account.before, ...change } });
+  await tx
+    .updateTable('subscriptions as s')
+    .set({ closed_at })
+    .where(inScope(scope))
+    .where(onlyCustomer(customer_key))
+    .execute();
+  await noteEvent(tx, scope, {
+    customer_key,
+    field: 'account',
+    from_value: closed_at ? 'open' : 'closed',
+    to_value: closed_at ? 'closed' : 'open',
+    reason,
+    created_at: account.now,
+  });
+}
+
+async function writeOff(
+  tx: Db,
+  scope: Scope,
+  { ledger, now }: Account,
+  reason: string,
+): Promise<void> {
+  const amount = balanceOf(ledger);
+  if (amount > 0) {
+    const seq = await postEntry(tx, ledger, { side: 'credits', amount });
+    await tx
+      .insertInto('adjustments')
+      .values({
+        id: randomUUID(),
+        company_key: scope.companyKey,
+        customer_key: ledger.customer_key,
+        seq,
+        kind: 'discount',
+        amount,
+        reason,
+        recorded_by_name: scope.userName,
+        created_at: now,
+      })
+      .execute();
+  }
+}
+
+/** Closing a closed account changes nothing. */
+export function closeAccount(
+  services: Services,
+  scope: Scope,
+  id: string,
+  input: CloseInput,
+): Promise<Customer> {
+  const reason = input.reason.trim();
+  return withAccount(services, scope, id, async (tx, account) => {
+    const { ledger, now } = account;
+    if (ledger.closed_at) {
+      return;
+    }
+    if (input.write_off) {
+      await writeOff(tx, scope, account, reason);
+    }
+    await changeCustomers(tx, scope, {
+      who: onlyCustomer(ledger.customer_key),
+      change: { connected: 0 },
+      now,
+    });
+    await setClosed(tx, scope, account, { closed_at: now, reason });
+  });
+}
+
+/** The customer stays disconnected, so that nobody is billed by surprise. */
+export function reopenAccount(
+  services: Services,
+  scope: Scope,
+  id: string,
+  input: ReopenInput,
+): Promise<Customer> {
+  return withAccount(services, scope, id, async (tx, account) => {
+    if (!account.ledger.closed_at) {
+      return;
+    }
+    for (const noun of ['area', 'agent', 'package'] as const) {
+      if (!(await liveKey(tx, scope, `${noun}s`, account.before[`${noun}_id`]))) {
+        throw invalid(
+          `${noun}_id`,
+          `This customer's ${noun} was deleted. Give them another first.`,
+        );
+      }
+    }
+    await setClosed(tx, scope, account, { ...input, closed_at: null });
+  });
+}

@@ -1,0 +1,79 @@
+// The list of customers. `src/lib/customerFilter.ts` is its twin on the phone.
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { toAmount } from '../../../src/lib/domain/money';
+import type {
+  Customer,
+  CustomerFilter,
+  CustomerPage,
+  CustomerSort,
+} from '../../../src/lib/domain/types/customers';
+import type { Db } from '../../plumbing/db/database';
+import { allOf, among, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { pageOf, type Order, type PageRequest } from '../../plumbing/db/paging';
+import { flag } from '../../plumbing/db/tables/common';
+import type { Scope } from '../../plumbing/scope';
+import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
+import { loadCustomers } from './queries';
+import { isFound, isSearch } from './search';
+
+const PLACES: Record<CustomerSort, { place: RawBuilder<unknown>; type: 'string' | 'number' }> = {
+  name: { place: sql`c.sort_name`, type: 'string' },
+  address: { place: sql`c.sort_address`, type: 'string' },
+  due: { place: sql`-${balance}`, type: 'number' },
+  added: { place: sql`s.customer_key`, type: 'number' },
+};
+
+function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
+  const { status, state, min_months, promised_by, closed } = filter;
+  const isDues = state === 'pending' || min_months || promised_by;
+  return allOf([
+    chosen(scope, filter),
+    closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(filter.q))) && isOpen,
+    status && sql`s.connected = ${flag(status === 'connected')}`,
+    isDues && sql`${balance} > 0`,
+    state === 'paid' && sql`${balance} <= 0`,
+    min_months && isBehind(Number(min_months)),
+    promised_by &&
+      sql`(select promised_on from visits where key = s.promise_key and visited_at >= coalesce(s.last_paid_at, '')) <= ${promised_by}`,
+    isFound(filter.q),
+  ]);
+}
+
+export async function listCustomers(
+  db: Db,
+  scope: Scope,
+  request: CustomerFilter & PageRequest,
+): Promise<CustomerPage> {
+  const wanted = db.selectFrom('subscriptions as s').where(passing(scope, request));
+  const { total, due } = await wanted
+    .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
+    .executeTakeFirstOrThrow();
+  const { place, type } = PLACES[request.sort ?? 'name'];
+  const placed = wanted
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .select(['c.key', 'c.id', place.as('place')]);
+  const order: Order = [
+    { column: 'place', type, direction: 'asc' },
+    { column: 'key', type: 'number', direction: 'asc' },
+  ];
+  const page = await pageOf(db.selectFrom(placed.as('placed')).select(['key', 'id']), {
+    order,
+    request,
+    present: row => row,
+    count: async () => total,
+  });
+  const customers = await loadCustomers(
+    db,
+    scope,
+    among(
+      's.customer_key',
+      page.items.map(row => row.key),
+    ),
+  );
+  const byId = new Map(customers.map(customer => [customer.id, customer]));
+  return {
+    ...page,
+    items: page.items.map(row => byId.get(row.id) as Customer),
+    due_total: toAmount(due),
+  };
+}

@@ -1,0 +1,76 @@
+// From the area, agent, package and status that a request names to the keys that are stored.
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { BulkInput, CustomerInput } from '../../../src/lib/domain/routes/customers';
+import type { Db } from '../../plumbing/db/database';
+import { countWhere, keyOf, rowCount } from '../../plumbing/db/expressions';
+import { flag } from '../../plumbing/db/tables/common';
+import { HttpError, referenced } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import { assignableAgent } from '../agents/queries';
+import { liveArea } from '../areas/queries';
+import type { Change } from '../events/changes';
+import { inScope, isOpen } from '../ledger/scoping';
+import { liveKey } from '../records/named';
+import type { NewCustomer } from './rows';
+
+async function packageKey(tx: Db, scope: Scope, id: string): Promise<number> {
+  return referenced(await liveKey(tx, scope, 'packages', id), 'package');
+}
+
+/** The agent comes from the area, unless the request names one. */
+export async function placementOf(
+  tx: Db,
+  scope: Scope,
+  input: Pick<CustomerInput, 'area_id' | 'package_id' | 'agent_id'>,
+): Promise<Pick<NewCustomer, 'area_key' | 'agent_key' | 'package_key'>> {
+  const area = referenced(await liveArea(tx, scope, input.area_id), 'area');
+  return {
+    area_key: area.key,
+    package_key: await packageKey(tx, scope, input.package_id),
+    agent_key: input.agent_id
+      ? await assignableAgent(tx, scope, { id: input.agent_id, holders: [area.agent_key] })
+      : area.agent_key,
+  };
+}
+
+/** Checks a change for the customers `who`. A new area brings its agent, unless the request names one. */
+export async function changeOf(
+  tx: Db,
+  scope: Scope,
+  who: RawBuilder<SqlBool>,
+  { area_id, agent_id, package_id, status }: BulkInput['change'],
+): Promise<Change> {
+  const allHave = async (condition: RawBuilder<SqlBool>): Promise<boolean> => {
+    const { all, some } = await tx
+      .selectFrom('subscriptions as s')
+      .select([rowCount.as('all'), countWhere(condition).as('some')])
+      .where(inScope(scope))
+      .where(who)
+      .executeTakeFirstOrThrow();
+    return all === some;
+  };
+  const change: Change = {};
+  const area = area_id && referenced(await liveArea(tx, scope, area_id), 'area');
+  if (area) {
+    change.area_key = area.key;
+    change.agent_key = sql`case when s.area_key = ${area.key} then s.agent_key else ${area.agent_key} end`;
+  }
+  if (package_id) {
+    change.package_key = await packageKey(tx, scope, package_id);
+  }
+  if (agent_id) {
+    const key = keyOf('agents', scope, agent_id);
+    // An inactive agent may keep the customers that they have.
+    change.agent_key = (await allHave(sql`s.agent_key = ${key}`))
+      ? key
+      : await assignableAgent(tx, scope, { id: agent_id, holders: area ? [area.agent_key] : [] });
+  }
+  if (status === 'connected' && !(await allHave(isOpen))) {
+    throw new HttpError(
+      'CONFLICT',
+      'A closed account cannot be connected. Reopen it first.',
+      'status',
+    );
+  }
+  return { ...change, connected: status && flag(status === 'connected') };
+}
