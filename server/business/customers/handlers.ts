@@ -27,7 +27,6 @@ export const customerHandlers: Handlers<typeof CUSTOMER_ROUTES> = {
   'POST /visits': ({ services, scope, body }) => recordVisit(services, scope, body),
   'GET /customers/:id/portal-password': ({ db, services, scope, id }) =>
     revealPortalPassword(db, services.secretKey, scope, id),
-  'GET /customers/:id/history': ({ db, scope, id, query }) =>
-    historyPage(db, scope, id, query),
+  'GET /customers/:id/history': ({ db, scope, id, query }) => historyPage(db, scope, id, query),
   'GET /round': ({ db, scope, query }) => roundPage(db, scope, query),
 };

@@ -5,9 +5,12 @@ import type { Instant } from '../../../src/lib/domain/calendar';
 import type { EventField } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
 import { anyOf } from '../../plumbing/db/expressions';
+import { claimRoom } from '../../plumbing/db/storageUse';
 import type { SubscriptionsTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
 import { inScope, priceOf } from '../ledger/scoping';
+
+const EVENT_BYTES = 300;
 
 type Column = 'connected' | 'package_key' | 'own_price' | 'area_key' | 'agent_key';
 type Values = Record<Column, RawBuilder<unknown>>;
@@ -65,11 +68,12 @@ export async function changeCustomers(
 
   for (const column of given) {
     const { field, shown } = EVENTS[column];
-    await sql`
+    const { numAffectedRows } = await sql`
       insert into customer_events (company_key, customer_key, field, from_value, to_value, recorded_by_name, after_seq, created_at)
       select s.company_key, s.customer_key, ${field}, ${shown(before)}, ${shown(after)}, ${scope.userName}, s.last_seq, ${now}
       from subscriptions as s where ${differIn([column])}
     `.execute(tx);
+    await claimRoom(tx, scope, Number(numAffectedRows) * EVENT_BYTES);
   }
   if (given.includes('connected')) {
     const switched = tx
@@ -103,9 +107,18 @@ export async function noteEvent(
     created_at: Instant;
   },
 ): Promise<void> {
-  const lastSeq = tx.selectFrom('subscriptions as s').select('s.last_seq').where(inScope(scope)).where(onlyCustomer(event.customer_key));
+  const lastSeq = tx
+    .selectFrom('subscriptions as s')
+    .select('s.last_seq')
+    .where(inScope(scope))
+    .where(onlyCustomer(event.customer_key));
   await tx
     .insertInto('customer_events')
-    .values({ ...event, company_key: scope.companyKey, recorded_by_name: scope.userName, after_seq: lastSeq })
+    .values({
+      ...event,
+      company_key: scope.companyKey,
+      recorded_by_name: scope.userName,
+      after_seq: lastSeq,
+    })
     .execute();
 }

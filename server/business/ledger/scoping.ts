@@ -61,8 +61,13 @@ export function isNarrowed(scope: Scope, choice: CustomerChoice): boolean {
 }
 
 /** A subquery: how many open accounts in scope point to the record whose key is in `column`. */
-export function customerCount(scope: Scope, link: Link, column: string): RawBuilder<number> {
-  return sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${isOpen} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
+export function customerCount(
+  scope: Scope,
+  link: Link,
+  column: string,
+  condition = sql<SqlBool>`true`,
+): RawBuilder<number> {
+  return sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${isOpen} and ${condition} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
 }
 
 /** Whether the record is in use. A closed account that owes nothing holds on to none. */

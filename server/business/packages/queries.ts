@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { toAmount, type Money } from '../../../src/lib/domain/money';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { Package } from '../../../src/lib/domain/types/records';
@@ -20,6 +20,11 @@ function packages(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'packages', 
     .selectFrom('packages')
     .select(['id', 'name', 'monthly_price', 'channel_count', 'description', 'archived'])
     .select(customerCount(scope, 'package_key', 'packages.key').as('customer_count'))
+    .select(
+      customerCount(scope, 'package_key', 'packages.key', sql`s.own_price is not null`).as(
+        'own_price_count',
+      ),
+    )
     .where('company_key', '=', scope.companyKey);
 }
 
