@@ -1,5 +1,7 @@
 import type { Instant } from '../../src/lib/domain/calendar';
+import type { BackupStatus } from './backupStatus';
 import type { Database } from './db/database';
+import type { HealthCheck } from './db/health';
 import type { Mailer } from './mailer';
 import type { Settings } from './settings';
 
@@ -14,6 +16,8 @@ export interface Services {
   mailer: Mailer;
   secretKey: Buffer;
   log: Log;
+  health: HealthCheck;
+  backups: BackupStatus;
 }
 
 export const systemClock: Clock = () => new Date().toISOString();

@@ -1,5 +1,8 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
+import { email } from '../../src/lib/domain/fields';
+import { uniqueKey } from '../../src/lib/domain/search';
+import { readBucketAddress, type BucketAddress } from './bucketAddress';
 import { StartupError } from './startupError';
 
 export interface Settings {
@@ -12,9 +15,17 @@ export interface Settings {
   smtp: { url: string; from: string } | null;
   /** How many reverse proxies stand before the server. */
   trustedProxies: number;
+  /** Who may register a company: whoever comes first, anyone, or the holders of these emails. */
+  signup: 'first' | 'open' | string[];
+  /** What one company may store, where anyone may sign up. */
+  companyLimitBytes: number;
   backupDir: string;
   /** How many daily backups are kept. With 0 none is taken. */
   backupKeep: number;
+  /** Where hourly copies go. */
+  bucket: BucketAddress | null;
+  /** BACKUP_URL is `none`: the operator gets backups off the machine in another way. */
+  copiesByHand: boolean;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -23,6 +34,11 @@ const SWITCH: Record<string, string> = { true: '1', on: '1', false: '0', off: '0
 
 function isUrl(text: string, protocols: string[]): boolean {
   return URL.canParse(text) && protocols.includes(new URL(text).protocol);
+}
+
+function signupOf(text: string): Settings['signup'] {
+  const word = text.toLowerCase();
+  return word === 'first' || word === 'open' ? word : text.split(',').map(uniqueKey);
 }
 
 export function readSettings(environment: Environment): Settings {
@@ -56,7 +72,19 @@ export function readSettings(environment: Environment): Settings {
   if (smtpUrl && !from) {
     throw new StartupError('MAIL_FROM must be set when SMTP_URL is.');
   }
+  const signup = read('SIGNUP', 'first, open or a comma-separated list of emails', value => {
+    const allowed = signupOf(value);
+    return !Array.isArray(allowed) || allowed.every(each => email.required().isValidSync(each));
+  });
+  const limit = read('COMPANY_LIMIT_MB', 'a whole number of megabytes, at least 1', value =>
+    /^[1-9]\d{0,6}$/.test(value),
+  );
   const keep = read('BACKUP_KEEP', 'a number from 0 to 9999', value => /^\d{1,4}$/.test(value));
+  const backupUrl = read(
+    'BACKUP_URL',
+    'https://ACCESS_KEY:SECRET@HOST/BUCKET, or none',
+    value => value === 'none' || readBucketAddress(value) !== null,
+  );
   const dataDir = path.resolve(environment.DATA_DIR || 'data');
   return {
     port: Number(port ?? 4000),
@@ -68,7 +96,11 @@ export function readSettings(environment: Environment): Settings {
     secretKey: read('SECRET_KEY', '64 hex digits', value => /^[\da-f]{64}$/i.test(value)),
     smtp: smtpUrl && from ? { url: smtpUrl, from } : null,
     trustedProxies: Number(proxies(trust ?? '0')),
+    signup: signupOf(signup ?? 'first'),
+    companyLimitBytes: Number(limit ?? 200) * 1e6,
     backupDir: path.resolve(environment.BACKUP_DIR || path.join(dataDir, 'backups')),
     backupKeep: Number(keep ?? 7),
+    bucket: readBucketAddress(backupUrl ?? ''),
+    copiesByHand: backupUrl === 'none',
   };
 }

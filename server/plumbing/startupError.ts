@@ -1,3 +1,5 @@
+import { isStorageFull } from './db/faults';
+
 /** A reason not to start or go on that the operator can fix. It is printed without a stack. */
 export class StartupError extends Error {}
 
@@ -14,10 +16,11 @@ export async function failingAs<T>(lead: string, step: () => Promise<T>): Promis
       throw error;
     }
     const { message, code } = error as NodeJS.ErrnoException;
+    const cause = isStorageFull(error) ? `the disk is full (${message})` : message || code;
     throw new StartupError(
       UNUSABLE_ADDON.test(message)
         ? `The SQLite driver was not built for Node ${process.version}. Run "npm rebuild better-sqlite3" where Cable Manager is installed (with -g after a global install). Your data is untouched.`
-        : `${lead}: ${message || code}`,
+        : `${lead}: ${cause}`,
     );
   }
 }

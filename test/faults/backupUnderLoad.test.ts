@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { keyFileIn } from '../../server/running/data/secretKey';
-import { PORTAL_PASSWORD, portalPasswordOf } from '../support/books';
+import { PORTAL_PASSWORD, portalPasswordOf, signInAgain } from '../support/books';
 import { runCommand, startServer, type ServerProcess } from '../support/serverProcess';
 import { startCluster, type Cluster } from './cluster';
 import { openTown, periodAt, report } from './town';
@@ -39,6 +39,7 @@ test('a backup taken during payments restores elsewhere, and moves to PostgreSQL
   const key = keyFileIn(server.dataDir);
   expect((await runCommand(['restore', file, '--key', key], { DATA_DIR })).code).toBe(0);
   await server.restart({ DATA_DIR });
+  await signInAgain(town);
   // The backup is of one moment: it has all that came before it, and the books add up to what it has.
   const kept = new Set((await town.admin.all('/payments')).map(payment => payment.id));
   expect(earlier.filter(id => !kept.has(id))).toEqual([]);

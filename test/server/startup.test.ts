@@ -1,17 +1,19 @@
 import { once } from 'node:events';
-import { readdirSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
 
+import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
 import { SCHEMA_VERSION } from '../../server/plumbing/migrations/migrate';
 import { keyFileIn } from '../../server/running/data/secretKey';
 import { readSettings } from '../../server/plumbing/settings';
 import { openServices, startServer } from '../../server/running/serving/start';
+import { keepBooks, portalPasswordOf, readBooks } from '../support/books';
 import { Client } from '../support/client';
 import { openCompany } from '../support/company';
 import { scratchDatabase } from '../support/scratchDatabase';
-import { startServer as startProcess } from '../support/serverProcess';
+import { runCommand, startServer as startProcess } from '../support/serverProcess';
 
 let scratch: Awaited<ReturnType<typeof scratchDatabase>>;
 const settingsWith = (changes = {}) =>
@@ -38,6 +40,10 @@ test('the defaults listen on this machine alone, and trust no proxy', () => {
     trustedProxies: 0,
     backupDir: path.resolve('data/backups'),
     backupKeep: 7,
+    bucket: null,
+    copiesByHand: false,
+    signup: 'first',
+    companyLimitBytes: 200e6,
   });
 });
 
@@ -49,6 +55,9 @@ test.each([
   ['SMTP_URL', { SMTP_URL: 'hunter2' }],
   ['MAIL_FROM', { SMTP_URL: 'smtp://localhost' }],
   ['TRUST_PROXY', { TRUST_PROXY: 'perhaps' }],
+  ['SIGNUP', { SIGNUP: 'a@example.com,hunter2' }],
+  ['COMPANY_LIMIT_MB', { COMPANY_LIMIT_MB: '0' }],
+  ['BACKUP_URL', { BACKUP_URL: 'https://id:hunter2@127.0.0.1' }],
   ['BACKUP_KEEP', { BACKUP_KEEP: 'all' }],
 ])('a bad %s names itself, and not its value', (name, environment) => {
   expect(() => readSettings(environment)).toThrow(new RegExp(`^${name} must be (?!.*hunter2)`));
@@ -71,7 +80,44 @@ test('a key that does not fit the database, or is missing, stops start-up', asyn
   );
   await openAndClose();
   rmSync(keyFileIn(scratch.environment.DATA_DIR));
-  await expect(openAndClose()).rejects.toThrow('needs its key');
+  await expect(openAndClose()).rejects.toThrow(/needs its key.*forget-key/);
+});
+
+test('a lost key names a way on, which keeps all but the portal passwords', async () => {
+  const server = await startProcess(scratch.environment);
+  const forget = (changes = {}) =>
+    runCommand(['forget-key'], { ...scratch.environment, ...changes });
+  try {
+    const { admin, asha } = await keepBooks(server);
+    const before = await readBooks(server.url, admin.token);
+    await server.stop();
+    expect(await forget()).toEqual({ code: 1, output: expect.stringContaining('not lost') });
+    expect((await forget({ SECRET_KEY: 'ab'.repeat(32) })).output).toContain('Unset SECRET_KEY');
+
+    writeFileSync(keyFileIn(server.dataDir), 'cut sho');
+    await expect(server.start()).rejects.toThrow('cable-manager forget-key');
+    expect(await forget()).toEqual({ code: 0, output: expect.stringContaining('cleared: 1') });
+    await server.start();
+    expect(await portalPasswordOf(server.url, admin.token, asha)).toBe('');
+    const after = await readBooks(server.url, admin.token);
+    const balances = books => books.customers.map(({ id, balance }) => [balance, books[id]]);
+    expect([balances(after), after.payments]).toEqual([balances(before), before.payments]);
+  } finally {
+    await server.dispose();
+  }
+});
+
+test('a server that has had books does not start on an empty database', async () => {
+  const server = await startProcess({ ...scratch.environment, BACKUP_KEEP: '0' });
+  try {
+    await openCompany(server);
+    await server.stop();
+    // On PostgreSQL it is the setting that gets lost.
+    rmSync(sqliteFileIn(server.dataDir), { force: true });
+    await expect(server.start({ DATABASE_URL: '' })).rejects.toThrow('has had books');
+  } finally {
+    await server.dispose();
+  }
 });
 
 test('a database from a newer version is refused', async () => {

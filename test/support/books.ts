@@ -1,6 +1,6 @@
 // A company with one of everything, and a reading of it to compare after a restore or a move.
 import { Client } from './client';
-import { openCompany, paymentOf } from './company';
+import { openCompany, PASSWORD, paymentOf, type TestCompany } from './company';
 
 export const PORTAL_PASSWORD = 'open sesame ₹';
 
@@ -26,6 +26,16 @@ export async function keepBooks(server: { url: string; output: string }) {
   return { ...company, asha };
 }
 
+/** A restore ends every token, so this gives the company's clients new ones. */
+export async function signInAgain({ admin, agent, email, ravi }: TestCompany) {
+  const visitor = new Client(admin.url);
+  const owner = await visitor.post('/auth/admin/login', { email, password: PASSWORD });
+  Object.assign(admin, { token: owner.token });
+  Object.assign(agent, {
+    token: (await visitor.post('/auth/agent/login', ravi.credentials)).token,
+  });
+}
+
 export async function readBooks(url: string, token: string) {
   const admin = new Client(url, token);
   const books: Record<string, any[]> = {};
@@ -42,6 +52,8 @@ export async function readBooks(url: string, token: string) {
   ]) {
     books[list] = await admin.all(`/${list}`);
   }
+  // A sign-in moves this, and it is no part of the books.
+  books.agents.forEach(agent => delete agent.last_seen_at);
   for (const { id } of books.customers) {
     books[id] = await admin.all(`/customers/${id}/history`);
   }

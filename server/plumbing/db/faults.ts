@@ -4,6 +4,7 @@ const CLASH = /^(23505|40001|40P01)$/;
 const BUSY = /^SQLITE_BUSY/;
 // SQLite reports a quota or a file size limit as a failed write.
 const FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100|ENOSPC|EDQUOT)$/;
+const DAMAGED = /^(SQLITE_(CORRUPT\w*|NOTADB)|XX00[12])$/;
 const DOWN =
   /^(08...|57P0.|53300|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // The PostgreSQL driver gives these no code.
@@ -25,6 +26,10 @@ export function isBusy(error: unknown): boolean {
 
 export function isStorageFull(error: unknown): boolean {
   return FULL.test(codeOf(error));
+}
+
+export function isDamaged(error: unknown): boolean {
+  return DAMAGED.test(codeOf(error));
 }
 
 export function isUnavailable(error: unknown): boolean {

@@ -1,12 +1,4 @@
-import {
-  existsSync,
-  mkdirSync,
-  renameSync,
-  rmSync,
-  statfsSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
@@ -14,48 +6,20 @@ import type { Database } from '../../plumbing/db/database';
 import { SCHEMA_VERSION } from '../../plumbing/migrations/migrate';
 import { systemClock } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
-import { dependingOn, failingAs, StartupError } from '../../plumbing/startupError';
-import {
-  claimBackupTurn,
-  requireDatabase,
-  requireNotMoved,
-  requireOwner,
-  shareData,
-  syncToDisk,
-} from '../data/dataFolder';
-import { inspect, withSqlite } from './inspect';
-import { dailiesIn, dailyName, draftOf, draftsIn, manualName, upgradeName } from './names';
-
-const MEGABYTE = 2 ** 20;
-const MOST_SPARE_BYTES = 200 * MEGABYTE;
-
-/** A backup must not be what fills the disk that payments are written to. */
-function requireRoom(folder: string, bytes: number): void {
-  const { bavail, bsize } = statfsSync(folder);
-  const needed = bytes + Math.min(bytes, MOST_SPARE_BYTES);
-  if (bavail * bsize < needed) {
-    throw new StartupError(
-      `The disk of ${folder} is too full for a backup. It needs ${Math.ceil(needed / MEGABYTE)} MB free.`,
-    );
-  }
-}
+import { failingAs, StartupError } from '../../plumbing/startupError';
+import { claimBackupTurn, requireOwner, syncToDisk } from '../data/dataFolder';
+import { isLatestDailyOf, numberAsLatest, removeDrafts, rotateDailies } from './folder';
+import { dailyName, draftOf, manualName, upgradeName } from './names';
+import { besideServer, writeSnapshot } from './snapshot';
 
 /** The file gets its name only once it is complete, checked and on disk. */
-function writeCopy(source: string, file: string): void {
+async function writeBackup(settings: Settings, file: string): Promise<void> {
   const folder = path.dirname(file);
   const draft = draftOf(file);
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   try {
-    withSqlite(source, connection => {
-      const size = connection.prepare(
-        'select page_count * page_size from pragma_page_count, pragma_page_size',
-      );
-      requireRoom(folder, size.pluck().get() as number);
-      writeFileSync(draft, '', { mode: 0o600 });
-      // One read transaction, which in WAL mode holds up no writer.
-      connection.prepare('vacuum into ?').run(draft);
-    });
-    inspect(draft, `The copy of ${source}`);
+    await writeSnapshot(settings, draft);
+    numberAsLatest(draft, settings.backupDir);
     syncToDisk(draft);
     renameSync(draft, file);
     syncToDisk(folder);
@@ -64,28 +28,35 @@ function writeCopy(source: string, file: string): void {
   }
 }
 
-function backUp({ dataDir, backupDir }: Settings, file: string): Promise<void> {
-  return failingAs(`No backup was written to ${file}`, async () => {
-    const release = claimBackupTurn(dataDir);
+function inTurn<T>(
+  { dataDir, backupDir }: Settings,
+  place: string,
+  work: () => Promise<T>,
+): Promise<T> {
+  return failingAs(`No backup was written to ${place}`, async () => {
+    const release = claimBackupTurn(dataDir, 'backup');
     try {
       // Backups take turns, so any draft was left by one that was killed.
-      draftsIn(backupDir).forEach(name => rmSync(path.join(backupDir, name)));
-      writeCopy(requireDatabase(dataDir), file);
+      removeDrafts(backupDir);
+      return await work();
     } finally {
       release();
     }
   });
 }
 
-async function backUpBesideServer(settings: Settings, file: string): Promise<void> {
+async function fromCommand<T>(
+  settings: Settings,
+  place: string,
+  work: () => Promise<T>,
+): Promise<T> {
   if (settings.databaseUrl) {
-    throw new StartupError('DATABASE_URL is set. Back PostgreSQL up with pg_dump.');
+    throw new StartupError(
+      'DATABASE_URL is set. Back PostgreSQL up with pg_dump, or add --bucket.',
+    );
   }
   requireOwner(settings.dataDir);
-  requireDatabase(settings.dataDir);
-  requireNotMoved(settings.dataDir);
-  const release = await dependingOn('DATA_DIR', async () => shareData(settings.dataDir));
-  await backUp(settings, file).finally(release);
+  return besideServer(settings, () => inTurn(settings, place, work));
 }
 
 /** Never replaces or removes another backup. */
@@ -96,21 +67,26 @@ export async function backUpByHand(settings: Settings, place?: string): Promise<
   if (existsSync(file)) {
     throw new StartupError(`${file} exists already. Choose another name.`);
   }
-  await backUpBesideServer(settings, file);
+  await fromCommand(settings, file, () => writeBackup(settings, file));
   return file;
 }
 
-export async function backUpDaily(settings: Settings, now = systemClock()): Promise<string> {
+/** Gives the backup's path, or null if the latest is today's. */
+export function backUpDaily(settings: Settings, now = systemClock()): Promise<string | null> {
   const { backupDir, backupKeep } = settings;
-  const today = dailyName(now);
-  const file = path.join(backupDir, today);
-  await backUpBesideServer(settings, file);
-  // Today's stays even if a wrong clock once dated the others in the future.
-  const others = dailiesIn(backupDir).filter(name => name !== today);
-  for (const name of backupKeep > 0 ? others.slice(backupKeep - 1) : []) {
-    rmSync(path.join(backupDir, name), { force: true });
-  }
-  return file;
+  const fileFor = (repeat: number): string => path.join(backupDir, dailyName(now, repeat));
+  return fromCommand(settings, backupDir, async () => {
+    if (isLatestDailyOf(now, backupDir)) {
+      return null;
+    }
+    let repeat = 1;
+    while (existsSync(fileFor(repeat))) {
+      repeat++;
+    }
+    await writeBackup(settings, fileFor(repeat));
+    rotateDailies(backupDir, backupKeep || Infinity);
+    return fileFor(repeat);
+  });
 }
 
 /** Gives the backup's path, or null if no migration is due. */
@@ -133,7 +109,7 @@ export function backUpBeforeUpgrade(
       return null;
     }
     const file = path.join(settings.backupDir, upgradeName(now, schema));
-    await backUp(settings, file);
+    await inTurn(settings, file, () => writeBackup(settings, file));
     return file;
   });
 }

@@ -1,11 +1,11 @@
 import Sqlite from 'better-sqlite3';
+import { isDamaged } from '../../plumbing/db/faults';
 import { StartupError } from '../../plumbing/startupError';
-
-const UNREADABLE = /^SQLITE_(CORRUPT|NOTADB)/;
 
 export interface Contents {
   schema: number;
   keyDigest: string;
+  companyId?: string;
   customers: number;
   payments: number;
 }
@@ -17,6 +17,16 @@ export function withSqlite<T>(file: string, work: (connection: Sqlite.Database) 
   } finally {
     connection.close();
   }
+}
+
+/** It tells one set of books from another. */
+export function firstCompanyIn(connection: Sqlite.Database): string | undefined {
+  const ask = (question: string): string | undefined =>
+    connection.prepare<[], string>(question).pluck().get();
+  return (
+    ask("select name from sqlite_schema where name = 'companies'") &&
+    ask('select id from companies order by key limit 1')
+  );
 }
 
 function contentsOf(connection: Sqlite.Database, label: string): Contents {
@@ -34,6 +44,7 @@ function contentsOf(connection: Sqlite.Database, label: string): Contents {
   return {
     schema: ask('select max(version) from migrations'),
     keyDigest: ask('select digest from key_check'),
+    companyId: firstCompanyIn(connection),
     customers: ask('select count(*) from customers'),
     payments: ask('select count(*) from payments'),
   };
@@ -44,8 +55,10 @@ export function inspect(file: string, label: string): Contents {
   try {
     return withSqlite(file, connection => contentsOf(connection, label));
   } catch (error) {
-    if (error instanceof Sqlite.SqliteError && UNREADABLE.test(error.code)) {
-      throw new StartupError(`${label} is damaged, or is no database: ${error.message}.`);
+    if (isDamaged(error)) {
+      throw new StartupError(
+        `${label} is damaged, or is no database: ${(error as Error).message}.`,
+      );
     }
     throw error;
   }

@@ -1,16 +1,13 @@
-import { existsSync, readdirSync } from 'node:fs';
 import type { Instant } from '../../../src/lib/domain/calendar';
-
-const DAILY = /^daily-\d{4}-\d\d-\d\d\.sqlite$/;
-const DRAFT = /\.sqlite\.\d+\.partial(-journal)?$/;
 
 /** An instant in a form that every file system takes. */
 export function stamp(now: Instant): string {
   return now.replaceAll(':', '');
 }
 
-export function dailyName(now: Instant): string {
-  return `daily-${now.slice(0, 10)}.sqlite`;
+/** A clock that was set back meets days that have a backup already, which `repeat` counts. */
+export function dailyName(now: Instant, repeat = 1): string {
+  return `daily-${now.slice(0, 10)}${repeat > 1 ? `-${repeat}` : ''}.sqlite`;
 }
 
 export function manualName(now: Instant): string {
@@ -26,15 +23,14 @@ export function draftOf(file: string): string {
   return `${file}.${process.pid}.partial`;
 }
 
-function namesIn(folder: string, pattern: RegExp): string[] {
-  return existsSync(folder) ? readdirSync(folder).filter(name => pattern.test(name)) : [];
+export function isBackup(name: string): boolean {
+  return /^(daily|manual|before-upgrade)-.*\.sqlite$/.test(name);
 }
 
-/** Newest first. */
-export function dailiesIn(folder: string): string[] {
-  return namesIn(folder, DAILY).sort().reverse();
+export function isDaily(name: string): boolean {
+  return /^daily-\d{4}-\d\d-\d\d(-\d+)?\.sqlite$/.test(name);
 }
 
-export function draftsIn(folder: string): string[] {
-  return namesIn(folder, DRAFT);
+export function isDraft(name: string): boolean {
+  return /\.sqlite\.\d+\.partial(-journal)?$/.test(name);
 }

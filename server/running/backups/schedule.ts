@@ -1,62 +1,69 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import type { BackupKind } from '../../plumbing/backupStatus';
 import type { Services } from '../../plumbing/services';
-import { dailyName } from './names';
+import { hasCompany } from '../data/tables';
 
 const LOOK_EVERY_MS = 15 * 60_000;
+const LONGEST_BACKUP_MS = 3 * 3600_000;
 
-type TakeBackup = (signal: AbortSignal) => Promise<string>;
+/** One is due whenever this much of the clock's time differs from the last one's. */
+const KINDS: Record<BackupKind, { name: string; span: string; flags: string[] }> = {
+  daily: { name: 'The daily backup', span: 'YYYY-MM-DD', flags: [] },
+  hourly: { name: 'The hourly copy', span: 'YYYY-MM-DDTHH', flags: ['--bucket'] },
+};
+
+/** Gives what to log, which is nothing if the backup was there already. */
+type TakeBackup = (kind: BackupKind, signal: AbortSignal) => Promise<string>;
 
 /** A copy blocks its thread throughout. Unlike a thread, a process can be ended midway at SIGTERM. */
-export async function backUpInChild(signal: AbortSignal): Promise<string> {
+export async function backUpInChild(kind: BackupKind, signal: AbortSignal): Promise<string> {
   // This file runs as part of the command's bundle.
-  const command = [__filename, 'backup', '--daily'];
-  const { stdout } = await promisify(execFile)(process.execPath, command, { signal });
+  const command = [__filename, 'backup', '--if-due', ...KINDS[kind].flags];
+  const options = { signal, timeout: LONGEST_BACKUP_MS };
+  const { stdout } = await promisify(execFile)(process.execPath, command, options);
   return stdout.trim();
 }
 
-async function isDue({ settings, clock, database }: Services): Promise<boolean> {
-  if (existsSync(path.join(settings.backupDir, dailyName(clock())))) {
-    return false;
-  }
-  // Copies of an empty database would only push real backups out.
-  return Boolean(await database.read.selectFrom('companies').select('key').executeTakeFirst());
-}
-
 /**
- * Takes a backup whenever today has none. The folder is the only record, so restarts and hours
- * without power neither skip a day nor double one. Gives the function that stops it.
+ * The folder and the bucket are the only record, so restarts and hours without power neither skip
+ * a backup nor double one. Gives the function that stops it.
  */
 export function scheduleBackups(
-  services: Services,
+  { backups, clock, database, log }: Services,
   takeBackup: TakeBackup,
   lookEveryMs = LOOK_EVERY_MS,
 ): () => void {
   const stopping = new AbortController();
   const { signal } = stopping;
-  async function look(): Promise<void> {
+  async function look(kind: BackupKind): Promise<void> {
+    const { name, span } = KINDS[kind];
+    const now = clock();
+    if (backups.lastAt(kind)?.startsWith(now.slice(0, span.length))) {
+      return;
+    }
     try {
-      if (await isDue(services)) {
-        services.log(await takeBackup(signal));
+      const hasBooks = await hasCompany(database.read);
+      const said = hasBooks ? await takeBackup(kind, signal) : '';
+      backups.note(kind, hasBooks ? 'done' : 'not needed', now);
+      if (said) {
+        log(said);
       }
     } catch (error) {
       const { stderr, message } = error as Error & { stderr?: string };
       if (!signal.aborted) {
-        services.log(
-          `The daily backup failed, and will be tried again. ${stderr?.trim() || message}`,
-        );
+        backups.note(kind, 'failed', now);
+        log(`${name} failed, and will be tried again. ${stderr?.trim() || message}`);
       }
     }
   }
-  async function run(): Promise<void> {
+  // Each kind has its own loop, so that a bucket which hangs holds up no daily backup.
+  backups.kinds.forEach(async kind => {
     while (!signal.aborted) {
-      await look();
+      await look(kind);
       await sleep(lookEveryMs, null, { signal }).catch(() => {});
     }
-  }
-  void run();
+  });
   return () => stopping.abort();
 }

@@ -55,9 +55,9 @@ export function claimData(dataDir: string): Release {
   });
 }
 
-export function claimBackupTurn(dataDir: string): Release {
+export function claimBackupTurn(dataDir: string, place: 'backup' | 'bucket'): Release {
   return take(dataDir, {
-    name: 'backup.lock',
+    name: `${place}.lock`,
     statement: EXCLUSIVE,
     waitMs: 5 * 60_000,
     refusal: 'Another backup is still under way. Try again later.',
@@ -78,6 +78,10 @@ export function requireDatabase(dataDir: string): string {
     throw new StartupError(`There is no database in ${dataDir}. Check DATA_DIR.`);
   }
   return file;
+}
+
+export function booksNoteIn(dataDir: string): string {
+  return path.join(dataDir, 'has-books.txt');
 }
 
 export function movedNoteIn(dataDir: string): string {

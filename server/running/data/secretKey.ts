@@ -9,6 +9,8 @@ import { StartupError } from '../../plumbing/startupError';
 import { syncToDisk } from './dataFolder';
 
 const KEY_BYTES = 32;
+const IF_LOST =
+  'If it is gone for good, "cable-manager forget-key" keeps every payment, and clears only the portal passwords.';
 
 export function keyFileIn(dataDir: string): string {
   return path.join(dataDir, 'secret.key');
@@ -50,7 +52,9 @@ export function loadSecretKey(database: Database, settings: Settings): Promise<B
     let key = configuredKey(settings);
     if (!key) {
       if (known) {
-        throw new StartupError(`This database needs its key. Set SECRET_KEY, or put back ${file}.`);
+        throw new StartupError(
+          `This database needs its key. Set SECRET_KEY, or put back ${file}. ${IF_LOST}`,
+        );
       }
       key = randomBytes(KEY_BYTES);
       writeKeyFile(file, key);
@@ -58,7 +62,7 @@ export function loadSecretKey(database: Database, settings: Settings): Promise<B
     if (key.length !== KEY_BYTES || (known && !keyFits(key, known.digest))) {
       const source = settings.secretKey ? 'SECRET_KEY' : `The SECRET_KEY in ${file}`;
       throw new StartupError(
-        `${source} does not fit this database. Use the key that it was made with.`,
+        `${source} does not fit this database. Use the key that it was made with. ${IF_LOST}`,
       );
     }
     if (!known) {

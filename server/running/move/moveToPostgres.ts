@@ -17,8 +17,9 @@ import {
   requireOwner,
 } from '../data/dataFolder';
 import { loadSecretKey } from '../data/secretKey';
+import { copyTable, hasCompany, parentsFirst, tablesOf, Tally, type Table } from '../data/tables';
+import { requireRightBooks } from '../serving/rightBooks';
 import { openServices } from '../serving/start';
-import { copyTable, parentsFirst, tablesOf, Tally, type Table } from './tables';
 
 // A server that was merely started on the target has filled these, and they hold no books.
 const HOUSEKEEPING = ['migrations', 'key_check', 'rate_limits'];
@@ -28,19 +29,25 @@ interface Moved {
   balances: number;
 }
 
-async function requireEmpty(source: Sqlite.Database, tx: Db): Promise<void> {
+/** Every record belongs to a company, so without one the target holds at most begun sign-ups. */
+async function emptyTarget(source: Sqlite.Database, tx: Db): Promise<void> {
   const ours = source.prepare("select name from sqlite_schema where type = 'table'").pluck().all();
-  for (const { name } of (await tablesOf(tx)).filter(isBooks)) {
-    const refusal = new StartupError(
+  const names = (await tablesOf(tx)).filter(isBooks).map(({ name }) => name);
+  const notEmpty = (name: string): StartupError =>
+    new StartupError(
       `The database at DATABASE_URL is not empty: see its table ${name}. Nothing was moved.`,
     );
-    if (!ours.includes(name)) {
-      throw refusal;
+  const foreign = names.find(name => !ours.includes(name) || !names.includes('companies'));
+  if (foreign) {
+    throw notEmpty(foreign);
+  }
+  if (names.length > 0) {
+    const tables = sql.join(names.map(name => sql.id(name)));
+    await sql`lock table ${tables}`.execute(tx);
+    if (await hasCompany(tx)) {
+      throw notEmpty('companies');
     }
-    await sql`lock table ${sql.id(name)} in exclusive mode`.execute(tx);
-    if ((await sql`select 1 from ${sql.id(name)} limit 1`.execute(tx)).rows.length > 0) {
-      throw refusal;
-    }
+    await sql`truncate ${tables}, key_check`.execute(tx);
   }
 }
 
@@ -63,7 +70,7 @@ async function copyBooks(settings: Settings, expected: Tally): Promise<Moved> {
   const source = new Sqlite(sqliteFileIn(settings.dataDir), { fileMustExist: true });
   const moving = target.write(async tx => {
     await lockSetup(tx, target.kind);
-    await requireEmpty(source, tx);
+    await emptyTarget(source, tx);
     const withinMove: Database = { ...target, write: work => work(tx) };
     await migrate(withinMove);
     await loadSecretKey(withinMove, settings);
@@ -93,8 +100,10 @@ export function moveToPostgres(settings: Settings): Promise<Moved> {
     requireNotMoved(dataDir);
     const release = claimData(dataDir);
     try {
+      const source = { ...settings, databaseUrl: null };
+      await requireRightBooks(source);
       // Brings the source to this version's schema, and checks its key.
-      const { database } = await openServices({ ...settings, databaseUrl: null });
+      const { database } = await openServices(source);
       const balances = await balancesIn(database.read).finally(() => database.close());
       const moved = await copyBooks(settings, balances);
       writeFileSync(

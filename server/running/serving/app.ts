@@ -5,6 +5,7 @@ import { answerErrors, refuseBadUrl } from '../../plumbing/http/errors';
 import { addHeaders } from '../../plumbing/http/headers';
 import { stopPromptly } from '../../plumbing/http/stopping';
 import { serveWebApp } from '../../plumbing/http/webApp';
+import { HttpError } from '../../plumbing/httpError';
 import type { Services } from '../../plumbing/services';
 import { addRoutes } from './routes';
 
@@ -30,6 +31,11 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
   stopPromptly(app);
   acceptJson(app);
   answerErrors(app, services.log);
+  app.addHook('onError', async (_request, _reply, error) => {
+    if (!(error instanceof HttpError)) {
+      services.health.hear(error);
+    }
+  });
   addRoutes(app, services);
   if (webRoot) {
     serveWebApp(app, webRoot);

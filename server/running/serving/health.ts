@@ -1,10 +1,39 @@
 import { version } from '../../../package.json';
 import type { HEALTH_ROUTES } from '../../../src/lib/domain/routes/health';
+import type { ErrorCode } from '../../../src/lib/domain/types/http';
+import type { Fault } from '../../plumbing/db/health';
 import type { Handlers } from '../../plumbing/http/handlers';
+import { HttpError } from '../../plumbing/httpError';
+import type { Services } from '../../plumbing/services';
+import { restoreAdvice } from './rightBooks';
+
+const FAULTS: Record<Fault, [ErrorCode, string]> = {
+  full: [
+    'STORAGE_FULL',
+    "The server's disk is full, so payments cannot be saved. Free some space.",
+  ],
+  damaged: ['UNAVAILABLE', 'The database is damaged, so payments cannot be saved.'],
+  unavailable: ['UNAVAILABLE', 'The database takes no writes, so payments cannot be saved.'],
+};
+
+/** The server starts all the same, so that people can still read what is owed. */
+export async function logFault({ health, settings, log }: Services): Promise<void> {
+  const fault = await health.currentFault();
+  if (fault) {
+    const [, message] = FAULTS[fault];
+    log(fault === 'damaged' ? `${message} Stop the server. ${restoreAdvice(settings)}` : message);
+  }
+}
 
 export const healthHandlers: Handlers<typeof HEALTH_ROUTES> = {
   'GET /health': async ({ services }) => {
-    await services.database.read.selectFrom('migrations').select('version').limit(1).execute();
+    const fault = await services.health.currentFault();
+    if (fault) {
+      throw new HttpError(...FAULTS[fault]);
+    }
     return { service: 'cable-manager', version };
   },
+  'GET /backups': async ({ services: { backups, clock } }) => ({
+    warning: backups.warning(clock()),
+  }),
 };

@@ -5,16 +5,10 @@ import { backUpInChild, scheduleBackups } from '../backups/schedule';
 import { startServer, type RunningServer } from './start';
 
 /** Serves the API and the web app until the process is told to stop. */
-export async function serve(
-  settings: Settings,
-  { dailyBackups = false } = {},
-): Promise<RunningServer> {
+export async function serve(settings: Settings, { backups = false } = {}): Promise<RunningServer> {
   // This file runs as part of a bundle in dist/server.
   const server = await startServer(settings, { webRoot: path.join(__dirname, '../web') });
-  const stopBackups =
-    dailyBackups && !settings.databaseUrl && settings.backupKeep > 0
-      ? scheduleBackups(server.services, backUpInChild)
-      : null;
+  const stopBackups = backups ? scheduleBackups(server.services, backUpInChild) : null;
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {

@@ -1,19 +1,19 @@
-import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
+import { BackupStatus } from '../../plumbing/backupStatus';
+import { HealthCheck } from '../../plumbing/db/health';
 import { openDatabase } from '../../plumbing/db/open';
-import { sqliteFileIn } from '../../plumbing/db/sqlite';
 import { createMailer, type Mailer } from '../../plumbing/mailer';
 import { migrate } from '../../plumbing/migrations/migrate';
 import { systemClock, type Clock, type Log, type Services } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
-import { dependingOn, StartupError } from '../../plumbing/startupError';
+import { dependingOn } from '../../plumbing/startupError';
 import { backUpBeforeUpgrade } from '../backups/backUp';
-import { dailiesIn } from '../backups/names';
-import { requireNotMoved, shareData, type Release } from '../data/dataFolder';
+import { shareData } from '../data/dataFolder';
 import { loadSecretKey } from '../data/secretKey';
 import { buildApp } from './app';
+import { logFault } from './health';
+import { noteBooks, requireRightBooks } from './rightBooks';
 
 export interface StartOptions {
   /** The built web app. Without it only the API is served. */
@@ -31,6 +31,10 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+function storageOf({ databaseUrl }: Settings): string {
+  return databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+}
+
 /** Opens and migrates the database, and checks the key. The caller closes `database`. */
 export async function openServices(
   settings: Settings,
@@ -38,7 +42,7 @@ export async function openServices(
 ): Promise<Services> {
   const { clock = systemClock, log = console.log } = options;
   const mailer = options.mailer ?? createMailer(settings, log);
-  const storage = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+  const storage = storageOf(settings);
   const database = await dependingOn(storage, () => openDatabase(settings));
   try {
     if (database.kind === 'sqlite') {
@@ -51,38 +55,35 @@ export async function openServices(
     }
     await dependingOn(storage, () => migrate(database));
     const secretKey = await dependingOn('DATA_DIR', () => loadSecretKey(database, settings));
-    return { settings, database, clock, mailer, secretKey, log };
+    const health = new HealthCheck(database, settings.dataDir);
+    const backups = new BackupStatus(settings, clock());
+    return { settings, database, clock, mailer, secretKey, log, health, backups };
   } catch (error) {
     await database.close();
     throw error;
   }
 }
 
-/** Keeps a restore or a move away for as long as the server runs. */
-async function holdSqlite({ dataDir, backupDir }: Settings): Promise<Release> {
-  requireNotMoved(dataDir);
-  const [latest] = await dependingOn('BACKUP_DIR', async () => dailiesIn(backupDir));
-  // New books would hide the loss, and their backups would push the real ones out.
-  if (latest && !existsSync(sqliteFileIn(dataDir))) {
-    throw new StartupError(
-      `${dataDir} has no database, but there are backups. Run "cable-manager restore ${path.join(backupDir, latest)}", or move ${backupDir} away to start afresh.`,
-    );
-  }
-  return dependingOn('DATA_DIR', async () => shareData(dataDir));
-}
-
 export async function startServer(
   settings: Settings,
   options: StartOptions = {},
 ): Promise<RunningServer> {
-  const release = settings.databaseUrl ? null : await holdSqlite(settings);
-  const services = await openServices(settings, options).catch(error => {
-    release?.();
-    throw error;
-  });
+  // Keeps a restore or a move away for as long as the server runs.
+  const release = settings.databaseUrl
+    ? null
+    : await dependingOn('DATA_DIR', async () => shareData(settings.dataDir));
+  const services = await dependingOn(storageOf(settings), () => requireRightBooks(settings))
+    .then(() => openServices(settings, options))
+    .catch(error => {
+      release?.();
+      throw error;
+    });
+  await logFault(services);
+  const stopNoting = await noteBooks(services);
   const app = await buildApp(services, options.webRoot);
   const stop = async (): Promise<void> => {
     await app.close();
+    await stopNoting();
     await services.database.close();
     release?.();
   };

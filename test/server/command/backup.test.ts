@@ -1,13 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import { backUpByHand, backUpDaily } from '../../../server/running/backups/backUp';
 import { inspect } from '../../../server/running/backups/inspect';
 import { scheduleBackups } from '../../../server/running/backups/schedule';
 import { sqliteFileIn } from '../../../server/plumbing/db/sqlite';
 import { readSettings } from '../../../server/plumbing/settings';
-import { keepBooks } from '../../support/books';
-import { openCompany } from '../../support/company';
+import { restoreAdvice } from '../../../server/running/serving/rightBooks';
+import { keepBooks, signInAgain } from '../../support/books';
+import { openCompany, paymentOf } from '../../support/company';
 import { startTestServer } from '../../support/server';
 import { runCommand, startServer, type ServerProcess } from '../../support/serverProcess';
 
@@ -16,13 +18,14 @@ const daily = (number: number) => `daily-${day(number)}.sqlite`;
 
 describe('beside a server process', () => {
   let server: ServerProcess;
+  let company: Awaited<ReturnType<typeof keepBooks>>;
   const settings = () => readSettings({ DATA_DIR: server.dataDir });
   const backups = () => fs.readdirSync(settings().backupDir).sort();
   const backUpOn = (number: number) => backUpDaily(settings(), `${day(number)}T01:00:00.000Z`);
 
   beforeEach(async () => {
     server = await startServer();
-    await keepBooks(server);
+    company = await keepBooks(server);
   });
   afterEach(() => server.dispose());
 
@@ -57,8 +60,50 @@ describe('beside a server process', () => {
 
     await backUpByHand({ ...settings(), backupKeep: 1 });
     expect(backups()).toHaveLength(9);
+  });
+
+  test('rotation and advice follow the order of the backups, whatever the clock said', async () => {
+    const keptAfter = async (days: string[]) => {
+      for (const each of days) {
+        await backUpDaily({ ...settings(), backupKeep: 3 }, `${each}T01:00:00.000Z`);
+      }
+      return backups().map(name => name.slice(6, -7));
+    };
+    const yearFast = [2, 3, 4].map(number => `2027-01-0${number}`);
+    expect(await keptAfter([day(1), ...yearFast])).toEqual(yearFast);
+    expect(await keptAfter([day(5)])).toEqual([day(5), ...yearFast.slice(1)]);
+    expect(restoreAdvice(settings())).toContain(daily(5));
+    expect(await keptAfter([day(6), day(7), day(7)])).toEqual([day(5), day(6), day(7)]);
+    // A clock that is set back meets a day that has its backup.
+    expect(await keptAfter([day(6), day(6)])).toEqual([`${day(6)}-2`, day(6), day(7)]);
+    expect(restoreAdvice(settings())).toContain(`${day(6)}-2`);
+  });
+
+  test('rotation keeps the last good copy of other books, and of books that a restore replaced', async () => {
+    const { backupDir } = settings();
     await backUpOn(1);
-    expect(backups()).toContain(daily(1));
+    await company.agent.post('/payments', paymentOf(company.asha, '1'));
+    await backUpOn(2);
+    await backUpOn(3);
+    const bytes = fs.readFileSync(await backUpOn(4));
+    fs.writeFileSync(path.join(backupDir, daily(4)), bytes.fill(7, bytes.length - 4096));
+    await server.stop();
+    await runCommand(['restore', path.join(backupDir, daily(1)), '--replace'], {
+      DATA_DIR: server.dataDir,
+    });
+    await backUpDaily({ ...settings(), backupKeep: 1 }, `${day(5)}T01:00:00.000Z`);
+    expect(backups()).toEqual([3, 4, 5].map(daily));
+
+    const other = await startServer({ BACKUP_KEEP: '0' });
+    await openCompany(other);
+    for (const number of [6, 7, 8]) {
+      await backUpDaily(
+        { ...settings(), dataDir: other.dataDir, backupKeep: 1 },
+        `${day(number)}T01:00:00.000Z`,
+      );
+    }
+    await other.dispose();
+    expect(backups()).toEqual([3, 4, 5, 8].map(daily));
   });
 
   test('a damaged database gives no backup, and costs no earlier one', async () => {
@@ -66,18 +111,45 @@ describe('beside a server process', () => {
     await server.stop();
     const file = sqliteFileIn(server.dataDir);
     const bytes = fs.readFileSync(file);
-    fs.writeFileSync(file, bytes.fill(7, bytes.length / 2));
+    fs.writeFileSync(file, bytes.fill(7, bytes.length / 4));
     await expect(backUpDaily({ ...settings(), backupKeep: 1 })).rejects.toThrow(
       /malformed|damaged/,
     );
     expect(backups()).toEqual([daily(1)]);
   });
 
-  test('a server that lost its database points to the backups instead of starting afresh', async () => {
+  test.each([
+    ['deleted', file => fs.rmSync(file)],
+    ['cut to 0 bytes', file => fs.truncateSync(file)],
+    ['cut in half', file => fs.truncateSync(file, fs.statSync(file).size / 2)],
+    ['overwritten', file => fs.writeFileSync(file, 'rubbish'.repeat(1000))],
+    [
+      'replaced by an empty database',
+      file => {
+        fs.rmSync(file);
+        new Sqlite(file).exec('vacuum').close();
+      },
+    ],
+  ])('a database that was %s stops the start, with a command that works', async (_, lose) => {
     await backUpOn(1);
+    fs.truncateSync(await backUpOn(2), 50_000);
     await server.stop();
-    fs.rmSync(sqliteFileIn(server.dataDir));
+    lose(sqliteFileIn(server.dataDir));
     await expect(server.start()).rejects.toThrow(/cable-manager restore .*daily-2026-01-01/);
+    const [, advised] = /"cable-manager (.*?)"/.exec(server.output);
+    expect((await runCommand(advised.split(' '), { DATA_DIR: server.dataDir })).code).toBe(0);
+    await server.start();
+    await signInAgain(company);
+    expect(await company.balanceOf(company.asha)).toBe('420.50');
+  });
+
+  test('an emptied database is refused with no backup too, and its log is left alone', async () => {
+    await server.kill();
+    const file = sqliteFileIn(server.dataDir);
+    const log = fs.readFileSync(`${file}-wal`);
+    fs.truncateSync(file);
+    await expect(server.start()).rejects.toThrow('is empty, but this server has had books');
+    expect(fs.readFileSync(`${file}-wal`).equals(log)).toBe(true);
   });
 
   test('an upgrade is backed up first, and does not happen if that fails', async () => {
@@ -125,12 +197,47 @@ test('a running server backs up each day once it has a company, and tries again 
   try {
     await sleep(50);
     expect(take).not.toHaveBeenCalled();
-    await openCompany(server);
+    const { admin } = await openCompany(server);
     await logged('daily-2026-03-15');
+    expect(await admin.get('/backups')).toEqual({ warning: 'on_one_machine' });
     server.passMinutes(24 * 60);
     await logged('daily-2026-03-16');
     expect(take).toHaveBeenCalledTimes(3);
     expect(server.output).toContain('will be tried again. The disk is away.');
+  } finally {
+    stop();
+    await server.dispose();
+  }
+});
+
+test('the owner is warned while a backup fails or is overdue, and no longer', async () => {
+  const server = await startTestServer({ BACKUP_URL: 'http://id:secret@127.0.0.1:9/unused' });
+  const { admin, agent } = await openCompany(server);
+  let hourly = async (): Promise<string> => '';
+  const stop = scheduleBackups(
+    server.services,
+    async kind => (kind === 'hourly' ? hourly() : ''),
+    5,
+  );
+  const warned = async (minutes: number, warning: string | null) => {
+    server.passMinutes(minutes);
+    while ((await admin.get('/backups')).warning !== warning) {
+      await sleep(5);
+    }
+  };
+  try {
+    expect(await agent.outcome('GET', '/backups')).toBe('403 FORBIDDEN');
+    hourly = () => Promise.reject(new Error('The bucket is away.'));
+    await warned(60, 'failed');
+    expect(server.output).toContain(
+      'The hourly copy failed, and will be tried again. The bucket is away.',
+    );
+    hourly = async () => '';
+    await warned(0, null);
+    hourly = () => new Promise(() => {});
+    server.passMinutes(60);
+    expect(await admin.get('/backups')).toEqual({ warning: null });
+    await warned(121, 'old');
   } finally {
     stop();
     await server.dispose();

@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Client as Postgres } from 'pg';
 import { sqliteFileIn } from '../../../server/plumbing/db/sqlite';
 import { keepBooks, PORTAL_PASSWORD, portalPasswordOf, readBooks } from '../../support/books';
+import { openCompany, signUp } from '../../support/company';
 import { onPostgres, scratchDatabase } from '../../support/scratchDatabase';
 import { runCommand, startServer, type ServerProcess } from '../../support/serverProcess';
 
@@ -49,8 +50,10 @@ import { runCommand, startServer, type ServerProcess } from '../../support/serve
     expect((await company.bill('2025-03')).new_count).toBe(2);
   });
 
-  test('a target with books or other tables is refused, and one that was only started is not', async () => {
-    await server.restart({ DATABASE_URL });
+  test('a target with books or other tables is refused, and one with a begun sign-up is not', async () => {
+    const mistaken = await startServer(target.environment);
+    await signUp(mistaken);
+    await mistaken.dispose();
     await server.stop();
     await onTarget('create table recipes (name text)');
     expect(await move()).toEqual(refusal('not empty: see its table recipes'));
@@ -58,9 +61,23 @@ import { runCommand, startServer, type ServerProcess } from '../../support/serve
     expect((await move()).code).toBe(0);
 
     const other = await startServer();
+    await openCompany(other);
     await other.stop();
     const second = runCommand(['move-to-postgres'], { DATA_DIR: other.dataDir, DATABASE_URL });
     expect(await second.finally(() => other.dispose())).toEqual(refusal('not empty'));
+  });
+
+  test('DATABASE_URL is refused before the move, and after it unless it has the books', async () => {
+    await server.stop();
+    await expect(server.start({ DATABASE_URL })).rejects.toThrow('cable-manager move-to-postgres');
+    expect(await onTarget('select from pg_tables where schemaname = current_schema()')).toEqual([]);
+    expect((await move()).code).toBe(0);
+
+    const other = await scratchDatabase();
+    const mistyped = server.start({ DATABASE_URL: other.environment.DATABASE_URL });
+    await expect(mistyped.finally(other.remove)).rejects.toThrow('DATABASE_URL is empty');
+    await server.start({ DATABASE_URL });
+    expect(await company.balanceOf(company.asha)).toBe('420.50');
   });
 
   test('a failure midway leaves the target empty and the source in use', async () => {

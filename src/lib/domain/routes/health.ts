@@ -1,6 +1,8 @@
+import type { Backups } from '../types/backups';
 import type { Health } from '../types/http';
-import { json, type RouteTable } from './route';
+import { ADMINISTRATOR, json, type RouteTable } from './route';
 
 export const HEALTH_ROUTES = {
   'GET /health': { audience: 'everyone', answer: json<Health>('service') },
+  'GET /backups': { audience: ADMINISTRATOR, answer: json<Backups>('warning') },
 } as const satisfies RouteTable;

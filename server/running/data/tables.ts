@@ -20,21 +20,29 @@ export class Tally {
   count = 0;
   private sum = 0n;
 
-  add(rows: object[]): this {
+  add(rows: Iterable<object>): this {
     for (const row of rows) {
       const hash = createHash('sha1').update(JSON.stringify(Object.values(row)));
       this.sum += hash.digest().readBigUInt64BE();
+      this.count++;
     }
-    this.count += rows.length;
     return this;
   }
 
+  toString(): string {
+    return `${this.count}:${this.sum}`;
+  }
+
   equals(other: Tally): boolean {
-    return this.count === other.count && this.sum === other.sum;
+    return this.toString() === other.toString();
   }
 }
 
-export async function tablesOf(target: Db): Promise<Table[]> {
+export async function hasCompany(db: Db): Promise<boolean> {
+  return Boolean(await db.selectFrom('companies').select('key').limit(1).executeTakeFirst());
+}
+
+export async function tablesOf(postgres: Db): Promise<Table[]> {
   const { rows } = await sql<Table>`
     select c.relname as name,
       json_agg(a.attname order by a.attnum) as columns,
@@ -45,7 +53,7 @@ export async function tablesOf(target: Db): Promise<Table[]> {
     where n.nspname = current_schema() and c.relkind in ('r', 'p')
       and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
     group by c.relname
-  `.execute(target);
+  `.execute(postgres);
   return rows;
 }
 
@@ -68,7 +76,7 @@ function columnList({ columns }: Table): RawBuilder<unknown> {
   return sql.join(columns.map(column => sql.id(column)));
 }
 
-function* batchesOf(source: Sqlite.Database, { name, columns }: Table): Generator<Row[]> {
+function* sqliteBatches(source: Sqlite.Database, { name, columns }: Table): Generator<Row[]> {
   const query = `select ${columns.map(column => `"${column}"`).join(', ')} from "${name}"`;
   let batch: Row[] = [];
   for (const row of source.prepare<[], Row>(query).iterate()) {
@@ -80,8 +88,7 @@ function* batchesOf(source: Sqlite.Database, { name, columns }: Table): Generato
   yield batch;
 }
 
-async function readBack(tx: Db, table: Table): Promise<Tally> {
-  const tally = new Tally();
+export async function* postgresBatches(tx: Db, table: Table): AsyncGenerator<Row[]> {
   await sql`declare moved cursor for select ${columnList(table)} from ${sql.id(table.name)}`.execute(
     tx,
   );
@@ -89,9 +96,9 @@ async function readBack(tx: Db, table: Table): Promise<Tally> {
     const { rows } = await sql<Row>`fetch ${sql.lit(ROWS_AT_ONCE)} from moved`.execute(tx);
     if (rows.length === 0) {
       await sql`close moved`.execute(tx);
-      return tally;
+      return;
     }
-    tally.add(rows);
+    yield rows;
   }
 }
 
@@ -99,14 +106,18 @@ async function readBack(tx: Db, table: Table): Promise<Tally> {
 export async function copyTable(source: Sqlite.Database, tx: Db, table: Table): Promise<number> {
   const name = sql.id(table.name);
   const sent = new Tally();
-  for (const batch of batchesOf(source, table)) {
+  for (const batch of sqliteBatches(source, table)) {
     sent.add(batch);
     await sql`
       insert into ${name} (${columnList(table)})
       select ${columnList(table)} from json_populate_recordset(null::${name}, ${JSON.stringify(batch)})
     `.execute(tx);
   }
-  if (!sent.equals(await readBack(tx, table))) {
+  const stored = new Tally();
+  for await (const batch of postgresBatches(tx, table)) {
+    stored.add(batch);
+  }
+  if (!sent.equals(stored)) {
     throw new StartupError(`The table ${table.name} differs in PostgreSQL, so nothing was moved.`);
   }
   for (const column of table.identities) {
