@@ -92,6 +92,7 @@ test('a change touches only the fields that it names', async () => {
       description: '',
       archived: false,
       customer_count: 0,
+      own_price_count: 0,
     },
   );
 });

@@ -77,3 +77,16 @@ export async function listCustomers(
     due_total: toAmount(due),
   };
 }
+
+/** The keys of the whole list, in its order. */
+export async function listedKeys(db: Db, scope: Scope, filter: CustomerFilter): Promise<number[]> {
+  const rows = await db
+    .selectFrom('subscriptions as s')
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .select('c.key')
+    .where(passing(scope, filter))
+    .orderBy(PLACES[filter.sort ?? 'name'].place)
+    .orderBy('c.key')
+    .execute();
+  return rows.map(row => row.key);
+}
