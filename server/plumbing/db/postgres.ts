@@ -1,12 +1,12 @@
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
-import type { Database, Work } from './database';
+import type { Database, Db, Work } from './database';
 import { isClash } from './faults';
 import type { Tables } from './tables';
 
 const TRIES = 4;
 
-export function openPostgres(url: string): Database {
+function connect(url: string): Db {
   // Keys, counts and sums of hundredths all stay far below 2^53.
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
@@ -27,7 +27,12 @@ export function openPostgres(url: string): Database {
       await connection.executeQuery(CompiledQuery.raw('set jit = off'));
     },
   });
-  const db = new Kysely<Tables>({ dialect });
+  return new Kysely<Tables>({ dialect });
+}
+
+export function openPostgres(url: string): Database {
+  // Lists and reports have a pool of their own, so that slow ones leave a payment its connection.
+  const [db, snapshots] = [connect(url), connect(url)];
 
   // The loser of a race runs again, and its own checks then give the right answer.
   async function write<T>(work: Work<T>, triesLeft = TRIES): Promise<T> {
@@ -44,8 +49,10 @@ export function openPostgres(url: string): Database {
   return {
     kind: 'postgres',
     read: db,
-    snapshot: work => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    snapshot: work => snapshots.transaction().setIsolationLevel('repeatable read').execute(work),
     write,
-    close: () => db.destroy(),
+    close: async () => {
+      await Promise.all([db.destroy(), snapshots.destroy()]);
+    },
   };
 }

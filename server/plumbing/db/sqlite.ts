@@ -1,9 +1,14 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import type { Database } from './database';
+import { createQueue } from '../../../src/lib/domain/queue';
+import type { Database, Db } from './database';
 import { GroupCommit, whenUnlocked } from './groupCommit';
 import { kyselyOver } from './sqliteDialect';
+
+const BUSY_MS = 25;
+const PAUSE_MS = 3;
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'cable-manager.sqlite');
@@ -16,6 +21,24 @@ function createOwnerOnly(file: string): void {
   if (!existsSync(file)) {
     closeSync(openSync(file, 'a', 0o600));
   }
+}
+
+/** A query blocks the thread, so a line of slow reads pauses between them to let payments through. */
+function snapshotsOver(read: Db): Database['snapshot'] {
+  const inTurn = createQueue();
+  let busyMs = 0;
+  return work =>
+    inTurn(async () => {
+      if (busyMs > BUSY_MS) {
+        busyMs = 0;
+        await sleep(PAUSE_MS);
+      }
+      const start = performance.now();
+      return read
+        .transaction()
+        .execute(work)
+        .finally(() => (busyMs += performance.now() - start));
+    });
 }
 
 /** One connection writes and another reads, so a read never sees what is not yet on disk. */
@@ -45,7 +68,7 @@ export async function openSqlite(file: string): Promise<Database> {
   return {
     kind: 'sqlite',
     read,
-    snapshot: work => read.transaction().execute(work),
+    snapshot: snapshotsOver(read),
     write: work => commits.add(work),
     close: async () => {
       await commits.idle();

@@ -1,7 +1,7 @@
-import { serveJob } from '../jobs/serveJob';
+import { serveJob, untilAbandoned } from '../jobs/serveJob';
 import { booksWorkbook } from './books';
 import type { DayRange } from './extract';
 
-void serveJob<DayRange, Uint8Array>((database, { scope, input }) =>
-  database.snapshot(db => booksWorkbook(db, scope, input)),
+void serveJob<DayRange, Uint8Array>((database, job) =>
+  database.snapshot(db => booksWorkbook(untilAbandoned(db, job), job.scope, job.input)),
 );

@@ -3,10 +3,11 @@ import type { FastifyError, FastifyRequest } from 'fastify';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../../src/lib/domain/importProblems';
 import type { ImportOptions } from '../../../src/lib/domain/types/imports';
 import { invalid, HttpError } from '../../plumbing/httpError';
+import { MAX_UPLOAD_BYTES } from '../jobs/places';
 import { overLimit } from './files/fileError';
 import { importOptions } from './options';
 
-const MAX_OPTIONS_BYTES = 1024 * 1024;
+const MAX_OPTIONS_BYTES = MAX_UPLOAD_BYTES - MAX_IMPORT_BYTES;
 
 export const UPLOAD_LIMITS: FastifyMultipartBaseOptions['limits'] = {
   fileSize: MAX_IMPORT_BYTES,
@@ -48,15 +49,21 @@ async function contentsOf(parts: AsyncIterable<Multipart>): Promise<Map<string, 
   return contents;
 }
 
-export async function uploadOf(request: FastifyRequest): Promise<Upload> {
+/** An upload that does not say its length counts as the largest. */
+export function declaredBytes(request: FastifyRequest): number {
   if (!request.isMultipart()) {
     throw Object.assign(new HttpError('BAD_REQUEST', 'Send the file as multipart/form-data.'), {
       status: 415,
     });
   }
-  if (Number(request.headers['content-length']) > MAX_IMPORT_BYTES + MAX_OPTIONS_BYTES) {
+  const bytes = Number(request.headers['content-length'] ?? MAX_UPLOAD_BYTES);
+  if (bytes > MAX_UPLOAD_BYTES) {
     throw overLimit('tooManyBytes', MAX_IMPORT_MEGABYTES);
   }
+  return bytes;
+}
+
+export async function uploadOf(request: FastifyRequest): Promise<Upload> {
   const contents = await contentsOf(request.parts());
   const file = contents.get('file');
   if (!Buffer.isBuffer(file)) {

@@ -6,8 +6,8 @@ import { createQueue } from '../../../src/lib/domain/queue';
 import type { ErrorBody } from '../../../src/lib/domain/types/http';
 import { HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import type { Services } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
+import type { JobCall } from './places';
 
 // Tests run this file as source, and the workers from the build.
 const WORKERS = __filename.endsWith('.ts')
@@ -20,6 +20,8 @@ export interface Job<Input> {
   scope: Scope;
   now: Instant;
   input: Input;
+  /** Holds 1 once the client has gone. Ending a thread by force could crash SQLite's addon. */
+  abandoned: Int32Array;
 }
 
 /** An error loses its class and its own fields between threads, so it travels as data. */
@@ -56,21 +58,38 @@ function run<Result>(worker: Worker): Promise<Result> {
   });
 }
 
-/** Jobs take turns, so that together they never need more memory than the largest one. */
-export function runJob<Input, Result>(
+/**
+ * Jobs take turns, so that together they never need more memory than the largest one.
+ * One whose client has gone leaves the line, and if it has begun it is asked to stop.
+ */
+export async function runJob<Input, Result>(
   name: 'import' | 'export',
-  { settings, clock }: Services,
-  scope: Scope,
+  { services: { settings, clock }, scope }: JobCall,
   input: Input,
+  gone: AbortSignal,
 ): Promise<Result> {
-  return inTurn(async () => {
-    const storage = { databaseUrl: settings.databaseUrl, dataDir: settings.dataDir };
-    const workerData: Job<Input> = { storage, scope, now: clock(), input };
+  gone.throwIfAborted();
+  const storage = { databaseUrl: settings.databaseUrl, dataDir: settings.dataDir };
+  const abandoned = new Int32Array(new SharedArrayBuffer(4));
+  // The queue keeps what it is given until its turn, so the file is reached only through this.
+  const waiting = [input];
+  const job = async (): Promise<Result> => {
+    gone.throwIfAborted();
+    const workerData = { storage, scope, abandoned, now: clock(), input: waiting.pop() };
     const worker = new Worker(path.join(WORKERS, `${name}.worker.js`), {
       workerData,
       resourceLimits: HEAP,
     });
     const ended = new Promise(resolve => worker.once('exit', resolve));
     return run<Result>(worker).finally(() => ended);
+  };
+  return new Promise((resolve, reject) => {
+    gone.addEventListener('abort', () => {
+      Atomics.store(abandoned, 0, 1);
+      if (waiting.splice(0).length > 0) {
+        reject(gone.reason);
+      }
+    });
+    inTurn(job).then(resolve, reject);
   });
 }

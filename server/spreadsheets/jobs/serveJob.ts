@@ -1,5 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import type { Database } from '../../plumbing/db/database';
+import type { Database, Db } from '../../plumbing/db/database';
 import { openDatabase } from '../../plumbing/db/open';
 import { HttpError } from '../../plumbing/httpError';
 import type { Job, Outcome } from './runJob';
@@ -10,6 +10,19 @@ function outcomeOfError(error: unknown): Outcome<never> {
   }
   const { message, stack, code, syscall } = error as NodeJS.ErrnoException;
   return { failure: { message, stack, code, syscall } };
+}
+
+/** For work that only reads: its next query fails once nobody waits for the answer. */
+export function untilAbandoned(db: Db, { abandoned }: Job<unknown>): Db {
+  return db.withPlugin({
+    transformQuery: ({ node }) => {
+      if (Atomics.load(abandoned, 0)) {
+        throw new HttpError('BAD_REQUEST', 'The client hung up.');
+      }
+      return node;
+    },
+    transformResult: async ({ result }) => result,
+  });
 }
 
 /** The thread's side of `runJob`: does the one job on its own connection, answers, and ends. */
