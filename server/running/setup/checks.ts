@@ -1,0 +1,123 @@
+// What must hold before setup changes anything. Each check gives the problems that it finds.
+import { Resolver } from 'node:dns/promises';
+import { existsSync } from 'node:fs';
+import { BlockList, isIPv4 } from 'node:net';
+import os from 'node:os';
+import { sqliteFileIn } from '../../plumbing/db/sqlite';
+import type { Settings } from '../../plumbing/settings';
+import { copiesIn } from '../bucket/copies';
+import { bucketOf } from '../bucket/send';
+import { CADDYFILE } from './caddy';
+import { listeners } from './ports';
+import { attempt } from './programs';
+import type { SetupRequest } from './request';
+import { isServiceRunning, ownProgram } from './service';
+import { SETTINGS_FILE } from './settingsFile';
+
+const NOBODY = { uid: 65534, gid: 65534 };
+// ProtectHome and PrivateTmp hide these from the service.
+const HIDDEN_FROM_SERVICE = /^\/(home|root|run\/user|tmp|var\/tmp)\//;
+
+const PRIVATE_IPV4 = new BlockList();
+PRIVATE_IPV4.addSubnet('10.0.0.0', 8);
+PRIVATE_IPV4.addSubnet('100.64.0.0', 10);
+PRIVATE_IPV4.addSubnet('127.0.0.0', 8);
+PRIVATE_IPV4.addSubnet('169.254.0.0', 16);
+PRIVATE_IPV4.addSubnet('172.16.0.0', 12);
+PRIVATE_IPV4.addSubnet('192.168.0.0', 16);
+
+/** The later checks and steps call these programs. */
+export function missingPrograms(): string[] {
+  const hasSystemd = attempt(['systemctl', 'show', '--property=Version']).ok;
+  const hasCaddy = attempt(['caddy', 'version']).ok && existsSync(CADDYFILE);
+  return [
+    !hasSystemd && 'This machine does not run systemd. Setup is for a Debian or Ubuntu server.',
+    !hasCaddy && 'Caddy is not installed. Run: sudo apt install caddy',
+    !attempt(['ss', '--version']).ok && 'ss is not installed. Run: sudo apt install iproute2',
+  ].filter(problem => problem !== false);
+}
+
+export function installProblems(): string[] {
+  const hidden = ownProgram().filter(file => HIDDEN_FROM_SERVICE.test(file));
+  if (hidden.length > 0) {
+    return hidden.map(
+      file => `A service cannot reach ${file}. Install it for all users, as in docs/deployment.md.`,
+    );
+  }
+  return attempt([...ownProgram(), '--version'], { ...NOBODY, cwd: '/' }).ok
+    ? []
+    : [`Only root can run ${ownProgram().join(' ')}. Install it again, after: umask 022`];
+}
+
+export function portProblems(serverPort: number): string[] {
+  const taken = listeners();
+  const problems = [80, 443]
+    .filter(port => taken.has(port) && taken.get(port) !== 'caddy')
+    .map(
+      port =>
+        `Port ${port} is used by ${taken.get(port)}, and Caddy needs it. Stop that program, or put the server behind it as in docs/deployment.md.`,
+    );
+  if (taken.has(serverPort) && !isServiceRunning()) {
+    problems.push(
+      `Port ${serverPort} is used by ${taken.get(serverPort)}. Stop that program, or change PORT in ${SETTINGS_FILE}.`,
+    );
+  }
+  return problems;
+}
+
+function noRecords(error: NodeJS.ErrnoException): string[] {
+  if (error.code === 'ENOTFOUND' || error.code === 'ENODATA') {
+    return [];
+  }
+  throw error;
+}
+
+export async function domainProblems(domain: string): Promise<string[]> {
+  // Not lookup(), since /etc/hosts often gives a machine's own name an address that nobody else sees.
+  const dns = new Resolver({ timeout: 3000, tries: 2 });
+  let records: string[];
+  try {
+    const asked = [dns.resolve4(domain), dns.resolve6(domain)];
+    records = (await Promise.all(asked.map(answer => answer.catch(noRecords)))).flat();
+  } catch (error) {
+    return [`The DNS gave no answer for ${domain} (${(error as NodeJS.ErrnoException).code}).`];
+  }
+  const own = Object.values(os.networkInterfaces()).flatMap(
+    all => all?.map(one => one.address) ?? [],
+  );
+  const ownPublic = own.find(address => isIPv4(address) && !PRIVATE_IPV4.check(address));
+  if (records.length === 0) {
+    return [
+      `${domain} has no address. Where you manage the domain, add an A record with ${ownPublic ?? 'this server’s public address'}, and wait a few minutes.`,
+    ];
+  }
+  // Many clouds show a machine only its private IPv4 address. The certificate then proves the record.
+  return records
+    .filter(address => !own.includes(address) && (ownPublic || !isIPv4(address)))
+    .map(address =>
+      isIPv4(address)
+        ? `${domain} points to ${address}, but this machine is ${ownPublic}. Change its A record. If that address forwards here, add --forwarded.`
+        : `${domain} also points to ${address}, which is not this machine. Change or remove its AAAA record.`,
+    );
+}
+
+/** Only a bucket that was just named is asked, so that its outage does not hold up other repairs. */
+export async function bucketProblems(
+  { backupUrl, restore }: SetupRequest,
+  settings: Settings,
+): Promise<string[]> {
+  if (!backupUrl || !settings.bucket) {
+    return [];
+  }
+  const startsEmpty =
+    !restore && !settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir));
+  return copiesIn(bucketOf(settings)).then(
+    copies =>
+      startsEmpty && copies.length > 0
+        ? [
+            'The bucket holds copies of earlier books. To go on with them, add --restore with the key from their recovery sheet. To start afresh, add a new folder to the end of --backup-url.',
+          ]
+        : [],
+    (error: Error) => [error.message],
+  );
+}

@@ -1,0 +1,75 @@
+// The systemd service, and the user that it runs as.
+import { readFileSync, realpathSync } from 'node:fs';
+import type { Settings } from '../../plumbing/settings';
+import { StartupError } from '../../plumbing/startupError';
+import { attempt, run, type Call } from './programs';
+import { SETTINGS_FILE, variablesIn } from './settingsFile';
+
+/** The name of the service, and of its user. */
+export const SERVICE = 'cable-manager';
+export const UNIT_FILE = `/etc/systemd/system/${SERVICE}.service`;
+export const SERVICE_HOME = `/var/lib/${SERVICE}`;
+export const READ_LOG = `sudo journalctl -u ${SERVICE}`;
+
+/** This Node and this program by their full paths, since a service has a PATH of its own. */
+export function ownProgram(): [node: string, main: string] {
+  // This file runs as part of the bundle dist/server/main.js.
+  return [process.execPath, realpathSync(__filename)];
+}
+
+export function hasServiceUser(): boolean {
+  return attempt(['id', SERVICE]).ok;
+}
+
+export function serviceUser(): { uid: number; gid: number } {
+  return { uid: Number(run(['id', '-u', SERVICE])), gid: Number(run(['id', '-g', SERVICE])) };
+}
+
+export function isServiceRunning(): boolean {
+  return attempt(['systemctl', 'is-active', SERVICE]).ok;
+}
+
+export function requireRoot(): void {
+  if (process.geteuid?.() !== 0) {
+    throw new StartupError('This needs root’s rights. Run it again with sudo.');
+  }
+}
+
+/** Runs a command of this program as the service's user and with its settings. True if it worked. */
+export function runAsService(args: string[]): boolean {
+  const call: Call = [...ownProgram(), ...args];
+  const env = { PATH: process.env.PATH, ...variablesIn(readFileSync(SETTINGS_FILE, 'utf8')) };
+  return attempt(call, { ...serviceUser(), env, stdio: 'inherit' }).ok;
+}
+
+// In a unit, % begins a specifier.
+const quoted = (place: string): string => JSON.stringify(place).replaceAll('%', '%%');
+
+export function unitFor({ dataDir, backupDir }: Settings): string {
+  // The dash lets the service start before a folder exists.
+  const writable = [dataDir, backupDir].map(folder => quoted(`-${folder}`));
+  return `# Written by cable-manager setup. Make your own changes with: systemctl edit ${SERVICE}
+[Unit]
+Description=Cable Manager
+Wants=network-online.target
+After=network-online.target postgresql.service
+
+[Service]
+User=${SERVICE}
+EnvironmentFile=${SETTINGS_FILE}
+ExecStart=${ownProgram().map(quoted).join(' ')} serve
+Restart=always
+RestartSec=5
+TimeoutStopSec=60
+StateDirectory=${SERVICE}
+StateDirectoryMode=0700
+ReadWritePaths=${writable.join(' ')}
+NoNewPrivileges=true
+ProtectSystem=strict
+ProtectHome=true
+PrivateTmp=true
+
+[Install]
+WantedBy=multi-user.target
+`;
+}
