@@ -3,6 +3,7 @@ import { version } from '../../../package.json';
 import { readSettings, type Settings } from '../../plumbing/settings';
 import { moveToPostgres } from '../move/moveToPostgres';
 import { serve } from '../serving/serve';
+import { addSetupCommands } from '../setup/command';
 import { addBackupCommands } from './backupCommands';
 
 const SETTINGS_HELP = `
@@ -31,6 +32,7 @@ export const program = new Command('cable-manager')
 
 program.command('serve').description('serve the API and the web app (default)').action(runServer);
 
+addSetupCommands(program);
 addBackupCommands(program);
 
 program
