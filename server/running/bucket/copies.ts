@@ -6,9 +6,9 @@ import type { Bucket } from './client';
 
 const NAME = /^(\d+)_([\d-]+T\d{6})Z_(\w{8})_(\w{8})_(\w{16})\.copy$/;
 
-/** The last copy is kept of so many of each span that has one. A span is the start of a time. */
+const LATEST_KEPT = 3;
+/** The last copy is also kept of so many of each span that has one. A span is the start of a time. */
 const KEPT = [
-  { span: 'YYYY-MM-DDTHHMMSS', count: 3 },
   { span: 'YYYY-MM-DDTHH', count: 24 },
   { span: 'YYYY-MM-DD', count: 30 },
   { span: 'YYYY-MM', count: 12 },
@@ -67,5 +67,5 @@ export function surplusOf(copies: Copy[]): Copy[] {
     const spanOf = (copy?: Copy): string | undefined => copy?.time.slice(0, span.length);
     return copies.filter((copy, at) => spanOf(copy) !== spanOf(copies[at - 1])).slice(0, count);
   });
-  return copies.filter(copy => !kept.includes(copy));
+  return copies.slice(LATEST_KEPT).filter(copy => !kept.includes(copy));
 }
