@@ -13,15 +13,8 @@ const bundle = new vm.Script(readFileSync(BUNDLE, 'utf8'), { filename: BUNDLE })
 
 // Only a failing test waits this long.
 const PATIENCE_MS = 20_000;
-// Hermes lacks these, so the app must not lean on them.
-const NOT_IN_HERMES = [
-  'PluralRules',
-  'ListFormat',
-  'RelativeTimeFormat',
-  'DisplayNames',
-  'Segmenter',
-  'Locale',
-];
+// All that Hermes has of Intl.
+const HERMES_INTL = 'Collator, DateTimeFormat, NumberFormat, getCanonicalLocales';
 
 type Line = string | RegExp;
 
@@ -60,7 +53,7 @@ export class Phone {
       __workletsModuleProxy: WORKLETS,
       __reanimatedModuleProxy: inert(),
     });
-    vm.runInContext(NOT_IN_HERMES.map(name => `delete Intl.${name};`).join(''), world);
+    vm.runInContext(`{ const { ${HERMES_INTL} } = Intl; Intl = { ${HERMES_INTL} }; }`, world);
     bundle.runInContext(world);
     world.RN$AppRegistry.runApplication('CableManager', {
       rootTag: 1,
