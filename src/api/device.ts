@@ -10,6 +10,9 @@ import { keysUnder, type Stores } from '../lib/storage';
 import { createClient, type Input } from './client';
 import { refusalOf, type Failure } from './failure';
 import { NO_SETTINGS, readSettings, writeSettings, type Session, type Settings } from './settings';
+import { readUnder } from './sync/disk';
+import { isUnsent, readEntry } from './sync/entry';
+import { isPayment } from './sync/writes';
 import { Workspace } from './sync/workspace';
 
 const REFRESH_EVERY_MS = 60_000;
@@ -116,6 +119,15 @@ export class Device {
     return this.endSession(token, false);
   }
 
+  /** The users who have payments here that the server holds in no form. */
+  async usersWithUnsent(): Promise<string[]> {
+    const users = [...(await readUnder(this.stores.outbox, ''))].flatMap(([key, text]) => {
+      const entry = readEntry(text);
+      return entry && isPayment(entry.write) && isUnsent(entry) ? key.split('/', 1) : [];
+    });
+    return [...new Set(users)];
+  }
+
   private refresh(): void {
     const { session, workspace } = this.state.getState();
     if (session?.disabled) {
@@ -151,6 +163,7 @@ export class Device {
       new Workspace({
         userId: session.user_id,
         role: session.role,
+        name: session.name,
         token: session.token,
         stores: this.stores,
         address: () => this.address,

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Session } from '../api/settings';
-import type { SyncState } from '../api/sync/state';
+import type { SyncState } from '../api/sync/changes';
 import type { Workspace } from '../api/sync/workspace';
 import { useReadClient } from './useReadClient';
 import { useStoreWhileShown } from './useShown';

@@ -39,10 +39,7 @@ export function useHandovers(
 ): LoadedList<Handover> & { voidOne(id: string, reason: string): void } {
   const { call } = useOnlineCall({ rereads: true });
   return {
-    ...usePagedRead<Handover, Handover>(
-      pagedQuery('GET /handovers', { query: { agent_id: agentId } }),
-      asRead,
-    ),
+    ...usePagedRead(pagedQuery('GET /handovers', { query: { agent_id: agentId } }), asRead),
     voidOne: (id, reason) =>
       call(client => client('POST /handovers/:id/void', { id, body: { reason } })),
   };

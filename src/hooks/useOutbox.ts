@@ -1,8 +1,8 @@
 import { refusalText } from '../api/failureText';
 import { blockerOf, canDiscard } from '../api/sync/dependencies';
-import { balanceEffect } from '../api/sync/effects';
-import { isCorrectable, isUnsent, type Entry } from '../api/sync/entry';
-import { isPayment } from '../api/sync/writes';
+import { isCorrectable, isUnsent, type OutboxEntry } from '../api/sync/entry';
+import { isPayment, kindOf, moneyOf } from '../api/sync/writes';
+import type { WriteKind } from '../api/sync/writes/kind';
 import { hundredths, type Money } from '../lib/domain/money';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
 
@@ -15,7 +15,7 @@ export interface OutboxCounts {
   unsent: number;
 }
 
-export interface OutboxItem extends Entry {
+export interface OutboxItem extends OutboxEntry, Pick<WriteKind<never>, 'title' | 'correctedIn'> {
   amount: Money | null;
   reason: string | null;
   /** The name of the refused entry that this one waits for. */
@@ -25,7 +25,7 @@ export interface OutboxItem extends Entry {
 }
 
 /** Why the server refused an entry. A payment's conflict names no field, but is about its customer. */
-export function refusalReason({ write, refusal }: Entry): string | null {
+export function refusalReason({ write, refusal }: OutboxEntry): string | null {
   const field = refusal?.field ?? (isPayment(write) ? 'customer_id' : undefined);
   return refusal ? refusalText({ ...refusal, field }) : null;
 }
@@ -52,9 +52,11 @@ export function useOutbox(): {
   const { entries, damaged } = useSyncState();
   const items = entries.map(entry => {
     const { write, refusal } = entry;
-    const effect = balanceEffect(write);
+    const effect = moneyOf(write);
     return {
       ...entry,
+      title: kindOf(write).title,
+      correctedIn: refusal ? kindOf(write).correctedIn : null,
       amount: effect && hundredths(Math.abs(effect.by)),
       reason: refusalReason(entry),
       waitsFor: blockerOf(entry, entries)?.label ?? null,

@@ -1,8 +1,9 @@
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import type { PagedQuery, Query } from '../api/query';
-import type { Cache, Snapshot } from '../api/sync/cache';
-import { changesSince, type Change } from '../api/sync/changes';
+import type { Cache } from '../api/sync/cache';
+import type { Snapshot } from '../api/sync/reader';
+import { changesBeyond, type Change } from '../api/sync/changes';
 import type { Page } from '../lib/domain/types/http';
 import type { Loaded, LoadedList } from '../lib/loading';
 import { useIsShown } from './useShown';
@@ -41,7 +42,7 @@ export function useRead<Read, Shown>(
     const read = snapshot?.data ?? unread;
     return read === undefined
       ? undefined
-      : overlay(read, changesSince(snapshot ?? { seen: 0 }, sync));
+      : overlay(read, changesBeyond(snapshot?.holds ?? [], sync));
   }, [snapshot, unread, overlay, sync]);
   return { data, failed: isError, refresh: useRefresh() };
 }
@@ -52,6 +53,17 @@ function cachedPages<T>(
 ): InfiniteData<Snapshot<Page<T>>, Cursor> | undefined {
   const first = cache.get(query());
   return first && { pages: [first], pageParams: [undefined] };
+}
+
+function useSameWhileEqual<T>(list: readonly T[] | undefined): readonly T[] | undefined {
+  const kept = useRef(list);
+  if (
+    list?.length !== kept.current?.length ||
+    list?.some((item, at) => item !== kept.current?.[at])
+  ) {
+    kept.current = list;
+  }
+  return kept.current;
 }
 
 export interface PagedRead<T> extends Omit<LoadedList<T>, 'data'> {
@@ -74,9 +86,13 @@ export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> 
     initialDataUpdatedAt: 0,
     enabled: useIsShown() && enabled,
   });
+  // Another screen may have read a page since, and the writes that only this copy lacks be forgotten.
+  const pages = useSameWhileEqual(
+    data?.pages.map((page, at) => cache.get(query(data.pageParams[at] as Cursor)) ?? page),
+  );
   return {
-    pages: data?.pages,
-    total: data?.pages[0]?.data.total,
+    pages,
+    total: pages?.[0]?.data.total,
     failed: isError,
     refresh: useRefresh(),
     loadMore: hasNextPage && !isFetching ? () => fetchNextPage() : undefined,
@@ -86,15 +102,15 @@ export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> 
 /** For lists whose rows are matched by id, so that a change that a later page already holds does no harm. */
 export function usePagedRead<Read, Shown>(
   query: PagedQuery<Read>,
-  overlay: Overlay<readonly Read[], readonly Shown[]>,
+  overlay: Overlay<readonly Read[], Shown>,
   whenUnread?: readonly Read[],
-): LoadedList<Shown> {
+): Omit<LoadedList<Read>, 'data'> & { data: Shown | undefined } {
   const { pages, ...list } = usePages(query);
   const sync = useSyncState();
   const unread = list.failed ? whenUnread : undefined;
   const data = useMemo(() => {
     const items = pages?.flatMap(page => page.data.items) ?? unread;
-    return items && overlay(items, changesSince(pages?.[0] ?? { seen: 0 }, sync));
+    return items && overlay(items, changesBeyond(pages?.[0]?.holds ?? [], sync));
   }, [pages, unread, overlay, sync]);
   return { ...list, data };
 }

@@ -4,17 +4,17 @@ import { useEffect, useState } from 'react';
 import type { Query } from '../api/query';
 import type { Session } from '../api/settings';
 import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../api/setUp';
-import { latestSerial } from '../api/sync/state';
 import type { Workspace } from '../api/sync/workspace';
-import { isPayment } from '../api/sync/writes';
 
 const RECORD_LISTS: Query<unknown>[] = [packagesQuery, agentsQuery, areasQuery];
 
 /** These seldom change, and never by a payment made on this device. */
 const SET_UP_KEYS = [companyQuery, ...RECORD_LISTS].map(({ key }) => key);
-const SET_UP_FRESH_MS = 30_000;
 
-function createReadClient(): QueryClient {
+// An agent comes back to the round after every door, on a poor line. The administrator decides on these.
+const AGENTS_SET_UP_FRESH_MS = 30_000;
+
+function createReadClient({ role }: Session): QueryClient {
   const reads = new QueryClient({
     defaultOptions: {
       queries: {
@@ -26,7 +26,8 @@ function createReadClient(): QueryClient {
       },
     },
   });
-  SET_UP_KEYS.forEach(key => reads.setQueryDefaults([key], { staleTime: SET_UP_FRESH_MS }));
+  const staleTime = role === 'agent' ? AGENTS_SET_UP_FRESH_MS : 0;
+  SET_UP_KEYS.forEach(key => reads.setQueryDefaults([key], { staleTime }));
   return reads;
 }
 
@@ -35,7 +36,7 @@ function followsPayments({ queryKey }: Read): boolean {
 }
 
 export function useReadClient(workspace: Workspace, session: Session): QueryClient {
-  const [reads] = useState(createReadClient);
+  const [reads] = useState(() => createReadClient(session));
   const keepsRecordLists = session.role === 'admin' && session.company_id !== null;
 
   useEffect(() => {
@@ -44,19 +45,14 @@ export function useReadClient(workspace: Workspace, session: Session): QueryClie
       (keepsRecordLists ? RECORD_LISTS : []).forEach(query =>
         reads.prefetchQuery({ queryKey: [query.key], queryFn: () => workspace.cache.read(query) }),
       );
-    let seen = latestSerial(workspace.outbox.state.getState());
     readAhead();
 
-    return workspace.onStale(async () => {
-      const sync = workspace.outbox.state.getState();
-      const news = sync.answered.filter(({ serial }) => serial > seen);
-      const onlyPayments = news.length > 0 && news.every(({ write }) => isPayment(write));
-      const outdated = onlyPayments ? { predicate: followsPayments } : {};
-      seen = latestSerial(sync);
+    return workspace.onStale(async what => {
+      const outdated = what === 'payments' ? { predicate: followsPayments } : {};
       // A first read that is under way may predate the change, and would not be restarted.
       await reads.cancelQueries(outdated);
       reads.invalidateQueries(outdated);
-      if (!onlyPayments) {
+      if (what === 'everything') {
         readAhead();
       }
     });

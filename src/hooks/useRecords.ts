@@ -5,7 +5,7 @@ import type { Change, Marked } from '../api/sync/changes';
 import { withRecordChanges, type Records } from '../api/sync/overlay/records';
 import type { Agent, Area, Package } from '../lib/domain/types/records';
 import type { LoadedList } from '../lib/loading';
-import { useBook } from './useCustomers';
+import { useFreshCustomers, useKnownCustomers } from './useCustomers';
 import { useOnlineCall } from './useOnlineCall';
 import { useRead } from './useRead';
 
@@ -39,12 +39,15 @@ export function useAreas(): LoadedList<Marked<Area>> {
 export function useCustomerCount(
   field: 'package_id' | 'agent_id' | 'area_id',
 ): (record: Package | Agent | Area) => number {
-  const book = useBook();
+  const known = useKnownCustomers();
+  useFreshCustomers();
   return useMemo(() => {
     const counts = new Map<string, number>();
-    book.rows.forEach(row => counts.set(row[field], (counts.get(row[field]) ?? 0) + 1));
-    return record => (book.whole ? (counts.get(record.id) ?? 0) : record.customer_count);
-  }, [book, field]);
+    known.rows
+      .filter(({ closed_at }) => !closed_at)
+      .forEach(row => counts.set(row[field], (counts.get(row[field]) ?? 0) + 1));
+    return record => (known.whole ? (counts.get(record.id) ?? 0) : record.customer_count);
+  }, [known, field]);
 }
 
 export function useAgentAccess(id: string): {

@@ -6,10 +6,7 @@ import { useOnlineCall } from './useOnlineCall';
 import { asRead, usePagedRead } from './useRead';
 
 export function useReviews(state: ReviewState): LoadedList<PaymentReview> {
-  return usePagedRead<PaymentReview, PaymentReview>(
-    pagedQuery('GET /payment-reviews', { query: { state } }),
-    asRead,
-  );
+  return usePagedRead(pagedQuery('GET /payment-reviews', { query: { state } }), asRead);
 }
 
 export function useReviewDecisions(): {

@@ -70,11 +70,9 @@ test.each(['admin', 'agent'])("another company's %s sees and changes nothing", a
   for (const each of [...lists, ...reachable]) {
     const answer = await stranger.send(...requestOf(each));
     const sent = JSON.stringify(each.body ?? '');
-    // A review repeats the customer id that it was given, and says nothing more about it.
-    const echoed = each.route === 'POST /payment-reviews' ? sent : '';
-    const leaked = ids.filter(
-      id => JSON.stringify(answer.body).includes(id) && !echoed.includes(id),
-    );
+    // An answer may repeat an id that it was given, and says nothing more about it.
+    const isTakenAnyway = each.route === 'POST /payment-reviews';
+    const leaked = ids.filter(id => JSON.stringify(answer.body).includes(id) && !sent.includes(id));
     expect([each.route, leaked, JSON.stringify(answer.body).includes('Asha')]).toEqual([
       each.route,
       [],
@@ -82,7 +80,7 @@ test.each(['admin', 'agent'])("another company's %s sees and changes nothing", a
     ]);
     if (each.id) {
       expect([each.route, outcomeOf(answer)]).toEqual([each.route, '404 NOT_FOUND']);
-    } else if (!echoed && ids.some(id => sent.includes(id))) {
+    } else if (!isTakenAnyway && ids.some(id => sent.includes(id))) {
       expect([each.route, outcomeOf(answer)]).toEqual([
         each.route,
         expect.stringMatching(/^422 INVALID \w+_id/),

@@ -1,5 +1,6 @@
 // One valid request for each route of the API, for the tests that must cover them all.
 import { randomUUID } from 'node:crypto';
+import { ROUTES, type RouteName } from '../../src/lib/domain/routes';
 import { openCompany, PASSWORD, paymentOf, unique } from './company';
 import type { TestServer } from './server';
 
@@ -10,6 +11,14 @@ export interface RouteCase {
   id?: string;
   query?: Record<string, string>;
   body?: Record<string, unknown> | FormData;
+}
+
+export function whoMayCall(route: string): RouteCase['who'] {
+  const { audience } = ROUTES[route];
+  if (audience === 'everyone') {
+    return audience;
+  }
+  return audience.includes('agent') ? 'staff' : 'administrator';
 }
 
 export function requestOf({ route, id, query, body }: RouteCase): [string, string, unknown] {
@@ -69,6 +78,8 @@ export async function companyWithEverything(server: TestServer) {
     agent_id: ravi.id,
     portal_username: '',
     portal_password: '',
+    own_price: '300',
+    notes: '',
     old_balance: '1000',
     status: 'connected',
   });
@@ -76,84 +87,109 @@ export async function companyWithEverything(server: TestServer) {
   const withId = fields => ({ ...fields, id: randomUUID() });
   const credentials = { email, password: PASSWORD };
 
-  const cases: Record<RouteCase['who'], Record<string, Partial<RouteCase>>> = {
-    everyone: {
-      'GET /health': {},
-      'POST /auth/admin/signup': { body: { ...credentials, email: `new.${email}` } },
-      'POST /auth/admin/verify': { body: { ...credentials, code: '000000' } },
-      'POST /auth/admin/login': { body: credentials },
-      'POST /auth/admin/forgot': { body: { email } },
-      'POST /auth/admin/reset': { body: { ...credentials, code: '000000' } },
-      'POST /auth/agent/login': { body: ravi.credentials },
+  const cases: Record<RouteName, Partial<RouteCase>> = {
+    'GET /health': {},
+    'POST /auth/admin/signup': { body: { ...credentials, email: `new.${email}` } },
+    'POST /auth/admin/verify': { body: { ...credentials, code: '000000' } },
+    'POST /auth/admin/login': { body: credentials },
+    'POST /auth/admin/forgot': { body: { email } },
+    'POST /auth/admin/reset': { body: { ...credentials, code: '000000' } },
+    'POST /auth/agent/login': { body: ravi.credentials },
+    'POST /company': { body: withId(profile) },
+    'PATCH /company': { body: profile },
+    'POST /packages': { body: withId(gold) },
+    'PATCH /packages/:id': { id: basic.id, body: gold },
+    'DELETE /packages/:id': { id: basic.id },
+    'GET /agents': { query: { ...page, q: 'ravi' } },
+    'GET /agents/:id': { id: ravi.id },
+    'POST /agents': { body: withId(person) },
+    'PATCH /agents/:id': { id: ravi.id, body: person },
+    'DELETE /agents/:id': { id: meena.id },
+    'POST /agents/:id/sign-out': { id: meena.id, body: {} },
+    'POST /agents/:id/transfer': { id: ravi.id, body: { to_agent_id: meena.id } },
+    'POST /areas': { body: withId(south) },
+    'PATCH /areas/:id': { id: area.id, body: south },
+    'DELETE /areas/:id': { id: area.id },
+    'POST /customers': { body: withId(details) },
+    'PATCH /customers/:id': { id: customer.id, body: details },
+    'POST /customers/:id/re-register': {
+      id: customer.id,
+      body: { registration_date: '2026-01-01' },
     },
-    administrator: {
-      'POST /company': { body: withId(profile) },
-      'PATCH /company': { body: profile },
-      'POST /packages': { body: withId(gold) },
-      'PATCH /packages/:id': { id: basic.id, body: gold },
-      'DELETE /packages/:id': { id: basic.id },
-      'GET /agents': { query: { ...page, q: 'ravi' } },
-      'GET /agents/:id': { id: ravi.id },
-      'POST /agents': { body: withId(person) },
-      'PATCH /agents/:id': { id: ravi.id, body: person },
-      'DELETE /agents/:id': { id: meena.id },
-      'POST /agents/:id/sign-out': { id: meena.id, body: {} },
-      'POST /agents/:id/transfer': { id: ravi.id, body: { to_agent_id: meena.id } },
-      'POST /areas': { body: withId(south) },
-      'PATCH /areas/:id': { id: area.id, body: south },
-      'DELETE /areas/:id': { id: area.id },
-      'POST /customers': { body: withId(details) },
-      'PATCH /customers/:id': { id: customer.id, body: details },
-      'POST /customers/:id/re-register': {
-        id: customer.id,
-        body: { registration_date: '2026-01-01' },
+    'POST /customers/bulk': {
+      body: withId({
+        customer_ids: [customer.id],
+        change: { package_id: basic.id, area_id: area.id, agent_id: ravi.id, status: 'connected' },
+      }),
+    },
+    'POST /customers/:id/close': { id: customer.id, body: { reason, write_off: false } },
+    'POST /customers/:id/reopen': { id: customer.id, body: { box_number: 'R1' } },
+    'GET /backups': {},
+    'GET /customers/:id/portal-password': { id: customer.id },
+    'GET /bills/preview': { query: { period: '2026-04' } },
+    'POST /bills/generate': { body: { period: '2026-04' } },
+    'GET /bill-runs': { query: page },
+    'POST /bill-runs/:id/cancel': { id: run_id, body: { reason } },
+    'POST /payments/:id/void': { id: payment.id, body: { reason } },
+    'POST /payment-reviews/:id/accept': { id: review.id, body: {} },
+    'POST /payment-reviews/:id/reject': { id: review.id, body: { reason } },
+    'POST /handovers': { body: withId(counted) },
+    'POST /handovers/:id/void': { id: handover.id, body: { reason } },
+    'POST /adjustments': { body: withId(charge) },
+    'POST /adjustments/:id/void': { id: adjustment.id, body: { reason } },
+    'POST /customers/import': { body: register(ravi.id) },
+    'POST /customers/import/problems': { body: register(ravi.id) },
+    'GET /customers/import/template': {},
+    'GET /export': { query: { from: '2026-01-01', to: '2026-12-31' } },
+    'GET /company': {},
+    'GET /packages': { query: { ...page, q: 'basic' } },
+    'GET /packages/:id': { id: basic.id },
+    'GET /areas': { query: { ...page, q: 'north', agent_id: ravi.id } },
+    'GET /areas/:id': { id: area.id },
+    'GET /customers': {
+      query: {
+        ...filters,
+        status: 'connected',
+        state: 'pending',
+        sort: 'due',
+        package_id: basic.id,
+        min_months: '1',
+        promised_by: '2026-03-20',
+        closed: 'false',
       },
-      'GET /customers/:id/portal-password': { id: customer.id },
-      'GET /bills/preview': { query: { period: '2026-04' } },
-      'POST /bills/generate': { body: { period: '2026-04' } },
-      'GET /bill-runs': { query: page },
-      'POST /bill-runs/:id/cancel': { id: run_id, body: { reason } },
-      'POST /payments/:id/void': { id: payment.id, body: { reason } },
-      'POST /payment-reviews/:id/accept': { id: review.id, body: {} },
-      'POST /payment-reviews/:id/reject': { id: review.id, body: { reason } },
-      'POST /handovers': { body: withId(counted) },
-      'POST /handovers/:id/void': { id: handover.id, body: { reason } },
-      'POST /adjustments': { body: withId(charge) },
-      'POST /adjustments/:id/void': { id: adjustment.id, body: { reason } },
-      'POST /customers/import': { body: register(ravi.id) },
-      'POST /customers/import/problems': { body: register(ravi.id) },
-      'GET /customers/import/template': {},
-      'GET /export': { query: { from: '2026-01-01', to: '2026-12-31' } },
     },
-    staff: {
-      'GET /company': {},
-      'GET /packages': { query: { ...page, q: 'basic' } },
-      'GET /packages/:id': { id: basic.id },
-      'GET /areas': { query: { ...page, q: 'north', agent_id: ravi.id } },
-      'GET /areas/:id': { id: area.id },
-      'GET /customers': { query: { ...filters, status: 'connected', state: 'pending' } },
-      'GET /customers/:id': { id: customer.id },
-      'GET /customers/:id/history': { id: customer.id, query: page },
-      'GET /round': { query: { cursor: '', version: '' } },
-      'GET /summary': { query: { period: '2026-03' } },
-      'GET /bills': { query: { ...ledger, state: 'partial', run_id } },
-      'GET /payments': {
-        query: { ...ledger, state: 'successful', date: '2026-03-15', office: 'false' },
-      },
-      'POST /payments': { body: paying },
-      'GET /payment-reviews': { query: { ...page, state: 'open' } },
-      'POST /payment-reviews': { body: withId({ ...paying, reason }) },
-      'GET /collections': { query: { ...page, date: '2026-03-15' } },
-      'GET /handovers': { query: { ...page, agent_id: ravi.id } },
-      'POST /outbox/release': { body: { keys: [randomUUID()] } },
-      'POST /auth/password': { body: { current_password: PASSWORD, password: PASSWORD } },
-      // Last, because it ends the token.
-      'POST /auth/logout': { body: {} },
+    'GET /customers/:id': { id: customer.id },
+    'GET /customers/:id/history': { id: customer.id, query: { ...page, events: 'true' } },
+    'GET /round': { query: { cursor: '', version: '', all: 'true' } },
+    'GET /summary': { query: { period: '2026-03' } },
+    'GET /bills': { query: { ...ledger, state: 'partial', run_id } },
+    'GET /payments': {
+      query: { ...ledger, state: 'successful', date: '2026-03-15', office: 'false' },
     },
+    'POST /payments': { body: paying },
+    'GET /payment-reviews': { query: { ...page, state: 'open' } },
+    'POST /payment-reviews': { body: withId({ ...paying, reason }) },
+    'GET /collections': { query: { ...page, date: '2026-03-15' } },
+    'GET /handovers': { query: { ...page, agent_id: ravi.id } },
+    'POST /visits': {
+      body: withId({
+        customer_id: customer.id,
+        outcome: 'promised',
+        promised_on: '2026-03-20',
+        note: '',
+        visited_at: server.now,
+      }),
+    },
+    'POST /outbox/release': { body: { keys: [randomUUID()] } },
+    'POST /auth/password': { body: { current_password: PASSWORD, password: PASSWORD } },
+    // Last, because it ends the token.
+    'POST /auth/logout': { body: {} },
   };
-  const routes = Object.entries(cases).flatMap(([who, group]) =>
-    Object.entries(group).map(([route, rest]) => ({ route, who, ...rest }) as RouteCase),
-  );
+  const routes = Object.entries(cases).map(([route, rest]): RouteCase => ({
+    route,
+    who: whoMayCall(route),
+    ...rest,
+  }));
   const books = [
     '/customers',
     '/bills',

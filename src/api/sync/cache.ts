@@ -1,71 +1,59 @@
-import type { Client } from '../client';
 import type { Query } from '../query';
-import { doubtedSince } from './changes';
-import type { Shelf } from './shelf';
-import type { SyncStore } from './state';
-import type { Reading, Timeline } from './timeline';
+import type { CacheStore } from './cacheStore';
+import type { SentWrite } from './entry';
+import type { Read, Reader, Snapshot } from './reader';
 
 const READS = 'reads/';
 const MOST_READS = 150;
-// A read this many answers behind is dropped, so that the answers need not be kept for it.
-const MOST_ANSWERS_BEHIND = 200;
-
-export interface Snapshot<T> extends Reading {
-  data: T;
-}
+// A read that lacks more is dropped, so that the writes need not be kept for it.
+const MOST_WRITES_BEHIND = 100;
 
 /** The last answer to each read, in memory and on the disk. */
 export class Cache {
   private snapshots = new Map<string, Snapshot<unknown>>();
 
   constructor(
-    private readonly shelf: Shelf,
-    private readonly client: Client,
-    private readonly sync: SyncStore,
-    private readonly timeline: Timeline,
+    private readonly store: CacheStore,
+    private readonly reader: Reader,
   ) {}
 
   async load(): Promise<void> {
-    this.snapshots = await this.shelf.read(READS);
-    this.timeline.continueAfter(this.readings);
+    this.snapshots = await this.store.read(READS);
+    this.reader.continueAfter(this.reads);
   }
 
   get<T>(query: Query<T>): Snapshot<T> | undefined {
     return this.snapshots.get(query.key) as Snapshot<T> | undefined;
   }
 
-  get readings(): Reading[] {
+  get reads(): Read[] {
     return [...this.snapshots.values()];
   }
 
   /** A failed read leaves the earlier snapshot as it was. */
   read<T>(query: Query<T>): Promise<Snapshot<T>> {
-    return this.timeline.read(async start => {
-      const data = await query.fetch(this.client);
-      const doubted = /^(GET \/(bills\{|summary)|collections)/.test(query.key)
-        ? doubtedSince(start, this.sync.getState())
-        : [];
-      const earlier = this.get(query);
-      if (earlier && (doubted.length > 0 || earlier.readAt > start.readAt)) {
-        return earlier;
+    return this.reader.take(query.fetch, snapshot => {
+      const other = this.get(query);
+      if (other && other.takenAt > snapshot.takenAt) {
+        return other;
       }
-      const snapshot = { ...start, doubted, data };
       this.snapshots.set(query.key, snapshot);
-      this.shelf.write({ [READS + query.key]: snapshot });
+      this.store.write({ [READS + query.key]: snapshot });
       return snapshot;
     });
   }
 
   /** Drops old reads, except `needed` ones. */
-  async trim(needed: readonly Query<unknown>[]): Promise<void> {
-    const { answered } = this.sync.getState();
-    const leastSeen = answered[answered.length - 1 - MOST_ANSWERS_BEHIND]?.serial ?? 0;
+  async trim(needed: readonly Query<unknown>[], sent: readonly SentWrite[]): Promise<void> {
+    const oldest = sent[sent.length - 1 - MOST_WRITES_BEHIND];
     const old = [...this.snapshots]
-      .sort(([, a], [, b]) => b.readAt - a.readAt)
-      .filter(([, snapshot], index) => index >= MOST_READS || snapshot.seen < leastSeen)
+      .sort(([, a], [, b]) => b.takenAt - a.takenAt)
+      .filter(
+        ([, { holds }], index) => index >= MOST_READS || (oldest && !holds.includes(oldest.key)),
+      )
       .map(([key]) => key)
       .filter(key => !needed.some(query => query.key === key));
     old.forEach(key => this.snapshots.delete(key));
-    await this.shelf.remove(old.map(key => READS + key));
+    await this.store.remove(old.map(key => READS + key));
   }
 }

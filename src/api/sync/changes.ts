@@ -1,74 +1,73 @@
-// Screens show what was last read from the server, plus the writes that the read does not hold.
+// A screen shows what was read from the server, plus this device's writes that the read does not hold.
 import type { Payment } from '../../lib/domain/types/ledger';
-import { balanceEffect } from './effects';
-import type { Entry } from './entry';
-import type { Answered, SyncState } from './state';
-import { isPayment, type Write } from './writes';
+import type { OutboxEntry, SentWrite } from './entry';
+import { effectOf, isPayment, moneyOf, withFields, type Write } from './writes';
+import type { Effect } from './writes/kind';
 
-export type Change = Answered | Entry;
+export interface SyncState {
+  /** The outbox, in the order of saving. */
+  entries: readonly OutboxEntry[];
+  /** The text of stored entries that cannot be read. They stay on the disk. */
+  damaged: readonly string[];
+  /** In the order in which the server accepted them. */
+  sent: readonly SentWrite[];
+}
+
+export type Change = SentWrite | OutboxEntry;
 /** `open` is a payment on the administrator's review list. */
 export type SyncMark = 'waiting' | 'refused' | 'open';
 export type Marked<T> = T & { sync?: SyncMark };
 
-/** Where a read stands among this device's writes. */
-export interface Vantage {
-  /** The read began after the answers up to this serial, so it holds them. */
-  seen: number;
-  /** Entries that were in doubt during a read of sums. They count as held, never as twice paid. */
-  doubted?: readonly string[];
-}
-
-export function isAnswered(change: Change): change is Answered {
-  return 'serial' in change;
+export function isSent(change: Change): change is SentWrite {
+  return 'record' in change;
 }
 
 export function markOf(change: Change): SyncMark | undefined {
-  if (isAnswered(change)) {
+  if (isSent(change)) {
     return undefined;
   }
   return change.refusal ? 'refused' : 'waiting';
 }
 
 /** A refused new record stays in its list to be corrected. Other refused entries change nothing. */
-function showsOnScreen({ refusal, write }: Entry, entries: readonly Entry[]): boolean {
+function showsOnScreen({ refusal, write }: OutboxEntry, entries: readonly OutboxEntry[]): boolean {
   if (write.action === 'void') {
     // Voiding what was itself refused has nothing to take back.
     return !entries.some(entry => entry.refusal && entry.write.id === write.id);
   }
-  return !refusal || (write.action === 'create' && !balanceEffect(write));
+  return !refusal || (write.action === 'create' && !moneyOf(write));
 }
 
 /** The server may have put a payment's time right, or voided it while its first reply was lost. */
-function asRecorded(answer: Answered): Answered[] {
-  const { write } = answer;
-  if (!isPayment(write)) {
-    return [answer];
+function asRecorded(sent: SentWrite): SentWrite[] {
+  if (!isPayment(sent.write)) {
+    return [sent];
   }
-  const payment = answer.record as Payment;
-  const paid = {
-    ...answer,
-    write: { ...write, body: { ...write.body, paid_at: payment.paid_at } },
-  };
+  const payment = sent.record as Payment;
+  const paid = { ...sent, write: withFields(sent.write, { paid_at: payment.paid_at }) };
   const voiding: Write = {
     resource: 'payments',
     action: 'void',
-    id: write.id,
-    body: { reason: payment.void_reason ?? '' },
+    id: payment.id,
+    body: { reason: payment.void_reason },
     undoes: { ...payment, kind: 'payment' },
   };
-  return payment.state === 'voided' ? [paid, { ...answer, write: voiding }] : [paid];
+  return payment.state === 'voided' ? [paid, { ...sent, write: voiding }] : [paid];
 }
 
-export function changesSince({ seen, doubted = [] }: Vantage, state: SyncState): Change[] {
+export function changesBeyond(holds: readonly string[], { sent, entries }: SyncState): Change[] {
+  const lacks = ({ key }: Change): boolean => !holds.includes(key);
   return [
-    ...state.answered.filter(({ serial }) => serial > seen).flatMap(asRecorded),
-    ...state.entries.filter(entry => showsOnScreen(entry, state.entries)),
-  ].filter(({ key }) => !doubted.includes(key));
+    ...sent.filter(lacks).flatMap(asRecorded),
+    ...entries.filter(entry => lacks(entry) && showsOnScreen(entry, entries)),
+  ];
 }
 
-/** The money entries that a read which began at `start` may or may not hold. */
-export function doubtedSince(start: Vantage, state: SyncState): string[] {
-  return changesSince(start, state)
-    .filter(change => balanceEffect(change.write) && (isAnswered(change) || change.doubt))
-    .map(({ key }) => key);
+/** A void of a line that the read lacks too lies after everything that was read. */
+export function placedEffect({ write }: Change, changes: readonly Change[]): Effect | null {
+  const effect = effectOf(write);
+  const isOfNewLine =
+    write.action === 'void' &&
+    changes.some(each => each.write.id === write.id && each.write.action === 'create');
+  return effect && isOfNewLine ? { ...effect, seq: Infinity } : effect;
 }

@@ -1,24 +1,22 @@
-import { customerIdOf } from './effects';
-import type { Entry } from './entry';
-import { isPayment, referencesOf } from './writes';
+import type { OutboxEntry } from './entry';
+import { customersOf, isPayment, kindOf } from './writes';
 
 /** Whether `entry` makes no sense until the server holds what the earlier one creates. */
-function dependsOn({ write }: Entry, { write: earlier, review }: Entry): boolean {
+function dependsOn({ write }: OutboxEntry, { write: earlier, review }: OutboxEntry): boolean {
   const isMissing = earlier.action === 'create' && review?.state !== 'accepted';
-  return isMissing && [write.id, ...referencesOf(write)].includes(earlier.id);
+  return isMissing && [write.id, ...(kindOf(write).references?.(write) ?? [])].includes(earlier.id);
 }
 
-/** One record's entries keep their order unless one is refused, and one customer has one in doubt at most. */
-export function waitsFor(entry: Entry, earlier: Entry): boolean {
-  const customerId = customerIdOf(entry.write);
-  const isSameCustomer = customerId !== undefined && customerId === customerIdOf(earlier.write);
+/** One record's entries keep their order unless one is refused, and so do one customer's once tried. */
+export function waitsFor(entry: OutboxEntry, earlier: OutboxEntry): boolean {
+  const tried = new Set(earlier.attempts > 0 ? customersOf(earlier.write) : []);
   const follows =
-    entry.write.id === earlier.write.id || (isSameCustomer && earlier.doubt !== undefined);
+    entry.write.id === earlier.write.id || customersOf(entry.write).some(id => tried.has(id));
   return dependsOn(entry, earlier) || (follows && !earlier.refusal);
 }
 
 /** The entries that need this one, directly or through another. */
-export function dependentsOf(entry: Entry, entries: readonly Entry[]): Entry[] {
+export function dependentsOf(entry: OutboxEntry, entries: readonly OutboxEntry[]): OutboxEntry[] {
   const chain = [entry];
   for (const later of entries) {
     if (later.order > entry.order && chain.some(link => dependsOn(later, link))) {
@@ -29,12 +27,15 @@ export function dependentsOf(entry: Entry, entries: readonly Entry[]): Entry[] {
 }
 
 /** The refused entry that must be corrected before this one can go. */
-export function blockerOf(entry: Entry, entries: readonly Entry[]): Entry | undefined {
+export function blockerOf(
+  entry: OutboxEntry,
+  entries: readonly OutboxEntry[],
+): OutboxEntry | undefined {
   return entries.find(earlier => earlier.refusal && dependentsOf(earlier, entries).includes(entry));
 }
 
 /** Money leaves the phone only through the server: as a payment, or by the administrator's decision. */
-export function canDiscard(entry: Entry, entries: readonly Entry[]): boolean {
+export function canDiscard(entry: OutboxEntry, entries: readonly OutboxEntry[]): boolean {
   if (isPayment(entry.write)) {
     return entry.review !== undefined && entry.review.state !== 'open';
   }

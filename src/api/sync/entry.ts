@@ -1,11 +1,9 @@
 import { number, object, string } from 'yup';
 import type { Instant } from '../../lib/domain/calendar';
 import { instant } from '../../lib/domain/fields';
-import type { Amount } from '../../lib/domain/money';
 import type { ReviewState } from '../../lib/domain/types/cash';
 import type { ErrorCode } from '../../lib/domain/types/http';
-import { balanceEffect } from './effects';
-import { isPayment, type Write } from './writes';
+import { customersOf, effectOf, isPayment, type Write } from './writes';
 
 export const ENTRY_FORMAT = 1;
 
@@ -23,21 +21,21 @@ export interface Refusal {
   field?: string;
 }
 
-export interface Entry extends Draft {
+export interface OutboxEntry extends Draft {
   format: typeof ENTRY_FORMAT;
   order: number;
   savedAt: Instant;
   attempts: number;
   serverErrors: number;
-  /**
-   * Set from an attempt until its answer, while the server may or may not hold the write.
-   * It keeps the customer's balance from before, because a newer one might already include it.
-   * The balance is missing where the server would not tell it.
-   */
-  doubt?: { balance?: Amount };
   refusal?: Refusal;
   /** Set once a refused payment is on the administrator's list. */
   review?: { state: ReviewState; reason: string | null };
+}
+
+/** A write that the server accepted. It is kept until every read holds it. */
+export interface SentWrite extends Draft, Pick<OutboxEntry, 'order' | 'savedAt'> {
+  /** The record that the server answered with, if any. */
+  record: object | null;
 }
 
 const storedEntry = object({
@@ -56,12 +54,13 @@ const storedEntry = object({
 });
 
 /** Null for an entry that is damaged, or from a newer app. */
-export function readEntry(text: string): Entry | null {
+export function readEntry(text: string): OutboxEntry | null {
   try {
-    const entry = JSON.parse(text) as Entry;
+    const entry = JSON.parse(text) as OutboxEntry;
     storedEntry.validateSync(entry, { strict: true });
-    // Every screen reads a waiting entry's amount and time, so these must not throw there.
-    balanceEffect(entry.write);
+    // Every screen reads these of a waiting entry, so they must not throw there.
+    effectOf(entry.write);
+    customersOf(entry.write);
     return isPayment(entry.write) && Number.isNaN(Date.parse(entry.write.body.paid_at))
       ? null
       : entry;
@@ -71,11 +70,11 @@ export function readEntry(text: string): Entry | null {
 }
 
 /** A refused payment is never changed: the administrator decides on it as it was saved. */
-export function isCorrectable({ refusal, write }: Entry): boolean {
+export function isCorrectable({ refusal, write }: OutboxEntry): boolean {
   return refusal !== undefined && !isPayment(write);
 }
 
 /** True until the server holds the entry, as a record or in its review list. */
-export function isUnsent(entry: Entry): boolean {
+export function isUnsent(entry: OutboxEntry): boolean {
   return !entry.review;
 }

@@ -1,22 +1,30 @@
+import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../lib/domain/queue';
 import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
+import type { CacheStore } from './cacheStore';
+import type { SyncState } from './changes';
 import { canDiscard } from './dependencies';
 import { readUnder, removeKeys, succeeds } from './disk';
-import { ENTRY_FORMAT, isCorrectable, readEntry, type Draft, type Entry } from './entry';
-import type { Shelf } from './shelf';
-import { createSyncStore, latestSerial, nextStamp, type Answered } from './state';
-import { secretFieldOf, withoutSecret } from './writes';
+import {
+  ENTRY_FORMAT,
+  isCorrectable,
+  readEntry,
+  type Draft,
+  type OutboxEntry,
+  type SentWrite,
+} from './entry';
+import { secretOf, withoutSecret } from './writes';
 
-const ANSWERED = 'answered/';
+const SENT = 'sent/';
 
-function inOrder(entries: Entry[]): Entry[] {
+function inOrder<T extends OutboxEntry | SentWrite>(entries: T[]): T[] {
   return entries.sort((a, b) => a.order - b.order || (a.key < b.key ? -1 : 1));
 }
 
 /** The outbox outlives a sign-out, and a password must not. */
-function withPasswordBlanked(entry: Entry): Entry {
-  const field = secretFieldOf(entry.write);
+function withPasswordBlanked(entry: OutboxEntry): OutboxEntry {
+  const [field] = Object.keys(secretOf(entry.write));
   return field
     ? { ...entry, write: withoutSecret(entry.write), refusal: { code: 'PASSWORD_NEEDED', field } }
     : entry;
@@ -24,52 +32,50 @@ function withPasswordBlanked(entry: Entry): Entry {
 
 /** One user's writes, from the disk to the server's answer. Each entry has its own key. */
 export class Outbox {
-  readonly state = createSyncStore();
+  readonly state = createStore<SyncState>(() => ({ entries: [], damaged: [], sent: [] }));
   private readonly inTurn = createQueue();
   private readonly prefix: string;
   /** Entries whose latest progress a full disk refused. */
-  private readonly unstored = new Map<string, Entry>();
+  private readonly unstored = new Map<string, OutboxEntry>();
   private signedOut = false;
 
   constructor(
     private readonly store: Store,
-    private readonly shelf: Shelf,
+    private readonly cacheStore: CacheStore,
     userId: string,
     private readonly onStored: () => void,
   ) {
     this.prefix = `${userId}/`;
   }
 
-  get entries(): readonly Entry[] {
+  get entries(): readonly OutboxEntry[] {
     return this.state.getState().entries;
   }
 
-  find(key: string): Entry | undefined {
-    return this.entries.find(entry => entry.key === key);
+  get sent(): readonly SentWrite[] {
+    return this.state.getState().sent;
   }
 
-  /** False while the disk may not know that an entry was attempted. */
-  get isStored(): boolean {
-    return this.unstored.size === 0;
+  find(key: string): OutboxEntry | undefined {
+    return this.entries.find(entry => entry.key === key);
   }
 
   /** Reads the disk, which another browser tab may have changed, and stores what it refused before. */
   load(): Promise<void> {
     return this.inTurn(async () => {
       const texts = await readUnder(this.store, this.prefix);
-      const storedAnswers = await this.shelf.read<Answered>(ANSWERED);
-      const answers = new Map(storedAnswers);
-      this.state.getState().answered.forEach(answer => answers.set(answer.key, answer));
+      const storedSent = await this.cacheStore.read<SentWrite>(SENT);
+      const sent = new Map([...storedSent, ...this.sent.map(each => [each.key, each] as const)]);
       const unstored = new Map(this.unstored);
-      const entries: Entry[] = [];
+      const entries: OutboxEntry[] = [];
       const damaged: string[] = [];
       for (const text of texts.values()) {
         const entry = readEntry(text);
         if (!entry) {
           damaged.push(text);
-        } else if (storedAnswers.has(entry.key)) {
+        } else if (storedSent.has(entry.key)) {
           await this.erase([entry.key]);
-        } else if (!answers.has(entry.key)) {
+        } else if (!sent.has(entry.key)) {
           entries.push(unstored.get(entry.key) ?? entry);
         }
       }
@@ -77,8 +83,7 @@ export class Outbox {
         const entry = entries.find(each => each.key === key);
         await (entry ? this.note(entry) : this.unstored.delete(key));
       }
-      const answered = [...answers.values()].sort((a, b) => a.serial - b.serial);
-      const loaded = { entries: inOrder(entries), damaged, answered };
+      const loaded = { entries: inOrder(entries), damaged, sent: inOrder([...sent.values()]) };
       // The sender loads before every pass, and the screens need not redraw for that.
       if (JSON.stringify(loaded) !== JSON.stringify(this.state.getState())) {
         this.state.setState(loaded);
@@ -90,13 +95,10 @@ export class Outbox {
   save(draft: Draft): Promise<void> {
     return this.inTurn(async () => {
       const earlier = this.find(draft.key);
-      if (
-        (earlier && !isCorrectable(earlier)) ||
-        this.state.getState().answered.some(({ key }) => key === draft.key)
-      ) {
+      if ((earlier && !isCorrectable(earlier)) || this.sent.some(({ key }) => key === draft.key)) {
         return;
       }
-      const fresh: Entry = {
+      const fresh: OutboxEntry = {
         ...draft,
         format: ENTRY_FORMAT,
         order: earlier?.order ?? (this.entries[this.entries.length - 1]?.order ?? 0) + 1,
@@ -113,7 +115,7 @@ export class Outbox {
   }
 
   /** Notes an entry's progress. It is already safe on the disk, so a full disk does not stop it. */
-  update(key: string, changes: Partial<Entry>): Promise<void> {
+  update(key: string, changes: Partial<OutboxEntry>): Promise<void> {
     return this.inTurn(async () => {
       const entry = this.find(key);
       if (entry) {
@@ -123,28 +125,17 @@ export class Outbox {
     });
   }
 
-  /** Turns an entry into its answer in one step, so that no screen counts it twice or not at all. */
-  settle({ key, write, label, savedAt, doubt }: Entry, record: object | null): Promise<void> {
+  /** Turns an entry into a sent write in one step, so that no screen counts it twice or not at all. */
+  settle({ key, write, label, savedAt }: OutboxEntry, record: object | null): Promise<void> {
     return this.inTurn(async () => {
-      const serial = nextStamp(latestSerial(this.state.getState()));
-      const answer: Answered = {
-        key,
-        write: withoutSecret(write),
-        label,
-        savedAt,
-        doubt,
-        serial,
-        record,
-      };
+      const order = (this.sent[this.sent.length - 1]?.order ?? 0) + 1;
+      const sent: SentWrite = { key, write: withoutSecret(write), label, savedAt, order, record };
       this.unstored.delete(key);
-      // Without its answer on the disk the entry stays there, or a restart would show the old due.
-      if (await this.shelf.write({ [ANSWERED + key]: answer })) {
+      // Until the disk has it as sent, the entry stays there, or a restart would show the old due.
+      if (await this.cacheStore.write({ [SENT + key]: sent })) {
         await this.erase([key]);
       }
-      this.state.setState(({ answered }) => ({
-        entries: this.without(key),
-        answered: [...answered, answer],
-      }));
+      this.state.setState({ entries: this.without(key), sent: [...this.sent, sent] });
     });
   }
 
@@ -164,27 +155,31 @@ export class Outbox {
     }
   }
 
-  /** Drops the answers up to `serial`. The latest stays, because the next serial counts on from it. */
-  forgetAnswers(serial: number): Promise<void> {
+  /** True once these sent writes can never be taken for waiting ones again, even after a restart. */
+  confirmSent(keys: readonly string[]): Promise<boolean> {
+    return this.inTurn(async () => (await this.cacheStore.write()) && this.erase(keys));
+  }
+
+  /** The disk goes first: a later read will not list what is forgotten here. */
+  forget(keys: readonly string[]): Promise<void> {
     return this.inTurn(async () => {
-      const { answered } = this.state.getState();
-      const old = answered.slice(0, -1).filter(answer => answer.serial <= serial);
-      const keys = old.map(({ key }) => key);
-      // What made these answers needless must be on the disk first, and their entries off it.
-      if (old.length > 0 && (await this.shelf.write()) && (await this.erase(keys))) {
-        this.state.setState({ answered: answered.slice(old.length) });
-        await this.shelf.remove(keys.map(key => ANSWERED + key));
+      if (
+        keys.length > 0 &&
+        (await this.cacheStore.write()) &&
+        (await this.cacheStore.remove(keys.map(key => SENT + key)))
+      ) {
+        this.state.setState({ sent: this.sent.filter(({ key }) => !keys.includes(key)) });
       }
     });
   }
 
-  /** Leaves only unanswered entries on the disk, without their passwords. */
+  /** Leaves only unsent entries on the disk, without their passwords. */
   async signOut(): Promise<void> {
     this.signedOut = true;
     await succeeds(this.load());
     await this.inTurn(async () => {
-      await this.erase(this.state.getState().answered.map(({ key }) => key));
-      for (const entry of this.entries.filter(({ write }) => secretFieldOf(write))) {
+      await this.erase(this.sent.map(({ key }) => key));
+      for (const entry of this.entries.filter(({ write }) => withoutSecret(write) !== write)) {
         await this.note(withPasswordBlanked(entry));
         this.show(withPasswordBlanked(entry));
       }
@@ -196,21 +191,21 @@ export class Outbox {
     return this.inTurn(async () => undefined);
   }
 
-  private without(key: string): Entry[] {
+  private without(key: string): OutboxEntry[] {
     return this.entries.filter(entry => entry.key !== key);
   }
 
-  private show(entry: Entry): void {
+  private show(entry: OutboxEntry): void {
     this.state.setState({ entries: inOrder([...this.without(entry.key), entry]) });
   }
 
-  private async persist(entry: Entry): Promise<void> {
+  private async persist(entry: OutboxEntry): Promise<void> {
     await this.store.setItem(this.prefix + entry.key, JSON.stringify(entry));
     this.unstored.delete(entry.key);
     this.onStored();
   }
 
-  private async note(entry: Entry): Promise<void> {
+  private async note(entry: OutboxEntry): Promise<void> {
     await this.persist(entry).catch(() => this.unstored.set(entry.key, entry));
   }
 

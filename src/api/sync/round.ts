@@ -4,165 +4,190 @@ import { createQueue } from '../../lib/domain/queue';
 import type { Customer } from '../../lib/domain/types/customers';
 import type { Client } from '../client';
 import { refusalOf } from '../failure';
-import type { Shelf } from './shelf';
-import type { Reading, Timeline } from './timeline';
+import type { CacheStore } from './cacheStore';
+import type { SyncState } from './changes';
+import type { Read, Reader, Snapshot } from './reader';
 
 const ROUND = 'round/';
-const MOST_SINGLES = 1000;
+const MOST_READ_APART = 1000;
 
 interface StoredPage {
   version: string;
   items: Customer[];
 }
 
-interface RoundIndex extends Reading {
-  versions: string[];
+interface RoundIndex {
+  takenAt: number;
+  /** Each page was a request of its own. */
+  pages: { version: string; holds: readonly string[] }[];
   /** False for a company with more customers than a phone keeps. */
   whole: boolean;
-}
-
-/** A customer read apart from the round, and later than it. */
-export interface Single extends Reading {
-  customer: Customer;
 }
 
 export interface RoundState {
   /** Null until the first download. */
   index: RoundIndex | null;
   pages: readonly StoredPage[];
-  singles: readonly Single[];
+  /** Customers read apart from the round and later than it, each in one of these only. */
+  apart: readonly Snapshot<Customer[]>[];
 }
 
 /** Every customer in the user's scope, kept on the phone. Unchanged pages are not downloaded again. */
 export class Round {
-  readonly state = createStore<RoundState>(() => ({ index: null, pages: [], singles: [] }));
+  readonly state = createStore<RoundState>(() => ({ index: null, pages: [], apart: [] }));
   private readonly inTurn = createQueue();
   private nextRefresh: Promise<void> | null = null;
 
   constructor(
-    private readonly shelf: Shelf,
-    private readonly client: Client,
-    private readonly timeline: Timeline,
+    private readonly store: CacheStore,
+    private readonly reader: Reader,
   ) {}
 
   async load(): Promise<void> {
-    const stored = await this.shelf.read<unknown>(ROUND);
+    const stored = await this.store.read<unknown>(ROUND);
     const index = stored.get('index') as RoundIndex | undefined;
-    const singles = (stored.get('singles') as Single[] | undefined) ?? [];
-    const pages = (index?.versions ?? []).map(
+    const apart = (stored.get('apart') as RoundState['apart'] | undefined) ?? [];
+    const pages = (index?.pages ?? []).map(
       (_, at) => stored.get(`page/${at}`) as StoredPage | undefined,
     );
-    this.state.setState({ singles });
+    this.state.setState({ apart });
     if (
       index &&
-      pages.every((page, at): page is StoredPage => page?.version === index.versions[at])
+      pages.every((page, at): page is StoredPage => page?.version === index.pages[at]?.version)
     ) {
       this.state.setState({ index, pages });
     }
-    this.timeline.continueAfter(this.readings);
+    this.reader.continueAfter(this.reads);
   }
 
-  get readings(): Reading[] {
-    const { index, singles } = this.state.getState();
-    return index ? [index, ...singles] : [...singles];
+  get reads(): Read[] {
+    const { index, apart } = this.state.getState();
+    return [
+      ...(index?.pages.map(({ holds }) => ({ holds, takenAt: index.takenAt })) ?? []),
+      ...apart,
+    ];
   }
 
   /** Callers share a download only if it has not begun, because a running one may predate their change. */
   refresh(): Promise<void> {
     this.nextRefresh ??= this.inTurn(() => {
       this.nextRefresh = null;
-      return this.timeline.read(start => this.download(start));
+      return this.reader.take(
+        client => this.download(client),
+        (read, holdsOfEach) => this.replace(read, holdsOfEach),
+      );
     });
     return this.nextRefresh;
   }
 
   async refreshCustomer(id: string): Promise<void> {
     try {
-      await this.timeline.read(async start =>
-        this.keep([await this.client('GET /customers/:id', { id })], start),
+      await this.reader.take(
+        async client => [await client('GET /customers/:id', { id })],
+        read => this.keep(read),
       );
     } catch (thrown) {
       if (refusalOf(thrown)?.code !== 'NOT_FOUND') {
         throw thrown;
       }
-      this.setSingles(this.state.getState().singles.filter(({ customer }) => customer.id !== id));
+      this.setApart(this.apartWithout(new Set([id])));
       await this.refresh();
     }
   }
 
   /** Takes in customers that were read apart from the round, unless it has later copies. */
-  keep(customers: readonly Customer[], { seen, readAt }: Reading): void {
-    const { index, singles: before } = this.state.getState();
-    const known = new Map(before.map(single => [single.customer.id, single]));
-    const roundReadAt = index?.whole ? index.readAt : 0;
-    const newer = customers.filter(({ id }) => readAt > (known.get(id)?.readAt ?? roundReadAt));
-    if (newer.length === 0) {
-      return;
+  keep({ data, holds, takenAt }: Snapshot<Customer[]>): void {
+    const { index, apart } = this.state.getState();
+    const later = new Set(
+      apart.flatMap(read => (read.takenAt >= takenAt ? read.data.map(({ id }) => id) : [])),
+    );
+    const newer =
+      index?.whole && index.takenAt > takenAt ? [] : data.filter(({ id }) => !later.has(id));
+    if (newer.length > 0) {
+      const reads = [
+        { data: newer, holds, takenAt },
+        ...this.apartWithout(new Set(newer.map(({ id }) => id))),
+      ];
+      let count = 0;
+      this.setApart(reads.filter(read => (count += read.data.length) <= MOST_READ_APART));
     }
-    newer.forEach(({ id }) => known.delete(id));
-    const added = newer.map(customer => ({ customer, seen, readAt }));
-    this.setSingles([...known.values(), ...added].slice(-MOST_SINGLES));
   }
 
-  /** Works the answers up to `seen` into the singles, which no download renews in a large company. */
-  advanceSingles(seen: number, answered: (id: string) => Customer | undefined): void {
-    const { singles } = this.state.getState();
-    if (singles.some(single => single.seen < seen)) {
-      this.setSingles(
-        singles.map(({ customer, readAt }) => ({
-          customer: answered(customer.id) ?? customer,
-          seen,
-          readAt,
+  /** Works the sent writes into the customers read apart, whom no download renews in a large company. */
+  catchUp(sync: SyncState, withSent: (id: string) => Customer | undefined): void {
+    const { apart } = this.state.getState();
+    const sent = sync.sent.map(({ key }) => key);
+    const waiting = sync.entries.map(({ key }) => key);
+    if (apart.some(({ holds }) => sent.some(key => !holds.includes(key)))) {
+      this.setApart(
+        apart.map(({ data, holds, takenAt }) => ({
+          data: data.map(customer => withSent(customer.id) ?? customer),
+          holds: [...holds.filter(key => waiting.includes(key)), ...sent],
+          takenAt,
         })),
       );
     }
   }
 
-  private setSingles(singles: readonly Single[]): void {
-    this.state.setState({ singles });
-    this.shelf.write({ [`${ROUND}singles`]: singles });
+  private apartWithout(ids: Set<string>): RoundState['apart'] {
+    return this.state
+      .getState()
+      .apart.map(read => ({ ...read, data: read.data.filter(({ id }) => !ids.has(id)) }))
+      .filter(({ data }) => data.length > 0);
   }
 
-  private async download(start: Reading): Promise<void> {
-    const before = this.state.getState();
+  private setApart(apart: RoundState['apart']): void {
+    this.state.setState({ apart });
+    this.store.write({ [`${ROUND}apart`]: apart });
+  }
+
+  private async download(client: Client): Promise<{ pages: StoredPage[]; whole: boolean }> {
+    const before = this.state.getState().pages;
     const pages: StoredPage[] = [];
     let cursor: string | undefined;
     let whole: boolean;
     do {
-      const known = before.pages[pages.length];
-      const { version, items, total, next_cursor } = await this.client('GET /round', {
-        query: { cursor, version: known?.version },
-      });
+      const known = before[pages.length];
+      const query = { cursor, version: known?.version, all: 'true' } as const;
+      const { version, items, total, next_cursor } = await client('GET /round', { query });
       whole = total <= MAX_ROUND;
       pages.push(known && items === null ? known : { version, items: items ?? [] });
       cursor = next_cursor ?? undefined;
     } while (cursor && whole);
-
-    const changed =
-      pages.length !== before.pages.length || pages.some((page, at) => page !== before.pages[at]);
-    const singles = this.state
-      .getState()
-      .singles.filter(({ readAt }) => !whole || readAt > start.readAt);
-    const index = { ...start, whole, versions: pages.map(({ version }) => version) };
-    this.state.setState({ index, singles, pages: changed ? pages : before.pages });
-    await this.store(before.pages);
+    return { pages, whole };
   }
 
-  private async store(earlier: readonly StoredPage[]): Promise<void> {
+  private replace(
+    { data: { pages, whole }, takenAt }: Snapshot<{ pages: StoredPage[]; whole: boolean }>,
+    holdsOfEach: string[][],
+  ): Promise<void> {
+    const before = this.state.getState();
+    const isSame =
+      pages.length === before.pages.length && pages.every((page, at) => page === before.pages[at]);
+    this.state.setState({
+      index: {
+        takenAt,
+        whole,
+        pages: pages.map(({ version }, at) => ({ version, holds: holdsOfEach[at] ?? [] })),
+      },
+      pages: isSame ? before.pages : pages,
+      apart: before.apart.filter(read => !whole || read.takenAt > takenAt),
+    });
+    return this.save(before.pages);
+  }
+
+  private async save(earlier: readonly StoredPage[]): Promise<void> {
     // The disk is asked what it holds, because another tab may have written it.
-    const stored = (await this.shelf.read<RoundIndex>(`${ROUND}index`)).get('');
-    const { index, pages, singles } = this.state.getState();
-    const values: Record<string, unknown> = {
-      [`${ROUND}index`]: index,
-      [`${ROUND}singles`]: singles,
-    };
+    const stored = (await this.store.read<RoundIndex>(`${ROUND}index`)).get('');
+    const { index, pages, apart } = this.state.getState();
+    const values: Record<string, unknown> = { [`${ROUND}index`]: index, [`${ROUND}apart`]: apart };
     pages.forEach((page, at) => {
-      if (page.version !== stored?.versions[at] || page !== earlier[at]) {
+      if (page.version !== stored?.pages[at]?.version || page !== earlier[at]) {
         values[`${ROUND}page/${at}`] = page;
       }
     });
-    if (await this.shelf.write(values)) {
-      await this.shelf.remove(earlier.map((_, at) => `${ROUND}page/${at}`).slice(pages.length));
+    if (await this.store.write(values)) {
+      await this.store.remove(earlier.map((_, at) => `${ROUND}page/${at}`).slice(pages.length));
     }
   }
 }

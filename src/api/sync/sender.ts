@@ -1,14 +1,11 @@
 import type { Tabs } from '../../lib/device/tabs';
-import type { Amount } from '../../lib/domain/money';
 import type { ErrorBody, ErrorCode } from '../../lib/domain/types/http';
-import type { Payment } from '../../lib/domain/types/ledger';
 import type { Client } from '../client';
 import { failureOf, type Failure } from '../failure';
 import { dependentsOf, waitsFor } from './dependencies';
-import { balanceEffect } from './effects';
-import type { Entry } from './entry';
+import type { OutboxEntry } from './entry';
 import type { Outbox } from './outbox';
-import { sendWrite, isPayment, type Write } from './writes';
+import { sendWrite, isPayment } from './writes';
 
 const INLINE_CODES: readonly ErrorCode[] = ['INVALID', 'DUPLICATE', 'OVER_LIMIT'];
 const SERVER_ERRORS_BEFORE_PASSING = 3;
@@ -20,22 +17,12 @@ export interface SenderParts {
   client: Client;
   tabs: Tabs;
   signal: AbortSignal;
-  /** A customer's balance as the server last gave it, without waiting entries. */
-  confirmedBalance(customerId: string): Amount | undefined;
-  /** `moved` means that the server's customers differ from the phone's in ways that no answer shows. */
-  onProgress(moved: boolean): void;
+  /** Hears of the entries that a pass settled, or that the server refused or decided. */
+  onProgress(entries: OutboxEntry[]): void;
 }
 
 /** `held` keeps back only the entries that wait for this one; `stop` ends the pass. */
 type Step = 'done' | 'held' | 'stop';
-
-/** An answer gives the new balance, but not how these writes change the rest of the customer. */
-function changesMoreThanBalance(write: Write, record: object | null): boolean {
-  const payment = record as Payment;
-  return isPayment(write)
-    ? payment.state === 'voided' || payment.customer_balance === null
-    : balanceEffect(write) !== null;
-}
 
 /** Sends the outbox in order, one entry at a time. No failure makes it drop one. */
 export class Sender {
@@ -44,7 +31,7 @@ export class Sender {
   private wanted = false;
   private retryMs = FIRST_RETRY_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private pass = { progressed: false, moved: false, delayed: false };
+  private pass = { progressed: [] as OutboxEntry[], delayed: false };
 
   constructor(private readonly parts: SenderParts) {
     parts.signal.addEventListener('abort', () => clearTimeout(this.timer));
@@ -69,10 +56,10 @@ export class Sender {
     while (this.wanted && !signal.aborted) {
       this.wanted = false;
       clearTimeout(this.timer);
-      this.pass = { progressed: false, moved: false, delayed: false };
+      this.pass = { progressed: [], delayed: false };
       await tabs.exclusively(() => this.sendAll()).catch(() => this.delay({ kind: 'storage' }));
-      if (this.pass.progressed && !signal.aborted) {
-        onProgress(this.pass.moved);
+      if (this.pass.progressed.length > 0 && !signal.aborted) {
+        onProgress(this.pass.progressed);
       }
     }
     this.running = null;
@@ -87,7 +74,7 @@ export class Sender {
   private async sendAll(): Promise<void> {
     const { outbox, signal } = this.parts;
     await outbox.load();
-    const held: Entry[] = [];
+    const held: OutboxEntry[] = [];
     for (const { key } of outbox.entries) {
       const entry = outbox.find(key);
       if (!entry || signal.aborted) {
@@ -105,13 +92,11 @@ export class Sender {
     await this.handInRefused();
   }
 
-  private async send(entry: Entry): Promise<Step> {
+  private async send(entry: OutboxEntry): Promise<Step> {
     const { outbox, client, signal } = this.parts;
     try {
-      const doubt = entry.doubt ?? { balance: await this.balanceBefore(entry.write) };
-      await outbox.update(entry.key, { attempts: entry.attempts + 1, doubt });
-      const record = await sendWrite(client, entry.write);
-      return await this.settle({ ...entry, doubt }, record || null);
+      await outbox.update(entry.key, { attempts: entry.attempts + 1 });
+      return await this.settle(entry, await sendWrite(client, entry.key, entry.write));
     } catch (thrown) {
       const failure = failureOf(thrown);
       if (signal.aborted) {
@@ -123,28 +108,13 @@ export class Sender {
     }
   }
 
-  /** After a sign-out the phone has no balance, and one read after the attempt might include it. */
-  private async balanceBefore(write: Write): Promise<Amount | undefined> {
-    const { client, confirmedBalance } = this.parts;
-    const id = balanceEffect(write)?.customerId;
-    try {
-      return id && (confirmedBalance(id) ?? (await client('GET /customers/:id', { id })).balance);
-    } catch (thrown) {
-      if (failureOf(thrown).kind === 'unreachable') {
-        throw thrown;
-      }
-      return undefined;
-    }
-  }
-
-  private async settle(entry: Entry, record: object | null): Promise<Step> {
+  private async settle(entry: OutboxEntry, record: object | null): Promise<Step> {
     await this.parts.outbox.settle(entry, record);
-    this.pass.progressed = true;
-    this.pass.moved ||= changesMoreThanBalance(entry.write, record);
+    this.pass.progressed.push(entry);
     return 'done';
   }
 
-  private async refuse(entry: Entry, error: ErrorBody): Promise<Step> {
+  private async refuse(entry: OutboxEntry, error: ErrorBody): Promise<Step> {
     const { outbox } = this.parts;
     const { code, field } = error;
     if (code === 'UNAUTHENTICATED') {
@@ -153,8 +123,7 @@ export class Sender {
     if (code === 'NOT_FOUND' && entry.write.action === 'delete') {
       return this.settle(entry, null);
     }
-    this.pass.progressed = true;
-    this.pass.moved ||= isPayment(entry.write);
+    this.pass.progressed.push({ ...entry, refusal: { code, field } });
     const form = this.forms.get(entry.key);
     const isInline = entry.attempts === 0 && INLINE_CODES.includes(code);
     if (form && isInline && dependentsOf(entry, outbox.entries).length === 0) {
@@ -164,11 +133,11 @@ export class Sender {
       await withdrawn;
       return 'done';
     }
-    await outbox.update(entry.key, { doubt: undefined, refusal: { code, field } });
+    await outbox.update(entry.key, { refusal: { code, field } });
     return 'held';
   }
 
-  private async postpone(entry: Entry, failure: Failure): Promise<Step> {
+  private async postpone(entry: OutboxEntry, failure: Failure): Promise<Step> {
     this.delay(failure);
     if (failure.kind !== 'busy' || failure.status < 500) {
       return 'stop';
@@ -206,8 +175,7 @@ export class Sender {
           await outbox.update(key, {
             review: { state: answer.state, reason: answer.decision_reason },
           });
-          this.pass.progressed = true;
-          this.pass.moved ||= answer.state === 'accepted';
+          this.pass.progressed.push(entry);
         }
       } catch (thrown) {
         const { kind } = failureOf(thrown);

@@ -1,33 +1,37 @@
 import { joinTabs, type Tabs } from '../../lib/device/tabs';
+import { MAX_PAGE } from '../../lib/domain/limits';
 import { toMoney } from '../../lib/domain/money';
 import type { Role } from '../../lib/domain/types/accounts';
-import type { Summary } from '../../lib/domain/types/ledger';
+import type { Payment, Summary } from '../../lib/domain/types/ledger';
 import { newId } from '../../lib/ids';
 import type { Stores } from '../../lib/storage';
 import { createClient, type Client, type ClientOptions } from '../client';
 import { failureOf } from '../failure';
 import type { Query } from '../query';
 import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../setUp';
-import { openBook, type Book } from './book';
 import { Cache } from './cache';
-import { changesSince } from './changes';
+import { CacheStore } from './cacheStore';
+import { changesBeyond, type SyncState } from './changes';
 import { correct } from './corrections';
 import { succeeds } from './disk';
-import { isCorrectable, type Draft } from './entry';
+import { isCorrectable, type Draft, type OutboxEntry } from './entry';
+import { knownCustomers, type KnownCustomers } from './knownCustomers';
 import { Outbox } from './outbox';
 import { withRecordChanges, type Records } from './overlay/records';
+import { Reader, type Read } from './reader';
 import { Round, type RoundState } from './round';
 import { Sender } from './sender';
-import { Shelf } from './shelf';
-import { latestSerial, type SyncState } from './state';
-import { Timeline } from './timeline';
-import type { Write } from './writes';
+import { isPayment, type Write } from './writes';
 
 const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
+
+/** What may have changed on the server: only what follows from payments, or anything. */
+export type Staleness = 'payments' | 'everything';
 
 export interface WorkspaceOptions extends Omit<ClientOptions, 'signal'> {
   userId: string;
   role: Role;
+  name: string;
   stores: Stores;
 }
 
@@ -38,37 +42,37 @@ export class Workspace {
   readonly cache: Cache;
   readonly round: Round;
   readonly sender: Sender;
-  private readonly shelf: Shelf;
-  private readonly timeline: Timeline;
+  private readonly cacheStore: CacheStore;
+  private readonly reader: Reader;
   private readonly tabs: Tabs;
-  private readonly role: Role;
+  private readonly user: { role: Role; name: string };
+  private readonly released = new Set<string>();
   private readonly life = new AbortController();
-  private readonly staleListeners = new Set<() => void>();
-  private opened?: { round: RoundState; sync: SyncState; book: Book };
+  private readonly staleListeners = new Set<(what: Staleness) => void>();
+  private opened?: { round: RoundState; sync: SyncState; known: KnownCustomers };
 
-  constructor({ userId, role, stores, ...connection }: WorkspaceOptions) {
+  constructor({ userId, role, name, stores, ...connection }: WorkspaceOptions) {
     const { signal } = this.life;
-    this.role = role;
+    this.user = { role, name };
     this.client = createClient({ ...connection, signal });
     this.tabs = joinTabs(`outbox/${userId}`, () => this.followOtherTab());
-    // A stored balance must never include a payment that the stored outbox thinks is untried.
-    this.shelf = new Shelf(stores.cache, userId, () => this.outbox.isStored);
-    this.outbox = new Outbox(stores.outbox, this.shelf, userId, () => this.tabs.announce());
-    this.timeline = new Timeline(this.outbox.state);
-    this.cache = new Cache(this.shelf, this.client, this.outbox.state, this.timeline);
-    this.round = new Round(this.shelf, this.client, this.timeline);
+    this.cacheStore = new CacheStore(stores.cache, userId);
+    this.outbox = new Outbox(stores.outbox, this.cacheStore, userId, () => this.tabs.announce());
+    this.reader = new Reader(this.client, this.outbox);
+    this.cache = new Cache(this.cacheStore, this.reader);
+    this.round = new Round(this.cacheStore, this.reader);
     this.sender = new Sender({
       outbox: this.outbox,
       client: this.client,
       tabs: this.tabs,
       signal,
-      confirmedBalance: id => this.confirmedBook().find(id)?.balance,
-      onProgress: moved => (moved ? this.reread() : this.markStale()),
+      onProgress: entries => this.afterSending(entries),
     });
   }
 
   async load(): Promise<void> {
     await Promise.all([this.outbox.load(), this.cache.load(), this.round.load()]);
+    this.cacheStore.clearOtherFormats();
   }
 
   /** The one path of every record write: onto the disk, and only then to the server. */
@@ -80,7 +84,12 @@ export class Workspace {
       : { draft: typed, absorbed: [] };
     await this.outbox.save(draft);
     await Promise.all(absorbed.map(({ key }) => this.outbox.withdraw(key)));
-    if (isCorrection && earlier.doubt && draft.write.action === 'create') {
+    if (
+      isCorrection &&
+      earlier.refusal?.code === 'PASSWORD_NEEDED' &&
+      earlier.attempts > 0 &&
+      draft.write.action === 'create'
+    ) {
       // The server ignores a repeated create, and would keep the password that was blanked.
       await this.outbox.save({
         ...draft,
@@ -109,10 +118,10 @@ export class Workspace {
 
   /** For after a call that changed the server without the outbox, such as a bill run. */
   async reread(): Promise<void> {
-    this.markStale();
+    this.markStale('everything');
     try {
       await this.round.refresh();
-      await this.prune();
+      await this.tidy();
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
       failureOf(thrown);
@@ -121,7 +130,7 @@ export class Workspace {
 
   /** Downloads the round again if a fresh summary shows that someone else has changed it. */
   checkRound({ customers, pending }: Summary): void {
-    const { whole, tally } = this.confirmedBook();
+    const { whole, tally } = this.confirmedCustomers();
     const agrees =
       tally.total === customers.total &&
       tally.connected === customers.connected &&
@@ -131,76 +140,104 @@ export class Workspace {
     }
   }
 
-  onStale(listener: () => void): () => void {
+  onStale(listener: (what: Staleness) => void): () => void {
     this.staleListeners.add(listener);
     return () => this.staleListeners.delete(listener);
   }
 
   /** The same object until the round or the outbox changes. */
-  book(): Book {
+  customers(): KnownCustomers {
     const round = this.round.state.getState();
     const sync = this.outbox.state.getState();
     if (this.opened?.round !== round || this.opened.sync !== sync) {
-      this.opened = { round, sync, book: this.bookWith(sync) };
+      this.opened = { round, sync, known: this.customersWith(sync) };
     }
-    return this.opened.book;
+    return this.opened.known;
   }
 
   async close(): Promise<void> {
     this.life.abort();
     this.tabs.close();
     await this.outbox.idle();
-    await this.shelf.close();
+    await this.cacheStore.close();
   }
 
   /** Closes, and keeps only the outbox, for when this user returns. */
   async signOut(): Promise<void> {
     await this.close();
     // In this order, so that a full disk has room for the entries that are written again.
-    await this.shelf.clear();
+    await this.cacheStore.clear();
     await this.outbox.signOut();
   }
 
-  /** Forgets the answers that every read, kept or under way, holds already. */
-  private async prune(): Promise<void> {
-    await this.cache.trim(ALWAYS_KEPT);
-    this.round.advanceSingles(
-      latestSerial(this.outbox.state.getState()),
-      this.confirmedBook().find,
+  /** Tells the server which keys it need not name any more, and forgets the writes that every read holds. */
+  private async tidy(): Promise<void> {
+    const { outbox, cache, round, reader, released } = this;
+    await cache.trim(ALWAYS_KEPT, outbox.sent);
+    round.catchUp(outbox.state.getState(), this.confirmedCustomers().find);
+    const heldBy = (reads: Read[]): string[] =>
+      outbox.sent
+        .map(({ key }) => key)
+        .filter(key => reads.every(({ holds }) => holds.includes(key)));
+
+    const keys = heldBy(reader.underWay)
+      .filter(key => !released.has(key))
+      .slice(0, MAX_PAGE);
+    if (keys.length > 0 && (await outbox.confirmSent(keys))) {
+      await this.client('POST /outbox/release', { body: { keys } });
+      keys.forEach(key => released.add(key));
+    }
+    await outbox.forget(
+      heldBy([...cache.reads, ...round.reads, ...reader.underWay]).filter(key => released.has(key)),
     );
-    const readings = [this.cache, this.round, this.timeline].flatMap(each => each.readings);
-    await this.outbox.forgetAnswers(Math.min(...readings.map(({ seen }) => seen)));
   }
 
-  private confirmedBook(): Book {
-    return this.bookWith({ ...this.outbox.state.getState(), entries: [] });
+  private confirmedCustomers(): KnownCustomers {
+    return this.customersWith({ ...this.outbox.state.getState(), entries: [] });
   }
 
-  private bookWith(sync: SyncState): Book {
+  private customersWith(sync: SyncState): KnownCustomers {
     const listed = <R extends keyof Records>(
       resource: R,
       query: Query<Records[R][]>,
     ): Records[R][] => {
-      const snapshot = this.cache.get(query) ?? { data: [], seen: 0 };
-      return withRecordChanges(resource, snapshot.data, changesSince(snapshot, sync));
+      const { data, holds } = this.cache.get(query) ?? { data: [], holds: [] };
+      return withRecordChanges(resource, data, changesBeyond(holds, sync));
     };
     const lookups = {
       areas: listed('areas', areasQuery),
       packages: listed('packages', packagesQuery),
     };
-    return openBook(this.role, this.round.state.getState(), sync, lookups);
+    return knownCustomers(this.user, this.round.state.getState(), sync, lookups);
   }
 
-  private markStale(): void {
-    this.staleListeners.forEach(listener => listener());
+  /** A plain payment's answer tells all that changed about its customer, which saves a download at each door. */
+  private afterSending(entries: OutboxEntry[]): void {
+    const isPlain = ({ key, write }: OutboxEntry): boolean => {
+      const payment = this.outbox.sent.find(sent => sent.key === key)?.record as
+        Payment | undefined;
+      return (
+        isPayment(write) && payment?.state === 'successful' && payment.customer_balance !== null
+      );
+    };
+    if (entries.every(isPlain)) {
+      this.markStale('payments');
+    } else {
+      this.reread();
+    }
+  }
+
+  private markStale(what: Staleness): void {
+    this.staleListeners.forEach(listener => listener(what));
   }
 
   private async followOtherTab(): Promise<void> {
-    const before = latestSerial(this.outbox.state.getState());
-    // The round too, because a tab that slept has missed answers that the other one pruned.
+    const before = new Set(this.outbox.sent.map(({ key }) => key));
+    const waiting = this.outbox.entries.length;
+    // The round too, because a tab that slept has missed writes that the other one has forgotten.
     if (
       (await succeeds(this.outbox.load())) &&
-      latestSerial(this.outbox.state.getState()) > before
+      (this.outbox.entries.length < waiting || this.outbox.sent.some(({ key }) => !before.has(key)))
     ) {
       await this.reread();
     }

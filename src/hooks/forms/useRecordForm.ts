@@ -2,12 +2,14 @@ import type { FormikValues } from 'formik';
 import { useState } from 'react';
 import type { Schema } from 'yup';
 import { refusalText } from '../../api/failureText';
-import { recordFields } from '../../api/sync/overlay/records';
-import type { RecordInputs, RecordResource, RecordWrite } from '../../api/sync/writes';
+import { recordFields } from '../../api/sync/writes/fields';
+import type { Write, WriteOf } from '../../api/sync/writes';
 import type { FormControl } from '../../lib/formControl';
 import { newId } from '../../lib/ids';
 import { useWorkspace } from '../WorkspaceProvider';
 import { useWriteForm } from './useWriteForm';
+
+type RecordResource = 'company' | 'packages' | 'agents' | 'areas' | 'customers';
 
 interface RecordFormOptions<R extends RecordResource, Stored, Values> {
   resource: R;
@@ -15,7 +17,7 @@ interface RecordFormOptions<R extends RecordResource, Stored, Values> {
   record: Stored | undefined;
   schemas: { create: Schema; change: Schema };
   toValues(record: Stored | undefined): Values;
-  toInput(values: Values): Partial<RecordInputs[R]>;
+  toInput(values: Values): WriteOf<`${R}.update`>['body'];
   prepare?(values: Values): Promise<boolean>;
   onDone(): void;
 }
@@ -33,7 +35,7 @@ function changedFields(before: Record<string, unknown>, after: Record<string, un
 /** Adds a record, edits one, or corrects the write of it that the server refused. */
 export function useRecordForm<
   R extends RecordResource,
-  Stored extends { id: string; name: string; agent_id?: string },
+  Stored extends { id: string; name: string; agent_id?: string; old_balance?: string },
   Values extends FormikValues,
 >(options: RecordFormOptions<R, Stored, Values>): FormControl<Values> & { isNew: boolean } {
   const { resource, schemas, toValues, toInput, prepare, onDone } = options;
@@ -52,7 +54,7 @@ export function useRecordForm<
   });
   const isNew = !record || refused?.write.action === 'create';
   // A refused new record is on show already, with its later edits. A refused edit is not.
-  const refusedEdit = recordFields((!isNew && refused?.write.body) || {});
+  const refusedEdit = recordFields(isNew ? undefined : refused?.write.body);
 
   const form = useWriteForm({
     entryKey,
@@ -62,18 +64,18 @@ export function useRecordForm<
     prepare,
     onDone,
     toDraft: input => {
-      const label = input.name ?? '';
+      const label = (input as { name?: string }).name ?? '';
       if (isNew) {
         return {
           label,
-          write: { resource, action: 'create', id, body: input as object } as RecordWrite,
+          write: { resource, action: 'create', id, body: input as object } as Write,
         };
       }
       const body = changedFields(toInput(toValues(record)), input);
-      const formerAgentId = resource === 'areas' ? record.agent_id : undefined;
+      const former = { formerAgentId: record.agent_id, formerBalance: record.old_balance };
       // An empty edit still replaces a refused one.
       return Object.keys(body).length > 0 || workspace.outbox.find(entryKey)
-        ? { label, write: { resource, action: 'update', id, body, formerAgentId } as RecordWrite }
+        ? { label, write: { resource, action: 'update', id, body, ...former } as Write }
         : null;
     },
   });

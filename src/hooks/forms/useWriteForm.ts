@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { useEffect, useRef } from 'react';
 import type { Failure } from '../../api/failure';
 import { blockerOf } from '../../api/sync/dependencies';
-import { balanceEffect } from '../../api/sync/effects';
+import { moneyOf } from '../../api/sync/writes';
 import type { Draft } from '../../api/sync/entry';
 import type { ErrorBody } from '../../lib/domain/types/http';
 import type { FormControl } from '../../lib/formControl';
@@ -32,7 +32,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
   const { entryKey, prepare, toDraft, onStored } = options;
   const workspace = useWorkspace();
   const isOffline = useIsOffline();
-  const { entries, answered } = useSyncState();
+  const { entries, sent } = useSyncState();
 
   const form = useSchemaForm(options, async (body, values) => {
     if (prepare && !(await prepare(values))) {
@@ -75,7 +75,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
     if (!isQueued) {
       return;
     }
-    if (entry?.refusal && balanceEffect(entry.write)) {
+    if (entry?.refusal && moneyOf(entry.write)) {
       onStored?.(false);
       form.setPhase('done');
       showToast({
@@ -83,10 +83,7 @@ export function useWriteForm<Values extends FormikValues, Body>(
       });
     } else if (entry?.refusal) {
       form.fail({ kind: 'refused', error: entry.refusal as ErrorBody });
-    } else if (
-      answered.some(({ key }) => key === entryKey) ||
-      (entry && blockerOf(entry, entries))
-    ) {
+    } else if (sent.some(({ key }) => key === entryKey) || (entry && blockerOf(entry, entries))) {
       form.setPhase('done');
     }
   });

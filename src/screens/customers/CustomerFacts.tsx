@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '../../components/Fact';
 import { IconButton } from '../../components/IconButton';
 import { Block } from '../../components/layout';
-import { usePortalPassword } from '../../hooks/useCustomers';
+import { usePortalPassword } from '../../hooks/usePortalPassword';
 import { useAgents, usePackages } from '../../hooks/useRecords';
 import { useIsAdmin, useSession } from '../../hooks/WorkspaceProvider';
 import type { Customer } from '../../lib/domain/types/customers';

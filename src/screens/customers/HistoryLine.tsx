@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
-import type { HistoryRow } from '../../hooks/useCustomers';
+import type { HistoryRow } from '../../hooks/useHistory';
+import { SIDE_OF } from '../../lib/domain/ledger';
 import { joinFacts, useFormat, type Format } from '../../lib/format';
 import { undoneText } from '../../lib/undoneText';
 
@@ -50,7 +51,7 @@ export function HistoryLine({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCredit = entry.kind === 'payment' || entry.kind === 'discount';
+  const isCredit = SIDE_OF[entry.kind] === 'credits';
   const undone = entry.kind === 'bill' ? 'cancelled' : 'voided';
   return (
     <Row

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/Board';
+import { Block } from '../../components/layout';
 import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
 import { SendButtons } from '../../components/SendButtons';
 import { VoidButton } from '../../components/VoidButton';
-import { useHistory, type HistoryRow } from '../../hooks/useCustomers';
+import { useHistory, voidOf, type HistoryRow, type Voidable } from '../../hooks/useHistory';
 import { useMessages } from '../../hooks/useMessages';
 import { useWrite } from '../../hooks/useWrite';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
@@ -16,9 +18,15 @@ import { Screen } from '../shell/Screen';
 import { HistoryLine } from './HistoryLine';
 import { WithCustomer } from './WithCustomer';
 
-type Voidable = Exclude<HistoryRow, { kind: 'bill' } | { kind: 'opening' }>;
-
-function EntryControls({ entry, customer }: { entry: Voidable; customer: Customer }): ReactElement {
+function EntryControls({
+  entry,
+  customer,
+  rows,
+}: {
+  entry: Voidable;
+  customer: Customer;
+  rows: readonly HistoryRow[];
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useWrite();
@@ -37,26 +45,7 @@ function EntryControls({ entry, customer }: { entry: Voidable; customer: Custome
       { optional: entry.kind === 'payment' },
     );
     if (reason !== null) {
-      const what =
-        entry.kind === 'payment'
-          ? {
-              kind: entry.kind,
-              method: entry.method,
-              paid_at: entry.paid_at,
-              agent_id: entry.agent_id,
-            }
-          : { kind: entry.kind };
-      const resource = entry.kind === 'payment' ? 'payments' : 'adjustments';
-      await write(
-        {
-          resource,
-          action: 'void',
-          id,
-          body: { reason },
-          undoes: { ...what, customer_id: customer.id, amount },
-        },
-        customer.name,
-      );
+      await write(voidOf(entry, reason, { customerId: customer.id, rows }), customer.name);
     }
   };
   const receipt = entry.kind === 'payment' && {
@@ -82,10 +71,11 @@ function History({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isAdmin = useIsAdmin();
+  const history = useHistory(customer);
   const renderRow = (entry: HistoryRow): ReactElement => (
     <HistoryLine whole entry={entry}>
       {(entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
-        <EntryControls entry={entry} customer={customer} />
+        <EntryControls entry={entry} customer={customer} rows={history.data ?? []} />
       )}
     </HistoryLine>
   );
@@ -98,7 +88,14 @@ function History({ customer }: { customer: Customer }): ReactElement {
         }}
       />
       <List
-        list={useHistory(customer)}
+        list={history}
+        header={
+          history.lacksLines ? (
+            <Block>
+              <Notice tone="waiting" text={t('history.lacksLines')} />
+            </Block>
+          ) : undefined
+        }
         renderRow={renderRow}
         empty={{ icon: 'history', text: t('history.empty') }}
       />

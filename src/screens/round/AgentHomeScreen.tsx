@@ -10,7 +10,7 @@ import { List } from '../../components/List';
 import { SearchBar } from '../../components/SearchBar';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
-import { useCustomers } from '../../hooks/useCustomers';
+import { useCustomers } from '../../hooks/useCustomerList';
 import { useDayPayments } from '../../hooks/usePayments';
 import { useAreas, usePackages } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SendButtons } from '../../components/SendButtons';
 import { Text } from '../../components/Text';
-import { useBook } from '../../hooks/useCustomers';
+import { useKnownCustomers } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
 import { useFormat } from '../../lib/format';
 import type { Receipt } from '../../lib/messages';
@@ -21,7 +21,7 @@ function Offer({ receipt }: { receipt: Receipt }): ReactElement {
   const format = useFormat();
   const messages = useMessages();
   // The server's answer may know of a bill or a payment that the phone did not.
-  const balanceLeft = useBook().find(receipt.customer.id)?.balance ?? receipt.balanceLeft;
+  const balanceLeft = useKnownCustomers().find(receipt.customer.id)?.balance ?? receipt.balanceLeft;
   return (
     <View aria-live="polite" style={styles.offer}>
       <View style={styles.texts}>

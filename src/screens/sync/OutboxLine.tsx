@@ -7,13 +7,6 @@ import type { OutboxItem } from '../../hooks/useOutbox';
 import { joinFacts, useFormat } from '../../lib/format';
 import { ask } from '../../lib/questions';
 
-const FORMS = {
-  packages: 'PackageForm',
-  agents: 'AgentForm',
-  areas: 'AreaForm',
-  customers: 'CustomerForm',
-} as const;
-
 interface Props {
   item: OutboxItem;
   onRetry(key: string): void;
@@ -24,13 +17,14 @@ export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { key, label, write, amount, reason, review, waitsFor } = item;
-  const { resource, action, id } = write;
+  const { key, label, write, amount, reason, review, waitsFor, correctedIn } = item;
 
-  const correct = (): void =>
-    resource === 'company'
-      ? navigate('CompanyProfile')
-      : navigate(FORMS[resource as keyof typeof FORMS], { id });
+  const correct =
+    correctedIn &&
+    ((): void =>
+      correctedIn === 'CompanyProfile'
+        ? navigate(correctedIn)
+        : navigate(correctedIn, { id: write.id }));
   const discard = async (): Promise<void> => {
     if (
       review ||
@@ -43,26 +37,21 @@ export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
       onDiscard(key);
     }
   };
-  const canCorrect =
-    reason !== null && amount === null && (action === 'create' || action === 'update');
   return (
     <Row
       title={label}
       figure={amount === null ? undefined : format.money(amount)}
       details={[
-        joinFacts(
-          t(action === 'create' ? `sync.new.${resource}` : `sync.action.${action}`),
-          format.dayAndTime(item.savedAt),
-        ),
+        joinFacts(t(item.title), format.dayAndTime(item.savedAt)),
         reason,
         waitsFor && t('sync.waitsFor', { name: waitsFor }),
         review && t(`sync.review.${review.state}`, { reason: review.reason }),
       ]}
       states={[review?.state ?? (reason ? 'refused' : 'waiting')]}
     >
-      {(canCorrect || item.canRetry || item.canDiscard) && (
+      {(correct || item.canRetry || item.canDiscard) && (
         <>
-          {canCorrect && <Button icon="pencil" label={t('sync.correct')} onPress={correct} />}
+          {correct && <Button icon="pencil" label={t('sync.correct')} onPress={correct} />}
           {item.canRetry && <Button label={t('common.retry')} onPress={() => onRetry(key)} />}
           {item.canDiscard && (
             <Button

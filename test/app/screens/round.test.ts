@@ -100,7 +100,7 @@ describe('at the door', () => {
     await business.admin.post('/payments', paymentOf(business.asha, '550'));
     await tap('Save 550.00 cash');
 
-    await see('Amount', /^The amount is above the due plus one month/);
+    await see('Amount', /^The amount is above the due plus the advance/);
     await see('At most 350.00: the due and one month ahead.');
     expect(await field('Amount')).toBeEnabled();
     await tap('Back');

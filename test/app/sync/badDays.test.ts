@@ -100,13 +100,13 @@ describe('an agent', () => {
       expect(await openReviews(company)).toMatchObject([{ id, reason: 'OVER_LIMIT' }]);
       expect(phone.entries).toHaveLength(1);
       expect(phone.due(asha)).toBe('-350.00');
-      expect(phone.workspace.book().find(asha.id).sync).toBe('open');
+      expect(phone.workspace.customers().find(asha.id).sync).toBe('open');
 
       await company.admin.post(`/payment-reviews/${id}/${verb}`, reason ? { reason } : {});
       await phone.sync();
       expect(phone.entries).toMatchObject([{ review: { state, reason } }]);
       expect(phone.due(asha)).toBe(due);
-      expect(phone.workspace.book().find(asha.id).sync).toBeUndefined();
+      expect(phone.workspace.customers().find(asha.id).sync).toBeUndefined();
       await phone.workspace.discard(id);
       expect(phone.entries).toEqual([]);
     },
@@ -197,7 +197,7 @@ describe('an agent', () => {
     await phone.sync();
     link.set('refuse');
     await phone.restart();
-    const found = phone.workspace.book().rows.filter(customerMatcher({ q: 'bulk1987' }));
+    const found = phone.workspace.customers().rows.filter(customerMatcher({ q: 'bulk1987' }));
     expect(found).toMatchObject([{ box_number: 'BULK1987', balance: '350.00' }]);
 
     await phone.pay(found[0], '350');

@@ -1,69 +1,66 @@
 // What an administrator sees offline must be what the server says once the writes have reached it.
 import { randomUUID } from 'node:crypto';
-import { areasQuery, packagesQuery } from '../../../src/api/setUp';
-import { changesSince } from '../../../src/api/sync/changes';
-import { withBillChanges } from '../../../src/api/sync/overlay/bills';
-import { withCollectionChanges, withSummaryChanges } from '../../../src/api/sync/overlay/figures';
-import { withHistoryChanges } from '../../../src/api/sync/overlay/history';
-import { withPaymentChanges } from '../../../src/api/sync/overlay/payments';
-import { withRecordChanges } from '../../../src/api/sync/overlay/records';
-import { dayIn, periodOf } from '../../../src/lib/domain/calendar';
+import { useBills, useBillCounts } from '../../../src/hooks/useBills';
+import { useCollections } from '../../../src/hooks/useCash';
+import { useKnownCustomers } from '../../../src/hooks/useCustomers';
+import { useHistory, voidOf } from '../../../src/hooks/useHistory';
+import { useDayPayments } from '../../../src/hooks/usePayments';
+import { useAreas, usePackages } from '../../../src/hooks/useRecords';
+import { useSummary } from '../../../src/hooks/useSummary';
+import { BILL_STATES } from '../../../src/lib/domain/ledger';
+import { NEXT_MONTH, THIS_MONTH, TIME_ZONE, TODAY } from '../../support/app/business';
 import { openCompany, paymentOf } from '../../support/company';
+import { drawScreens } from './screens';
 import { worldForEachTest } from './world';
 
 const world = worldForEachTest();
-// A zone where it is about noon, so that no test runs into tomorrow.
-const hoursWest = new Date().getUTCHours() - 12;
-const timeZone = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-const today = dayIn(timeZone, Date.now());
-const period = periodOf(today);
-const writer = { name: 'Owner', agentId: null };
-let company, asha, bilal, meena, taken, charge;
+let company, asha, bilal, meena, early, taken, charge, shown, draws, close;
 
 const pick = (rows: readonly any[], fields: string) =>
-  rows.map(row => Object.fromEntries(fields.split(' ').map(field => [field, row[field]])));
+  rows?.map(row => Object.fromEntries(fields.split(' ').map(field => [field, row[field]])));
 
-const queries = () => ({
-  history: historyQuery(asha.id)(),
-  bills: billsQuery({ period })(),
-  summary: summaryQuery(period),
-  collections: collectionsQuery(today),
-  dayBook: dayPaymentsQuery(today, null),
-  areas: areasQuery,
-  packages: packagesQuery,
-});
-
-/** The figures of each screen, from the data and the changes that `source` gives for a query. */
-function figures(customers: readonly any[], source: (query) => [any, any[]]) {
-  const book = world.phone.workspace.book();
-  const view = { agentId: null, timeZone, today, period, book };
-  const show = (name: string, overlay) => overlay(...source(queries()[name]));
+function useScreens() {
+  const known = useKnownCustomers();
+  const history = useHistory(known.find(asha.id));
+  const countOf = useBillCounts(THIS_MONTH);
   return {
-    customers: pick(customers, 'id name balance status area_name agent_id monthly_price last_bill'),
-    history: show('history', ({ items }, changes) =>
-      withHistoryChanges(items, changes, book.find(asha.id), writer),
-    ),
-    bills: show('bills', ({ items }, changes) => items.map(bill => withBillChanges(bill, changes))),
-    summary: show('summary', (read, changes) => withSummaryChanges(read, changes, view)),
-    collections: show('collections', (read, changes) => withCollectionChanges(read, changes, view)),
-    dayBook: show('dayBook', (rows, changes) =>
-      withPaymentChanges(rows, changes, writer, () => true),
-    ),
-    areas: show('areas', (rows, changes) => withRecordChanges('areas', rows, changes)),
-    packages: show('packages', (rows, changes) => withRecordChanges('packages', rows, changes)),
+    customers: known.rows,
+    history: history.data,
+    lacksLines: history.lacksLines,
+    bills: useBills({ period: THIS_MONTH }).data,
+    counts: countOf && Object.fromEntries(BILL_STATES.map(state => [state, countOf(state)])),
+    summary: useSummary(THIS_MONTH).data,
+    collections: useCollections().data,
+    dayBook: useDayPayments(TODAY, null).data,
+    areas: useAreas().data,
+    packages: usePackages().data,
   };
 }
 
-function compared({ customers, history, bills, summary, collections, dayBook, areas, packages }) {
-  const byId = (rows: any[]) => rows.sort((a, b) => a.id.localeCompare(b.id));
+function compared({
+  customers,
+  history,
+  bills,
+  counts,
+  summary,
+  collections,
+  dayBook,
+  areas,
+  packages,
+}) {
+  const byId = (rows: any[]) => rows?.sort((a, b) => a.id.localeCompare(b.id));
   return {
-    customers,
+    customers: pick(
+      customers,
+      'id name balance status area_name agent_id monthly_price last_bill last_paid_at',
+    ),
     history: pick(history, 'id kind amount voided running_balance state receipt_number'),
     bills: pick(
       bills,
       'id previous_balance total_due paid_amount remaining state customer_balance',
     ),
-    summary: pick([summary], 'customers billed collected payment_count pending'),
+    counts,
+    summary: summary && pick([summary], 'customers billed collected payment_count pending bills'),
     collections: pick(collections, 'agent_id count cash transfer other cash_held'),
     dayBook: byId(pick(dayBook, 'id amount method state receipt_number paid_at')),
     areas: pick(areas, 'id name agent_id'),
@@ -71,53 +68,74 @@ function compared({ customers, history, bills, summary, collections, dayBook, ar
   };
 }
 
-function onPhone() {
-  const { workspace } = world.phone;
-  return compared(
-    figures(workspace.book().rows, query => {
-      const snapshot = workspace.cache.get(query);
-      return [snapshot.data, changesSince(snapshot, workspace.outbox.state.getState())];
-    }),
-  );
+/** Once the reads under way have ended and been drawn. */
+async function onPhone() {
+  for (
+    let idle = 0;
+    idle < 20;
+    idle = (world.phone.workspace as any).reader.underWay.length > 0 ? 0 : idle + 1
+  ) {
+    await new Promise(setImmediate);
+  }
+  return compared(shown);
 }
 
 /** Straight from the API, through no overlay. */
 async function onServer() {
   const { admin } = company;
-  const customers = await admin.all('/customers');
+  const summary = await admin.get(`/summary?period=${THIS_MONTH}`);
   return compared({
-    customers: pick(customers, 'id name balance status area_name agent_id monthly_price last_bill'),
+    customers: await admin.all('/customers'),
     history: await admin.all(`/customers/${asha.id}/history`),
-    bills: await admin.all(`/bills?period=${period}`),
-    summary: await admin.get(`/summary?period=${period}`),
+    bills: await admin.all(`/bills?period=${THIS_MONTH}`),
+    counts: summary.bills,
+    summary,
     collections: await admin.all('/collections'),
-    dayBook: await admin.all(`/payments?date=${today}&office=true`),
+    dayBook: await admin.all(`/payments?date=${TODAY}&office=true`),
     areas: await admin.all('/areas'),
     packages: await admin.all('/packages'),
   });
 }
 
-function readAll() {
-  const { cache } = world.phone.workspace;
-  return Promise.all(Object.values(queries()).map(query => cache.read<any>(query)));
-}
-
 beforeEach(async () => {
-  company = await openCompany(world.server, { time_zone: timeZone });
+  company = await openCompany(world.server, { time_zone: TIME_ZONE });
   asha = await company.addCustomer({ old_balance: '200' });
   bilal = await company.addCustomer({ name: 'Bilal Khan' });
   meena = await company.addAgent({ name: 'Meena K.' });
-  await company.bill(period);
+  const charging = amount =>
+    company.admin.post('/adjustments', {
+      customer_id: asha.id,
+      kind: 'charge',
+      amount,
+      reason: 'Cable',
+    });
+  early = {
+    charge: await charging('25'),
+    payment: await company.agent.post('/payments', paymentOf(asha, '170')),
+  };
+  await company.bill(THIS_MONTH);
   taken = await company.agent.post('/payments', paymentOf(asha, '100'));
-  charge = await company.admin.post('/adjustments', {
-    customer_id: asha.id,
-    kind: 'charge',
-    amount: '40',
-    reason: 'Cable',
-  });
+  charge = await charging('40');
   await world.phone.signInAsOwner(company);
-  await readAll();
+  draws = [];
+  close = drawScreens(world.phone, company.company, useScreens, figures =>
+    draws.push((shown = figures)),
+  );
+  await onPhone();
 });
+afterEach(() => close());
+
+async function voidInHistory({ id }) {
+  await onPhone();
+  const rows = shown.history;
+  await world.phone.write(
+    voidOf(
+      rows.find(row => row.id === id),
+      'Wrong',
+      { customerId: asha.id, rows },
+    ),
+  );
+}
 
 const write = (resource, action, id, body?, more = {}) =>
   world.phone.write({ resource, action, id, body, ...more });
@@ -140,15 +158,20 @@ const DAYS = {
     await adjust('discount', '450');
   },
   'voids of an agent’s payment and of a charge': async () => {
-    await write(
-      'payments',
-      'void',
-      taken.id,
-      { reason: '' },
-      { undoes: { ...taken, kind: 'payment' } },
-    );
-    await write('adjustments', 'void', charge.id, { reason: 'Free' }, { undoes: charge });
+    await voidInHistory(taken);
+    await voidInHistory(charge);
   },
+  'the void of a charge from before the bill': () => voidInHistory(early.charge),
+  'the void of a payment from before the bill': () => voidInHistory(early.payment),
+  'voids of every payment': async () => {
+    await voidInHistory(taken);
+    await voidInHistory(early.payment);
+  },
+  'a payment and its void': async () => {
+    await voidInHistory({ id: await world.phone.pay(asha, '305') });
+  },
+  'another old balance': () =>
+    write('customers', 'update', asha.id, { old_balance: '20' }, { formerBalance: '200.00' }),
   'a new area, package and customer, and a payment': async () => {
     const [area_id, package_id, id] = [randomUUID(), randomUUID(), randomUUID()];
     await write('areas', 'create', area_id, { name: 'Canal Side', agent_id: meena.id });
@@ -177,26 +200,25 @@ const DAYS = {
     write('agents', 'transfer', company.ravi.id, { to_agent_id: meena.id }),
 };
 
-test.each(Object.entries(DAYS))('%s: waiting, answered and read again', async (_, work) => {
+test.each(Object.entries(DAYS))('%s: waiting, sent and read again', async (_, work) => {
   const { phone, link } = world;
-  const before = onPhone();
+  const before = await onPhone();
   link.set('refuse');
   await work();
-  const waiting = onPhone();
+  const waiting = await onPhone();
   link.set('pass');
   link.set('refuse', 'GET');
   await phone.sync();
-  const answered = onPhone();
+  const sent = await onPhone();
   link.set('pass');
-  await readAll();
   await phone.sync();
 
   const truth = await onServer();
   expect(phone.entries).toEqual([]);
   expect(truth).not.toEqual(before);
   expect(waiting).toEqual(truth);
-  expect(answered).toEqual(truth);
-  expect(onPhone()).toEqual(truth);
+  expect(sent).toEqual(truth);
+  expect(await onPhone()).toEqual(truth);
 });
 
 test.each([
@@ -206,8 +228,7 @@ test.each([
   world.link.set('loseReply', 'POST');
   await work();
   await world.phone.sync();
-  await readAll();
-  expect(onPhone()).toEqual(await onServer());
+  expect(await onPhone()).toEqual(await onServer());
 });
 
 test('a payment that was voided before its retry counts nowhere', async () => {
@@ -218,11 +239,73 @@ test('a payment that was voided before its retry counts nowhere', async () => {
   link.set('pass');
   link.set('refuse', 'GET');
   await phone.sync();
-  expect(onPhone()).toEqual(await onServer());
+  expect(await onPhone()).toEqual(await onServer());
   expect(phone.shown(asha).last_paid_at).toBe(taken.paid_at);
 });
 
 test('a payment dated in the future counts today once the server has answered', async () => {
   await world.phone.pay(asha, '50', { paid_at: '2099-01-01T00:00:00.000Z' });
-  expect(onPhone()).toEqual(await onServer());
+  expect(await onPhone()).toEqual(await onServer());
+});
+
+test('the figures stay fresh while one payment keeps getting 5xx', async () => {
+  const { phone, link } = world;
+  link.set('serverError', 'POST /payments');
+  await phone.pay(asha, '5');
+  await company.agent.post('/payments', paymentOf(bilal, '350'));
+  await phone.sync();
+  const stuck = await onPhone();
+  link.set('pass');
+  await phone.sync();
+  expect(stuck).toEqual(await onServer());
+});
+
+test('the counts of bills never go back when a waiting payment is answered', async () => {
+  const { phone, link } = world;
+  link.set('refuse');
+  await phone.pay(bilal, '350');
+  await onPhone();
+  draws.length = 0;
+  link.set('pass');
+  link.set('refuse', 'GET /summary');
+  await phone.sync();
+  await onPhone();
+  link.set('pass');
+  await phone.sync();
+  await onPhone();
+  expect(new Set(draws.map(({ counts }) => JSON.stringify(counts)))).toEqual(
+    new Set([JSON.stringify({ pending: 0, partial: 1, paid: 1 })]),
+  );
+});
+
+test('a void saved by release 1.0.0, which has no place, shows no estimate', async () => {
+  world.link.set('refuse');
+  await write(
+    'payments',
+    'void',
+    early.payment.id,
+    { reason: '' },
+    { undoes: { ...early.payment, kind: 'payment' } },
+  );
+  await onPhone();
+  expect(world.phone.shown(asha)).toMatchObject({ balance: '515.00', last_bill: null });
+  expect(shown.bills.map(bill => bill.unsettled)).toEqual([true, undefined]);
+});
+
+test('History that lacks a bill run agrees with the due, and says that lines are missing', async () => {
+  const { phone, link } = world;
+  await company.bill(NEXT_MONTH);
+  link.set('refuse', ({ path }) => path.includes('/history'));
+  await phone.sync();
+  link.set('refuse');
+  await phone.pay(asha, '695');
+  await onPhone();
+  expect(phone.due(asha)).toBe('0.00');
+  expect(shown.history.slice(0, 2).map(row => row.running_balance)).toEqual(['0.00', '345.00']);
+  expect(shown.lacksLines).toBe(true);
+
+  link.set('pass');
+  await phone.sync();
+  await onPhone();
+  expect(shown.lacksLines).toBe(false);
 });

@@ -49,7 +49,7 @@ export class Phone {
   }
 
   shown(customer: { id: string }) {
-    return this.workspace?.book().find(customer.id);
+    return this.workspace?.customers().find(customer.id);
   }
 
   due(customer: { id: string }) {
@@ -59,6 +59,9 @@ export class Phone {
   /** Calls `look` whenever a screen would draw again, across restarts and sign-ins. */
   watch(look: () => void) {
     this.watchers.add(look);
+    if (this.device) {
+      look();
+    }
   }
 
   /** Each due that the screens show from now on. */

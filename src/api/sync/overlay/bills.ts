@@ -1,61 +1,132 @@
-import { billStanding } from '../../../lib/domain/ledger';
+import type { Period } from '../../../lib/domain/calendar';
+import { billStanding, SIDE_OF, type BillState } from '../../../lib/domain/ledger';
 import {
   add,
   negate,
-  positivePart,
   shiftAmount,
   subtract,
   sum,
   toAmount,
   toMoney,
-  ZERO,
-  type Amount,
+  type Money,
 } from '../../../lib/domain/money';
-import type { Bill } from '../../../lib/domain/types/ledger';
-import { markOf, type Change, type Marked } from '../changes';
-import { balanceEffect, customerIdOf } from '../effects';
-import type { Write } from '../writes';
+import type { Customer } from '../../../lib/domain/types/customers';
+import type { Bill, Summary } from '../../../lib/domain/types/ledger';
+import { markOf, placedEffect, type Change, type Marked } from '../changes';
+import type { Effect } from '../writes/kind';
 
-function editsOldBalance(write: Write): boolean {
-  return (
-    write.resource === 'customers' &&
-    write.action === 'update' &&
-    write.body.old_balance !== undefined
-  );
+/** `unsettled`: a waiting write moves its figures in a way that only the server can tell, so none may be shown. */
+export type BillRow = Marked<Bill> & { unsettled?: true };
+
+/** All that a bill's state follows from. */
+interface Figures {
+  seq: number;
+  total: Money;
+  since: Money;
 }
 
-/** `balance` is the customer's as the book has it, which tells by how much an old balance was edited. */
-export function withBillChanges(
-  bill: Bill,
-  changes: readonly Change[],
-  balance?: Amount,
-): Marked<Bill> {
-  const own = changes.filter(
-    ({ write }) =>
-      customerIdOf(write) === bill.customer_id && (balanceEffect(write) || editsOldBalance(write)),
-  );
-  if (own.length === 0) {
-    return bill;
+function effectsOn(customerId: string, changes: readonly Change[]): Effect[] {
+  return changes
+    .flatMap(change => placedEffect(change, changes) ?? [])
+    .filter(effect => effect.customerId === customerId);
+}
+
+/** An earlier line moves what the bill brought forward, and a later credit what is paid on it. */
+function moved({ seq, total, since }: Figures, effects: readonly Effect[]): Figures | null {
+  const amountOf = (counts: (place: number, effect: Effect) => boolean): Money =>
+    sum(effects.filter(effect => counts(effect.seq as number, effect)).map(({ by }) => by));
+  return effects.some(effect => effect.seq === undefined)
+    ? null
+    : {
+        seq,
+        total: add(
+          total,
+          amountOf(place => place < seq),
+        ),
+        since: subtract(
+          since,
+          amountOf((place, { kind }) => place > seq && SIDE_OF[kind] === 'credits'),
+        ),
+      };
+}
+
+function figuresOf(bill: Bill): Figures {
+  return { seq: bill.seq, total: toMoney(bill.total_due), since: toMoney(bill.credited_since) };
+}
+
+function lastFiguresOf(
+  { last_bill: bill, balance }: Customer,
+  period: Period,
+): Figures | undefined {
+  if (bill?.period !== period) {
+    return undefined;
   }
-  const effects = own.flatMap(({ write }) => balanceEffect(write) ?? []);
-  const moved = add(toMoney(bill.customer_balance), sum(effects.map(({ by }) => by)));
-  const raised = balance && own.length > effects.length ? subtract(toMoney(balance), moved) : ZERO;
-  const credited = negate(sum(effects.filter(({ kind }) => kind !== 'charge').map(({ by }) => by)));
-  const advance = positivePart(negate(toMoney(bill.customer_balance)));
-  const since = sum([toMoney(bill.paid_amount), advance, credited]);
-  // Voiding more than was paid since the bill reopens what was owed before it.
-  const reopened = add(positivePart(negate(since)), raised);
-  const totalDue = add(positivePart(toMoney(bill.total_due)), reopened);
-  const { paid, remaining, state } = billStanding(totalDue, positivePart(since));
+  const total = add(toMoney(bill.amount), toMoney(bill.previous_balance));
   return {
-    ...bill,
-    previous_balance: shiftAmount(bill.previous_balance, reopened),
-    total_due: shiftAmount(bill.total_due, reopened),
-    paid_amount: toAmount(paid),
-    remaining: toAmount(remaining),
-    state,
-    carried_forward: bill.carried_forward && state !== 'paid',
-    customer_balance: toAmount(add(moved, raised)),
-    sync: own.map(markOf).find(Boolean),
+    seq: bill.seq,
+    total,
+    since: subtract(add(total, toMoney(bill.later_charges)), toMoney(balance)),
   };
+}
+
+export function withBillChanges(bills: readonly Bill[], changes: readonly Change[]): BillRow[] {
+  const marks = new Map(
+    changes.map(change => [placedEffect(change, [])?.customerId, markOf(change)]),
+  );
+  return bills.map(bill => {
+    if (!marks.has(bill.customer_id)) {
+      return bill;
+    }
+    const effects = effectsOn(bill.customer_id, changes);
+    const figures = moved(figuresOf(bill), effects);
+    const row = {
+      ...bill,
+      customer_balance: shiftAmount(bill.customer_balance, sum(effects.map(({ by }) => by))),
+      sync: marks.get(bill.customer_id),
+    };
+    if (!figures) {
+      return { ...row, unsettled: true };
+    }
+    const { paid, remaining, state } = billStanding(figures.total, figures.since);
+    return {
+      ...row,
+      previous_balance: toAmount(subtract(figures.total, toMoney(bill.amount))),
+      total_due: toAmount(figures.total),
+      credited_since: toAmount(figures.since),
+      paid_amount: toAmount(paid),
+      remaining: toAmount(remaining),
+      state,
+      carried_forward: bill.carried_forward && state !== 'paid',
+    };
+  });
+}
+
+/**
+ * Moves each changed bill from the state that the summary counted it in to the state that it has
+ * now. The first is found by taking the changes beyond the summary back out of the second.
+ */
+export function withCountChanges(
+  read: Summary['bills'],
+  changes: readonly Change[],
+  now: { period: Period; bills: readonly BillRow[]; customer(id: string): Customer | undefined },
+): Summary['bills'] {
+  const counts = { ...read };
+  const stateOf = ({ total, since }: Figures): BillState => billStanding(total, since).state;
+  for (const id of new Set(changes.flatMap(change => placedEffect(change, [])?.customerId ?? []))) {
+    const customer = now.customer(id);
+    const bill = now.bills.find(row => row.customer_id === id && !row.unsettled);
+    const after = bill ? figuresOf(bill) : customer && lastFiguresOf(customer, now.period);
+    const before =
+      after &&
+      moved(
+        after,
+        effectsOn(id, changes).map(effect => ({ ...effect, by: negate(effect.by) })),
+      );
+    // Someone else's entry may lie between the two reads.
+    if (after && before && counts[stateOf(before)] > 0) {
+      counts[stateOf(before)]--;
+      counts[stateOf(after)]++;
+    }
+  }
+  return counts;
 }

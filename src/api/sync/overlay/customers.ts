@@ -1,149 +1,74 @@
-import {
-  negate,
-  normalAmount,
-  shiftAmount,
-  subtract,
-  toMoney,
-  ZERO,
-  type Amount,
-  type Money,
-} from '../../../lib/domain/money';
-import type { Customer } from '../../../lib/domain/types/customers';
+import { negate, shiftAmount, ZERO, type Money } from '../../../lib/domain/money';
+import type { Customer, LastBill } from '../../../lib/domain/types/customers';
 import type { AdjustmentKind, Payment } from '../../../lib/domain/types/ledger';
-import type { Area, Package } from '../../../lib/domain/types/records';
-import { isAnswered, markOf, type Change, type Marked } from '../changes';
-import { balanceEffect } from '../effects';
-import type { Entry } from '../entry';
-import type { Answered } from '../state';
-import { isPayment, type Write } from '../writes';
-import { recordFields } from './records';
+import { isSent, placedEffect, type Change, type Marked } from '../changes';
+import { is, kindOf, moneyOf } from '../writes';
+import { NEW_CUSTOMER } from '../writes/customers';
+import type { CashEffect, Effect, Lookups } from '../writes/kind';
 
 export type CustomerRow = Marked<Customer>;
 
-/** Where a customer that the server has not seen gets its area's name and its price. */
-export interface Lookups {
-  areas: readonly Area[];
-  packages: readonly Package[];
-}
-
-const UNSENT: Partial<Customer> = {
-  phone: '',
-  address: '',
-  id_number: null,
-  area_name: '',
-  monthly_price: '0.00',
-  portal_username: '',
-  has_portal_password: false,
-  old_balance: '0.00',
-  balance: '0.00',
-  last_bill: null,
-  last_paid_at: null,
-  status: 'connected',
-};
-
-/** The fields that a change to an area, package or agent sets on this customer. */
-export function inheritedFields(customer: Customer, write: Write): Partial<Customer> | null {
-  if (write.action === 'transfer' && customer.agent_id === write.id) {
-    return { agent_id: write.body.to_agent_id };
-  }
-  if (write.action !== 'update') {
+/** Null where it is not known on which side of the bill the line lies. */
+function lastBillAfter(bill: LastBill, { kind, by, seq }: Effect): LastBill | null {
+  if (seq === undefined) {
     return null;
   }
-  if (write.resource === 'areas' && customer.area_id === write.id) {
-    const movesAlong = customer.agent_id === write.formerAgentId;
-    return {
-      area_name: write.body.name ?? customer.area_name,
-      agent_id: (movesAlong && write.body.agent_id) || customer.agent_id,
-    };
+  if (seq < bill.seq) {
+    return { ...bill, previous_balance: shiftAmount(bill.previous_balance, by) };
   }
-  if (
-    write.resource === 'packages' &&
-    customer.package_id === write.id &&
-    write.body.monthly_price !== undefined
-  ) {
-    return { monthly_price: normalAmount(write.body.monthly_price) };
-  }
-  return null;
+  const ofKind = (wanted: AdjustmentKind): Money => (kind === wanted ? by : ZERO);
+  return {
+    ...bill,
+    later_charges: shiftAmount(bill.later_charges, ofKind('charge')),
+    later_discounts: shiftAmount(bill.later_discounts, negate(ofKind('discount'))),
+  };
 }
 
-function balanceAfter(customer: Customer, change: Change, by: Money): Amount {
-  // The answer about a customer who has moved away gives no balance.
-  const answered = isAnswered(change) ? (change.record as Payment).customer_balance : null;
-  if (answered !== null) {
-    return answered;
+function lastPaidAfter(
+  last: string | null,
+  { count, paidAt, otherPaidAt }: CashEffect,
+): string | null {
+  if (count < 0) {
+    return last === paidAt ? (otherPaidAt ?? null) : last;
   }
-  const before = change.doubt ? change.doubt.balance : customer.balance;
-  // With no balance from before the attempt, the one that was read may include it already.
-  return before === undefined ? customer.balance : shiftAmount(before, by);
+  return last !== null && last > paidAt ? last : paidAt;
 }
 
-function withMoney(customer: CustomerRow, change: Change): CustomerRow {
-  const effect = balanceEffect(change.write);
-  if (!effect) {
-    return customer;
-  }
+function withMoney(customer: Customer, effect: Effect, answer?: Payment): Customer {
   const { last_bill, last_paid_at } = customer;
-  const isVoided = isAnswered(change) && (change.record as Payment).state === 'voided';
-  const paidAt = isPayment(change.write) && !isVoided ? change.write.body.paid_at : null;
-  const balance = balanceAfter(customer, change, effect.by);
-  // A copy that was read after the server took a charge or discount has it already.
-  const by = (kind: AdjustmentKind): Money =>
-    effect.kind === kind && balance !== customer.balance ? effect.by : ZERO;
+  const expected = shiftAmount(customer.balance, effect.by);
+  // A payment that is voided already comes as two changes, with one balance after both.
+  const isUndoneAtOnce = answer?.state === 'voided' && effect.cash?.count === 1;
+  // The answer about a customer who has moved away gives no balance.
+  const balance = (!isUndoneAtOnce && answer?.customer_balance) || expected;
   return {
     ...customer,
     balance,
-    last_bill: last_bill && {
-      ...last_bill,
-      later_charges: shiftAmount(last_bill.later_charges, by('charge')),
-      later_discounts: shiftAmount(last_bill.later_discounts, negate(by('discount'))),
-    },
-    last_paid_at: paidAt && paidAt > (last_paid_at ?? '') ? paidAt : last_paid_at,
+    // Another balance means that the server has lines which the phone lacks.
+    last_bill: last_bill && balance === expected ? lastBillAfter(last_bill, effect) : null,
+    last_paid_at:
+      effect.cash && !isUndoneAtOnce ? lastPaidAfter(last_paid_at, effect.cash) : last_paid_at,
   };
 }
 
-function withEdit(current: Customer, { write }: Entry, { areas, packages }: Lookups): Customer {
-  if (write.action === 're-register') {
-    return { ...current, ...write.body, status: 'connected' };
+/** The same object if the change leaves the customer as they are. `lacked` are all the changes beyond their read. */
+export function withChange(
+  id: string,
+  before: Customer | undefined,
+  change: Change,
+  context: Lookups & { name: string; lacked: readonly Change[] },
+): Customer | undefined {
+  const { write, savedAt } = change;
+  const { answers, onCustomer } = kindOf(write);
+  const record = isSent(change) ? change.record : undefined;
+  if (record && answers === 'customer') {
+    return record as Customer;
   }
-  const fields = recordFields(write.body ?? {});
-  const edited = { ...current, ...fields, id: write.id };
-  const area = areas.find(({ id }) => id === edited.area_id);
-  const raised = subtract(toMoney(edited.old_balance), toMoney(current.old_balance));
-  const { last_bill } = edited;
-  const takesAreasAgent = edited.area_id !== current.area_id && !('agent_id' in fields);
-  return {
-    ...edited,
-    agent_id: area && takesAreasAgent ? area.agent_id : edited.agent_id,
-    area_name: area?.name ?? edited.area_name,
-    monthly_price:
-      packages.find(({ id }) => id === edited.package_id)?.monthly_price ?? edited.monthly_price,
-    balance: shiftAmount(current.balance, raised),
-    last_bill: last_bill && {
-      ...last_bill,
-      previous_balance: shiftAmount(last_bill.previous_balance, raised),
-    },
-  };
-}
-
-export function withAnswer(customer: Customer | undefined, answer: Answered): Customer | undefined {
-  return answer.write.resource === 'customers'
-    ? (answer.record as Customer)
-    : customer && withMoney(customer, answer);
-}
-
-export function withEntry(
-  customer: CustomerRow | undefined,
-  entry: Entry,
-  lookups: Lookups,
-): CustomerRow | undefined {
-  const { resource, action } = entry.write;
-  const current =
-    customer ??
-    (resource === 'customers' && action === 'create' ? (UNSENT as CustomerRow) : undefined);
-  if (!current) {
-    return undefined;
+  const customer = before ?? (is(write, 'customers.create') ? { ...NEW_CUSTOMER, id } : undefined);
+  const effect = moneyOf(write) && placedEffect(change, context.lacked);
+  if (customer && effect) {
+    return withMoney(customer, effect, record as Payment | undefined);
   }
-  const changed =
-    resource === 'customers' ? withEdit(current, entry, lookups) : withMoney(current, entry);
-  return { ...changed, sync: current.sync === 'refused' ? 'refused' : markOf(entry) };
+  const fields = customer && onCustomer?.(customer, write, { ...context, savedAt });
+  return customer && fields ? { ...customer, ...fields } : customer;
 }

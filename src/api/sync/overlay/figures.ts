@@ -1,5 +1,6 @@
 import { dayIn, periodOf, type Day, type Period } from '../../../lib/domain/calendar';
 import {
+  negate,
   positivePart,
   shiftAmount,
   subtract,
@@ -11,9 +12,11 @@ import {
 } from '../../../lib/domain/money';
 import type { Collection } from '../../../lib/domain/types/cash';
 import type { Summary } from '../../../lib/domain/types/ledger';
-import type { Book } from '../book';
 import type { Change } from '../changes';
-import { balanceEffect, cashEffect, type CashEffect } from '../effects';
+import type { KnownCustomers } from '../knownCustomers';
+import { effectOf } from '../writes';
+import type { CashEffect } from '../writes/kind';
+import { withCountChanges, type BillRow } from './bills';
 
 export interface DayCollections {
   date: Day;
@@ -25,20 +28,32 @@ export interface Viewer {
   timeZone: string;
 }
 
-function cashEffects(
-  changes: readonly Change[],
-  { agentId, timeZone }: Viewer,
-): (CashEffect & { day: Day })[] {
-  return changes
-    .flatMap(({ write }) => cashEffect(write, agentId) ?? [])
-    .map(effect => ({ ...effect, day: dayIn(timeZone, effect.paidAt) }));
+interface Taken extends CashEffect {
+  amount: Money;
+  day: Day;
 }
 
-function countOf(effects: readonly CashEffect[]): number {
+function cashEffects(changes: readonly Change[], viewer: Viewer): Taken[] {
+  return changes.flatMap(({ write }) => {
+    const effect = effectOf(write);
+    if (!effect?.cash) {
+      return [];
+    }
+    const { agentId = viewer.agentId, paidAt } = effect.cash;
+    return {
+      ...effect.cash,
+      agentId,
+      amount: negate(effect.by),
+      day: dayIn(viewer.timeZone, paidAt),
+    };
+  });
+}
+
+function countOf(effects: readonly Taken[]): number {
   return effects.reduce((total, { count }) => total + count, 0);
 }
 
-function amountOf(effects: readonly CashEffect[]): Money {
+function amountOf(effects: readonly Taken[]): Money {
   return sum(effects.map(({ amount }) => amount));
 }
 
@@ -46,18 +61,18 @@ function amountOf(effects: readonly CashEffect[]): Money {
 function owed(
   summary: Summary,
   changes: readonly Change[],
-  book: Book,
+  known: KnownCustomers,
 ): Pick<Summary, 'customers' | 'pending'> {
-  if (book.whole) {
-    const { total, connected, pending } = book.tally;
+  if (known.whole) {
+    const { total, connected, pending } = known.tally;
     return {
       customers: { total, connected, disconnected: total - connected },
       pending: toAmount(pending),
     };
   }
-  const effects = changes.flatMap(({ write }) => balanceEffect(write) ?? []);
+  const effects = changes.flatMap(({ write }) => effectOf(write) ?? []);
   const moved = [...new Set(effects.map(({ customerId }) => customerId))].map(id => {
-    const now = toMoney(book.find(id)?.balance ?? ZERO);
+    const now = toMoney(known.find(id)?.balance ?? ZERO);
     const before = subtract(
       now,
       sum(effects.filter(({ customerId }) => customerId === id).map(({ by }) => by)),
@@ -70,13 +85,14 @@ function owed(
 export function withSummaryChanges(
   summary: Summary,
   changes: readonly Change[],
-  view: Viewer & { period: Period; book: Book },
+  view: Viewer & { period: Period; known: KnownCustomers; bills: readonly BillRow[] },
 ): Summary {
   const effects = cashEffects(changes, view).filter(({ day }) => periodOf(day) === view.period);
   return {
     ...summary,
-    ...owed(summary, changes, view.book),
+    ...owed(summary, changes, view.known),
     collected: shiftAmount(summary.collected, amountOf(effects)),
+    bills: withCountChanges(summary.bills, changes, { ...view, customer: view.known.find }),
     payment_count: summary.payment_count + countOf(effects),
   };
 }

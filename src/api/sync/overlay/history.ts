@@ -1,24 +1,24 @@
-import { billStanding, receiptNumber } from '../../../lib/domain/ledger';
+import { billStanding, receiptNumber, signed } from '../../../lib/domain/ledger';
 import {
   add,
   negate,
   normalAmount,
   positivePart,
-  shiftAmount,
   subtract,
   sum,
   toAmount,
   toMoney,
   ZERO,
-  type Amount,
   type Money,
 } from '../../../lib/domain/money';
-import type { HistoryEntry } from '../../../lib/domain/types/ledger';
+import type { Customer } from '../../../lib/domain/types/customers';
+import type { AdjustmentKind, HistoryEntry } from '../../../lib/domain/types/ledger';
 import { markOf, type Change, type Marked } from '../changes';
-import { customerIdOf } from '../effects';
-import { isPayment } from '../writes';
+import { customersOf, is, isPayment, type Write } from '../writes';
 
 export type HistoryRow = Marked<HistoryEntry>;
+
+export type Voidable = Extract<HistoryRow, { kind: 'payment' | AdjustmentKind }>;
 
 export interface Writer {
   name: string;
@@ -26,8 +26,7 @@ export interface Writer {
 }
 
 function signedAmount({ kind, amount, voided }: HistoryEntry): Money {
-  const money = voided ? ZERO : toMoney(amount);
-  return kind === 'payment' || kind === 'discount' ? negate(money) : money;
+  return voided ? ZERO : signed(kind, toMoney(amount));
 }
 
 function newRow(change: Change, writer: Writer): HistoryRow | null {
@@ -57,7 +56,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
       receipt_number: receiptNumber(write.id),
     };
   }
-  if (write.resource === 'adjustments' && write.action === 'create') {
+  if (is(write, 'adjustments.create')) {
     const { amount, kind, reason } = write.body;
     return { ...line, amount: normalAmount(amount), kind, reason };
   }
@@ -67,10 +66,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
 function editedRow(row: HistoryRow, change: Change, writer: Writer): HistoryRow {
   const { write, savedAt } = change;
   if (row.kind === 'opening') {
-    const amount =
-      write.resource === 'customers' && write.action === 'update'
-        ? write.body.old_balance
-        : undefined;
+    const amount = is(write, 'customers.update') ? write.body.old_balance : undefined;
     return amount === undefined
       ? row
       : { ...row, amount: normalAmount(amount), sync: markOf(change) };
@@ -81,30 +77,15 @@ function editedRow(row: HistoryRow, change: Change, writer: Writer): HistoryRow 
         voided: true,
         voided_at: savedAt,
         voided_by_name: writer.name,
-        void_reason: write.body.reason,
+        void_reason: write.body.reason ?? '',
         sync: markOf(change),
       }
     : row;
 }
 
-/** Rows are matched by id, so an entry that the server already holds is never added again. */
-export function withHistoryChanges(
-  loaded: readonly HistoryEntry[],
-  changes: readonly Change[],
-  customer: { id: string; balance: Amount },
-  writer: Writer,
-): HistoryRow[] {
-  let rows: HistoryRow[] = [...loaded];
-  for (const change of changes.filter(({ write }) => customerIdOf(write) === customer.id)) {
-    const added = newRow(change, writer);
-    rows =
-      added && !rows.some(({ id }) => id === added.id)
-        ? [added, ...rows]
-        : rows.map(row => editedRow(row, change, writer));
-  }
-  const [newest] = loaded;
-  const moved = subtract(sum(rows.map(signedAmount)), sum(loaded.map(signedAmount)));
-  let balance = toMoney(newest ? shiftAmount(newest.running_balance, moved) : customer.balance);
+/** Fills in running balances and bills' states, from the newest row down. */
+function runDown(rows: readonly HistoryRow[], top: Money): HistoryRow[] {
+  let balance = top;
   let creditedSince = ZERO;
   return rows.map(row => {
     const line = { ...row, running_balance: toAmount(balance) };
@@ -115,4 +96,57 @@ export function withHistoryChanges(
     balance = subtract(balance, signedAmount(row));
     return line;
   });
+}
+
+/** `lacksLines` where the customer has lines that came after the read, and not from this device. */
+export function withHistoryChanges(
+  loaded: readonly HistoryEntry[],
+  changes: readonly Change[],
+  customer: Customer,
+  writer: Writer,
+): { rows: HistoryRow[]; lacksLines: boolean } {
+  let rows: HistoryRow[] = [...loaded];
+  for (const change of changes.filter(({ write }) => customersOf(write).includes(customer.id))) {
+    const added = newRow(change, writer);
+    rows = added ? [added, ...rows] : rows.map(row => editedRow(row, change, writer));
+  }
+  const [newest] = loaded;
+  const due = toMoney(customer.balance);
+  const moved = subtract(sum(rows.map(signedAmount)), sum(loaded.map(signedAmount)));
+  const reckoned = add(toMoney(newest?.running_balance ?? 0), moved);
+  if (reckoned === due && (customer.last_bill?.seq ?? 0) <= (newest?.seq ?? 0)) {
+    return { rows: runDown(rows, due), lacksLines: false };
+  }
+  // The missing lines lie between the two parts, so each part runs from its own end of the gap.
+  const added = rows.slice(0, rows.length - loaded.length);
+  const read = runDown(rows.slice(added.length), subtract(reckoned, sum(added.map(signedAmount))));
+  return { rows: [...runDown(added, due), ...read], lacksLines: true };
+}
+
+/** The void of a row, with all that other screens need to show its effect before the server does. */
+export function voidOf(
+  row: Voidable,
+  reason: string,
+  history: { customerId: string; rows: readonly HistoryRow[] },
+): Write {
+  const { id, amount, kind, seq } = row;
+  const write = { action: 'void', id, body: { reason } } as const;
+  const line = {
+    customer_id: history.customerId,
+    amount,
+    kind,
+    seq: Number.isFinite(seq) ? seq : undefined,
+  };
+  if (row.kind !== 'payment') {
+    return { ...write, resource: 'adjustments', undoes: line };
+  }
+  const times = history.rows.flatMap(other =>
+    other.kind === 'payment' && !other.voided && other.id !== id ? other.paid_at : [],
+  );
+  const { method, paid_at, agent_id } = row;
+  return {
+    ...write,
+    resource: 'payments',
+    undoes: { ...line, method, paid_at, agent_id, other_paid_at: times.sort().pop() ?? null },
+  };
 }

@@ -1,8 +1,9 @@
-import { normalAmount } from '../../../lib/domain/money';
 import { naturalKey } from '../../../lib/domain/search';
 import type { Company } from '../../../lib/domain/types/company';
 import type { Agent, Area, Package } from '../../../lib/domain/types/records';
-import { isAnswered, markOf, type Change, type Marked } from '../changes';
+import { isSent, markOf, type Change, type Marked } from '../changes';
+import { kindOf } from '../writes';
+import { recordFields } from '../writes/fields';
 
 export interface Records {
   company: Company;
@@ -10,8 +11,6 @@ export interface Records {
   agents: Agent;
   areas: Area;
 }
-
-const MONEY_FIELDS = ['monthly_price', 'old_balance'];
 
 /** What the server fills in, for a record that it has not seen yet. */
 const UNSENT: { [R in keyof Records]: Partial<Records[R]> } = {
@@ -28,13 +27,12 @@ const UNSENT: { [R in keyof Records]: Partial<Records[R]> } = {
   areas: { customer_count: 0 },
 };
 
-/** A request body's fields as a record would hold them. */
-export function recordFields(body: object): object {
-  return Object.fromEntries(
-    Object.entries(body)
-      .filter(([field, value]) => value !== undefined && !field.endsWith('password'))
-      .map(([field, value]) => [field, MONEY_FIELDS.includes(field) ? normalAmount(value) : value]),
-  );
+/** What moving one agent's work to another sets on an area or an agent. */
+function afterMove(record: Records[keyof Records], from: string, to: string): object | null {
+  if (record.id === from) {
+    return { customer_count: 0, area_count: 0 };
+  }
+  return 'agent_id' in record && record.agent_id === from ? { agent_id: to } : null;
 }
 
 export function withRecordChanges<R extends keyof Records>(
@@ -45,33 +43,25 @@ export function withRecordChanges<R extends keyof Records>(
   const byId = new Map<string, Marked<Records[R]>>(records.map(record => [record.id, record]));
   for (const change of changes) {
     const { write } = change;
-    const current = byId.get(write.id);
-    if (write.action === 'transfer' && resource === 'areas') {
-      for (const area of [...byId.values()].filter(
-        record => (record as Area).agent_id === write.id,
-      )) {
-        const moved = { agent_id: write.body.to_agent_id, sync: markOf(change) };
-        byId.set(area.id, { ...area, ...moved } as Marked<Records[R]>);
-      }
-    } else if (write.resource !== resource) {
-      continue;
-    } else if (write.action === 'delete') {
-      byId.delete(write.id);
-    } else if (isAnswered(change)) {
-      byId.set(write.id, change.record as Records[R]);
-    } else if (current || write.action === 'create') {
+    const set = (id: string, fields: object): void => {
+      const current = byId.get(id);
       const sync = current?.sync === 'refused' ? 'refused' : markOf(change);
-      const fields =
-        write.action === 'transfer'
-          ? { customer_count: 0, area_count: 0 }
-          : recordFields(write.body);
-      byId.set(write.id, {
-        ...UNSENT[resource],
-        ...current,
-        ...fields,
-        id: write.id,
-        sync,
-      } as Marked<Records[R]>);
+      byId.set(id, { ...UNSENT[resource], ...current, ...fields, id, sync } as Marked<Records[R]>);
+    };
+    const to = kindOf(write).movesWorkTo?.(write);
+    for (const record of to ? byId.values() : []) {
+      const fields = afterMove(record, write.id, to as string);
+      if (fields) {
+        set(record.id, fields);
+      }
+    }
+    if (write.resource !== resource) {
+      continue;
+    }
+    if (write.action === 'delete') {
+      byId.delete(write.id);
+    } else if (byId.has(write.id) || write.action === 'create') {
+      set(write.id, (isSent(change) && change.record) || recordFields(write.body));
     }
   }
   return [...byId.values()].sort((a, b) => (naturalKey(a.name) < naturalKey(b.name) ? -1 : 1));

@@ -3,6 +3,8 @@ export const history = {
     title: 'History',
     last: 'Last transactions',
     empty: 'No bills or payments yet.',
+    lacksLines:
+      'Some lines are not on this device yet, so the rows may not add up to the due. They load when there is a connection.',
     dueOf: 'Due from {{name}}',
     bill: 'Bill, {{month}}',
     payment: 'Payment, {{method}}',

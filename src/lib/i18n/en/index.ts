@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { backups } from './backups';
 import { bills } from './bills';
 import { cash } from './cash';
 import { common } from './common';
@@ -14,6 +15,7 @@ import { sync } from './sync';
 
 export const en = {
   ...accounts,
+  ...backups,
   ...bills,
   ...cash,
   ...common,

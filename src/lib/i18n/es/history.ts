@@ -3,6 +3,8 @@ export const history = {
     title: 'Historial',
     last: 'Últimos movimientos',
     empty: 'Aún no hay facturas ni pagos.',
+    lacksLines:
+      'Faltan movimientos en este dispositivo, así que las filas pueden no sumar la deuda. Se cargarán cuando haya conexión.',
     dueOf: 'Saldo de {{name}}',
     bill: 'Factura, {{month}}',
     payment: 'Pago, {{method}}',

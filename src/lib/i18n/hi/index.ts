@@ -1,6 +1,7 @@
 // Model-translated from the English.
 import type { Translation } from '../en';
 import { accounts } from './accounts';
+import { backups } from './backups';
 import { bills } from './bills';
 import { cash } from './cash';
 import { common } from './common';
@@ -16,6 +17,7 @@ import { sync } from './sync';
 
 export const hi: Translation = {
   ...accounts,
+  ...backups,
   ...bills,
   ...cash,
   ...common,

@@ -2,7 +2,7 @@ import { createQueue } from '../../lib/domain/queue';
 import { keysUnder, parseStored, type Store } from '../../lib/storage';
 import { readUnder, removeKeys, succeeds } from './disk';
 
-const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 2;
 // At most 3 bytes each, which keeps a stored value under 500 KB. Android cannot read a very large one.
 const PART_LENGTH = 150_000;
 
@@ -21,7 +21,7 @@ function split(text: string): string[] {
  * One user's part of the cache store. A value of any size is kept in numbered parts.
  * What the disk refuses goes along with the next write, so the disk always holds one past moment.
  */
-export class Shelf {
+export class CacheStore {
   private readonly prefix: string;
   private readonly unstored = new Map<string, unknown>();
   private readonly inTurn = createQueue();
@@ -30,7 +30,6 @@ export class Shelf {
   constructor(
     private readonly store: Store,
     private readonly userId: string,
-    private readonly mayWrite: () => boolean,
   ) {
     this.prefix = `${userId}/${CACHE_FORMAT}/`;
   }
@@ -60,7 +59,7 @@ export class Shelf {
   write(values: Record<string, unknown> = {}): Promise<boolean> {
     return this.inTurn(async () => {
       Object.entries(values).forEach(([name, value]) => this.unstored.set(name, value));
-      if (this.closed || !this.mayWrite()) {
+      if (this.closed) {
         return false;
       }
       const parts = [...this.unstored].flatMap(([name, value]) =>
@@ -77,14 +76,19 @@ export class Shelf {
     });
   }
 
-  async remove(names: readonly string[]): Promise<void> {
+  /** True if they are off the disk. */
+  remove(names: readonly string[]): Promise<boolean> {
     const unwanted = new Set(names.map(name => this.prefix + name));
-    await this.inTurn(async () => {
+    return this.inTurn(async () => {
       names.forEach(name => this.unstored.delete(name));
-      if (names.length > 0 && !this.closed) {
-        await succeeds(this.erase(key => unwanted.has(key.replace(/#\d+$/, ''))));
-      }
+      const isUnwanted = (key: string): boolean => unwanted.has(key.replace(/#\d+$/, ''));
+      return names.length === 0 || (!this.closed && succeeds(this.erase(isUnwanted)));
     });
+  }
+
+  /** What an earlier version of the app kept is never read again. */
+  async clearOtherFormats(): Promise<void> {
+    await this.inTurn(() => succeeds(this.erase(key => !key.startsWith(this.prefix))));
   }
 
   /** Removes all that the user has in the store, whatever its format. */

@@ -2,21 +2,14 @@ import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
 import type { Customer } from '../../lib/domain/types/customers';
-import { changesSince, isAnswered, markOf, type Change } from './changes';
-import { customerIdOf } from './effects';
-import {
-  inheritedFields,
-  withAnswer,
-  withEntry,
-  type CustomerRow,
-  type Lookups,
-} from './overlay/customers';
+import { changesBeyond, markOf, type Change, type SyncState } from './changes';
+import { withChange, type CustomerRow } from './overlay/customers';
 import type { RoundState } from './round';
-import type { SyncState } from './state';
-import { isPayment } from './writes';
+import { customersOf, isPayment, kindOf } from './writes';
+import type { Lookups } from './writes/kind';
 
 /** The customers as every screen shows them: the round, with this device's writes on top. */
-export interface Book {
+export interface KnownCustomers {
   /** True when these are all the customers in the user's scope. */
   whole: boolean;
   /** By name for the administrator, and in the order of the walk for an agent. */
@@ -26,6 +19,7 @@ export interface Book {
 }
 
 export interface Tally {
+  /** Closed accounts count only in `pending`. */
   total: number;
   connected: number;
   /** The sum of the positive balances. */
@@ -36,13 +30,15 @@ interface Sorted {
   tally: Tally;
   rows: Customer[];
   places: Map<string, number>;
+  /** Which page of the round each customer came in. */
+  pages: Map<string, number>;
 }
 
 const sortedPages = new WeakMap<RoundState['pages'], Sorted>();
 
 function tallyOf(customers: readonly Customer[]): Tally {
   return {
-    total: customers.length,
+    total: customers.filter(({ closed_at }) => !closed_at).length,
     connected: customers.filter(({ status }) => status === 'connected').length,
     pending: sum(customers.map(({ balance }) => positivePart(toMoney(balance)))),
   };
@@ -72,6 +68,7 @@ function sortPages(role: Role, pages: RoundState['pages']): Sorted {
       rows,
       tally: tallyOf(rows),
       places: new Map(rows.map(({ id }, place) => [id, place])),
+      pages: new Map(pages.flatMap(({ items }, page) => items.map(({ id }) => [id, page]))),
     };
     sortedPages.set(pages, result);
   }
@@ -89,35 +86,50 @@ function insertInOrder(role: Role, rows: CustomerRow[], row: CustomerRow): void 
   rows.splice(low, 0, row);
 }
 
-export function openBook(role: Role, round: RoundState, sync: SyncState, lookups: Lookups): Book {
+export function knownCustomers(
+  user: { role: Role; name: string },
+  round: RoundState,
+  sync: SyncState,
+  lookups: Lookups,
+): KnownCustomers {
+  const { role } = user;
   const base = sortPages(role, round.pages);
-  const changed = new Map<string, CustomerRow>(
-    round.singles.map(({ customer }) => [customer.id, customer]),
-  );
-  const singleSeen = new Map(round.singles.map(({ customer, seen }) => [customer.id, seen]));
-  const roundSeen = round.index?.seen ?? 0;
+  const changed = new Map<string, CustomerRow>();
+  const holdsApart = new Map<string, readonly string[]>();
+  for (const { data, holds } of round.apart) {
+    for (const customer of data) {
+      changed.set(customer.id, customer);
+      holdsApart.set(customer.id, holds);
+    }
+  }
   const stored = (id: string): Customer | undefined => base.rows[base.places.get(id) ?? -1];
   const find = (id: string): CustomerRow | undefined => changed.get(id) ?? stored(id);
-  const lacks = (id: string, change: Change): boolean =>
-    !isAnswered(change) || change.serial > (singleSeen.get(id) ?? roundSeen);
+  // A customer who is new would have been on the last page.
+  const holdsOf = (id: string): readonly string[] =>
+    holdsApart.get(id) ??
+    round.index?.pages[base.pages.get(id) ?? round.pages.length - 1]?.holds ??
+    [];
 
-  for (const change of changesSince({ seen: Math.min(roundSeen, ...singleSeen.values()) }, sync)) {
-    const id = customerIdOf(change.write);
-    if (id === undefined) {
-      for (const row of [...new Set([...base.places.keys(), ...changed.keys()])].flatMap(
-        key => find(key) ?? [],
-      )) {
-        const fields = lacks(row.id, change) && inheritedFields(row, change.write);
-        if (fields) {
-          changed.set(row.id, { ...row, ...fields, sync: row.sync ?? markOf(change) });
-        }
-      }
-    } else if (lacks(id, change)) {
-      const row = isAnswered(change)
-        ? withAnswer(find(id), change)
-        : withEntry(find(id), change, lookups);
-      if (row) {
-        changed.set(id, row);
+  const lacking = new Map<readonly string[], Change[]>();
+  const changes = changesBeyond([], sync);
+  const lackedBy = (holds: readonly string[]): Change[] => {
+    const lacked = lacking.get(holds) ?? changes.filter(({ key }) => !holds.includes(key));
+    lacking.set(holds, lacked);
+    return lacked;
+  };
+  for (const change of changes) {
+    const isForAny = kindOf(change.write).customers === 'any';
+    for (const id of isForAny
+      ? new Set([...base.places.keys(), ...changed.keys()])
+      : customersOf(change.write)) {
+      const lacked = lackedBy(holdsOf(id));
+      const before = find(id);
+      const row = lacked.includes(change)
+        ? withChange(id, before, change, { ...lookups, name: user.name, lacked })
+        : before;
+      const mark = before?.sync === 'refused' ? 'refused' : markOf(change);
+      if (row && (row !== before || (mark && !isForAny))) {
+        changed.set(id, { ...row, sync: mark ?? before?.sync });
       }
     }
   }

@@ -1,0 +1,82 @@
+// Every kind of write that can wait in the outbox. Writes are stored as they stand here, so a
+// change to the shape of a released one needs a new entry format.
+import { WRITE_KEY_HEADER } from '../../../lib/domain/routes/outbox';
+import type { Client } from '../../client';
+import { CUSTOMER_WRITES } from './customers';
+import type { Effect, WriteKind } from './kind';
+import { MONEY_WRITES } from './money';
+import { SET_UP_WRITES } from './setUp';
+
+const KINDS = { ...SET_UP_WRITES, ...CUSTOMER_WRITES, ...MONEY_WRITES };
+
+export type KindName = keyof typeof KINDS;
+
+export type WriteOf<Name extends KindName> = Name extends `${infer Resource}.${infer Action}`
+  ? (typeof KINDS)[Name] extends WriteKind<infer Fields>
+    ? { resource: Resource; action: Action } & Fields
+    : never
+  : never;
+
+export type Write = WriteOf<KindName>;
+
+function nameOf({ resource, action }: Write): KindName {
+  return `${resource}.${action}` as KindName;
+}
+
+export function is<Name extends KindName>(
+  write: Write,
+  name: Name,
+): write is Write & WriteOf<Name> {
+  return nameOf(write) === name;
+}
+
+export function kindOf(write: Write): WriteKind<Write> {
+  return KINDS[nameOf(write)] as WriteKind<Write>;
+}
+
+export function isPayment(write: Write): write is WriteOf<'payments.create'> {
+  return is(write, 'payments.create');
+}
+
+export function effectOf(write: Write): Effect | null {
+  return kindOf(write).effect?.(write) ?? null;
+}
+
+/** The effect of a write that adds a line to the ledger or voids one, and does nothing else. */
+export function moneyOf(write: Write): Effect | null {
+  return kindOf(write).answers === 'balance' ? effectOf(write) : null;
+}
+
+export function customersOf(write: Write): readonly string[] {
+  const { customers } = kindOf(write);
+  return typeof customers === 'function' ? customers(write) : [];
+}
+
+/** The write's password, under its field's name. Empty if it has none. */
+export function secretOf(write: Write): Record<string, unknown> {
+  const { secret } = kindOf(write);
+  const value = secret && (write.body as Record<string, unknown>)[secret];
+  return secret && value ? { [secret]: value } : {};
+}
+
+export function withFields(write: Write, fields: object): Write {
+  return { ...write, body: { ...write.body, ...fields } } as Write;
+}
+
+export function withoutSecret(write: Write): Write {
+  const [field] = Object.keys(secretOf(write));
+  return field ? withFields(write, { [field]: undefined }) : write;
+}
+
+/** Gives the server's record, or null where the route answers none. */
+export async function sendWrite(client: Client, key: string, write: Write): Promise<object | null> {
+  const { route, answers } = kindOf(write);
+  const { id, action, body } = write;
+  const input = {
+    id,
+    body: route.startsWith('POST') && !route.includes(':id') ? { ...body, id } : body,
+    headers: { [WRITE_KEY_HEADER]: key },
+    expectedId: answers || action === 'create' ? id : undefined,
+  };
+  return ((await client(route, input as never)) as object | '') || null;
+}
