@@ -1,33 +1,91 @@
-import { isAboveZero } from './domain/money';
-import { searchTerms, searchText } from './domain/search';
-import type { Customer, CustomerFilter } from './domain/types/customers';
+// The phone's twin of the server's list of customers. A test holds the two together.
+import type { Day } from './domain/calendar';
+import { toMoney } from './domain/money';
+import { addressKey, naturalKey, uniqueKey } from './domain/search';
+import { boxMark, isSearch, searchMatcher, searchText } from './domain/searchRule';
+import type { Customer, CustomerFilter, CustomerSort } from './domain/types/customers';
 
-const searchTexts = new WeakMap<Customer, string>();
-
-function textOf(customer: Customer): string {
-  const text = searchTexts.get(customer) ?? searchText(customer);
-  searchTexts.set(customer, text);
-  return text;
+/** Folding is slow in Hermes, so each customer's is done once. */
+function remembered(work: (customer: Customer) => string): (customer: Customer) => string {
+  const known = new WeakMap<Customer, string>();
+  return customer => {
+    const value = known.get(customer) ?? work(customer);
+    known.set(customer, value);
+    return value;
+  };
 }
+
+const textOf = remembered(searchText);
+
+const PLACES: Record<CustomerSort, (customer: Customer) => string | number> = {
+  name: remembered(customer => naturalKey(customer.name)),
+  address: remembered(customer => addressKey(customer.address)),
+  due: customer => -toMoney(customer.balance),
+  added: customer => customer.added_order,
+};
 
 /** Folds the customers' text ahead of the first search. */
 export function prepareSearch(customers: readonly Customer[]): void {
   customers.forEach(textOf);
 }
 
-/** The phone's twin of the server's customer filter. */
-export function customerMatcher({
-  q = '',
-  status,
-  area_id,
-  agent_id,
-  state,
-}: CustomerFilter): (customer: Customer) => boolean {
-  const terms = searchTerms(q);
+/** The day by which they promised to pay, while they owe and have paid nothing since. */
+export function promisedDay({ last_promise, last_paid_at, balance }: Customer): Day | null {
+  return last_promise && last_promise.visited_at >= (last_paid_at ?? '') && toMoney(balance) > 0
+    ? last_promise.promised_on
+    : null;
+}
+
+function isBehind(customer: Customer, months: number): boolean {
+  const balance = toMoney(customer.balance);
+  return balance > 0 && balance >= months * toMoney(customer.monthly_price);
+}
+
+function isDueBy(customer: Customer, day: Day): boolean {
+  const promised = promisedDay(customer);
+  return promised !== null && promised <= day;
+}
+
+export function customerMatcher(filter: CustomerFilter): (customer: Customer) => boolean {
+  const { q, status, area_id, agent_id, package_id, state, min_months, promised_by, closed } =
+    filter;
+  const finds = isSearch(q) && searchMatcher(q);
+  const takesBoth = !closed && (finds || state === 'pending' || min_months || promised_by);
   return customer =>
+    Boolean(takesBoth || Boolean(customer.closed_at) === (closed === 'true')) &&
     (!status || customer.status === status) &&
     (!area_id || customer.area_id === area_id) &&
     (!agent_id || customer.agent_id === agent_id) &&
-    (!state || isAboveZero(customer.balance) === (state === 'pending')) &&
-    (terms.length === 0 || terms.some(term => textOf(customer).includes(term)));
+    (!package_id || customer.package_id === package_id) &&
+    (!state || toMoney(customer.balance) > 0 === (state === 'pending')) &&
+    (!min_months || isBehind(customer, Number(min_months))) &&
+    (!promised_by || isDueBy(customer, promised_by)) &&
+    (!finds || finds(textOf(customer)));
+}
+
+/** Everyone whose box is this one apart from spaces and punctuation: the very box first, closed accounts last. */
+export function withBox<Row extends Customer>(customers: readonly Row[], box: string): Row[] {
+  const mark = boxMark(box);
+  const rank = ({ closed_at, box_number }: Customer): number =>
+    closed_at ? 2 : Number(uniqueKey(box_number) !== uniqueKey(box));
+  return customers
+    .filter(customer => textOf(customer).includes(mark))
+    .sort((left, right) => rank(left) - rank(right) || left.added_order - right.added_order);
+}
+
+/** In the order that the server gives them: a searched box first, then by `sort`, then as they were added. */
+export function inListOrder<Row extends Customer>(
+  customers: readonly Row[],
+  { q, sort = 'name' }: Pick<CustomerFilter, 'q' | 'sort'>,
+): Row[] {
+  const first = new Set(isSearch(q) ? withBox(customers, q) : []);
+  const rest = customers
+    .filter(customer => !first.has(customer))
+    .map(customer => ({ customer, place: PLACES[sort](customer) }))
+    .sort(
+      (left, right) =>
+        Number(left.place > right.place) - Number(left.place < right.place) ||
+        left.customer.added_order - right.customer.added_order,
+    );
+  return [...first, ...rest.map(({ customer }) => customer)];
 }

@@ -33,6 +33,7 @@ test('a customer needs four fields, and takes the agent from the area', async ()
     last_visit: null,
     last_promise: null,
     closed_at: null,
+    added_order: expect.any(Number),
     old_balance: '0.00',
     balance: '0.00',
     last_bill: null,

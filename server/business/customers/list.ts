@@ -1,6 +1,8 @@
 // The list of customers. `src/lib/customerFilter.ts` is its twin on the phone.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { toAmount } from '../../../src/lib/domain/money';
+import { uniqueKey } from '../../../src/lib/domain/search';
+import { boxMark, isSearch } from '../../../src/lib/domain/searchRule';
 import type {
   Customer,
   CustomerFilter,
@@ -8,13 +10,16 @@ import type {
   CustomerSort,
 } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { allOf, among, holds, rowCount, sumOf } from '../../plumbing/db/expressions';
 import { pageOf, type Order, type PageRequest } from '../../plumbing/db/paging';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
 import { loadCustomers } from './queries';
-import { isFound, isSearch } from './search';
+import { isFound } from './search';
+
+// Below every name, address and amount.
+const FIRST_PLACES = { string: ['', ' ', '  '], number: [-9e15, -8e15, -7e15] };
 
 const PLACES: Record<CustomerSort, { place: RawBuilder<unknown>; type: 'string' | 'number' }> = {
   name: { place: sql`c.sort_name`, type: 'string' },
@@ -22,6 +27,21 @@ const PLACES: Record<CustomerSort, { place: RawBuilder<unknown>; type: 'string' 
   due: { place: sql`-${balance}`, type: 'number' },
   added: { place: sql`s.customer_key`, type: 'number' },
 };
+
+/** What the list is sorted by. A searched box comes first: the very box, then ones like it, then closed accounts'. */
+function placeIn({ q, sort = 'name' }: CustomerFilter): RawBuilder<unknown> {
+  const { place, type } = PLACES[sort];
+  if (!isSearch(q)) {
+    return place;
+  }
+  const [exact, alike, closed] = FIRST_PLACES[type].map(first => sql.lit(first));
+  return sql`case
+    when not ${holds('c.search_text', boxMark(q))} then ${place}
+    when c.unique_box = ${uniqueKey(q)} then ${exact}
+    when ${isOpen} then ${alike}
+    else ${closed}
+  end`;
+}
 
 function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
   const { status, state, min_months, promised_by, closed } = filter;
@@ -48,10 +68,10 @@ export async function listCustomers(
   const { total, due } = await wanted
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
     .executeTakeFirstOrThrow();
-  const { place, type } = PLACES[request.sort ?? 'name'];
+  const { type } = PLACES[request.sort ?? 'name'];
   const placed = wanted
     .innerJoin('customers as c', 'c.key', 's.customer_key')
-    .select(['c.key', 'c.id', place.as('place')]);
+    .select(['c.key', 'c.id', placeIn(request).as('place')]);
   const order: Order = [
     { column: 'place', type, direction: 'asc' },
     { column: 'key', type: 'number', direction: 'asc' },
@@ -85,7 +105,7 @@ export async function listedKeys(db: Db, scope: Scope, filter: CustomerFilter): 
     .innerJoin('customers as c', 'c.key', 's.customer_key')
     .select('c.key')
     .where(passing(scope, filter))
-    .orderBy(PLACES[filter.sort ?? 'name'].place)
+    .orderBy(placeIn(filter))
     .orderBy('c.key')
     .execute();
   return rows.map(row => row.key);

@@ -95,7 +95,13 @@ export async function loadCustomers(
       join.onRef('b.run_key', '=', 's.last_run_key').onRef('b.customer_key', '=', 's.customer_key'),
     )
     .select(DETAIL_FIELDS.map(field => `c.${field}` as const))
-    .select(['c.id', 'c.status_changed_at', 'c.created_at', 'c.last_visit_key'])
+    .select([
+      'c.id',
+      'c.key as added_order',
+      'c.status_changed_at',
+      'c.created_at',
+      'c.last_visit_key',
+    ])
     .select([
       'areas.id as area_id',
       'areas.name as area_name',

@@ -7,13 +7,13 @@ import {
   type DetailsInput,
 } from '../../../src/lib/domain/customerDetails';
 import { ZERO, type Money } from '../../../src/lib/domain/money';
-import { searchText, uniqueKey } from '../../../src/lib/domain/search';
+import { addressKey, naturalKey, uniqueKey } from '../../../src/lib/domain/search';
+import { searchText } from '../../../src/lib/domain/searchRule';
 import type { CustomerStatus } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
 import { flag } from '../../plumbing/db/tables/common';
 import type { CustomersTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
-import { sortName } from '../records/storedText';
 
 // Keeps a statement well within both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 500;
@@ -44,8 +44,8 @@ export function detailColumns(input: DetailsInput): DetailColumns {
   // Spreads come last in this file: V8 builds an object that starts with one several times slower.
   return {
     unique_box: uniqueKey(details.box_number),
-    sort_name: sortName(details.name),
-    sort_address: sortName(details.address),
+    sort_name: naturalKey(details.name),
+    sort_address: addressKey(details.address),
     search_text: searchText(details),
     ...details,
   };

@@ -1,6 +1,6 @@
 // Finding customers by what was typed, for the lists of customers, bills and payments.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { searchTerms } from '../../../src/lib/domain/search';
+import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { Db } from '../../plumbing/db/database';
 import { countWhere, matches } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
@@ -13,9 +13,7 @@ export interface CustomerSearch extends CustomerChoice {
   q?: string;
 }
 
-export function isSearch(query: string | undefined): query is string {
-  return searchTerms(query ?? '').length > 0;
-}
+export { isSearch };
 
 /** A subquery: the keys of the company's customers that a search finds. */
 export function keysFound(scope: Scope, query: string): RawBuilder<number> {

@@ -1,13 +1,10 @@
 // The forms in which typed text is stored.
+import { cleanText } from '../../../src/lib/domain/cleanText';
 import { parsePhone } from '../../../src/lib/domain/phone';
-import { fold, naturalKey, uniqueKey } from '../../../src/lib/domain/search';
+import { naturalKey, uniqueKey } from '../../../src/lib/domain/search';
+import { searchText } from '../../../src/lib/domain/searchRule';
 
-// Keeps an index row within PostgreSQL's limit, however folding expands the name.
-const SORT_LENGTH = 120;
-
-export function sortName(name: string): string {
-  return Array.from(naturalKey(name)).slice(0, SORT_LENGTH).join('');
-}
+export { naturalKey as sortName };
 
 export function optionalText(text: string | null | undefined): string {
   return text?.trim() ?? '';
@@ -22,9 +19,9 @@ export function nameColumns(
   name: string,
 ): Record<'name' | 'unique_name' | 'sort_name' | 'search_text', string> {
   return {
-    name: name.trim(),
+    name: cleanText(name),
     unique_name: uniqueKey(name),
-    sort_name: sortName(name),
-    search_text: fold(name),
+    sort_name: naturalKey(cleanText(name)),
+    search_text: searchText({ name }),
   };
 }

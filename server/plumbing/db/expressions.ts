@@ -1,6 +1,6 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Money } from '../../../src/lib/domain/money';
-import { searchTerms } from '../../../src/lib/domain/search';
+import { searchRule } from '../../../src/lib/domain/searchRule';
 import type { Scope } from '../scope';
 
 type RecordTable = 'agents' | 'areas' | 'customers' | 'packages' | 'bill_runs';
@@ -29,13 +29,19 @@ export function keyOf(
   return sql`(select key from ${sql.table(table)} where company_key = ${scope.companyKey} and id = ${id})`;
 }
 
-/** Whether a `search_text` column holds what was typed. */
+/** Whether a text column holds these pieces, in this order. */
+export function holds(column: string, ...pieces: string[]): RawBuilder<SqlBool> {
+  const escaped = pieces.map(piece => piece.replace(/[\\%_]/g, '\\$&'));
+  return sql`${sql.ref(column)} like ${`%${escaped.join('%')}%`} escape '\\'`;
+}
+
+/** Whether a search finds the row whose `searchText` is in this column. */
 export function matches(column: string, query: string | undefined): RawBuilder<SqlBool> {
-  const tests = searchTerms(query ?? '').map(term => {
-    const pattern = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-    return sql`${sql.ref(column)} like ${pattern} escape '\\'`;
+  return searchRule<RawBuilder<SqlBool>>(query ?? '', {
+    holds: (...pieces) => holds(column, ...pieces),
+    all: allOf,
+    any: anyOf,
   });
-  return tests.length > 0 ? anyOf(tests) : sql`true`;
 }
 
 type Part = RawBuilder<unknown> | '' | false | null | undefined;

@@ -1,18 +1,12 @@
+// The forms in which text is compared and sorted. `searchRule.ts` says what a search finds.
 import { cleanText } from './cleanText';
 import { asciiDigits } from './digits';
-
-export interface Searchable {
-  name: string;
-  phone: string;
-  box_number: string;
-  portal_username: string;
-  address: string;
-}
 
 const PLAIN_ASCII = /^[ -~]*$/;
 // Only this block is dropped, so Indic vowel signs stay.
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
-const PHONE_LIKE = /^[\d ()+.-]+$/;
+// Keeps an index row within PostgreSQL's limit, however folding expands the text.
+const SORT_LENGTH = 120;
 
 /** The one folding of text for search, on the phone and on the server. */
 export function fold(text: string): string {
@@ -22,19 +16,6 @@ export function fold(text: string): string {
   return plain.toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-/** Folded text holds no line break, so a term never matches across two fields. */
-export function searchText(customer: Searchable): string {
-  const { name, phone, box_number, portal_username, address } = customer;
-  return [name, phone, box_number, portal_username, address].map(fold).join('\n');
-}
-
-/** A customer matches when their `searchText` contains any of these. None means no filter. */
-export function searchTerms(query: string): string[] {
-  const term = fold(query);
-  const digits = PHONE_LIKE.test(term) ? term.replace(/\D/g, '') : '';
-  return [...new Set([term, digits])].filter(Boolean);
-}
-
 /** What box numbers, usernames, names of areas and packages, and emails are compared by. */
 export function uniqueKey(text: string): string {
   return cleanText(asciiDigits(text)).normalize('NFC').toLowerCase();
@@ -42,5 +23,11 @@ export function uniqueKey(text: string): string {
 
 /** Sorts "2 Temple St" before "10 Temple St" by plain comparison, which is fast in Hermes. */
 export function naturalKey(text: string): string {
-  return fold(text).replace(/\d+/g, number => number.padStart(10, '0'));
+  const key = fold(text).replace(/\d+/g, number => number.padStart(10, '0'));
+  return key.length > SORT_LENGTH ? Array.from(key).slice(0, SORT_LENGTH).join('') : key;
+}
+
+/** Those with no address come last. */
+export function addressKey(address: string): string {
+  return naturalKey(address) || '\uffff';
 }

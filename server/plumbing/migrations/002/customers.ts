@@ -1,5 +1,6 @@
 import { COLUMN_TYPES } from '../columnTypes';
 import type { Migration } from '../step';
+import { refreshStoredText } from './storedText';
 
 export const customers: Migration = kind => {
   const { serial, int, text, clustered } = COLUMN_TYPES[kind];
@@ -10,6 +11,7 @@ export const customers: Migration = kind => {
     `alter table customers add column notes ${text} not null default ''`,
     `alter table customers add column sort_address ${text} not null default ''`,
     `alter table customers add column last_visit_key ${int}`,
+    refreshStoredText,
     'create index customers_by_address on customers (company_key, sort_address, key)',
     `create table customer_events (
       key ${serial},

@@ -46,6 +46,8 @@ export interface Customer extends CustomerDetails {
   status: CustomerStatus;
   status_changed_at: Instant;
   closed_at: Instant | null;
+  /** Rises in the order that customers were added, which is the register's. */
+  added_order: number;
   created_at: Instant;
 }
 
