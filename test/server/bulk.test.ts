@@ -11,9 +11,16 @@ test('a change counts those whom it changed, and its repeat undoes nothing done 
   const { admin, addCustomer } = await openCompany(server());
   const [on, off] = [await addCustomer(), await addCustomer({ status: 'disconnected' })];
   server().passMinutes(1);
-  const body = { id: randomUUID(), customer_ids: [on.id, on.id.toUpperCase(), off.id], change: { status: 'disconnected' } };
+  const body = {
+    id: randomUUID(),
+    customer_ids: [on.id, on.id.toUpperCase(), off.id],
+    change: { status: 'disconnected' },
+  };
   expect(await admin.post(BULK, body)).toEqual({ id: body.id, changed: 1 });
-  expect(await admin.all('/customers')).toEqual([{ ...on, status: 'disconnected', status_changed_at: server().now }, off]);
+  expect(await admin.all('/customers')).toEqual([
+    { ...on, status: 'disconnected', status_changed_at: server().now },
+    off,
+  ]);
   await admin.patch(`/customers/${on.id}`, { status: 'connected' });
   expect(await admin.post(BULK, body)).toEqual({ id: body.id, changed: 1 });
   expect((await admin.get(`/customers/${on.id}`)).status).toBe('connected');
@@ -23,7 +30,10 @@ test('a new area brings its agent to those who move, unless the change names one
   const { admin, area, ravi, addAgent, addCustomer } = await openCompany(server());
   const meena = await addAgent();
   const south = await admin.post('/areas', { name: 'South', agent_id: meena.id });
-  const customers = [await addCustomer(), await addCustomer({ area_id: south.id, agent_id: ravi.id })];
+  const customers = [
+    await addCustomer(),
+    await addCustomer({ area_id: south.id, agent_id: ravi.id }),
+  ];
   const agentsAfter = async change => {
     await admin.post(BULK, { customer_ids: customers.map(({ id }) => id), change });
     return (await admin.all('/customers')).map(customer => customer.agent_id);
@@ -35,7 +45,11 @@ test('a new area brings its agent to those who move, unless the change names one
 test('one wrong customer or value changes nobody', async () => {
   const { admin, addAgent, addCustomer } = await openCompany(server());
   const other = await openCompany(server());
-  const [stranger, closed, { id }] = [await other.addCustomer(), await addCustomer(), await addCustomer({ status: 'disconnected' })];
+  const [stranger, closed, { id }] = [
+    await other.addCustomer(),
+    await addCustomer(),
+    await addCustomer({ status: 'disconnected' }),
+  ];
   await admin.post(`/customers/${closed.id}/close`, { reason: 'Left' });
   const inactive = await addAgent();
   await admin.patch(`/agents/${inactive.id}`, { active: false });
@@ -61,6 +75,10 @@ test('the largest change goes through, and one more is refused', async () => {
   const company = await openCompany(server());
   const ids = (await addCrowd(server(), company, MAX_BULK)).map(({ id }) => id);
   const change = { status: 'disconnected' };
-  expect(await company.admin.post(BULK, { customer_ids: ids, change })).toEqual({ changed: MAX_BULK });
-  expect(await company.admin.outcome('POST', BULK, { customer_ids: [...ids, randomUUID()], change })).toBe('422 INVALID customer_ids');
+  expect(await company.admin.post(BULK, { customer_ids: ids, change })).toEqual({
+    changed: MAX_BULK,
+  });
+  expect(
+    await company.admin.outcome('POST', BULK, { customer_ids: [...ids, randomUUID()], change }),
+  ).toBe('422 INVALID customer_ids');
 }, 60_000);

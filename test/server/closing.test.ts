@@ -9,7 +9,11 @@ test('a closed account is disconnected, frees its box, and is reopened with a fr
   const { id } = await addCustomer({ box_number: 'N1' });
   const path = `/customers/${id}`;
   const closed = await admin.post(`${path}/close`, { reason });
-  expect(closed).toMatchObject({ status: 'disconnected', closed_at: server().now, box_number: 'N1' });
+  expect(closed).toMatchObject({
+    status: 'disconnected',
+    closed_at: server().now,
+    box_number: 'N1',
+  });
   server().passMinutes(1);
   expect(await admin.post(`${path}/close`, { reason })).toEqual(closed);
   expect(await admin.outcome('POST', `${path}/re-register`, {})).toBe('409 CONFLICT status');

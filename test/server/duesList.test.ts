@@ -32,7 +32,8 @@ test('the dues list sorts, filters by months behind and package, and gives its s
 test("a customer shows the sum of their payments that wait for the owner's review", async () => {
   const { admin, agent, addCustomer } = await openCompany(server());
   const customer = await addCustomer();
-  const handIn = amount => agent.post('/payment-reviews', paymentOf(customer, amount, { reason: 'Over' }));
+  const handIn = amount =>
+    agent.post('/payment-reviews', paymentOf(customer, amount, { reason: 'Over' }));
   const { id } = await handIn('900');
   await handIn('800.50');
   expect((await agent.get(`/customers/${customer.id}`)).in_review).toBe('1700.50');
@@ -49,7 +50,7 @@ test('the phone filters and sorts as the server does', async () => {
     name: oneOf('Asha Rao', 'asha rao', 'Ásha', 'Flat 10', 'Flat 2', 'राम', 'Zoya B1'),
     address: oneOf('', '2 Temple St', '10 temple st', 'गली 5'),
     old_balance: oneOf('0', '0', '349.99', '350', '1000'),
-    own_price: oneOf(null, null, '0', '100'),
+    own_price: oneOf(undefined, undefined, '0', '100'),
     area_id: oneOf(area.id, south.id),
     package_id: oneOf(basic.id, gold.id),
     status: oneOf('connected', 'disconnected'),
@@ -65,7 +66,9 @@ test('the phone filters and sorts as the server does', async () => {
       } else if (step === 'close') {
         await admin.post(`/customers/${customer.id}/close`, { reason: 'Left' });
       } else {
-        await visit(step === 'refused' ? { outcome: step } : { outcome: 'promised', promised_on: step });
+        await visit(
+          step === 'refused' ? { outcome: step } : { outcome: 'promised', promised_on: step },
+        );
       }
     }
   }
@@ -89,7 +92,10 @@ test('the phone filters and sorts as the server does', async () => {
       const filter = Object.fromEntries(Object.entries(given).filter(([, value]) => value));
       const items = await client.all(`/customers?${new URLSearchParams(filter)}`, 12);
       listed += items.length;
-      expect({ filter, items }).toEqual({ filter, items: inListOrder(onPhone.filter(customerMatcher(filter)), filter) });
+      expect({ filter, items }).toEqual({
+        filter,
+        items: inListOrder(onPhone.filter(customerMatcher(filter)), filter),
+      });
     }
   }
   expect(listed).toBeGreaterThan(1000);

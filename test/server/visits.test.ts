@@ -9,10 +9,17 @@ test('a visit is recorded once, by the agent of that customer only', async () =>
   const [customer, neighbour] = [await addCustomer(), await addCustomer()];
   const body = { id: randomUUID(), customer_id: customer.id, outcome: 'other', note: 'New phone' };
   const visit = await agent.post('/visits', body);
-  expect(visit).toEqual({ ...body, promised_on: null, recorded_by_name: 'Ravi A.', visited_at: START_TIME, created_at: START_TIME });
+  expect(visit).toEqual({
+    ...body,
+    promised_on: null,
+    recorded_by_name: 'Ravi A.',
+    visited_at: START_TIME,
+    created_at: START_TIME,
+  });
   expect(await admin.get(`/customers/${customer.id}`)).toEqual({ ...customer, last_visit: visit });
 
-  const send = (fields, client = agent) => client.outcome('POST', '/visits', { ...body, ...fields });
+  const send = (fields, client = agent) =>
+    client.outcome('POST', '/visits', { ...body, ...fields });
   expect(await send({})).toBe('200');
   expect(await send({ customer_id: neighbour.id })).toBe('409 ID_REUSED id');
   const id = randomUUID();
@@ -25,7 +32,8 @@ test('the last visit is the latest made, whenever it arrives, and none lies in t
   const { agent, addCustomer } = await openCompany(server());
   const { id } = await addCustomer();
   server().passMinutes(60);
-  const visit = (outcome, visited_at) => agent.post('/visits', { customer_id: id, outcome, visited_at });
+  const visit = (outcome, visited_at) =>
+    agent.post('/visits', { customer_id: id, outcome, visited_at });
   const ahead = await visit('locked', '2072-01-01T00:00:00Z');
   const late = await visit('refused', '2026-03-15T12:00:00+05:30');
   expect([ahead.visited_at, late.visited_at]).toEqual([server().now, '2026-03-15T06:30:00.000Z']);
@@ -35,7 +43,8 @@ test('the last visit is the latest made, whenever it arrives, and none lies in t
 test('a promise comes up from its day until a payment, a refusal or a new promise', async () => {
   const { admin, agent, addCustomer } = await openCompany(server());
   const customer = await addCustomer({ old_balance: '700' });
-  const visit = (outcome, promised_on?) => agent.post('/visits', { customer_id: customer.id, outcome, promised_on });
+  const visit = (outcome, promised_on?) =>
+    agent.post('/visits', { customer_id: customer.id, outcome, promised_on });
   const dueBy = async day => (await admin.get(`/customers?promised_by=2026-03-${day}`)).total;
 
   await visit('promised', '2026-03-20');
