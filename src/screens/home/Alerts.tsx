@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useBackupWarning } from '../../hooks/useBackups';
 import { useBillPreview } from '../../hooks/useBillRuns';
 import { useCompany, useToday } from '../../hooks/useCompany';
 import { useReviews } from '../../hooks/useReviews';
 import { periodOf } from '../../lib/domain/calendar';
 import { useFormat } from '../../lib/format';
+import { ask } from '../../lib/questions';
 import { colors, size, space } from '../../lib/theme';
 
 function Alert({ text, onPress }: { text: string; onPress(): void }): ReactElement {
@@ -34,6 +36,7 @@ export function Alerts(): ReactElement {
   const isBillingDue = Number(today.slice(8)) >= useCompany().billing_day;
   const unbilled = useBillPreview(periodOf(today)).data?.new_count ?? 0;
   const toReview = useReviews('open').total ?? 0;
+  const backups = useBackupWarning();
   return (
     <>
       {isBillingDue && unbilled > 0 && (
@@ -51,6 +54,14 @@ export function Alerts(): ReactElement {
         <Alert
           text={t('home.toReview', { count: toReview })}
           onPress={() => navigation.navigate('Reviews')}
+        />
+      )}
+      {backups && (
+        <Alert
+          text={t(`backups.${backups}.title`)}
+          onPress={() =>
+            ask({ title: t(`backups.${backups}.title`), message: t(`backups.${backups}.advice`) })
+          }
         />
       )}
     </>
