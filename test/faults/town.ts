@@ -128,6 +128,14 @@ export async function openTown(server: ServerProcess, size: number, settings: ob
     }
   }
 
+  /** A backup is of one moment: it has all that came before it, and adds up to what it has. */
+  async function expectRestored(earlier: string[], periods: string[]) {
+    const kept = new Set((await admin.all('/payments')).map(payment => payment.id));
+    expect(earlier.filter(id => !kept.has(id))).toEqual([]);
+    [...acknowledged.keys()].filter(id => !kept.has(id)).forEach(id => acknowledged.delete(id));
+    await expectBooks(periods);
+  }
+
   return {
     ...company,
     dice,
@@ -139,5 +147,6 @@ export async function openTown(server: ServerProcess, size: number, settings: ob
     keepPaying,
     resend,
     expectBooks,
+    expectRestored,
   };
 }

@@ -9,38 +9,45 @@ import { sum, toAmount, type Money } from '../../../src/lib/domain/money';
 type Connection = Sqlite.Database;
 type Row = Record<string, unknown>;
 
-const RECORDS = {
-  companies: 'Companies',
-  customers: 'Customers',
-  bill_runs: 'Bill runs',
-  adjustments: 'Charges and discounts',
-  payment_reviews: 'Payments handed in for review',
-  handovers: 'Hand-overs',
-};
+const added = (table: string): string =>
+  `select nullif(count(*), 0) from replaced.${table} where id not in (select id from main.${table})`;
 
-const UNDOINGS = {
-  payments: ['voided_at', 'Payments voided'],
-  adjustments: ['voided_at', 'Charges and discounts voided'],
-  handovers: ['voided_at', 'Hand-overs voided'],
-  bill_runs: ['cancelled_at', 'Bill runs cancelled'],
-  payment_reviews: ['decided_at', 'Reviews decided'],
-} as const;
+const stamped = (table: string, time: string): string =>
+  `select nullif(count(*), 0) from replaced.${table}
+  where ${time} is not null and id in (select id from main.${table} where ${time} is null)`;
+
+const people = (condition: string): string =>
+  `select group_concat(u.name, ', ') from replaced.users u
+  join main.users was on was.id = u.id
+  left join replaced.agents a on a.key = u.key
+  left join main.agents agent_was on agent_was.key = was.key
+  where ${condition}`;
+
+/** Each gives null where the two agree. */
+const QUESTIONS = {
+  Companies: added('companies'),
+  Customers: added('customers'),
+  'Bill runs': added('bill_runs'),
+  'Charges and discounts': added('adjustments'),
+  'Payments handed in for review': added('payment_reviews'),
+  'Hand-overs': added('handovers'),
+  'Payments voided': stamped('payments', 'voided_at'),
+  'Charges and discounts voided': stamped('adjustments', 'voided_at'),
+  'Hand-overs voided': stamped('handovers', 'voided_at'),
+  'Bill runs cancelled': stamped('bill_runs', 'cancelled_at'),
+  'Reviews decided': stamped('payment_reviews', 'decided_at'),
+  'Changed passwords, whose old ones work again': people('u.password_hash <> was.password_hash'),
+  'Agents switched off or deleted, who are active again': people(
+    'a.active = 0 and agent_was.active = 1',
+  ),
+};
 
 function column<T>(connection: Connection, query: string): T[] {
   return connection.prepare<[], T>(query).pluck().all();
 }
 
-function countLine(connection: Connection, label: string, rows: string): string[] {
-  const [count] = column<number>(connection, `select count(*) from ${rows}`);
-  return count ? [`${label}: ${count}`] : [];
-}
-
-function namesLine(label: string, names: string[]): string[] {
-  return names.length > 0 ? [`${label}: ${names.join(', ')}`] : [];
-}
-
 /** Phones do not send an acknowledged payment again, so the owner gets a list to enter them from. */
-function paymentsLine(connection: Connection, folder: string): string[] {
+function listPayments(connection: Connection, folder: string): string | null {
   const payments = connection
     .prepare<[], Row & { amount: Money }>(
       `select co.name as company, p.paid_at, c.name as customer, c.box_number, p.amount, p.method,
@@ -54,14 +61,14 @@ function paymentsLine(connection: Connection, folder: string): string[] {
     )
     .all();
   if (payments.length === 0) {
-    return [];
+    return null;
   }
   const file = path.join(folder, 'payments-not-in-the-backup.csv');
   const rows = payments.map(payment => ({ ...payment, amount: toAmount(payment.amount) }));
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   writeFileSync(file, `\ufeff${Papa.unparse(rows, { escapeFormulae: true })}\r\n`, { mode: 0o600 });
   const total = toAmount(sum(payments.map(({ amount }) => amount)));
-  return [`Payments: ${payments.length}, for ${total} in all. They are listed in ${file}`];
+  return `${payments.length}, for ${total} in all. They are listed in ${file}`;
 }
 
 function insertRow(connection: Connection, table: string, row: Row): number {
@@ -77,7 +84,7 @@ function insertRow(connection: Connection, table: string, row: Row): number {
  * A phone keeps unsent payments under its user's id. An agent who joined after the backup is
  * therefore brought along, switched off, or they could never sign in to hand that cash in.
  */
-function keepLaterAgents(connection: Connection): string[] {
+function keepLaterAgents(connection: Connection): string {
   const later = connection
     .prepare<[], { key: number; company_key: number; name: string }>(
       `select u.key, c.key as company_key, u.name from replaced.agents a
@@ -104,50 +111,33 @@ function keepLaterAgents(connection: Connection): string[] {
       cash_held: 0,
     });
   }
-  return later.map(({ name }) => name);
+  return later.map(({ name }) => name).join(', ');
 }
 
-/** Gives a line for each kind of loss. `connection` is to the restored books, which gain the later agents. */
+/** Books are often replaced because they are damaged, and what is left of them still counts. */
+function lineOf(label: string, find: () => unknown): string[] {
+  try {
+    const found = find();
+    return found ? [`${label}: ${found}`] : [];
+  } catch (error) {
+    return [`${label}: unknown (${(error as Error).message})`];
+  }
+}
+
+/** Gives a line for each kind of loss. `restored` gains the later agents. */
 export function compareWithReplaced(
-  connection: Connection,
+  restored: Connection,
   replaced: string,
   folder: string,
 ): string[] {
-  connection.prepare('attach ? as replaced').run(replaced);
-  const people = (condition: string): string[] =>
-    column(
-      connection,
-      `select u.name from replaced.users u join main.users was on was.id = u.id
-      left join replaced.agents a on a.key = u.key left join main.agents agent_was on agent_was.key = was.key
-      where ${condition} order by u.key`,
-    );
+  restored.prepare('attach ? as replaced').run(replaced);
   return [
-    ...paymentsLine(connection, folder),
-    ...Object.entries(RECORDS).flatMap(([table, label]) =>
-      countLine(
-        connection,
-        label,
-        `replaced.${table} where id not in (select id from main.${table})`,
-      ),
+    ...lineOf('Payments', () => listPayments(restored, folder)),
+    ...Object.entries(QUESTIONS).flatMap(([label, query]) =>
+      lineOf(label, () => column(restored, query)[0]),
     ),
-    ...Object.entries(UNDOINGS).flatMap(([table, [time, label]]) =>
-      countLine(
-        connection,
-        label,
-        `replaced.${table} where ${time} is not null and id in (select id from main.${table} where ${time} is null)`,
-      ),
-    ),
-    ...namesLine(
-      'Changed passwords, whose old ones work again',
-      people('u.password_hash <> was.password_hash'),
-    ),
-    ...namesLine(
-      'Agents switched off or deleted, who are active again',
-      people('a.active = 0 and agent_was.active = 1'),
-    ),
-    ...namesLine(
-      'New agents, kept but switched off',
-      connection.transaction(keepLaterAgents)(connection),
+    ...lineOf('New agents, kept but switched off', () =>
+      restored.transaction(keepLaterAgents)(restored),
     ),
   ];
 }
