@@ -1,33 +1,49 @@
-import { shiftAmount, subtract, toMoney, ZERO, type Amount } from '../../../lib/domain/money';
+import { storedDetails } from '../../../lib/domain/customerDetails';
+import {
+  negate,
+  shiftAmount,
+  subtract,
+  positivePart,
+  toMoney,
+  ZERO,
+  type Amount,
+} from '../../../lib/domain/money';
+import type { CustomerInput, VisitInput } from '../../../lib/domain/routes/customers';
 import type { Customer } from '../../../lib/domain/types/customers';
+import type { Visit } from '../../../lib/domain/types/visits';
 import { recordFields } from './fields';
-import { kind, type Lookups } from './kind';
+import { kind, type Lookups, type Saving } from './kind';
 
-/** What the server fills in, for a customer that it has not seen yet. */
-export const NEW_CUSTOMER = {
-  phone: '',
-  address: '',
-  id_number: null,
+/** A customer that the server has not seen yet, before their form's fields are laid over it. */
+export const NEW_CUSTOMER: Omit<Customer, 'id'> = {
+  ...storedDetails({ name: '', box_number: '' }),
+  company_id: '',
+  area_id: '',
   area_name: '',
+  agent_id: '',
+  package_id: '',
   monthly_price: '0.00',
-  portal_username: '',
+  own_price: null,
   has_portal_password: false,
   old_balance: '0.00',
   balance: '0.00',
+  in_review: '0.00',
   last_bill: null,
   last_paid_at: null,
-  status: 'connected',
-  own_price: null,
-  notes: '',
-  closed_at: null,
-  in_review: '0.00',
   last_visit: null,
   last_promise: null,
-} as Customer;
+  first_period: null,
+  registration_date: '',
+  status: 'connected',
+  status_changed_at: '',
+  closed_at: null,
+  added_order: Number.MAX_SAFE_INTEGER,
+  created_at: '',
+};
 
 function edited(
   current: Customer,
-  { body }: { body: object },
+  { body }: { body: Partial<CustomerInput> },
   { areas, packages }: Lookups,
 ): Customer {
   const fields = recordFields(body);
@@ -38,6 +54,11 @@ function edited(
   const takesAreasAgent = customer.area_id !== current.area_id && !('agent_id' in fields);
   return {
     ...customer,
+    ...storedDetails(customer),
+    has_portal_password:
+      body.portal_password === undefined
+        ? current.has_portal_password
+        : Boolean(body.portal_password),
     agent_id: area && takesAreasAgent ? area.agent_id : customer.agent_id,
     area_name: area?.name ?? customer.area_name,
     monthly_price:
@@ -52,15 +73,67 @@ function edited(
   };
 }
 
+function closed(
+  { balance, last_bill }: Customer,
+  writesOff: boolean,
+  { savedAt }: Saving,
+): Partial<Customer> {
+  const discount = writesOff ? positivePart(toMoney(balance)) : ZERO;
+  return {
+    status: 'disconnected',
+    closed_at: savedAt,
+    balance: shiftAmount(balance, negate(discount)),
+    last_bill: last_bill && {
+      ...last_bill,
+      later_discounts: shiftAmount(last_bill.later_discounts, discount),
+    },
+  };
+}
+
+/** A visit as the server will record it. */
+export function visitOf(
+  { id, body }: { id: string; body: VisitInput },
+  { name, savedAt }: Saving,
+): Visit {
+  return {
+    id,
+    customer_id: body.customer_id,
+    outcome: body.outcome,
+    promised_on: body.promised_on ?? null,
+    note: body.note?.trim() ?? '',
+    recorded_by_name: name,
+    visited_at: body.visited_at ?? savedAt,
+    created_at: savedAt,
+  };
+}
+
+function visited({ last_visit, last_promise }: Customer, visit: Visit): Partial<Customer> {
+  const { outcome, promised_on, visited_at } = visit;
+  const isAfter = (other: { visited_at: string } | null): boolean =>
+    visited_at >= (other?.visited_at ?? '');
+  const decides = (outcome === 'promised' || outcome === 'refused') && isAfter(last_promise);
+  const promise = promised_on ? { promised_on, visited_at } : null;
+  return {
+    last_visit: isAfter(last_visit) ? visit : last_visit,
+    last_promise: decides ? promise : last_promise,
+  };
+}
+
+function placesIn({
+  area_id,
+  agent_id,
+  package_id,
+}: Partial<CustomerInput>): (string | undefined)[] {
+  return [area_id, agent_id, package_id];
+}
+
+const PLAIN = { references: null, secret: null, effect: null, correctedIn: null } as const;
+
 const ONE_CUSTOMER = { customers: ({ id }: { id: string }) => [id], answers: 'customer' } as const;
 
 const FORM = {
   ...ONE_CUSTOMER,
-  references: ({
-    body,
-  }: {
-    body: Partial<Pick<Customer, 'area_id' | 'agent_id' | 'package_id'>>;
-  }) => [body.area_id, body.agent_id, body.package_id],
+  references: ({ body }: { body: Partial<CustomerInput> }) => placesIn(body),
   secret: 'portal_password',
   onCustomer: edited,
   correctedIn: 'CustomerForm',
@@ -89,12 +162,47 @@ export const CUSTOMER_WRITES = {
     },
   ),
   'customers.re-register': kind('POST /customers/:id/re-register', {
+    ...PLAIN,
     ...ONE_CUSTOMER,
     title: 'sync.kind.reRegister',
-    references: null,
-    secret: null,
-    effect: null,
     onCustomer: (_, { body }) => ({ ...body, status: 'connected' }),
-    correctedIn: null,
+  }),
+  /** `owed` is the balance that the form showed. */
+  'customers.close': kind<'POST /customers/:id/close', { owed: Amount }>(
+    'POST /customers/:id/close',
+    {
+      ...PLAIN,
+      ...ONE_CUSTOMER,
+      title: 'closing.close',
+      effect: ({ id, body, owed }) =>
+        body.write_off
+          ? { customerId: id, kind: 'discount', by: negate(toMoney(owed)), seq: Infinity }
+          : null,
+      onCustomer: (customer, { body }, saving) =>
+        customer.closed_at ? null : closed(customer, body.write_off === true, saving),
+    },
+  ),
+  'customers.reopen': kind('POST /customers/:id/reopen', {
+    ...PLAIN,
+    ...ONE_CUSTOMER,
+    title: 'closing.reopen',
+    onCustomer: (customer, write, lookups) =>
+      customer.closed_at ? { ...edited(customer, write, lookups), closed_at: null } : null,
+  }),
+  'customers.bulk': kind('POST /customers/bulk', {
+    ...PLAIN,
+    title: 'customer.changeMany',
+    customers: ({ body }) => body.customer_ids,
+    references: ({ body }) => [...placesIn(body.change), ...body.customer_ids],
+    onCustomer: (customer, { body }, lookups) => edited(customer, { body: body.change }, lookups),
+    answers: null,
+  }),
+  'visits.create': kind('POST /visits', {
+    ...PLAIN,
+    title: 'customer.visit',
+    customers: ({ body }) => [body.customer_id],
+    references: ({ body }) => [body.customer_id],
+    onCustomer: (customer, write, saving) => visited(customer, visitOf(write, saving)),
+    answers: null,
   }),
 };

@@ -13,6 +13,9 @@ export const records = {
     description: 'Description',
     channels_one: '{{count, number}} channel',
     channels_other: '{{count, number}} channels',
+    taken: 'The package {{name}} exists already.',
+    ownPrices_one: 'It does not reach {{count, number}} customer who has their own price.',
+    ownPrices_other: 'It does not reach {{count, number}} customers who have their own price.',
   },
   area: {
     one: 'Area',
@@ -24,5 +27,6 @@ export const records = {
     inUse: 'This area has customers. Move them to another one first.',
     name: 'Area name',
     agentHint: 'A new agent takes over this area’s customers, except those given to someone else.',
+    taken: 'The area {{name}} exists already.',
   },
 };

@@ -13,6 +13,9 @@ export const records = {
     description: 'Descripción',
     channels_one: '{{count, number}} canal',
     channels_other: '{{count, number}} canales',
+    taken: 'El plan {{name}} ya existe.',
+    ownPrices_one: 'No afecta a {{count, number}} cliente con precio propio.',
+    ownPrices_other: 'No afecta a {{count, number}} clientes con precio propio.',
   },
   area: {
     one: 'Zona',
@@ -24,5 +27,6 @@ export const records = {
     inUse: 'Esta zona tiene clientes. Páselos antes a otra.',
     name: 'Nombre de la zona',
     agentHint: 'El nuevo cobrador recibe los clientes de la zona, salvo los asignados a otro.',
+    taken: 'La zona {{name}} ya existe.',
   },
 };
