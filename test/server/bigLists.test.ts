@@ -1,11 +1,12 @@
 // The lists choose their queries by how many customers match, so each way is held against a plain filter.
-import { searchText } from '../../src/lib/domain/search';
+import { FEW_CUSTOMERS } from '../../server/business/ledger/fewCustomers';
+import { searchMatcher, searchText } from '../../src/lib/domain/searchRule';
 import { openCompany, paymentOf } from '../support/company';
-import { addCrowd } from '../support/crowd';
+import { addManyCustomers } from '../support/manyCustomers';
 import { serverForFile } from '../support/server';
 
 const server = serverForFile();
-// From nearly everyone, through more and fewer than a thousand, to one and to nobody.
+// From nearly everyone, through many and a few, to one and to nobody.
 const SEARCHES = ['', 'a', 'road', 'asha', 'stb100007', 'nobody'];
 
 let company, meena, customers, bills, payments;
@@ -13,16 +14,16 @@ let company, meena, customers, bills, payments;
 beforeAll(async () => {
   company = await openCompany(server());
   const { admin, agent } = company;
-  const crowd = await addCrowd(server(), company, 3200);
+  const many = await addManyCustomers(server(), company, FEW_CUSTOMERS + 200);
   meena = await company.addAgent();
   await company.bill('2026-01');
-  await admin.patch(`/customers/${crowd[3].id}`, { status: 'disconnected' });
+  await admin.patch(`/customers/${many[3].id}`, { status: 'disconnected' });
   await company.bill('2026-02');
   await company.addCustomer();
   await company.bill('2026-02');
   const cancelled = await company.bill('2026-03');
   await admin.post(`/bill-runs/${cancelled.run_id}/cancel`, { reason: 'Too early' });
-  for (const [index, customer] of crowd.slice(0, 40).entries()) {
+  for (const [index, customer] of many.slice(0, 40).entries()) {
     const amount = ['100', '350', '500', '700'][index % 4];
     const payment = await (index % 3 ? agent : admin).post(
       '/payments',
@@ -35,13 +36,19 @@ beforeAll(async () => {
       await admin.patch(`/customers/${customer.id}`, { agent_id: meena.id });
     }
   }
-  customers = new Map((await admin.all('/round')).map(customer => [customer.id, customer]));
+  customers = new Map(
+    (await admin.all('/round')).map(customer => [
+      customer.id,
+      { ...customer, text: searchText(customer) },
+    ]),
+  );
   bills = await admin.all('/bills');
   payments = await admin.all('/payments');
 }, 60_000);
 
 const idsOf = items => items.map(item => item.id);
-const isFound = (customerId, q) => searchText(customers.get(customerId)).includes(q);
+const matchers = new Map(SEARCHES.map(q => [q, searchMatcher(q)]));
+const isFound = (customerId, q) => matchers.get(q)(customers.get(customerId).text);
 const isMeenas = customerId => customers.get(customerId).agent_id === meena.id;
 
 /** Checks the total and the first two pages. */

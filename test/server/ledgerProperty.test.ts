@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 import { openCompany, paymentOf, type TestCompany } from '../support/company';
-import { decimal, expectLedger, ModelLedger } from '../support/ledgerModel';
+import { cents, decimal, expectLedger, ModelLedger } from '../support/ledgerModel';
 import { serverForFile } from '../support/server';
 
 const server = serverForFile();
 const PERIODS = ['2026-01', '2026-02', '2026-03', '2026-04'];
-const OFTEN = ['bill', 'bill', 'pay', 'pay', 'payAll', 'undo', 'undo'];
-const SELDOM = ['charge', 'discount', 'oldBalance', 'price', 'cancelRun', 'toggle'];
+const OFTEN = ['bill', 'pay', 'payAll', 'payLimit', 'undo', 'billOne', 'cancelBill', 'cancelRun'];
+const SELDOM = ['charge', 'discount', 'oldBalance', 'price', 'ownPrice', 'monthsAhead'];
+const RARE = ['toggle', 'close', 'cancelMonth'];
 
 const step = fc.record({
-  action: fc.constantFrom(...OFTEN, ...SELDOM),
+  action: fc.constantFrom(...OFTEN, ...OFTEN, 'bill', ...SELDOM, ...RARE),
   who: fc.nat(1),
   which: fc.nat(50),
   amount: fc.oneof(fc.constantFrom(100_00, 350_00, 700_00), fc.integer({ min: 1, max: 900_00 })),
@@ -17,12 +18,35 @@ const step = fc.record({
 
 /** Does each action on the server and on the model. */
 function actionsOn({ admin, agent, basic, bill }: TestCompany, people) {
-  const runs: string[] = [];
+  const runs = [];
   let price = 350_00;
+  let monthsAhead = 1;
+  const priceOf = person => person.ownPrice ?? price;
+  const limitOf = person =>
+    person.model.balance() + (person.closed ? 0 : monthsAhead * priceOf(person));
+  const liveBills = () =>
+    people.flatMap(({ model }) =>
+      model.entries.filter(each => each.kind === 'bill' && !each.voided),
+    );
+  const isLive = run => liveBills().some(each => each.runId === run.id);
+  const noteRun = run => runs.some(({ id }) => id === run.id) || runs.push(run);
+  const isBilledOver = run =>
+    runs
+      .slice(runs.indexOf(run))
+      .some(later => !later.singles && later.period > run.period && isLive(later));
+  const cancel = async (path, body, chosen) => {
+    const answer = await admin.send('POST', path, { ...body, reason: 'Wrong' });
+    const standing = chosen.filter(run => !run.cancelled);
+    expect(answer.status === 409).toBe(standing.some(isBilledOver));
+    for (const run of answer.status < 300 ? standing : []) {
+      run.cancelled = true;
+      people.forEach(({ model }) => model.void(run.id));
+    }
+  };
   const pay = async ({ person, amount }) => {
     const payment = paymentOf(person, decimal(amount));
     const answer = await agent.send('POST', '/payments', payment);
-    expect(answer.status).toBe(amount <= person.model.balance() + price ? 201 : 422);
+    expect(answer.status).toBe(amount <= limitOf(person) ? 201 : 422);
     if (answer.status === 201) {
       const newest = person.model.bills().at(-1);
       expect(answer.body.bill_id !== null).toBe(Boolean(newest) && newest.state !== 'paid');
@@ -43,26 +67,60 @@ function actionsOn({ admin, agent, basic, bill }: TestCompany, people) {
   return {
     pay,
     payAll: ({ person }) => pay({ person, amount: Math.max(person.model.balance(), 1) }),
+    payLimit: ({ person, which }) =>
+      pay({ person, amount: Math.max(limitOf(person) + (which % 2), 1) }),
     charge: adjust('charge'),
     discount: adjust('discount'),
     bill: async ({ which }) => {
       const period = PERIODS[which % PERIODS.length];
       const due = people.filter(person => person.connected && !person.model.isBilled(period));
-      const expected = { new_count: due.length, total: decimal(due.length * price) };
+      const total = decimal(due.reduce((sum, person) => sum + priceOf(person), 0));
+      const expected = { new_count: due.length, total };
       expect(await admin.get(`/bills/preview?period=${period}`)).toMatchObject(expected);
       const run = await bill(period);
       expect(run).toMatchObject(expected);
-      due.forEach(({ model }) =>
-        model.entries.push({ kind: 'bill', amount: price, period, id: run.run_id }),
-      );
-      runs.push(...(run.run_id ? [run.run_id] : []));
-    },
-    cancelRun: async () => {
-      const id = runs.pop();
-      if (id) {
-        await admin.post(`/bill-runs/${id}/cancel`, { reason: 'Wrong' });
-        people.forEach(({ model }) => model.void(id));
+      for (const person of due) {
+        const { id } = run.items.find(item => item.customer_id === person.id);
+        person.model.bill({ id, runId: run.run_id, period, amount: priceOf(person) });
+        noteRun({ id: run.run_id, period });
       }
+    },
+    billOne: async ({ person, which, amount }) => {
+      const period = PERIODS[which % PERIODS.length];
+      const chosen = [undefined, amount, 0][which % 3];
+      const answer = await admin.send('POST', '/bills', {
+        customer_id: person.id,
+        period,
+        amount: chosen && decimal(chosen),
+      });
+      expect(answer.status).toBe(person.closed || person.model.isBilled(period) ? 409 : 201);
+      if (answer.status === 201) {
+        const { id, run_id } = answer.body;
+        person.model.bill({ id, runId: run_id, period, amount: chosen ?? priceOf(person) });
+        noteRun({ id: run_id, period, singles: true });
+      }
+    },
+    cancelBill: async ({ person, which }) => {
+      const bills = person.model.entries.filter(entry => entry.kind === 'bill');
+      const entry = bills.at(-1 - (which % Math.min(bills.length, 3)));
+      if (entry) {
+        await admin.post(`/bills/${entry.id}/cancel`, { reason: 'Wrong' });
+        person.model.void(entry.id);
+      }
+    },
+    cancelRun: async ({ which }) => {
+      const run = runs.at(-1 - (which % 3));
+      if (run) {
+        await cancel(`/bill-runs/${run.id}/cancel`, {}, [run]);
+      }
+    },
+    cancelMonth: ({ which }) => {
+      const period = PERIODS[which % PERIODS.length];
+      return cancel(
+        '/bill-runs/cancel',
+        { period },
+        runs.filter(run => run.period === period),
+      );
     },
     undo: async ({ person, which }) => {
       const entries = person.model.entries.filter(entry => entry.kind !== 'bill');
@@ -83,11 +141,36 @@ function actionsOn({ admin, agent, basic, bill }: TestCompany, people) {
       price = which % 5 === 0 ? 0 : amount;
       await admin.patch(`/packages/${basic.id}`, { monthly_price: decimal(price) });
     },
+    ownPrice: async ({ person, amount, which }) => {
+      person.ownPrice = [amount, 0, null][which % 3];
+      await admin.patch(`/customers/${person.id}`, {
+        own_price: person.ownPrice && decimal(person.ownPrice),
+      });
+    },
+    monthsAhead: async ({ which }) => {
+      monthsAhead = 1 + (which % 24);
+      await admin.patch('/company', { advance_months: monthsAhead });
+    },
+    // Every change of status is on 15 March, so whoever is connected has had service in each month.
     toggle: async ({ person }) => {
+      if (person.closed) {
+        await admin.post(`/customers/${person.id}/reopen`, {});
+        person.closed = false;
+      }
       person.connected = !person.connected;
       await admin.patch(`/customers/${person.id}`, {
         status: person.connected ? 'connected' : 'disconnected',
       });
+    },
+    close: async ({ person, which }) => {
+      const write_off = which % 2 === 0;
+      await admin.post(`/customers/${person.id}/close`, { reason: 'Left', write_off });
+      const amount = person.model.balance();
+      if (write_off && !person.closed && amount > 0) {
+        const [{ id }] = (await admin.get(`/customers/${person.id}/history`)).items;
+        person.model.entries.push({ kind: 'discount', amount, id });
+      }
+      Object.assign(person, { closed: true, connected: false });
     },
   };
 }
@@ -108,6 +191,10 @@ async function expectTotals({ admin, ravi }: TestCompany, models: ModelLedger[])
   });
   expect((await admin.get(`/agents/${ravi.id}`)).cash_held).toBe(sumOf(payments));
   expect((await admin.get('/payments?state=successful&limit=1')).total).toBe(payments.length);
+  const runs = await admin.all('/bill-runs');
+  expect(sumOf(runs.map(run => ({ amount: cents(run.live_total) })))).toBe(
+    sumOf(live.filter(entry => entry.kind === 'bill')),
+  );
   expect((await admin.get('/bills?limit=1')).total).toBe(bills.length);
   for (const state of ['pending', 'partial', 'paid']) {
     expect((await admin.get(`/bills?state=${state}&limit=1`)).total).toBe(
@@ -118,7 +205,7 @@ async function expectTotals({ admin, ravi }: TestCompany, models: ModelLedger[])
 
 test('random histories give the balances, bills and totals of the plain model', async () => {
   const property = fc.asyncProperty(
-    fc.array(step, { minLength: 15, maxLength: 45 }),
+    fc.array(step, { minLength: 25, maxLength: 60 }),
     async steps => {
       const company = await openCompany(server());
       const customers = [await company.addCustomer(), await company.addCustomer()];

@@ -5,7 +5,7 @@ import { serverForFile, START_TIME } from '../support/server';
 const server = serverForFile();
 
 test('a payment answers with its receipt, its bill and the balance left', async () => {
-  const { agent, company, ravi, addCustomer, bill } = await openCompany(server());
+  const { admin, agent, company, ravi, addCustomer, bill } = await openCompany(server());
   const customer = await addCustomer({ box_number: '007' });
   const { items } = await bill('2026-03');
   const id = '7F3A9C21-D0AA-4BBB-8CCC-000000000001';
@@ -24,19 +24,24 @@ test('a payment answers with its receipt, its bill and the balance left', async 
     collected_by: ravi.auth_user_id,
     collector_name: 'Ravi A.',
     agent_id: ravi.id,
+    recorded_by_name: 'Ravi A.',
     customer_name: 'Asha Rao',
     box_number: '007',
     customer_balance: '50.00',
     paid_at: START_TIME,
+    claimed_paid_at: null,
     created_at: START_TIME,
     voided_at: null,
     voided_by_name: null,
     void_reason: null,
   });
-  for (const q of ['7F3A9-C21D0', '7f3a9c21d0', '7F3A9']) {
-    expect((await agent.get(`/payments?q=${q}`)).total).toBe(1);
+  for (const q of ['7F3A9-C21D0', '7f3a9c21d0', '7F3A9', 'c21d0', 'A9-C2', '21D0', 'friday']) {
+    expect([q, (await agent.get(`/payments?q=${q}`)).total]).toEqual([q, 1]);
+    expect([q, (await admin.get(`/payments?q=${q}`)).total]).toEqual([q, 1]);
   }
-  expect((await agent.get('/payments?q=7F3A9-C21D1')).total).toBe(0);
+  for (const q of ['7F3A9-C21D1', 'D0AA', '4BBB', 'monday']) {
+    expect([q, (await admin.get(`/payments?q=${q}`)).total]).toEqual([q, 0]);
+  }
 });
 
 test('the limit is the signed balance plus one month', async () => {
@@ -146,15 +151,90 @@ test('a payment at 18:45 UTC on 31 January counts in February in Kolkata', async
   });
 });
 
-test("a time in the future, or from before the agent's account, becomes now", async () => {
-  const { agent, addCustomer } = await openCompany(server());
+test("a time in the future, or from before the agent's account, becomes now and is kept", async () => {
+  const { admin, agent, addCustomer } = await openCompany(server());
   const customer = await addCustomer();
   server().passMinutes(60);
-  const paidAt = async paid_at =>
-    (await agent.post('/payments', paymentOf(customer, '1', { paid_at }))).paid_at;
-  expect(await paidAt('2026-03-15T06:30:00Z')).toBe('2026-03-15T06:30:00.000Z');
-  expect(await paidAt('2026-03-15T07:00:01Z')).toBe(server().now);
-  expect(await paidAt('1970-01-01T00:00:00Z')).toBe(server().now);
+  const { now } = server();
+  const times = async paid_at => {
+    const payment = await agent.post('/payments', paymentOf(customer, '1', { paid_at }));
+    const [line] = (await admin.get(`/customers/${customer.id}/history`)).items;
+    expect(line).toMatchObject({
+      paid_at: payment.paid_at,
+      claimed_paid_at: payment.claimed_paid_at,
+    });
+    return [payment.paid_at, payment.claimed_paid_at];
+  };
+  expect(await times('2026-03-15T06:30:00Z')).toEqual(['2026-03-15T06:30:00.000Z', null]);
+  expect(await times('2026-03-15T07:00:01Z')).toEqual([now, '2026-03-15T07:00:01.000Z']);
+  expect(await times('2026-04-24T07:00:00Z')).toEqual([now, '2026-04-24T07:00:00.000Z']);
+  expect(await times('1970-01-01T00:00:00Z')).toEqual([now, '1970-01-01T00:00:00.000Z']);
+});
+
+test('the limit follows the own price and the months ahead, and a closed account pays only its dues', async () => {
+  const { admin, addCustomer } = await openCompany(server(), { advance_months: 6 });
+  const pay = (customer, amount) => admin.outcome('POST', '/payments', paymentOf(customer, amount));
+  const negotiated = await addCustomer({ old_balance: '50', own_price: '200' });
+  expect(await pay(negotiated, '1250.01')).toBe('422 OVER_LIMIT amount');
+  expect(await pay(negotiated, '1250')).toBe('201');
+  expect(await pay(await addCustomer({ own_price: '0' }), '0.01')).toBe('422 OVER_LIMIT amount');
+
+  const leaver = await addCustomer({ old_balance: '50' });
+  await admin.post(`/customers/${leaver.id}/close`, { reason: 'Moved away' });
+  expect(await pay(leaver, '50.01')).toBe('422 OVER_LIMIT amount');
+  expect(await pay(leaver, '50')).toBe('201');
+});
+
+test("a paper receipt lands on its own day, in its collector's cash, and names who typed it", async () => {
+  const { admin, agent, email, ravi, addAgent, addCustomer } = await openCompany(server());
+  const customer = await addCustomer();
+  const paid_at = '2026-02-07T06:30:00.000Z';
+  const receipt = paymentOf(customer, '120', { agent_id: ravi.id, paid_at });
+  const named = { agent_id: ravi.id, collector_name: 'Ravi A.', recorded_by_name: email, paid_at };
+  expect(await admin.post('/payments', receipt)).toMatchObject(named);
+  expect((await admin.get(`/customers/${customer.id}/history`)).items[0]).toMatchObject(named);
+  expect((await admin.get(`/agents/${ravi.id}`)).cash_held).toBe('120.00');
+  expect(await admin.get(`/payments?date=2026-02-07&agent_id=${ravi.id}`)).toMatchObject({
+    total: 1,
+    collected: '120.00',
+  });
+
+  const outcome = (client, fields) =>
+    client.outcome('POST', '/payments', { ...receipt, ...fields });
+  const gone = await addAgent();
+  await admin.delete(`/agents/${gone.id}`);
+  const { id } = paymentOf(customer, '1');
+  expect(await outcome(admin, {})).toBe('200');
+  expect(await outcome(admin, { agent_id: null })).toBe('409 ID_REUSED');
+  expect(await outcome(admin, { id, agent_id: gone.id })).toBe('422 INVALID agent_id');
+  expect(await outcome(admin, { id, agent_id: customer.id })).toBe('422 INVALID agent_id');
+  expect(await outcome(agent, { id })).toBe('403 FORBIDDEN agent_id');
+
+  await admin.post(`/payments/${receipt.id}/void`);
+  expect((await admin.get(`/agents/${ravi.id}`)).cash_held).toBe('0.00');
+});
+
+test('a search finds a payment once by customer, note or both, and only for those who may see it', async () => {
+  const { admin, addAgent, addCustomer } = await openCompany(server());
+  const meena = await addAgent();
+  const [upinder, other] = [
+    await addCustomer({ name: 'Upinder' }),
+    await addCustomer({ agent_id: meena.id }),
+  ];
+  await admin.post('/payments', paymentOf(upinder, '1', { note: 'UPI 48213' }));
+  await admin.post('/payments', paymentOf(upinder, '2'));
+  await admin.post('/payments', paymentOf(other, '4', { note: 'Úpi, 100%' }));
+  await admin.post('/payments', paymentOf(other, '8', { note: 'Cheque' }));
+
+  expect((await admin.all('/payments?q=upi', 1)).map(each => each.amount)).toEqual([
+    '4.00',
+    '2.00',
+    '1.00',
+  ]);
+  expect((await admin.get('/payments?q=upi&limit=1')).total).toBe(3);
+  expect((await admin.get('/payments?q=upi&period=2026-03&limit=1')).collected).toBe('7.00');
+  expect(await admin.all('/payments?q=48213')).toMatchObject([{ amount: '1.00' }]);
+  expect(await meena.client.all('/payments?q=upi')).toMatchObject([{ amount: '4.00' }]);
 });
 
 test('lists filter and count payments, and an agent keeps those of customers who moved', async () => {

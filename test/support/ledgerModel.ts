@@ -5,8 +5,8 @@ import type { Client } from './client';
 export interface ModelEntry {
   kind: 'bill' | 'charge' | 'payment' | 'discount';
   amount: number;
-  /** For a bill, the id of its run. */
   id?: string;
+  runId?: string;
   period?: string;
   voided?: boolean;
 }
@@ -47,8 +47,19 @@ export class ModelLedger {
     return live(this.entries).some(entry => entry.period === period);
   }
 
+  /** A bill goes last, or into the place of its month's cancelled one if no live bill follows that. */
+  bill(bill: Omit<ModelEntry, 'kind'>) {
+    const cancelled = this.entries.findLastIndex(each => each.period === bill.period);
+    const newestLive = this.entries.findLastIndex(each => each.kind === 'bill' && !each.voided);
+    const place = cancelled > newestLive ? cancelled + 1 : this.entries.length;
+    this.entries.splice(place, 0, { ...bill, kind: 'bill' });
+  }
+
+  /** Takes an entry's id, or a run's. */
   void(id: string) {
-    this.entries.filter(entry => entry.id === id).forEach(entry => (entry.voided = true));
+    this.entries
+      .filter(entry => entry.id === id || entry.runId === id)
+      .forEach(entry => (entry.voided = true));
   }
 
   /** The live bills, oldest first, in the API's words. */
@@ -65,6 +76,7 @@ export class ModelLedger {
         previous_balance: decimal(this.balance(place)),
         total_due: decimal(due),
         paid_amount: decimal(Math.min(since, Math.max(due, 0))),
+        credited_since: decimal(since),
         remaining: decimal(Math.max(due - since, 0)),
         state: since >= due ? 'paid' : unpaid,
         carried_forward: since < due && bill !== bills.at(-1),
@@ -115,6 +127,19 @@ export async function expectLedger(admin: Client, customerId: string, model: Mod
   });
   expect(bills.reverse()).toMatchObject(model.bills());
   expect(history).toMatchObject(model.history());
+
+  // A phone places an offline void among the bills by `seq` alone.
+  for (const bill of bills) {
+    const since = history.filter(line => line.seq > bill.seq && !isDebit(line) && !line.voided);
+    expect(decimal(since.reduce((sum, line) => sum + cents(line.amount), 0))).toBe(
+      bill.credited_since,
+    );
+    expect(history.find(line => line.id === bill.id)).toMatchObject({
+      seq: bill.seq,
+      state: bill.state,
+    });
+  }
+  expect(customer.last_bill?.seq).toBe(bills.at(-1)?.seq);
 }
 
 /** After a race: the running totals must equal what the recorded entries add up to. */

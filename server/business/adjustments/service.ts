@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import type { Instant } from '../../../src/lib/domain/calendar';
 import { SIDE_OF } from '../../../src/lib/domain/ledger';
-import { toAmount, toMoney } from '../../../src/lib/domain/money';
+import { toAmount, toMoney, type Money } from '../../../src/lib/domain/money';
 import type { AdjustmentInput } from '../../../src/lib/domain/routes/adjustments';
-import type { Adjustment } from '../../../src/lib/domain/types/ledger';
+import type { Adjustment, AdjustmentKind } from '../../../src/lib/domain/types/ledger';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
 import { found, referenced } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
-import { lockLedger, postEntry, reverseEntry, voidingBy } from '../ledger/entries';
+import { lockLedger, postEntry, reverseEntry, voidingBy, type Ledger } from '../ledger/entries';
 import { balance, inScope } from '../ledger/scoping';
 
 const NOUN = 'charge or discount';
@@ -43,6 +44,29 @@ async function findAdjustment(db: Db, scope: Scope, id: string): Promise<Adjustm
   );
 }
 
+/** The caller holds the customer's lock. */
+export async function insertAdjustment(
+  tx: Db,
+  scope: Scope,
+  ledger: Ledger,
+  entry: { id: string; kind: AdjustmentKind; amount: Money; reason: string },
+  now: Instant,
+): Promise<void> {
+  const seq = await postEntry(tx, ledger, { ...entry, side: SIDE_OF[entry.kind] });
+  await tx
+    .insertInto('adjustments')
+    .values({
+      ...entry,
+      company_key: scope.companyKey,
+      customer_key: ledger.customer_key,
+      seq,
+      reason: entry.reason.trim(),
+      recorded_by_name: scope.userName,
+      created_at: now,
+    })
+    .execute();
+}
+
 export function recordAdjustment(
   { database, clock }: Services,
   scope: Scope,
@@ -52,21 +76,7 @@ export function recordAdjustment(
   const amount = toMoney(input.amount);
   const insert = async (tx: Db): Promise<void> => {
     const ledger = referenced(await lockLedger(tx, scope, input.customer_id), 'customer');
-    const seq = await postEntry(tx, ledger, { side: SIDE_OF[kind], amount });
-    await tx
-      .insertInto('adjustments')
-      .values({
-        id,
-        company_key: scope.companyKey,
-        customer_key: ledger.customer_key,
-        seq,
-        kind,
-        amount,
-        reason: input.reason.trim(),
-        recorded_by_name: scope.userName,
-        created_at: clock(),
-      })
-      .execute();
+    await insertAdjustment(tx, scope, ledger, { id, kind, amount, reason: input.reason }, clock());
   };
   return database.write(tx =>
     createOnce(

@@ -9,13 +9,14 @@ import {
   type Instant,
   type Period,
 } from '../../../src/lib/domain/calendar';
-import { toAmount } from '../../../src/lib/domain/money';
-import type { BillPreview } from '../../../src/lib/domain/types/ledger';
+import { SKIP_REASONS, type SkipReason } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { countWhere, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { among, anyOf } from '../../plumbing/db/expressions';
 import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import { inScope } from '../ledger/scoping';
+import { wasCutOff } from '../events/cutOff';
+import { inScope, isOpen } from '../ledger/scoping';
+import { runsWhere, type Run } from './runRows';
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -25,73 +26,64 @@ export function requireBillablePeriod(scope: Scope, period: Period, now: Instant
   }
 }
 
-function registeredBy(period: Period): Condition {
-  return sql`s.registration_date <= ${lastDayOf(period)}`;
+export function openAccounts(scope: Scope): Condition {
+  return sql`${inScope(scope)} and ${isOpen}`;
 }
 
-export function owesFor(period: Period): Condition {
-  return sql`(s.connected = 1 and ${registeredBy(period)} and (s.first_period is null or s.first_period <= ${period}))`;
+function reasonsNotToBill(
+  scope: Scope,
+  period: Period,
+): Record<Exclude<SkipReason, 'already_billed'>, Condition> {
+  return {
+    disconnected: sql`s.connected = 0`,
+    registered_later: sql`s.registration_date > ${lastDayOf(period)}`,
+    covered_by_import: sql`coalesce(s.first_period, '') > ${period}`,
+    was_disconnected: wasCutOff(scope, period),
+  };
 }
 
-/** Whether the customer has no live bill for the period. A run need not look into itself. */
-export async function unbilledIn(
+/** Whether a run would bill the customer if they had no bill for the month. */
+export function isBillable(scope: Scope, period: Period): Condition {
+  return sql`(not ${anyOf(Object.values(reasonsNotToBill(scope, period)))})`;
+}
+
+function keysOf(runs: Run[]): number[] {
+  return runs.map(run => run.key);
+}
+
+// Scalar subqueries stay one index probe per customer, whatever PostgreSQL believes about a new run's size.
+function hasRowIn(table: 'bills' | 'planned_bills', runs: Run[], also = sql`true`): Condition {
+  return runs.length === 0
+    ? sql`false`
+    : sql`(select 1 from ${sql.table(table)} where ${among('run_key', keysOf(runs))} and customer_key = s.customer_key and ${also} limit 1) is not null`;
+}
+
+export function hasLiveBillIn(runs: Run[]): Condition {
+  const live = runs.filter(run => run.bill_count > run.cancelled_count);
+  // For the latest month, the first test settles nearly everyone.
+  return anyOf([
+    sql`coalesce(${among('s.last_run_key', keysOf(live))}, false)`,
+    hasRowIn('bills', live, sql`cancelled = 0`),
+  ]);
+}
+
+/** The reason why a run skips the customer, or 'new'. A run need not look into itself. */
+export async function groupIn(
   db: Db,
   scope: Scope,
   period: Period,
   ownRunKey = 0,
-): Promise<Condition> {
-  const runs = await db
-    .selectFrom('bill_runs')
-    .select('key')
-    .where('company_key', '=', scope.companyKey)
-    .where('period', '=', period)
-    .where('state', '!=', 'cancelled')
-    .where('key', '!=', ownRunKey)
-    .execute();
-  if (runs.length === 0) {
-    return sql`true`;
-  }
-  const keys = sql.join(runs.map(run => run.key));
-  // A scalar subquery stays one index probe per customer, whatever PostgreSQL believes about a new run's size.
-  const bill = sql`(select 1 from bills where run_key in (${keys}) and customer_key = s.customer_key and cancelled = 0 limit 1)`;
-  // For the latest month, the first test settles nearly everyone.
-  return sql`(coalesce(s.last_run_key, 0) not in (${keys}) and ${bill} is null)`;
-}
-
-export async function previewRun(
-  db: Db,
-  scope: Scope,
-  period: Period,
-  now: Instant,
-): Promise<BillPreview> {
-  requireBillablePeriod(scope, period, now);
-  const customers = await db
-    .selectFrom('subscriptions as s')
-    .select(rowCount.as('count'))
-    .where(inScope(scope))
-    .executeTakeFirstOrThrow();
-  const unbilled = await db
-    .selectFrom('subscriptions as s')
-    .innerJoin('packages as p', 'p.key', 's.package_key')
-    .select([
-      rowCount.as('count'),
-      countWhere(sql`s.connected = 0`).as('disconnected'),
-      countWhere(sql`s.connected = 1 and not ${registeredBy(period)}`).as('registered_later'),
-      countWhere(owesFor(period)).as('owing'),
-      sumOf(sql`p.monthly_price`, owesFor(period)).as('total'),
-    ])
-    .where(inScope(scope))
-    .where(await unbilledIn(db, scope, period))
-    .executeTakeFirstOrThrow();
-  const { count, disconnected, registered_later, owing, total } = unbilled;
-  return {
-    new_count: owing,
-    total: toAmount(total),
-    skipped: {
-      already_billed: customers.count - count,
-      disconnected,
-      registered_later,
-      covered_by_import: count - disconnected - registered_later - owing,
-    },
+): Promise<RawBuilder<SkipReason | 'new'>> {
+  const runs = await runsWhere(
+    db,
+    scope.companyKey,
+    sql`r.period = ${period} and r.key != ${ownRunKey}`,
+  );
+  const underWay = runs.filter(run => run.state === 'billing');
+  const holds: Record<SkipReason, Condition> = {
+    already_billed: anyOf([hasLiveBillIn(runs), hasRowIn('planned_bills', underWay)]),
+    ...reasonsNotToBill(scope, period),
   };
+  const cases = SKIP_REASONS.map(reason => sql`when ${holds[reason]} then ${sql.lit(reason)}`);
+  return sql`(case ${sql.join(cases, sql` `)} else 'new' end)`;
 }

@@ -1,17 +1,30 @@
 import type { BILL_ROUTES } from '../../../src/lib/domain/routes/bills';
 import type { Handlers } from '../../plumbing/http/handlers';
-import { previewRun } from './eligibility';
-import { listBills } from './queries';
-import { listRuns } from './runQueries';
-import { cancelRun, generateBills } from './runs';
+import { cancelMonth, cancelRun } from './cancelling';
+import { listBills } from './list';
+import { listPreviewCustomers, previewRun } from './preview';
+import { billTotals } from './queries';
+import { listRuns, previewCancelling } from './runQueries';
+import { generateBills } from './runs';
+import { billCustomer, cancelBill } from './single';
+import { finishRuns } from './steps';
 
 export const billHandlers: Handlers<typeof BILL_ROUTES> = {
   'GET /bills': ({ db, scope, query }) => listBills(db, scope, query),
+  'GET /bills/totals': ({ db, scope, query }) => billTotals(db, scope, query),
+  'POST /bills': ({ services, scope, body }) => billCustomer(services, scope, body),
+  'POST /bills/:id/cancel': ({ services, scope, id, body }) =>
+    cancelBill(services, scope, id, body.reason),
   'GET /bills/preview': ({ db, services, scope, query }) =>
     previewRun(db, scope, query.period, services.clock()),
+  'GET /bills/preview/customers': ({ db, scope, query }) => listPreviewCustomers(db, scope, query),
   'POST /bills/generate': ({ services, scope, body }) =>
-    generateBills(services, scope, body.period),
+    generateBills(services, scope, body.period, body),
   'GET /bill-runs': ({ db, scope, query }) => listRuns(db, scope, query),
+  'GET /bill-runs/cancel-preview': ({ db, scope, query }) => previewCancelling(db, scope, query),
   'POST /bill-runs/:id/cancel': ({ services, scope, id, body }) =>
     cancelRun(services, scope, id, body.reason),
+  'POST /bill-runs/cancel': ({ services, scope, body }) => cancelMonth(services, scope, body),
+  'POST /bill-runs/finish': ({ services, scope }) =>
+    finishRuns(services.database, scope.companyKey),
 };

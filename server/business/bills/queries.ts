@@ -2,141 +2,133 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { Period } from '../../../src/lib/domain/calendar';
 import { billStanding, type BillState } from '../../../src/lib/domain/ledger';
 import { toAmount } from '../../../src/lib/domain/money';
-import type { Page } from '../../../src/lib/domain/types/http';
-import type { Bill } from '../../../src/lib/domain/types/ledger';
+import type { Bill, BillTotals } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, sumOf } from '../../plumbing/db/expressions';
-import { countRows, pageOf, type Order, type PageRequest } from '../../plumbing/db/paging';
+import { allOf, among, countWhere, rowCount, sumOf } from '../../plumbing/db/expressions';
 import type { Tables } from '../../plumbing/db/tables';
 import type { Scope } from '../../plumbing/scope';
-import { isSearch, searchFor, type CustomerSearch } from '../customers/search';
-import { billId, creditsSince, IN_STATE, previousBalance, totalDue } from '../ledger/billFigures';
-import { balance, chosen, isNarrowed } from '../ledger/scoping';
-import { countOfAllMonths } from './counts';
+import {
+  billedAt,
+  billId,
+  cancelledAt,
+  cancelledBy,
+  cancelReason,
+  creditsSince,
+  IN_STATE,
+  partsOfBillId,
+  previousBalance,
+  totalDue,
+} from '../ledger/billFigures';
+import { balance, chosen, type CustomerChoice } from '../ledger/scoping';
+import { runKeys } from './runRows';
 
-export interface BillFilter extends CustomerSearch {
+export interface BillFilter extends CustomerChoice {
   period?: Period;
   state?: BillState;
   run_id?: string;
 }
 
+export type BillKey = Pick<Tables['bills'], 'run_key' | 'customer_key'>;
+
 type Joined = Tables & { r: Tables['bill_runs']; b: Tables['bills']; s: Tables['subscriptions'] };
 
-const AS_STORED: Order = [
-  { column: 'r.key', type: 'number', direction: 'desc' },
-  { column: 'b.customer_key', type: 'number', direction: 'asc' },
-];
-
-function liveRuns(scope: Scope, { period, run_id }: BillFilter): RawBuilder<SqlBool> {
+export function liveRuns({ period, run_id }: BillFilter): RawBuilder<SqlBool> {
   return allOf([
-    sql`r.company_key = ${scope.companyKey} and r.state != 'cancelled'`,
+    sql`r.state != 'cancelled'`,
     period && sql`r.period = ${period}`,
     run_id && sql`r.id = ${run_id}`,
   ]);
 }
 
-/** A run knows how many bills it has, except while it is being cancelled. */
-async function countInRuns(db: Db, scope: Scope, filter: BillFilter): Promise<number> {
-  const live = sql`case when r.state = 'cancelling' then (select count(*) from bills where run_key = r.key and cancelled = 0) else r.bill_count end`;
-  const runs = db
+function billsOf(db: Db, scope: Scope): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
+  return db
     .selectFrom('bill_runs as r')
-    .select(sumOf(live).as('count'))
-    .where(liveRuns(scope, filter));
-  return (await runs.executeTakeFirstOrThrow()).count;
-}
-
-/** Asked for several runs at once, PostgreSQL sorts a whole run to give its first page. */
-async function runByRun(db: Db, scope: Scope, filter: BillFilter): Promise<RawBuilder<SqlBool>[]> {
-  const runs = db.selectFrom('bill_runs as r').select('r.key').where(liveRuns(scope, filter));
-  return (await runs.orderBy('r.key', 'desc').execute()).map(run => sql`r.key = ${run.key}`);
+    .innerJoin('bills as b', 'b.run_key', 'r.key')
+    .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
+    .where('r.company_key', '=', scope.companyKey)
+    .where('s.company_key', '=', scope.companyKey);
 }
 
 /** The live bills in scope that pass the filter, each with its run and its customer's totals. */
 export function liveBills(
   db: Db,
   scope: Scope,
-  filter: Omit<BillFilter, 'q'>,
+  filter: BillFilter,
 ): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
-  const query = db
-    .selectFrom('bill_runs as r')
-    .innerJoin('bills as b', 'b.run_key', 'r.key')
-    .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
-    .where(liveRuns(scope, filter))
+  const query = billsOf(db, scope)
+    .where(liveRuns(filter))
     .where('b.cancelled', '=', 0)
     .where(chosen(scope, filter));
   return filter.state ? query.where(IN_STATE[filter.state]) : query;
 }
 
-// A subquery is worked out for the page alone, where PostgreSQL would do a join for the whole run.
-function ofCustomer(column: 'id' | 'name' | 'phone'): RawBuilder<string> {
-  return sql`(select ${sql.ref(column)} from customers where key = b.customer_key)`;
-}
-
-export async function listBills(
+export async function billTotals(
   db: Db,
   scope: Scope,
-  request: BillFilter & PageRequest,
-): Promise<Page<Bill>> {
-  const { period, run_id, state, q } = request;
-  const found = await searchFor(db, scope, request);
-  const bills = liveBills(db, scope, request).where(found);
-  const query = bills
+  filter: CustomerChoice & { period: Period },
+): Promise<BillTotals> {
+  const { count, billed, paid, pending } = await liveBills(db, scope, filter)
     .select([
-      'r.id as run_id',
-      'r.period',
-      'r.created_at',
-      'b.run_key',
-      'b.customer_key',
-      'b.amount',
-      'b.seq',
-      's.last_run_key',
+      rowCount.as('count'),
+      sumOf(sql`b.amount`).as('billed'),
+      countWhere(IN_STATE.paid).as('paid'),
+      countWhere(IN_STATE.pending).as('pending'),
     ])
-    .select([
-      ofCustomer('id').as('id'),
-      ofCustomer('name').as('name'),
-      ofCustomer('phone').as('phone'),
-    ])
-    .select([
-      previousBalance.as('previous_balance'),
-      totalDue.as('total_due'),
-      creditsSince.as('since'),
-      balance.as('balance'),
-    ]);
-  const count = (): Promise<number> => {
-    if (!state && !isSearch(q) && !isNarrowed(scope, request)) {
-      return countInRuns(db, scope, request);
-    }
-    return period || run_id
-      ? countRows(bills)
-      : countOfAllMonths(db, allOf([chosen(scope, request), found]), state);
-  };
-  return pageOf(query, {
-    order: AS_STORED,
-    request,
-    count,
-    stretches: period || run_id ? await runByRun(db, scope, request) : undefined,
-    present: (row): Bill => {
-      const standing = billStanding(row.total_due, row.since);
+    .executeTakeFirstOrThrow();
+  return { billed: toAmount(billed), bills: { pending, partial: count - pending - paid, paid } };
+}
+
+/** The bills with keys that a scoped query gave, in that order. */
+export async function loadBills(db: Db, scope: Scope, keys: BillKey[]): Promise<Bill[]> {
+  const isAmong = (column: keyof BillKey): RawBuilder<SqlBool> =>
+    among(`b.${column}`, [...new Set(keys.map(key => key[column]))]);
+  const rows = await billsOf(db, scope)
+    .innerJoin('customers as c', 'c.key', 'b.customer_key')
+    .innerJoin('areas', 'areas.key', 's.area_key')
+    .leftJoin('bill_runs as newest', 'newest.key', 's.last_run_key')
+    .select(['b.id', 'b.run_key', 'b.customer_key', 'b.amount', 'b.seq', 'b.cancelled'])
+    .select(['r.id as run_id', 'r.period', 's.last_run_key', 'newest.period as newest_period'])
+    .select(['c.id as customer_id', 'c.name as customer_name', 'c.phone as customer_phone'])
+    .select(['c.box_number', 'areas.name as area_name', balance.as('customer_balance')])
+    .select([previousBalance.as('previous'), totalDue.as('due'), creditsSince.as('since')])
+    .select([billedAt.as('created_at'), cancelledAt.as('cancelled_at')])
+    .select([cancelledBy.as('cancelled_by_name'), cancelReason.as('cancel_reason')])
+    .where(isAmong('run_key'))
+    .where(isAmong('customer_key'))
+    .execute();
+  const nameOf = (key: BillKey): string => `${key.run_key} ${key.customer_key}`;
+  const byKey = new Map(rows.map(row => [nameOf(row), row]));
+  return keys
+    .flatMap(key => byKey.get(nameOf(key)) ?? [])
+    .map(row => {
+      const { run_key, customer_key, last_run_key, cancelled, previous, due, since, ...shown } =
+        row;
+      const { paid, remaining, state } = billStanding(due, since);
       return {
-        id: billId(row.run_id, row.customer_key),
+        ...shown,
+        id: billId(row.id, row.run_id, customer_key),
         company_id: scope.companyId,
-        customer_id: row.id,
-        run_id: row.run_id,
-        period: row.period,
         amount: toAmount(row.amount),
-        previous_balance: toAmount(row.previous_balance),
-        total_due: toAmount(row.total_due),
-        paid_amount: toAmount(standing.paid),
-        credited_since: toAmount(row.since),
-        seq: row.seq,
-        remaining: toAmount(standing.remaining),
-        state: standing.state,
-        carried_forward: standing.state !== 'paid' && row.run_key !== row.last_run_key,
-        customer_name: row.name,
-        customer_phone: row.phone,
-        customer_balance: toAmount(row.balance),
-        created_at: row.created_at,
+        previous_balance: toAmount(previous),
+        total_due: toAmount(due),
+        paid_amount: toAmount(paid),
+        credited_since: toAmount(since),
+        remaining: toAmount(remaining),
+        state,
+        carried_forward: !cancelled && state !== 'paid' && run_key !== last_run_key,
+        customer_balance: toAmount(row.customer_balance),
       };
-    },
-  });
+    });
+}
+
+/** Live or cancelled, of any customer of the company. */
+export async function findBill(db: Db, scope: Scope, id: string): Promise<Bill | undefined> {
+  const { runIdStart, customerKey } = partsOfBillId(id);
+  const singles = db.selectFrom('bills').select(['run_key', 'customer_key']).where('id', '=', id);
+  const runs = await runKeys(db, scope.companyKey, sql`r.id like ${`${runIdStart}%`}`);
+  const bills = await loadBills(db, scope, [
+    ...(await singles.execute()),
+    ...runs.map(run_key => ({ run_key, customer_key: customerKey })),
+  ]);
+  return bills.find(bill => bill.id === id);
 }

@@ -1,97 +1,111 @@
-import { randomUUID } from 'node:crypto';
-import type { Instant, Period } from '../../../src/lib/domain/calendar';
-import { toAmount, ZERO } from '../../../src/lib/domain/money';
-import type { BillRun, BillRunResult } from '../../../src/lib/domain/types/ledger';
-import { writeRecords } from '../../plumbing/db/companyLock';
-import type { Database, Db } from '../../plumbing/db/database';
-import { found, HttpError } from '../../plumbing/httpError';
+import { sql } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import { toAmount, toMoney, ZERO, type Money } from '../../../src/lib/domain/money';
+import type { BillRunInput } from '../../../src/lib/domain/routes/bills';
+import type { BillRunResult } from '../../../src/lib/domain/types/ledger';
+import type { Db } from '../../plumbing/db/database';
+import { rowCount, sumOf } from '../../plumbing/db/expressions';
+import { claimRoom } from '../../plumbing/db/storageUse';
+import { HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
-import { inScope } from '../ledger/scoping';
-import { owesFor, requireBillablePeriod, unbilledIn } from './eligibility';
-import { listBills } from './queries';
-import { describeRun, findRun, latestRun } from './runQueries';
-import { isUnfinished, takeStep, type Run } from './steps';
+import { price } from '../ledger/scoping';
+import { groupIn, openAccounts, requireBillablePeriod } from './eligibility';
+import { listBills } from './list';
+import { insertRun, runsWhere, runWithKey, type Run } from './runRows';
+import { afterRuns, takeStep, unfinishedRun } from './steps';
 import { inTurn } from './turns';
 
-/** Only the latest run can be unfinished, since nothing starts until it is done. */
-async function unfinishedRun(tx: Db, scope: Scope): Promise<Run | undefined> {
-  const run = await latestRun(tx, scope);
-  return run && isUnfinished(run) ? run : undefined;
+const BYTES_A_BILL = 60;
+
+interface Plan {
+  count: number;
+  total: Money;
 }
 
-async function finish(database: Database, scope: Scope, started: Run): Promise<Run> {
-  let run = started;
-  while (isUnfinished(run)) {
-    run = await writeRecords(database, scope, async tx => {
-      const current = found(await findRun(tx, scope, started.id), 'bill run');
-      return isUnfinished(current) ? takeStep(tx, scope, current) : current;
-    });
+/** Fixes whom the run bills and how much, so that no later edit or restart changes it. */
+async function planBills(tx: Db, scope: Scope, run: Run): Promise<Plan> {
+  await sql`
+    insert into planned_bills (run_key, customer_key, amount)
+    select ${sql.lit(run.key)}, s.customer_key, ${price} from subscriptions as s
+    where ${openAccounts(scope)} and ${await groupIn(tx, scope, run.period, run.key)} = 'new'
+  `.execute(tx);
+  return tx
+    .selectFrom('planned_bills')
+    .select([rowCount.as('count'), sumOf(sql`amount`).as('total')])
+    .where('run_key', '=', run.key)
+    .executeTakeFirstOrThrow();
+}
+
+function requireAsExpected({ count, total }: Plan, input: BillRunInput): void {
+  const { expected_count = count, expected_total = toAmount(total) } = input;
+  if (expected_count !== count || toMoney(expected_total) !== total) {
+    throw new HttpError(
+      'CONFLICT',
+      `The preview has changed, and is now ${count} new for ${toAmount(total)}. Nobody was billed.`,
+    );
+  }
+}
+
+async function repeatedRun(
+  tx: Db,
+  scope: Scope,
+  { request_id, period }: BillRunInput,
+): Promise<Run | undefined> {
+  const [run] = await runsWhere(tx, scope.companyKey, sql`r.request_id = ${request_id ?? null}`);
+  if (run && run.period !== period) {
+    throw new HttpError('ID_REUSED', 'The run of another month has this request_id.');
   }
   return run;
 }
 
-/** Starts at the first customer to bill, so that a run without bills is never stored. */
+/** A run without bills is not stored. */
 async function startRun(
   tx: Db,
   scope: Scope,
-  period: Period,
+  input: BillRunInput,
   now: Instant,
 ): Promise<Run | undefined> {
-  const first = await tx
-    .selectFrom('subscriptions as s')
-    .select('s.customer_key')
-    .where(inScope(scope))
-    .where(owesFor(period))
-    .where(await unbilledIn(tx, scope, period))
-    .orderBy('s.customer_key')
-    .limit(1)
-    .executeTakeFirst();
-  if (!first) {
+  const { period, request_id } = input;
+  const run = await insertRun(tx, scope, { period, request_id, state: 'billing', created_at: now });
+  const plan = await planBills(tx, scope, run);
+  requireAsExpected(plan, input);
+  if (plan.count === 0) {
+    await tx.deleteFrom('bill_runs').where('key', '=', run.key).execute();
     return undefined;
   }
-  const run = await tx
-    .insertInto('bill_runs')
-    .values({
-      id: randomUUID(),
-      company_key: scope.companyKey,
-      period,
-      state: 'billing',
-      done_through: first.customer_key - 1,
-      created_at: now,
-      created_by_name: scope.userName,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return takeStep(tx, scope, run);
+  await claimRoom(tx, scope, plan.count * BYTES_A_BILL);
+  await takeStep(tx, run);
+  return run;
 }
 
 async function billPeriod(
   { database, clock }: Services,
   scope: Scope,
-  period: Period,
+  input: BillRunInput,
 ): Promise<Run | undefined> {
-  for (;;) {
-    const next = await writeRecords(
-      database,
-      scope,
-      async tx => (await unfinishedRun(tx, scope)) ?? startRun(tx, scope, period, clock()),
-    );
-    const run = next && (await finish(database, scope, next));
-    if (!run || (run.period === period && run.state === 'live')) {
-      return run;
-    }
-  }
+  const cutShort = await unfinishedRun(database.read, scope.companyKey);
+  const resumed = cutShort?.state === 'billing' && cutShort.period === input.period;
+  const started = await afterRuns(
+    database,
+    scope.companyKey,
+    async tx => (await repeatedRun(tx, scope, input)) ?? startRun(tx, scope, input, clock()),
+  );
+  const run = started ?? (resumed ? cutShort : undefined);
+  return run && afterRuns(database, scope.companyKey, tx => runWithKey(tx, run.key));
 }
 
 export async function generateBills(
   services: Services,
   scope: Scope,
-  period: Period,
+  period: BillRunInput['period'],
+  terms: Omit<BillRunInput, 'period'> = {},
 ): Promise<BillRunResult> {
   const { database, clock } = services;
   requireBillablePeriod(scope, period, clock());
-  const run = await inTurn(database, scope, () => billPeriod(services, scope, period));
+  const run = await inTurn(database, scope, () =>
+    billPeriod(services, scope, { ...terms, period }),
+  );
   if (!run) {
     return { run_id: null, new_count: 0, total: toAmount(ZERO), items: [], next_cursor: null };
   }
@@ -105,55 +119,4 @@ export async function generateBills(
     items,
     next_cursor,
   };
-}
-
-/** Answers the run to finish next: this one, or an unfinished one that stands before it. */
-async function startCancelling(
-  tx: Db,
-  scope: Scope,
-  request: { id: string; reason: string; now: Instant },
-): Promise<Run> {
-  const run = found(await findRun(tx, scope, request.id), 'bill run');
-  const latest = await latestRun(tx, scope);
-  if (run.state !== 'live') {
-    return run;
-  }
-  if (latest?.state === 'cancelling') {
-    return latest;
-  }
-  if (latest?.key !== run.key) {
-    throw new HttpError('CONFLICT', 'Only the latest bill run can be cancelled.');
-  }
-  const cancelling = await tx
-    .updateTable('bill_runs')
-    .set({
-      state: 'cancelling',
-      done_through: 0,
-      cancelled_at: request.now,
-      cancelled_by_name: scope.userName,
-      cancel_reason: request.reason.trim(),
-    })
-    .where('key', '=', run.key)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return takeStep(tx, scope, cancelling);
-}
-
-export function cancelRun(
-  { database, clock }: Services,
-  scope: Scope,
-  id: string,
-  reason: string,
-): Promise<BillRun> {
-  return inTurn(database, scope, async () => {
-    for (;;) {
-      const next = await writeRecords(database, scope, tx =>
-        startCancelling(tx, scope, { id, reason, now: clock() }),
-      );
-      const run = await finish(database, scope, next);
-      if (run.id === id && run.state === 'cancelled') {
-        return describeRun(run, null);
-      }
-    }
-  });
 }

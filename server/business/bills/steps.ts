@@ -1,116 +1,91 @@
 // A run or a cancellation moves through the customers one transaction at a time. Its progress is
 // stored, so any request on any server process can take the next step.
-import { sql, type RawBuilder, type Selectable, type SqlBool, type Updateable } from 'kysely';
-import { add } from '../../../src/lib/domain/money';
-import type { Db } from '../../plumbing/db/database';
-import { rowCount, sumOf } from '../../plumbing/db/expressions';
-import type { BillRunsTable } from '../../plumbing/db/tables/ledger';
-import type { Scope } from '../../plumbing/scope';
-import { inScope } from '../ledger/scoping';
-import { owesFor, unbilledIn } from './eligibility';
+import { sql, type SqlBool } from 'kysely';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import type { Database, Db, Work } from '../../plumbing/db/database';
+import type { Services } from '../../plumbing/services';
+import { cancelBills, postPlannedBills, type KeyRange } from './posting';
+import { runsWhere, updateRun, type Run } from './runRows';
+
+export type { Run };
 
 /** Few enough that a payment waiting for one of them hardly notices. */
 export const CUSTOMERS_PER_STEP = 2000;
 
-export type Run = Selectable<BillRunsTable>;
+const IS_UNFINISHED = sql<SqlBool>`r.state in ('billing', 'cancelling')`;
 
-type InStep = (column: string) => RawBuilder<SqlBool>;
+export async function unfinishedRun(db: Db, companyKey: number): Promise<Run | undefined> {
+  return (await runsWhere(db, companyKey, IS_UNFINISHED))[0];
+}
 
-async function lockNextCustomers(
-  tx: Db,
-  scope: Scope,
-  after: number,
-): Promise<{ count: number; last: number }> {
+async function nextCustomerKey(tx: Db, run: Run): Promise<number | undefined> {
+  const next = await tx
+    .selectFrom(run.state === 'billing' ? 'planned_bills' : 'bills')
+    .select('customer_key')
+    .where('run_key', '=', run.key)
+    .where('customer_key', '>', run.done_through)
+    .orderBy('customer_key')
+    .limit(1)
+    .executeTakeFirst();
+  return next?.customer_key;
+}
+
+function lockCustomersFrom(tx: Db, run: Run, first: number): Promise<Pick<KeyRange, 'last'>> {
   const next = tx
-    .selectFrom('subscriptions as s')
-    .select('s.customer_key')
-    .where(inScope(scope))
-    .where('s.customer_key', '>', after)
-    .orderBy('s.customer_key')
+    .selectFrom('subscriptions')
+    .select('customer_key')
+    .where('company_key', '=', run.company_key)
+    .where('customer_key', '>=', first)
+    .orderBy('customer_key')
     .limit(CUSTOMERS_PER_STEP)
     .forNoKeyUpdate();
   return tx
     .selectFrom(next.as('locked'))
-    .select([rowCount.as('count'), sql<number>`coalesce(max(customer_key), 0)`.as('last')])
+    .select(sql<number>`coalesce(max(customer_key), ${first})`.as('last'))
     .executeTakeFirstOrThrow();
 }
 
-function billOfRun(run: Run, column: string): RawBuilder<number> {
-  return sql`(select ${sql.ref(column)} from bills where run_key = ${run.key} and customer_key = s.customer_key)`;
-}
-
-async function bill(
-  tx: Db,
-  scope: Scope,
-  run: Run,
-  inStep: InStep,
-): Promise<Updateable<BillRunsTable>> {
-  await sql`
-    insert into bills (run_key, customer_key, seq, amount, debits_before, credits_before, previous_run_key)
-    select ${sql.lit(run.key)}, s.customer_key, s.last_seq + 1,
-      (select monthly_price from packages where key = s.package_key), s.debits, s.credits, s.last_run_key
-    from subscriptions as s
-    where ${inScope(scope)} and ${inStep('s.customer_key')}
-      and ${owesFor(run.period)} and ${await unbilledIn(tx, scope, run.period, run.key)}
-  `.execute(tx);
-  const amount = billOfRun(run, 'amount');
-  await sql`
-    update subscriptions as s
-    set debits = debits + ${amount}, bill_count = bill_count + 1,
-      last_seq = last_seq + 1, last_run_key = ${run.key}
-    where ${inScope(scope)} and ${inStep('s.customer_key')} and ${amount} is not null
-  `.execute(tx);
-  const made = await tx
-    .selectFrom('bills')
-    .select([rowCount.as('count'), sumOf(sql`amount`).as('total')])
-    .where('run_key', '=', run.key)
-    .where(inStep('customer_key'))
-    .executeTakeFirstOrThrow();
-  return { bill_count: run.bill_count + made.count, total: add(run.total, made.total) };
-}
-
-// Only the latest run is ever cancelled, so no later bill has brought these amounts forward.
-async function cancel(
-  tx: Db,
-  scope: Scope,
-  run: Run,
-  inStep: InStep,
-): Promise<Updateable<BillRunsTable>> {
-  await sql`
-    update subscriptions as s
-    set debits = debits - ${billOfRun(run, 'amount')}, bill_count = bill_count - 1,
-      last_run_key = ${billOfRun(run, 'previous_run_key')}
-    where ${inScope(scope)} and ${inStep('s.customer_key')} and s.last_run_key = ${run.key}
-  `.execute(tx);
-  await tx
-    .updateTable('bills')
-    .set({ cancelled: 1 })
-    .where('run_key', '=', run.key)
-    .where(inStep('customer_key'))
-    .execute();
-  return {};
-}
-
-export function isUnfinished(run: Pick<Run, 'state'>): boolean {
-  return run.state === 'billing' || run.state === 'cancelling';
-}
-
-/** Answers the run as it stands afterwards. The caller holds the company's lock. */
-export async function takeStep(tx: Db, scope: Scope, run: Run): Promise<Run> {
-  const { count, last } = await lockNextCustomers(tx, scope, run.done_through);
-  const inStep: InStep = column =>
-    sql`${sql.ref(column)} > ${run.done_through} and ${sql.ref(column)} <= ${last}`;
+/** The caller holds the company's lock. */
+export async function takeStep(tx: Db, run: Run): Promise<void> {
   const isBilling = run.state === 'billing';
-  const totals = await (isBilling ? bill : cancel)(tx, scope, run, inStep);
+  const first = (await nextCustomerKey(tx, run)) ?? run.done_through + 1;
+  const { last } = await lockCustomersFrom(tx, run, first);
+  await (isBilling ? postPlannedBills : cancelBills)(tx, run, { first, last });
+  const isDone = (await nextCustomerKey(tx, { ...run, done_through: last })) === undefined;
   const finished = isBilling ? 'live' : 'cancelled';
-  return tx
-    .updateTable('bill_runs')
-    .set({
-      ...totals,
-      done_through: last,
-      state: count < CUSTOMERS_PER_STEP ? finished : run.state,
-    })
-    .where('key', '=', run.key)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  await updateRun(tx, run, { done_through: last, state: isDone ? finished : run.state });
+}
+
+/** Finishes the company's runs and cancellations, then does `work` before another can start. */
+export async function afterRuns<T>(
+  database: Database,
+  companyKey: number,
+  work: Work<T>,
+): Promise<T> {
+  for (;;) {
+    const done = await writeRecords(database, { companyKey }, async tx => {
+      const run = await unfinishedRun(tx, companyKey);
+      return run ? takeStep(tx, run) : { result: await work(tx) };
+    });
+    if (done) {
+      return done.result;
+    }
+  }
+}
+
+export function finishRuns(database: Database, companyKey: number): Promise<void> {
+  return afterRuns(database, companyKey, async () => {});
+}
+
+/** For start-up: finishes what a crash cut short, in every company. */
+export async function finishInterruptedRuns({ database, log }: Services): Promise<void> {
+  const runs = await database.read
+    .selectFrom('bill_runs as r')
+    .select(['company_key', 'period', 'state'])
+    .where(IS_UNFINISHED)
+    .execute();
+  for (const { company_key, period, state } of runs) {
+    await finishRuns(database, company_key);
+    log(`Finished ${state} ${period}, which had been cut short.`);
+  }
 }

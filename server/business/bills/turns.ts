@@ -1,22 +1,16 @@
-import type { Database } from '../../plumbing/db/database';
+import { createQueue, type Queue } from '../../../src/lib/domain/queue';
+import type { Database, Db } from '../../plumbing/db/database';
 import type { Scope } from '../../plumbing/scope';
 
-const queues = new WeakMap<Database, Map<number, Promise<unknown>>>();
+const queues = new WeakMap<Db, Map<number, Queue>>();
 
 /**
  * Lines up a company's runs and cancellations within this process, so that a second tap reports
  * "0 new" and waiting holds no connection. Correctness rests on the company's lock, not on this.
  */
-export function inTurn<T>(database: Database, scope: Scope, work: () => Promise<T>): Promise<T> {
-  const lastInLine = queues.get(database) ?? new Map<number, Promise<unknown>>();
-  queues.set(database, lastInLine);
-  const result = (lastInLine.get(scope.companyKey) ?? Promise.resolve()).then(work);
-  lastInLine.set(
-    scope.companyKey,
-    result.then(
-      () => {},
-      () => {},
-    ),
-  );
-  return result;
+export function inTurn<T>({ read }: Database, scope: Scope, work: () => Promise<T>): Promise<T> {
+  const byCompany = queues.get(read) ?? new Map<number, Queue>();
+  const queue = byCompany.get(scope.companyKey) ?? createQueue();
+  queues.set(read, byCompany.set(scope.companyKey, queue));
+  return queue(work);
 }

@@ -1,5 +1,6 @@
-// A bill's figures, from `bills as b` and its customer's `subscriptions as s`.
+// A bill's figures, from `bills as b`, its `bill_runs as r` and its customer's `subscriptions as s`.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
 import type { BillState } from '../../../src/lib/domain/ledger';
 import type { Money } from '../../../src/lib/domain/money';
 
@@ -14,7 +15,27 @@ export const IN_STATE: Record<BillState, RawBuilder<SqlBool>> = {
   paid: sql`${creditsSince} >= ${totalDue}`,
 };
 
-/** The run's UUID with the customer's key as its last group, which saves storing and indexing one. */
-export function billId(runId: string, customerKey: number): string {
-  return runId.slice(0, -12) + customerKey.toString(16).padStart(12, '0');
+function ownOrRuns<Value>(column: string): RawBuilder<Value> {
+  return sql`coalesce(${sql.ref(`b.${column}`)}, ${sql.ref(`r.${column}`)})`;
+}
+
+function ifCancelled(column: string): RawBuilder<string | null> {
+  return sql`case when b.cancelled = 1 then ${ownOrRuns(column)} end`;
+}
+
+export const billedAt = ownOrRuns<Instant>('created_at');
+export const billedBy = ownOrRuns<string>('created_by_name');
+export const cancelledAt = ifCancelled('cancelled_at');
+export const cancelledBy = ifCancelled('cancelled_by_name');
+export const cancelReason = ifCancelled('cancel_reason');
+
+const KEY_DIGITS = 12;
+
+/** A run's bill has the run's UUID with the customer's key as its last group, which saves storing one. */
+export function billId(ownId: string | null, runId: string, customerKey: number): string {
+  return ownId ?? runId.slice(0, -KEY_DIGITS) + customerKey.toString(16).padStart(KEY_DIGITS, '0');
+}
+
+export function partsOfBillId(id: string): { runIdStart: string; customerKey: number } {
+  return { runIdStart: id.slice(0, -KEY_DIGITS), customerKey: parseInt(id.slice(-KEY_DIGITS), 16) };
 }

@@ -1,4 +1,4 @@
-// The only code, beside bill runs, that moves a customer's running totals.
+// The only code, beside bills/posting.ts, that moves a customer's running totals.
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { add, subtract, type Money } from '../../../src/lib/domain/money';

@@ -6,17 +6,29 @@ import type { Db } from '../../plumbing/db/database';
 import { limitOf, readCursor, writeCursor, type PageRequest } from '../../plumbing/db/paging';
 import { found } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import { billId, creditsSince, totalDue } from './billFigures';
+import {
+  billedAt,
+  billedBy,
+  billId,
+  cancelledAt,
+  cancelledBy,
+  cancelReason,
+  creditsSince,
+  totalDue,
+} from './billFigures';
+import { recordedBy } from './paymentFigures';
 import { chosen } from './scoping';
 
 const VOIDING = ['voided', 'voided_at', 'voided_by_name', 'void_reason'] as const;
 
 type Unplaced<Entry> = Entry extends unknown ? Omit<Entry, 'seq' | 'running_balance'> : never;
 
-interface Line {
+export interface Line<Entry = Unplaced<HistoryEntry>> {
   seq: number;
-  entry: Unplaced<HistoryEntry>;
+  entry: Entry;
 }
+
+type Place = Pick<HistoryEntry, 'seq' | 'running_balance'>;
 
 async function billLines(db: Db, scope: Scope, customerKey: number): Promise<Line[]> {
   const rows = await db
@@ -27,39 +39,30 @@ async function billLines(db: Db, scope: Scope, customerKey: number): Promise<Lin
         .onRef('s.company_key', '=', 'r.company_key')
         .onRef('s.customer_key', '=', 'b.customer_key'),
     )
+    .select(['b.id', 'r.id as run_id', 'r.period', 'b.seq', 'b.amount', 'b.cancelled'])
+    .select([totalDue.as('total_due'), creditsSince.as('since')])
+    .select([billedAt.as('created_at'), billedBy.as('recorded_by_name')])
     .select([
-      'r.id',
-      'r.period',
-      'r.created_at',
-      'r.created_by_name',
-      'r.cancelled_at',
-      'r.cancelled_by_name',
-      'r.cancel_reason',
-    ])
-    .select([
-      'b.seq',
-      'b.amount',
-      'b.cancelled',
-      totalDue.as('total_due'),
-      creditsSince.as('since'),
+      cancelledAt.as('voided_at'),
+      cancelledBy.as('voided_by_name'),
+      cancelReason.as('void_reason'),
     ])
     .where('r.company_key', '=', scope.companyKey)
     .where('b.customer_key', '=', customerKey)
+    // A bill follows the one that it replaced.
+    .orderBy('b.cancelled', 'desc')
+    .orderBy('created_at')
+    .orderBy('r.key')
     .execute();
-  return rows.map(row => ({
-    seq: row.seq,
+  return rows.map(({ id, run_id, seq, amount, cancelled, total_due, since, ...shown }) => ({
+    seq,
     entry: {
-      id: billId(row.id, customerKey),
+      ...shown,
+      id: billId(id, run_id, customerKey),
       kind: 'bill',
-      amount: toAmount(row.amount),
-      period: row.period,
-      state: row.cancelled ? null : billStanding(row.total_due, row.since).state,
-      recorded_by_name: row.created_by_name,
-      created_at: row.created_at,
-      voided: row.cancelled === 1,
-      voided_at: row.cancelled ? row.cancelled_at : null,
-      voided_by_name: row.cancelled ? row.cancelled_by_name : null,
-      void_reason: row.cancelled ? row.cancel_reason : null,
+      amount: toAmount(amount),
+      state: cancelled ? null : billStanding(total_due, since).state,
+      voided: cancelled === 1,
     },
   }));
 }
@@ -78,9 +81,11 @@ async function paymentLines(db: Db, customerKey: number): Promise<Line[]> {
       'note',
       'paid_at',
       'p.created_at',
-      'u.name as recorded_by_name',
+      'claimed_paid_at',
+      'u.name as collector_name',
       ...VOIDING,
     ])
+    .select(recordedBy.as('recorded_by_name'))
     .where('customer_key', '=', customerKey)
     .execute();
   return rows.map(({ seq, amount, voided, ...shown }) => ({
@@ -129,14 +134,22 @@ async function openingLine(
   };
 }
 
-/** Adds the lines up afresh instead of trusting the running totals, so History is their check. */
-export async function historyPage(
+function effectOf({ kind, amount, voided }: Line['entry']): Money {
+  return voided ? ZERO : signed(kind, toMoney(amount));
+}
+
+/**
+ * Adds the lines up afresh instead of trusting the running totals, so History is their check.
+ * `otherLines` move no money, and each follows the money lines that have its `seq`.
+ */
+export async function historyPage<Other extends object = never>(
   db: Db,
   scope: Scope,
   id: string,
   request: PageRequest,
-): Promise<Page<HistoryEntry>> {
-  const before = request.cursor ? Number(readCursor(request.cursor, ['number'])[0]) : Infinity;
+  otherLines?: (customerKey: number) => Promise<Line<Other>[]>,
+): Promise<Page<HistoryEntry | (Other & Place)>> {
+  const end = request.cursor ? Number(readCursor(request.cursor, ['number'])[0]) : Infinity;
   const row = await db
     .selectFrom('subscriptions as s')
     .innerJoin('customers as c', 'c.key', 's.customer_key')
@@ -144,25 +157,28 @@ export async function historyPage(
     .where(chosen(scope, { customer_id: id }))
     .executeTakeFirst();
   const customer = found(row, 'customer');
-  const lines = [
+  const moneyLines = [
     await openingLine(db, customer),
     ...(await billLines(db, scope, customer.key)),
     ...(await paymentLines(db, customer.key)),
     ...(await adjustmentLines(db, customer.key)),
+  ];
+  const lines = [
+    ...moneyLines.map(line => ({ ...line, effect: effectOf(line.entry) })),
+    ...((await otherLines?.(customer.key)) ?? []).map(line => ({ ...line, effect: ZERO })),
   ].sort((left, right) => left.seq - right.seq);
 
   let running = ZERO;
-  const earlier = lines
-    .filter(line => line.seq < before)
-    .map(({ seq, entry }) => {
-      running = entry.voided ? running : add(running, signed(entry.kind, toMoney(entry.amount)));
-      return { seq, entry: { ...entry, seq, running_balance: toAmount(running) } };
-    });
+  // The cursor counts from the oldest line, so new entries do not move it.
+  const earlier = lines.slice(0, Math.max(end, 0)).map(({ seq, entry, effect }) => {
+    running = add(running, effect);
+    return { ...entry, seq, running_balance: toAmount(running) };
+  });
   const page = earlier.slice(-limitOf(request));
-  const [oldest] = page;
+  const left = earlier.length - page.length;
   return {
-    items: page.map(line => line.entry).reverse(),
+    items: page.reverse(),
     total: lines.length,
-    next_cursor: oldest && page.length < earlier.length ? writeCursor([oldest.seq]) : null,
+    next_cursor: left > 0 ? writeCursor([left]) : null,
   };
 }

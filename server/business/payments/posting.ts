@@ -2,27 +2,33 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
+import { SIDE_OF } from '../../../src/lib/domain/ledger';
 import { toMoney, type Money } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
+import { searchText } from '../../../src/lib/domain/searchRule';
 import type { Db } from '../../plumbing/db/database';
 import { prepared } from '../../plumbing/db/prepared';
+import type { Flag } from '../../plumbing/db/tables/common';
 import type { PaymentsTable } from '../../plumbing/db/tables/ledger';
 import type { Scope } from '../../plumbing/scope';
 import { IN_STATE } from '../ledger/billFigures';
 import { shiftCashHeld } from '../ledger/cashHeld';
 import { postEntry, type Ledger } from '../ledger/entries';
+import { price } from '../ledger/scoping';
 import { optionalText } from '../records/storedText';
 
 /** Money that a collector says they took. */
 export type Claim = Pick<
   Selectable<PaymentsTable>,
   'id' | 'collector_key' | 'amount' | 'method' | 'note' | 'paid_at'
->;
+> &
+  Partial<Pick<PaymentsTable, 'claimed_paid_at' | 'recorded_by_name'>>;
 
 type Identity = Pick<Selectable<PaymentsTable>, 'customer_key' | 'amount' | 'collector_key'>;
 
 interface Terms {
   monthly_price: Money;
+  advance_months: number;
   /** The run of the newest live bill, if that is unpaid. */
   unpaid_run_key: number | null;
 }
@@ -32,20 +38,49 @@ interface CompanyId {
   id: string;
 }
 
-/** Phone clocks go wrong, so a time that cannot be true becomes now. */
-function timeAtDoor(scope: Scope, claimed: Instant | undefined, now: Instant): Instant {
+/** Clocks go wrong, so a time that cannot be true becomes now. It is kept, since the server's may be the wrong one. */
+function timeAtDoor(
+  scope: Scope,
+  claimed: Instant | undefined,
+  now: Instant,
+): Pick<Claim, 'paid_at' | 'claimed_paid_at'> {
   const time = new Date(claimed ?? now).toISOString();
-  return time > now || (scope.agentKey !== null && time < scope.userSince) ? now : time;
+  const isImpossible = time > now || (scope.agentKey !== null && time < scope.userSince);
+  return isImpossible
+    ? { paid_at: now, claimed_paid_at: time }
+    : { paid_at: time, claimed_paid_at: null };
 }
 
-export function claimOf(scope: Scope, input: PaymentInput, now: Instant): Claim {
+/** The agent whom the administrator names as having taken the money, archived or not. */
+export async function namedCollector(
+  db: Db,
+  scope: Scope,
+  { agent_id }: PaymentInput,
+): Promise<{ key: number; archived: Flag } | undefined> {
+  if (!agent_id || scope.agentKey !== null) {
+    return undefined;
+  }
+  return db
+    .selectFrom('agents')
+    .select(['key', 'archived'])
+    .where(where => where.and({ company_key: scope.companyKey, id: agent_id }))
+    .executeTakeFirst();
+}
+
+export function claimOf(
+  scope: Scope,
+  input: PaymentInput,
+  now: Instant,
+  collector?: { key: number },
+): Claim {
   return {
     id: input.id ?? randomUUID(),
-    collector_key: scope.userKey,
+    collector_key: collector?.key ?? scope.userKey,
+    recorded_by_name: collector ? scope.userName : null,
     amount: toMoney(input.amount),
     method: input.method,
     note: optionalText(input.note),
-    paid_at: timeAtDoor(scope, input.paid_at, now),
+    ...timeAtDoor(scope, input.paid_at, now),
   };
 }
 
@@ -88,14 +123,14 @@ export async function isHeldInReview(db: Db, { companyKey }: Scope, id: string):
 const terms = prepared((db, ledger: Ledger) =>
   db
     .selectFrom('subscriptions as s')
-    .innerJoin('packages', 'packages.key', 's.package_key')
+    .innerJoin('companies as o', 'o.key', 's.company_key')
     .leftJoin('bills as b', join =>
       join
         .onRef('b.run_key', '=', 's.last_run_key')
         .onRef('b.customer_key', '=', 's.customer_key')
         .on(sql<boolean>`not ${IN_STATE.paid}`),
     )
-    .select(['packages.monthly_price', 'b.run_key as unpaid_run_key'])
+    .select([price.as('monthly_price'), 'o.advance_months', 'b.run_key as unpaid_run_key'])
     .where('s.company_key', '=', ledger.company_key)
     .where('s.customer_key', '=', ledger.customer_key),
 );
@@ -115,14 +150,20 @@ export async function postPayment(
   payment: Claim & Pick<PaymentsTable, 'bill_run_key' | 'created_at'>,
 ): Promise<void> {
   const { company_key, customer_key, last_paid_at } = ledger;
-  const { amount, paid_at } = payment;
+  const { amount, note, paid_at } = payment;
   const paid = {
     ...ledger,
     payment_count: ledger.payment_count + 1,
     last_paid_at: last_paid_at && last_paid_at > paid_at ? last_paid_at : paid_at,
   };
-  const seq = await postEntry(tx, paid, { side: 'credits', amount });
-  await insertPayment(tx, { ...payment, company_key, customer_key, seq });
+  const seq = await postEntry(tx, paid, { side: SIDE_OF.payment, amount });
+  await insertPayment(tx, {
+    ...payment,
+    company_key,
+    customer_key,
+    seq,
+    search_note: note ? searchText({ name: note }) : null,
+  });
   if (payment.method === 'cash') {
     await shiftCashHeld(tx, { collectorKey: payment.collector_key, by: amount });
   }

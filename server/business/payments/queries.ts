@@ -8,13 +8,14 @@ import { prepared } from '../../plumbing/db/prepared';
 import type { Flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { billId } from '../ledger/billFigures';
+import { recordedBy } from '../ledger/paymentFigures';
 import { balance } from '../ledger/scoping';
 
 type Amounts = 'amount' | 'customer_balance';
 
 interface Row
   extends
-    Omit<Payment, Amounts | 'company_id' | 'bill_id' | 'state' | 'receipt_number'>,
+    Omit<Payment, Amounts | 'company_id' | 'state' | 'receipt_number'>,
     Record<Amounts, Money> {
   voided: Flag;
   run_id: string | null;
@@ -37,17 +38,22 @@ function paymentsWhere(
     .innerJoin('users as u', 'u.key', 'p.collector_key')
     .leftJoin('agents as a', 'a.key', 'p.collector_key')
     .leftJoin('bill_runs as r', 'r.key', 'p.bill_run_key')
+    .leftJoin('bills as b', join =>
+      join.onRef('b.run_key', '=', 'p.bill_run_key').onRef('b.customer_key', '=', 'p.customer_key'),
+    )
     .select([
       'p.id',
       'p.amount',
       'p.method',
       'p.note',
       'p.paid_at',
+      'p.claimed_paid_at',
       'p.created_at',
       'p.customer_key',
       's.agent_key',
     ])
-    .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason', 'r.id as run_id'])
+    .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason'])
+    .select(['r.id as run_id', 'b.id as bill_id', recordedBy.as('recorded_by_name')])
     .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
     .select(['u.id as collected_by', 'u.name as collector_name', 'a.id as agent_id'])
     .select(balance.as('customer_balance'))
@@ -61,7 +67,7 @@ function present(scope: Scope, { voided, run_id, customer_key, agent_key, ...row
   return {
     ...row,
     company_id: scope.companyId,
-    bill_id: run_id && billId(run_id, customer_key),
+    bill_id: run_id && billId(row.bill_id, run_id, customer_key),
     amount: toAmount(row.amount),
     state: voided ? 'voided' : 'successful',
     receipt_number: receiptNumber(row.id),

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
-import { paymentLimit } from '../../../src/lib/domain/ledger';
+import { monthsAheadFor, paymentLimit, SIDE_OF } from '../../../src/lib/domain/ledger';
 import { negate, toAmount } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
-import { found, referenced, HttpError } from '../../plumbing/httpError';
+import { found, invalid, referenced, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { shiftCashHeld } from '../ledger/cashHeld';
@@ -14,6 +14,7 @@ import {
   claimOf,
   isHeldInReview,
   isSamePayment,
+  namedCollector,
   postPayment,
   storedPayment,
   termsOf,
@@ -25,9 +26,16 @@ export function recordPayment(
   scope: Scope,
   input: PaymentInput,
 ): Promise<Saved<Payment>> {
+  if (input.agent_id && scope.agentKey !== null) {
+    throw new HttpError('FORBIDDEN', 'Only the administrator says who took a payment.', 'agent_id');
+  }
   return database.write(async tx => {
     const now = clock();
-    const claim = claimOf(scope, input, now);
+    const collector = await namedCollector(tx, scope, input);
+    if (input.agent_id) {
+      referenced(collector, 'agent');
+    }
+    const claim = claimOf(scope, input, now, collector);
     const answer = async (isNew: boolean): Promise<Saved<Payment>> => ({
       record: found(await findPayment(tx, scope, claim.id), 'payment'),
       isNew,
@@ -51,8 +59,15 @@ export function recordPayment(
     if (scope.agentKey !== null && ledger.agent_key !== scope.agentKey) {
       throw new HttpError('CONFLICT', 'This customer belongs to another agent.');
     }
+    if (collector?.archived) {
+      throw invalid('agent_id', 'This agent has been deleted.');
+    }
     const terms = await termsOf(tx, ledger);
-    const limit = paymentLimit(balanceOf(ledger), terms.monthly_price);
+    const limit = paymentLimit(
+      balanceOf(ledger),
+      terms.monthly_price,
+      monthsAheadFor(ledger, terms),
+    );
     if (claim.amount > limit) {
       throw new HttpError(
         'OVER_LIMIT',
@@ -91,7 +106,7 @@ export function voidPayment(
         .where('customer_key', '=', ledger.customer_key)
         .where('voided', '=', 0)
         .executeTakeFirstOrThrow();
-      await reverseEntry(tx, { ...ledger, ...latest }, { ...voided, side: 'credits' });
+      await reverseEntry(tx, { ...ledger, ...latest }, { ...voided, side: SIDE_OF.payment });
       if (voided.method === 'cash') {
         await shiftCashHeld(tx, { collectorKey: voided.collector_key, by: negate(voided.amount) });
       }

@@ -16,8 +16,9 @@ type Position = (string | number)[];
 type Positioned = Record<'position_0' | 'position_1', string | number>;
 type PositionType = 'string' | 'number';
 
-interface Sort {
-  column: string;
+export interface Sort {
+  /** A column's name, or an expression that is never null. */
+  column: string | RawBuilder<unknown>;
   type: PositionType;
   direction: 'asc' | 'desc';
 }
@@ -60,6 +61,10 @@ export function readCursor(cursor: string, types: PositionType[]): Position {
   throw invalid('cursor', "Use the next_cursor of this list's previous page.");
 }
 
+function valueOf(column: Sort['column']): RawBuilder<unknown> {
+  return typeof column === 'string' ? sql.ref(column) : column;
+}
+
 function after(order: Order, cursor: string): RawBuilder<SqlBool> {
   const position = readCursor(
     cursor,
@@ -67,7 +72,7 @@ function after(order: Order, cursor: string): RawBuilder<SqlBool> {
   );
   const [first, second] = order;
   const beyond = ({ column, direction }: Sort, place: number, orEqual = ''): RawBuilder<SqlBool> =>
-    sql`${sql.ref(column)} ${sql.raw((direction === 'asc' ? '>' : '<') + orEqual)} ${position[place]}`;
+    sql`${valueOf(column)} ${sql.raw((direction === 'asc' ? '>' : '<') + orEqual)} ${position[place]}`;
   return second
     ? sql`${beyond(first, 0, '=')} and (${beyond(first, 0)} or ${beyond(second, 1)})`
     : beyond(first, 0);
@@ -107,8 +112,8 @@ export async function pageOf<DB, TB extends keyof DB, Row, Item>(
   const limit = limitOf(request);
   let ordered = request.cursor ? query.where(after(order, request.cursor)) : query;
   for (const [place, { column, direction }] of order.entries()) {
-    const positioned = ordered.select(sql.ref(column).as(`position_${place}`)) as typeof query;
-    ordered = positioned.orderBy(sql.ref(column), direction);
+    const positioned = ordered.select(valueOf(column).as(`position_${place}`)) as typeof query;
+    ordered = positioned.orderBy(sql.ref(`position_${place}`), direction);
   }
   const rows: (Row & Positioned)[] = [];
   for (const stretch of stretches) {

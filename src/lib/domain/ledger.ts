@@ -1,4 +1,6 @@
-import { add, negate, positivePart, subtract, type Money } from './money';
+import type { Instant } from './calendar';
+import { add, hundredths, negate, positivePart, subtract, type Money } from './money';
+import { fold } from './search';
 
 export const BILL_STATES = ['pending', 'partial', 'paid'] as const;
 export type BillState = (typeof BILL_STATES)[number];
@@ -35,13 +37,27 @@ export function billStanding(totalDue: Money, since: Money): BillStanding {
   };
 }
 
-/** A customer may pay at most one month ahead. */
-export function paymentLimit(balance: Money, monthlyPrice: Money): Money {
-  return positivePart(add(balance, monthlyPrice));
+/** The most that a customer may pay now. */
+export function paymentLimit(balance: Money, monthlyPrice: Money, monthsAhead = 1): Money {
+  return positivePart(add(balance, hundredths(monthsAhead * monthlyPrice)));
+}
+
+/** How many months a customer may pay beyond their dues. */
+export function monthsAheadFor(
+  customer: { closed_at: Instant | null },
+  company: { advance_months: number },
+): number {
+  return customer.closed_at === null ? company.advance_months : 0;
 }
 
 /** Comes from the id, so that a phone knows it offline. */
 export function receiptNumber(paymentId: string): string {
   const hex = paymentId.replace(/-/g, '').toUpperCase();
   return `${hex.slice(0, 5)}-${hex.slice(5, 10)}`;
+}
+
+/** What was typed as part of a receipt number, in an id's letters. Fewer than four digits are in too many. */
+export function receiptDigits(query: string): string | null {
+  const digits = fold(query).replace(/[ -]/g, '');
+  return /^[\da-f]{4,10}$/.test(digits) ? digits : null;
 }

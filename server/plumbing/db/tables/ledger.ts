@@ -4,6 +4,7 @@ import type { Money } from '../../../../src/lib/domain/money';
 import type {
   AdjustmentKind,
   BillRun,
+  Cancellation,
   PaymentMethod,
 } from '../../../../src/lib/domain/types/ledger';
 import type { CompanyRecord, Flag, LedgerLine, Voidable } from './common';
@@ -17,26 +18,43 @@ interface OpeningEditsTable {
   edited_at: Instant;
 }
 
-export interface BillRunsTable extends CompanyRecord {
+export interface BillRunsTable extends CompanyRecord, Cancellation {
   period: Period;
   state: BillRun['state'];
+  /** Whether it only gathers the month's single bills. They share a run, since each run slows every History. */
+  singles: Generated<Flag>;
+  /** Chosen by the caller, so that a repeat finds this run. */
+  request_id: string | null;
   /** The last customer key that the billing or cancelling under way has dealt with. */
   done_through: number;
+  /** Cancelled bills included. */
   bill_count: Generated<number>;
   total: Generated<Money>;
+  cancelled_count: Generated<number>;
+  cancelled_total: Generated<Money>;
   created_by_name: string;
-  cancelled_at: Instant | null;
-  cancelled_by_name: string | null;
-  cancel_reason: string | null;
 }
 
-/** Its id comes from its run and customer, and its period and time are its run's. */
-interface BillsTable extends LedgerLine {
+/** What a run has still to bill, fixed when it starts. */
+interface PlannedBillsTable {
   run_key: number;
-  /** The subscription's totals just before it. Voiding an earlier entry lowers them. */
+  customer_key: number;
+  amount: Money;
+}
+
+/**
+ * Its id, maker and cancellation are null where they follow from its run. A customer's live bills
+ * have the same order by `run_key` as by `seq`.
+ */
+interface BillsTable extends LedgerLine, Cancellation {
+  run_key: number;
+  id: string | null;
+  created_at: Instant | null;
+  created_by_name: string | null;
+  /** The subscription's totals just before it. Voiding or cancelling an earlier entry lowers them. */
   debits_before: Money;
   credits_before: Money;
-  /** What `last_run_key` goes back to when this bill is cancelled. */
+  /** The run of the customer's live bill before this one. */
   previous_run_key: number | null;
   cancelled: Generated<Flag>;
 }
@@ -49,6 +67,10 @@ export interface PaymentsTable extends CompanyRecord, LedgerLine, Voidable {
   paid_at: Instant;
   /** The time that the phone gave, where `paid_at` differs from it. */
   claimed_paid_at: Instant | null;
+  /** Null where the collector recorded it. */
+  recorded_by_name: string | null;
+  /** The note's `searchText`. Null without one. */
+  search_note: string | null;
 }
 
 interface AdjustmentsTable extends CompanyRecord, LedgerLine, Voidable {
@@ -60,6 +82,7 @@ interface AdjustmentsTable extends CompanyRecord, LedgerLine, Voidable {
 export interface LedgerTables {
   opening_edits: OpeningEditsTable;
   bill_runs: BillRunsTable;
+  planned_bills: PlannedBillsTable;
   bills: BillsTable;
   payments: PaymentsTable;
   adjustments: AdjustmentsTable;

@@ -1,9 +1,18 @@
-import { object, type InferType } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 import * as field from '../fields';
-import type { Page } from '../types/http';
-import { PAYMENT_METHODS, type Payment } from '../types/ledger';
+import { parseAmount } from '../money';
+import { PAYMENT_METHODS, type Payment, type PaymentPage } from '../types/ledger';
 import { ledgerQuery, positiveAmount, reference, REQUIRED } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
+
+/** A balance or a total, which may be negative or pass the limit of one amount. */
+export const anyAmount = mixed<string | number>()
+  .nonNullable(REQUIRED)
+  .test(
+    'amount',
+    'amount',
+    value => value === undefined || (typeof value !== 'object' && parseAmount(value) !== null),
+  );
 
 const paymentQuery = ledgerQuery.shape({
   date: field.day,
@@ -18,14 +27,19 @@ export const paymentSchema = object({
   method: field.choice(PAYMENT_METHODS).defined(REQUIRED),
   note: field.longText.nullable(),
   paid_at: field.instant,
+  /** Who took the money, when the administrator records it for them. */
+  agent_id: field.id.nullable(),
+  /** The due that the collector saw. */
+  seen_balance: anyAmount,
 });
 
 export const voidPaymentSchema = object({ reason: field.longText.nullable() });
 
+export type PaymentQuery = InferType<typeof paymentQuery>;
 export type PaymentInput = InferType<typeof paymentSchema>;
 
 export const PAYMENT_ROUTES = {
-  'GET /payments': { audience: STAFF, query: paymentQuery, answer: json<Page<Payment>>('items') },
+  'GET /payments': { audience: STAFF, query: paymentQuery, answer: json<PaymentPage>('items') },
   'POST /payments': { audience: STAFF, body: paymentSchema, answer: created<Payment>('id') },
   'POST /payments/:id/void': {
     audience: ADMINISTRATOR,

@@ -16,7 +16,14 @@ export interface Voiding {
   void_reason: string | null;
 }
 
-export interface Bill {
+/** The same for a bill or a run. */
+export interface Cancellation {
+  cancelled_at: Instant | null;
+  cancelled_by_name: string | null;
+  cancel_reason: string | null;
+}
+
+export interface Bill extends Cancellation {
   id: string;
   company_id: string;
   customer_id: string;
@@ -28,27 +35,69 @@ export interface Bill {
   paid_amount: Amount;
   /** Live payments and discounts recorded after it, also those beyond its total. */
   credited_since: Amount;
-  /** Its place in the customer's ledger. */
+  /** Its place in the customer's ledger, which it shares with a cancelled bill that it replaced. */
   seq: number;
   remaining: Amount;
   state: BillState;
   carried_forward: boolean;
+  /** The month of the customer's newest bill. It is an earlier month if that was billed late. */
+  newest_period: Period | null;
   customer_name: string;
   customer_phone: string;
+  box_number: string;
+  area_name: string;
   customer_balance: Amount;
   created_at: Instant;
 }
 
+export const BILL_SORTS = ['name', 'box', 'area', 'amount', 'previous', 'total', 'due'] as const;
+export type BillSort = (typeof BILL_SORTS)[number];
+
+/** A month's live bills: their amounts added up, and how many are in each state. */
+export type BillTotals = Pick<Summary, 'billed' | 'bills'>;
+
+/** A run leaves a customer out for the first of these that holds. */
+export const SKIP_REASONS = [
+  'already_billed',
+  'disconnected',
+  'registered_later',
+  'covered_by_import',
+  'was_disconnected',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const PREVIEW_GROUPS = ['new', ...SKIP_REASONS, 'not_rebilled'] as const;
+export type PreviewGroup = (typeof PREVIEW_GROUPS)[number];
+
+/** Closed accounts are in none of its counts. */
 export interface BillPreview {
   new_count: number;
   total: Amount;
-  /** Each customer left out counts once, under the first reason that holds. */
-  skipped: {
-    already_billed: number;
-    disconnected: number;
-    registered_later: number;
-    covered_by_import: number;
-  };
+  skipped: Record<SkipReason, number>;
+  /** How many of the skipped had a bill for the month, and have none since it was cancelled. */
+  not_rebilled: number;
+}
+
+/** A customer in one of the preview's lists. */
+export interface PreviewCustomer {
+  id: string;
+  name: string;
+  box_number: string;
+  area_name: string;
+  monthly_price: Amount;
+  /** What their last bill for the month was, in the group `not_rebilled`. */
+  cancelled_amount: Amount | null;
+}
+
+/** What cancelling a run or a month would do. */
+export interface CancelPreview {
+  count: number;
+  total: Amount;
+  /** How many of the bills were made singly, perhaps at another amount than a run would choose. */
+  single_count: number;
+  /** How many of the customers a new run would skip, and the first few of them. */
+  not_rebilled: number;
+  not_rebilled_names: string[];
 }
 
 export interface BillRunResult extends Omit<Page<Bill>, 'total'> {
@@ -57,18 +106,20 @@ export interface BillRunResult extends Omit<Page<Bill>, 'total'> {
   total: Amount;
 }
 
-export interface BillRun {
+export interface BillRun extends Cancellation {
   id: string;
   period: Period;
-  /** `billing` and `cancelling` are under way or interrupted; repeating the call finishes them. */
+  /** `billing` and `cancelling` are under way, or were cut short by a failure. */
   state: 'billing' | 'live' | 'cancelling' | 'cancelled';
+  /** Whether it only gathers bills that were made one at a time. */
+  singles: boolean;
+  /** What it made, and what of that is not cancelled. */
   count: number;
   total: Amount;
+  live_count: number;
+  live_total: Amount;
   created_at: Instant;
   created_by_name: string;
-  cancelled_at: Instant | null;
-  cancelled_by_name: string | null;
-  cancel_reason: string | null;
   can_cancel: boolean;
   /** How many of its customers a new run would skip. Null unless `can_cancel`. */
   not_rebilled: number | null;
@@ -88,12 +139,21 @@ export interface Payment extends Voiding {
   collector_name: string;
   /** The collector's agent id, or null for the office. */
   agent_id: string | null;
+  /** Who typed it in: the collector, or the administrator from a paper receipt. */
+  recorded_by_name: string;
   customer_name: string;
   box_number: string;
   /** The customer's balance now. Null for an agent whose customer has moved away. */
   customer_balance: Amount | null;
   paid_at: Instant;
+  /** The time that was sent, if it could not be true and `paid_at` became the time of arrival. */
+  claimed_paid_at: Instant | null;
   created_at: Instant;
+}
+
+export interface PaymentPage extends Page<Payment> {
+  /** The sum of all the successful payments that match. Null without a month or a day. */
+  collected: Amount | null;
 }
 
 export interface Adjustment extends Voiding {
@@ -110,7 +170,7 @@ export interface Adjustment extends Voiding {
 
 interface HistoryLine {
   id: string;
-  /** Its place in the customer's ledger. The old balance has 0. */
+  /** Its place in the customer's ledger. The old balance has 0, and a replacing bill that of the cancelled one. */
   seq: number;
   amount: Amount;
   voided: boolean;
@@ -136,9 +196,11 @@ export type HistoryEntry =
       method: PaymentMethod;
       /** The collector's agent id, or null for the office. */
       agent_id: string | null;
+      collector_name?: string;
       note: string;
       receipt_number: string;
       paid_at: Instant;
+      claimed_paid_at?: Instant | null;
     })
   | (RecordedLine & { kind: AdjustmentKind; reason: string })
   | (HistoryLine & { kind: 'opening'; edits: OpeningEdit[] });

@@ -1,0 +1,106 @@
+// What a run would do, in counts and by name.
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Instant, Period } from '../../../src/lib/domain/calendar';
+import { toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import type { Page } from '../../../src/lib/domain/types/http';
+import {
+  SKIP_REASONS,
+  type BillPreview,
+  type PreviewCustomer,
+  type PreviewGroup,
+} from '../../../src/lib/domain/types/ledger';
+import type { Db } from '../../plumbing/db/database';
+import { among, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { byName, countRows, pageOf, type PageRequest } from '../../plumbing/db/paging';
+import type { Scope } from '../../plumbing/scope';
+import { isFound } from '../customers/search';
+import { price } from '../ledger/scoping';
+import { groupIn, openAccounts, requireBillablePeriod } from './eligibility';
+import { runKeys } from './runRows';
+
+/** The amount of the customer's last cancelled bill for the month. Null if the month has none at all. */
+async function cancelledAmount(
+  db: Db,
+  scope: Scope,
+  period: Period,
+): Promise<RawBuilder<Money | null> | null> {
+  const runs = await runKeys(
+    db,
+    scope.companyKey,
+    sql`r.period = ${period} and r.cancelled_count > 0`,
+  );
+  return runs.length === 0
+    ? null
+    : sql`(
+        select amount from bills where ${among('run_key', runs)} and customer_key = s.customer_key and cancelled = 1
+        order by run_key desc limit 1
+      )`;
+}
+
+function isNotRebilled(
+  group: RawBuilder<string>,
+  cancelled: RawBuilder<Money | null> | null,
+): RawBuilder<SqlBool> {
+  return cancelled
+    ? sql`${group} not in ('new', 'already_billed') and ${cancelled} is not null`
+    : sql`false`;
+}
+
+export async function previewRun(
+  db: Db,
+  scope: Scope,
+  period: Period,
+  now: Instant,
+): Promise<BillPreview> {
+  requireBillablePeriod(scope, period, now);
+  const group = await groupIn(db, scope, period);
+  const accounts = db.selectFrom('subscriptions as s').where(openAccounts(scope));
+  const rows = await accounts
+    .select([group.as('name'), rowCount.as('count'), sumOf(price).as('total')])
+    .groupBy(sql`1`)
+    .execute();
+  const of = (name: PreviewGroup): { count: number; total: Money } =>
+    rows.find(row => row.name === name) ?? { count: 0, total: ZERO };
+  const skipped = SKIP_REASONS.map(reason => [reason, of(reason).count]);
+  const cancelled = await cancelledAmount(db, scope, period);
+  return {
+    new_count: of('new').count,
+    total: toAmount(of('new').total),
+    skipped: Object.fromEntries(skipped) as BillPreview['skipped'],
+    not_rebilled: await countRows(accounts.where(isNotRebilled(group, cancelled))),
+  };
+}
+
+export async function listPreviewCustomers(
+  db: Db,
+  scope: Scope,
+  request: PageRequest & { period: Period; group: PreviewGroup; q?: string },
+): Promise<Page<PreviewCustomer>> {
+  const group = await groupIn(db, scope, request.period);
+  const cancelled =
+    request.group === 'not_rebilled' ? await cancelledAmount(db, scope, request.period) : null;
+  const members = db
+    .selectFrom('subscriptions as s')
+    .where(openAccounts(scope))
+    .where(
+      request.group === 'not_rebilled'
+        ? isNotRebilled(group, cancelled)
+        : sql<SqlBool>`${group} = ${request.group}`,
+    )
+    .where(isFound(request.q));
+  const query = members
+    .innerJoin('customers as c', 'c.key', 's.customer_key')
+    .innerJoin('areas', 'areas.key', 's.area_key')
+    .select(['c.id', 'c.name', 'c.box_number', 'areas.name as area_name', price.as('price')])
+    .select((cancelled ?? sql<null>`null`).as('cancelled'));
+  return pageOf(query, {
+    order: byName('c'),
+    request,
+    count: () => countRows(members),
+    present: ({ price: monthly, cancelled: amount, ...shown }) => ({
+      ...shown,
+      monthly_price: toAmount(monthly),
+      cancelled_amount: amount === null ? null : toAmount(amount),
+    }),
+  });
+}

@@ -1,0 +1,69 @@
+// The rows of `bill_runs as r`.
+import { randomUUID } from 'node:crypto';
+import type { Insertable, RawBuilder, Selectable, SqlBool, Updateable } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { Cancellation } from '../../../src/lib/domain/types/ledger';
+import type { Db } from '../../plumbing/db/database';
+import type { BillRunsTable } from '../../plumbing/db/tables/ledger';
+import type { Scope } from '../../plumbing/scope';
+
+export type Run = Selectable<BillRunsTable>;
+
+type NewRun = Pick<
+  Insertable<BillRunsTable>,
+  'period' | 'state' | 'singles' | 'request_id' | 'created_at'
+>;
+
+/** The company's runs that pass the condition, newest first. */
+export function runsWhere(
+  db: Db,
+  companyKey: number,
+  condition: RawBuilder<SqlBool>,
+): Promise<Run[]> {
+  return db
+    .selectFrom('bill_runs as r')
+    .selectAll()
+    .where('r.company_key', '=', companyKey)
+    .where(condition)
+    .orderBy('r.key', 'desc')
+    .execute();
+}
+
+export async function runKeys(
+  db: Db,
+  companyKey: number,
+  condition: RawBuilder<SqlBool>,
+): Promise<number[]> {
+  return (await runsWhere(db, companyKey, condition)).map(run => run.key);
+}
+
+export function runWithKey(db: Db, key: number): Promise<Run> {
+  return db.selectFrom('bill_runs').selectAll().where('key', '=', key).executeTakeFirstOrThrow();
+}
+
+export function insertRun(tx: Db, scope: Scope, run: NewRun): Promise<Run> {
+  return tx
+    .insertInto('bill_runs')
+    .values({
+      ...run,
+      id: randomUUID(),
+      company_key: scope.companyKey,
+      done_through: 0,
+      created_by_name: scope.userName,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateRun(tx: Db, run: Run, change: Updateable<BillRunsTable>): Promise<Run> {
+  return tx
+    .updateTable('bill_runs')
+    .set(change)
+    .where('key', '=', run.key)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function cancellationBy(scope: Scope, now: Instant, reason: string): Cancellation {
+  return { cancelled_at: now, cancelled_by_name: scope.userName, cancel_reason: reason.trim() };
+}

@@ -1,0 +1,107 @@
+// Making or cancelling one customer's bill.
+import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
+import type { Instant, Period } from '../../../src/lib/domain/calendar';
+import { toMoney } from '../../../src/lib/domain/money';
+import type { BillInput } from '../../../src/lib/domain/routes/bills';
+import type { Bill } from '../../../src/lib/domain/types/ledger';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import { createOnce, type Saved } from '../../plumbing/db/createOnce';
+import type { Db } from '../../plumbing/db/database';
+import { found, referenced, HttpError } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import type { Services } from '../../plumbing/services';
+import { lockLedger, type Ledger } from '../ledger/entries';
+import { chosen, price } from '../ledger/scoping';
+import { groupIn, requireBillablePeriod } from './eligibility';
+import { cancelBills, postPlannedBills } from './posting';
+import { findBill } from './queries';
+import { cancellationBy, insertRun, runsWhere, type Run } from './runRows';
+import { afterRuns } from './steps';
+
+/** The month's run of single bills, or a new one where that would put this customer's bills out of order. */
+async function runFor(
+  tx: Db,
+  scope: Scope,
+  ledger: Ledger,
+  { period, now }: { period: Period; now: Instant },
+): Promise<Run> {
+  const fits = sql<SqlBool>`
+    r.singles = 1 and r.state = 'live' and r.period = ${period} and r.key > ${ledger.last_run_key ?? 0}
+    and (select 1 from bills where run_key = r.key and customer_key = ${ledger.customer_key}) is null`;
+  const [run] = await runsWhere(tx, scope.companyKey, fits);
+  return run ?? insertRun(tx, scope, { period, state: 'live', singles: 1, created_at: now });
+}
+
+async function insertBill(
+  tx: Db,
+  scope: Scope,
+  { id, customer_id, period, amount }: BillInput,
+  now: Instant,
+): Promise<void> {
+  requireBillablePeriod(scope, period, now);
+  const ledger = referenced(await lockLedger(tx, scope, customer_id), 'customer');
+  const { customer_key } = ledger;
+  if (ledger.closed_at !== null) {
+    throw new HttpError('CONFLICT', 'This account is closed. Reopen it first.', 'customer_id');
+  }
+  const customer = await tx
+    .selectFrom('subscriptions as s')
+    .select([price.as('price'), (await groupIn(tx, scope, period)).as('group')])
+    .where(chosen(scope, { customer_id }))
+    .executeTakeFirstOrThrow();
+  if (customer.group === 'already_billed') {
+    throw new HttpError('DUPLICATE', 'This customer already has a bill for this month.', 'period');
+  }
+  const run = await runFor(tx, scope, ledger, { period, now });
+  const key = { run_key: run.key, customer_key };
+  await tx
+    .insertInto('planned_bills')
+    .values({ ...key, amount: amount === undefined ? customer.price : toMoney(amount) })
+    .execute();
+  await postPlannedBills(tx, run, { first: customer_key, last: customer_key });
+  await tx
+    .updateTable('bills')
+    .set({ id, created_at: now, created_by_name: scope.userName })
+    .where(where => where.and(key))
+    .execute();
+}
+
+export async function billCustomer(
+  { database, clock }: Services,
+  scope: Scope,
+  input: BillInput,
+): Promise<Saved<Bill>> {
+  const { id = randomUUID() } = input;
+  const saved = await afterRuns(database, scope.companyKey, tx =>
+    createOnce(
+      () => findBill(tx, scope, id),
+      () => insertBill(tx, scope, { ...input, id }, clock()),
+    ),
+  );
+  const { customer_id, period, amount } = saved.record;
+  const isSame =
+    customer_id === input.customer_id &&
+    period === input.period &&
+    toMoney(amount) === toMoney(input.amount ?? amount);
+  if (!isSame) {
+    throw new HttpError('ID_REUSED', 'Another bill has this id.');
+  }
+  return saved;
+}
+
+export function cancelBill(
+  { database, clock }: Services,
+  scope: Scope,
+  id: string,
+  reason: string,
+): Promise<Bill> {
+  return writeRecords(database, scope, async tx => {
+    const { customer_id, run_id } = found(await findBill(tx, scope, id), 'bill');
+    const { customer_key } = found(await lockLedger(tx, scope, customer_id), 'customer');
+    const [run] = await runsWhere(tx, scope.companyKey, sql`r.id = ${run_id}`);
+    const range = { first: customer_key, last: customer_key };
+    await cancelBills(tx, found(run, 'bill run'), range, cancellationBy(scope, clock(), reason));
+    return found(await findBill(tx, scope, id), 'bill');
+  });
+}

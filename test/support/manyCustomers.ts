@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { authenticate } from '../../server/business/accounts/tokens';
+import { liveArea } from '../../server/business/areas/queries';
+import { insertCustomers } from '../../server/business/customers/rows';
+import { liveKey } from '../../server/business/records/named';
+import { writeRecords } from '../../server/plumbing/db/companyLock';
+import { inventCustomer, seededDice } from '../../server/running/demo/people';
+import { ZERO } from '../../src/lib/domain/money';
+import type { TestCompany } from './company';
+import type { TestServer } from './server';
+
+/** Adds many invented customers to the company's first area at once, and gives their ids. */
+export async function addManyCustomers(
+  { services }: TestServer,
+  company: TestCompany,
+  count: number,
+) {
+  const { scope } = await authenticate(services, company.admin.token);
+  const dice = seededDice(count);
+  return writeRecords(services.database, scope, async tx => {
+    const area = await liveArea(tx, scope, company.area.id);
+    const package_key = await liveKey(tx, scope, 'packages', company.basic.id);
+    const customers = Array.from({ length: count }, (_, index) => ({
+      ...inventCustomer(dice, index),
+      id: randomUUID(),
+      area_key: area.key,
+      agent_key: area.agent_key,
+      package_key,
+      status: 'connected' as const,
+      registration_date: `202${dice.below(5)}-0${1 + dice.below(9)}-${10 + dice.below(18)}`,
+      old_balance: ZERO,
+    }));
+    await insertCustomers(tx, scope, customers, services.clock());
+    return customers.map(({ id }) => ({ id }));
+  });
+}
