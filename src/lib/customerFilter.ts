@@ -1,6 +1,6 @@
 // The phone's twin of the server's list of customers. A test holds the two together.
 import type { Day } from './domain/calendar';
-import { toMoney } from './domain/money';
+import { isAboveZero, toMoney } from './domain/money';
 import { addressKey, naturalKey, uniqueKey } from './domain/search';
 import { boxMark, isSearch, searchMatcher, searchText } from './domain/searchRule';
 import type { Customer, CustomerFilter, CustomerSort } from './domain/types/customers';
@@ -20,7 +20,8 @@ const textOf = remembered(searchText);
 const PLACES: Record<CustomerSort, (customer: Customer) => string | number> = {
   name: remembered(customer => naturalKey(customer.name)),
   address: remembered(customer => addressKey(customer.address)),
-  due: customer => -toMoney(customer.balance),
+  // A float keeps the order of amounts, and is far quicker to read for a whole round.
+  due: customer => -Number(customer.balance),
   added: customer => customer.added_order,
 };
 
@@ -57,7 +58,7 @@ export function customerMatcher(filter: CustomerFilter): (customer: Customer) =>
     (!area_id || customer.area_id === area_id) &&
     (!agent_id || customer.agent_id === agent_id) &&
     (!package_id || customer.package_id === package_id) &&
-    (!state || toMoney(customer.balance) > 0 === (state === 'pending')) &&
+    (!state || isAboveZero(customer.balance) === (state === 'pending')) &&
     (!min_months || isBehind(customer, Number(min_months))) &&
     (!promised_by || isDueBy(customer, promised_by)) &&
     (!finds || finds(textOf(customer)));
@@ -73,19 +74,21 @@ export function withBox<Row extends Customer>(customers: readonly Row[], box: st
     .sort((left, right) => rank(left) - rank(right) || left.added_order - right.added_order);
 }
 
-/** In the order that the server gives them: a searched box first, then by `sort`, then as they were added. */
+/** Compares by `sort`, and then as they were added. */
+export function byOrder(sort: CustomerSort): (left: Customer, right: Customer) => number {
+  const placeOf = PLACES[sort];
+  return (left, right) => {
+    const one = placeOf(left);
+    const other = placeOf(right);
+    return Number(one > other) - Number(one < other) || left.added_order - right.added_order;
+  };
+}
+
+/** In the order that the server gives them: a searched box first, then by `sort`. */
 export function inListOrder<Row extends Customer>(
   customers: readonly Row[],
   { q, sort = 'name' }: Pick<CustomerFilter, 'q' | 'sort'>,
 ): Row[] {
   const first = new Set(isSearch(q) ? withBox(customers, q) : []);
-  const rest = customers
-    .filter(customer => !first.has(customer))
-    .map(customer => ({ customer, place: PLACES[sort](customer) }))
-    .sort(
-      (left, right) =>
-        Number(left.place > right.place) - Number(left.place < right.place) ||
-        left.customer.added_order - right.customer.added_order,
-    );
-  return [...first, ...rest.map(({ customer }) => customer)];
+  return [...first, ...customers.filter(customer => !first.has(customer)).sort(byOrder(sort))];
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_BULK } from '../../src/lib/domain/routes/customers';
 import { openCompany } from '../support/company';
-import { addCrowd } from '../support/crowd';
+import { addManyCustomers } from '../support/manyCustomers';
 import { serverForFile } from '../support/server';
 
 const server = serverForFile();
@@ -73,7 +73,7 @@ test('one wrong customer or value changes nobody', async () => {
 
 test('the largest change goes through, and one more is refused', async () => {
   const company = await openCompany(server());
-  const ids = (await addCrowd(server(), company, MAX_BULK)).map(({ id }) => id);
+  const ids = (await addManyCustomers(server(), company, MAX_BULK)).map(({ id }) => id);
   const change = { status: 'disconnected' };
   expect(await company.admin.post(BULK, { customer_ids: ids, change })).toEqual({
     changed: MAX_BULK,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ROUND } from '../../src/lib/domain/limits';
 import { openCompany, paymentOf } from '../support/company';
-import { addCrowd } from '../support/crowd';
+import { addManyCustomers } from '../support/manyCustomers';
 import { serverForFile } from '../support/server';
 
 const server = serverForFile();
@@ -9,12 +9,12 @@ const server = serverForFile();
 test('a round of 2,000 comes in two pages and under 150 KB, and only a changed page comes again', async () => {
   const company = await openCompany(server());
   const { agent } = company;
-  const crowd = await addCrowd(server(), company, 2000);
+  const customers = await addManyCustomers(server(), company, 2000);
   await company.addCustomer({ id: randomUUID(), agent_id: (await company.addAgent()).id });
   await company.bill('2026-03');
   const first = await agent.get('/round');
   const second = await agent.get(`/round?cursor=${first.next_cursor}`);
-  expect([...first.items, ...second.items].map(({ id }) => ({ id }))).toEqual(crowd);
+  expect([...first.items, ...second.items].map(({ id }) => ({ id }))).toEqual(customers);
   expect(second).toMatchObject({ total: 2000, next_cursor: null });
 
   const headers = { authorization: `Bearer ${agent.token}`, 'accept-encoding': 'gzip' };
@@ -25,7 +25,7 @@ test('a round of 2,000 comes in two pages and under 150 KB, and only a changed p
   );
   expect(pages[0].rawPayload.length + pages[1].rawPayload.length).toBeLessThan(150_000);
 
-  await agent.post('/payments', paymentOf(crowd[1500], '350'));
+  await agent.post('/payments', paymentOf(customers[1500], '350'));
   expect(await agent.get(`/round?version=${first.version}`)).toEqual({ ...first, items: null });
   const changed = await agent.get(`/round?cursor=${first.next_cursor}&version=${second.version}`);
   expect(changed.items[500]).toMatchObject({ balance: '0.00', last_paid_at: server().now });
@@ -33,7 +33,7 @@ test('a round of 2,000 comes in two pages and under 150 KB, and only a changed p
 
 test('a round too large for a phone is empty, and says how large it is', async () => {
   const company = await openCompany(server());
-  await addCrowd(server(), company, MAX_ROUND + 1);
+  await addManyCustomers(server(), company, MAX_ROUND + 1);
   expect(await company.admin.get('/round')).toMatchObject({
     items: [],
     total: MAX_ROUND + 1,

@@ -7,8 +7,9 @@ import type { Db } from '../../plumbing/db/database';
 import { found, invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
+import { insertAdjustment } from '../adjustments/service';
 import { changeCustomers, noteEvent, onlyCustomer } from '../events/changes';
-import { balanceOf, lockLedger, postEntry, type Ledger } from '../ledger/entries';
+import { balanceOf, lockLedger, type Ledger } from '../ledger/entries';
 import { inScope } from '../ledger/scoping';
 import { liveKey } from '../records/named';
 import { saveDetails } from './details';
@@ -60,32 +61,6 @@ async function setClosed(
   });
 }
 
-async function writeOff(
-  tx: Db,
-  scope: Scope,
-  { ledger, now }: Account,
-  reason: string,
-): Promise<void> {
-  const amount = balanceOf(ledger);
-  if (amount > 0) {
-    const seq = await postEntry(tx, ledger, { side: 'credits', amount });
-    await tx
-      .insertInto('adjustments')
-      .values({
-        id: randomUUID(),
-        company_key: scope.companyKey,
-        customer_key: ledger.customer_key,
-        seq,
-        kind: 'discount',
-        amount,
-        reason,
-        recorded_by_name: scope.userName,
-        created_at: now,
-      })
-      .execute();
-  }
-}
-
 /** Closing a closed account changes nothing. */
 export function closeAccount(
   services: Services,
@@ -99,8 +74,15 @@ export function closeAccount(
     if (ledger.closed_at) {
       return;
     }
-    if (input.write_off) {
-      await writeOff(tx, scope, account, reason);
+    const amount = balanceOf(ledger);
+    if (input.write_off && amount > 0) {
+      await insertAdjustment(
+        tx,
+        scope,
+        ledger,
+        { id: randomUUID(), kind: 'discount', amount, reason },
+        now,
+      );
     }
     await changeCustomers(tx, scope, {
       who: onlyCustomer(ledger.customer_key),
