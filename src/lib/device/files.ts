@@ -44,7 +44,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   }
 }
 
-export async function saveFile(name: string, file: Blob): Promise<void> {
+export async function saveFile(name: string, file: Blob, type = WORKBOOK_TYPE): Promise<void> {
   const url = await new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
@@ -53,10 +53,10 @@ export async function saveFile(name: string, file: Blob): Promise<void> {
   });
   await Share.open({
     // With `urls`, Android would offer only the apps that take several files at once.
-    url: url.replace(/^data:[^;]*/, `data:${WORKBOOK_TYPE}`),
+    url: url.replace(/^data:[^;]*/, `data:${type}`),
     // On Android the library adds the type's ending itself.
-    filename: Platform.OS === 'android' ? name.replace(/\.xlsx$/, '') : name,
-    type: WORKBOOK_TYPE,
+    filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,
+    type,
     // The library's file provider covers only the app's internal cache.
     useInternalStorage: true,
     failOnCancel: false,
