@@ -44,6 +44,10 @@ export function invalid(field: string, message: string): HttpError {
   return new HttpError('INVALID', message, field);
 }
 
+export function wrongCode(): HttpError {
+  return new HttpError('INVALID_CODE', 'The code is wrong or has expired.', 'code');
+}
+
 /** For an id in a path. */
 export function found<T>(record: T | undefined, noun: string): T {
   if (record === undefined) {

@@ -1,43 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import type { Input } from '../api/client';
-import type { Credentials, Device } from '../api/device';
-import { failureOf, refusalOf } from '../api/failure';
+import type { Credentials } from '../api/device';
+import { refusalOf } from '../api/failure';
 import type { CompanyInput } from '../lib/domain/routes/company';
-import type { CodeDelivery } from '../lib/domain/types/accounts';
 import { ask } from '../lib/questions';
-import { showToast } from '../lib/toast';
-import { useDevice } from './DeviceProvider';
-import { toastFailure } from './useOnlineCall';
+import { useDevice, useIsOffline } from './DeviceProvider';
 import { useOutboxCounts } from './useOutbox';
 import { useWorkspace } from './WorkspaceProvider';
 
-export type Delivery = CodeDelivery['delivery'];
-type CodeRoute = `POST /auth/admin/${'signup' | 'forgot'}`;
-
-export interface GuestCalls {
-  signIn: Device['signIn'];
-  requestCode<Name extends CodeRoute>(route: Name, body: Credentials<Name>): Promise<Delivery>;
-  resendCode<Name extends CodeRoute>(route: Name, body: Credentials<Name>): void;
-  /** The error code of a refused call, for a form that answers it with another step. */
-  codeOf(thrown: unknown): string | undefined;
-}
-
-export function useGuestCalls(): GuestCalls {
-  const { t } = useTranslation();
-  const device = useDevice();
-  const calls: GuestCalls = {
-    signIn: (route, credentials) => device.signIn(route, credentials),
-    requestCode: async (route, body) =>
-      (await device.guest<CodeRoute>(route, { body } as Input<CodeRoute>)).delivery,
-    resendCode: (route, body) =>
-      calls.requestCode(route, body).then(
-        () => showToast({ message: t('account.codeResent') }),
-        thrown => toastFailure(failureOf(thrown), () => calls.resendCode(route, body)),
-      ),
-    codeOf: thrown => refusalOf(thrown)?.code,
-  };
-  return calls;
-}
+export type { Delivery } from './useGuestCalls';
 
 export function useAccountCalls(): {
   changePassword(body: Credentials<'POST /auth/password'>): Promise<void>;
@@ -59,18 +29,21 @@ export function useAccountCalls(): {
   };
 }
 
-/** Warns first if this device holds entries that the server does not. */
+/** Warns first if this device holds entries that the server does not, or could not sign in again. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const device = useDevice();
   const { unsent } = useOutboxCounts();
+  const isOffline = useIsOffline();
   return async () => {
     const question = {
-      title: t('account.unsentTitle', { count: unsent }),
-      message: t('account.unsentMessage'),
+      title: unsent > 0 ? t('account.unsentTitle', { count: unsent }) : t('account.offlineTitle'),
+      message: [unsent > 0 && t('account.unsentMessage'), isOffline && t('account.offlineMessage')]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('account.signOut'),
     };
-    if (unsent === 0 || (await ask(question))) {
+    if (!question.message || (await ask(question))) {
       await device.signOut();
     }
   };

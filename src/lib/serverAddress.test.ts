@@ -7,6 +7,7 @@ test.each([
   ['cable.example.com', 'https://cable.example.com'],
   [' HTTPS://cable.example.com/ ', 'https://cable.example.com'],
   ['https://cable.example.com/app/?Customers', 'https://cable.example.com'],
+  ['https://cable.example.com/app/customers/7/history', 'https://cable.example.com'],
   ['https://example.com/cable/app', 'https://example.com/cable'],
   ['https://app.example.com/apple', 'https://app.example.com/apple'],
   ['http://192.168.1.5:3000', 'http://192.168.1.5:3000'],

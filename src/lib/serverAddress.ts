@@ -1,6 +1,6 @@
 import { host } from './device/host';
 
-const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+(?::\d{1,5})?(?:\/[\w.~-]+)*?)(?:\/app)?\/?$/i;
+const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+(?::\d{1,5})?(?:\/[\w.~-]+)*?)(?:\/app(?:\/.*)?)?\/?$/i;
 
 /** Takes an address as typed, or as copied from the web app's address bar. */
 export function parseServerAddress(

@@ -1,5 +1,5 @@
 import { Client } from '../support/client';
-import { newAddress, openCompany, PASSWORD, signUp, unique } from '../support/company';
+import { codeFor, newAddress, openCompany, PASSWORD, signUp, unique } from '../support/company';
 import { serverForFile, startTestServer } from '../support/server';
 
 const server = serverForFile();
@@ -23,9 +23,32 @@ test('ten failures lock one account from one address for 15 minutes, across serv
   server().passMinutes(5);
   const refused = await here.send('POST', '/auth/admin/login', { email, password: PASSWORD });
   expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, '600']);
+  expect(refused.body.retry_minutes).toBe(10);
   expect(await login(visitor(), email, PASSWORD)).toBe('200');
   server().passMinutes(10);
   expect(await login(here, email, PASSWORD)).toBe('200');
+});
+
+test('what a clock that ran a year fast has set recovers with the clock', async () => {
+  const YEAR = 365 * 24 * 60;
+  const { email, ravi } = await openCompany(server());
+  const newcomer = `${unique('owner')}@example.com`;
+  const owner = visitor();
+  server().passMinutes(YEAR);
+  expect(limited(await times(11, () => login(owner, email)))).toBe(1);
+  await owner.post('/auth/admin/signup', { email: newcomer, password: PASSWORD });
+  const { token } = await visitor().post('/auth/agent/login', ravi.credentials);
+
+  server().passMinutes(-YEAR);
+  await new Client(server().url, token).get('/company');
+  const signIn = await owner.post('/auth/admin/login', { email, password: PASSWORD });
+  expect(await new Client(server().url, signIn.token).get(`/agents/${ravi.id}`)).toMatchObject({
+    last_seen_at: server().now,
+  });
+  const code = await codeFor(server(), newcomer);
+  expect(await owner.outcome('POST', '/auth/admin/verify', { email: newcomer, code })).toBe(
+    '422 INVALID_CODE code',
+  );
 });
 
 test('an address gets 100 failures, whichever accounts it tries', async () => {
@@ -61,14 +84,15 @@ test('sign-ins that succeed are not counted', async () => {
   }
 });
 
-test('an email gets 5 codes an hour, and an address 30 sign-ups', async () => {
+test('an email gets 5 sign-up codes an hour, and an address 30 sign-ups', async () => {
   const email = `${unique('owner')}@example.com`;
   expect(
-    limited(await times(7, () => visitor().outcome('POST', '/auth/admin/forgot', { email }))),
+    limited(
+      await times(7, () =>
+        visitor().outcome('POST', '/auth/admin/signup', { email, password: PASSWORD }),
+      ),
+    ),
   ).toBe(2);
-  expect(await visitor().outcome('POST', '/auth/admin/signup', { email, password: PASSWORD })).toBe(
-    '429 RATE_LIMITED',
-  );
   server().passMinutes(60);
   expect(await visitor().outcome('POST', '/auth/admin/signup', { email, password: PASSWORD })).toBe(
     '202',

@@ -22,12 +22,10 @@ export function newAddress() {
 /** The latest code that the server printed for this email. */
 export async function codeFor(server: Server, email: string) {
   for (let tries = 0; tries < 200; tries++) {
-    const line = server.output
-      .split('\n')
-      .filter(each => each.startsWith(`Mail to ${email}:`))
-      .pop();
-    if (line) {
-      return line.slice(-7, -1);
+    const [, ...mails] = server.output.split(`Mail to ${email}:`);
+    const code = mails.pop()?.match(/\b(\d{6}|[\dA-F]{24})\W/)?.[1];
+    if (code) {
+      return code;
     }
     await sleep(10);
   }

@@ -70,7 +70,7 @@ export class ServerProcess {
     }
     child.on('close', () => (this.child = undefined));
     this.child = child;
-    await this.waitFor('an answer from /health', () => this.isHealthy());
+    await this.waitFor('an answer from /health', () => this.isAnswering());
   }
 
   /** Sends SIGTERM, and gives the exit code. The data stays. */
@@ -99,9 +99,10 @@ export class ServerProcess {
     return this.waitFor(`output matching ${pattern}`, () => this.output.slice(from).match(pattern));
   }
 
-  private async isHealthy(): Promise<boolean> {
+  private async isAnswering(): Promise<boolean> {
     try {
-      return (await fetch(`${this.url}/health`, { method: 'HEAD' })).ok;
+      await fetch(`${this.url}/health`, { method: 'HEAD' });
+      return true;
     } catch {
       return false;
     }

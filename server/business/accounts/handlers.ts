@@ -1,17 +1,23 @@
 import type { ACCOUNT_ROUTES } from '../../../src/lib/domain/routes/accounts';
 import type { Handlers } from '../../plumbing/http/handlers';
-import { forgotPassword, redeemCode, signUp } from './codes';
+import { forgotPassword, resetPassword } from './resetCodes';
 import { changePassword, signInAdministrator, signInAgent } from './signIn';
+import { signUp, verifyEmail } from './signUp';
+import { isSignUpOpen } from './signUpPolicy';
 import { endToken } from './tokens';
 
 export const accountHandlers: Handlers<typeof ACCOUNT_ROUTES> = {
+  'GET /auth/admin/signup': async ({ services: { database, settings, mailer } }) => ({
+    open: await isSignUpOpen(database.read, settings),
+    delivery: mailer.delivery,
+  }),
   'POST /auth/admin/signup': ({ services, request, body }) => signUp(services, body, request.ip),
   'POST /auth/admin/verify': ({ services, request, body }) =>
-    redeemCode(services, { ...body, purpose: 'sign-up' }, request.ip),
+    verifyEmail(services, body, request.ip),
   'POST /auth/admin/forgot': ({ services, request, body }) =>
     forgotPassword(services, body, request.ip),
   'POST /auth/admin/reset': ({ services, request, body }) =>
-    redeemCode(services, { ...body, purpose: 'password reset' }, request.ip),
+    resetPassword(services, body, request.ip),
   'POST /auth/admin/login': ({ services, request, body }) =>
     signInAdministrator(services, body, request.ip),
   'POST /auth/agent/login': ({ services, request, body }) =>

@@ -8,6 +8,8 @@ import { digestOf } from './tokens';
 
 const QUARTER_HOUR = 15 * 60_000;
 const HOUR = 60 * 60_000;
+/** What ends later than it could have been set to, by more than this, comes from a clock that ran fast. */
+export const CLOCK_SLACK_MS = 60_000;
 
 export interface Limit {
   bucket: string;
@@ -28,12 +30,22 @@ export function signInLimits(account: string, address: string): Limit[] {
   return [addressLimit(address), limit(10, QUARTER_HOUR, 'sign-in', address, account)];
 }
 
-export function codeLimits(purpose: string, email: string, address: string): Limit[] {
-  return [limit(30, HOUR, purpose, address), limit(5, HOUR, 'codes', email)];
+export function codeRequestLimit(purpose: 'sign-up' | 'password reset', address: string): Limit {
+  return limit(30, HOUR, purpose, address);
+}
+
+export function signUpMailLimit(email: string): Limit {
+  return limit(5, HOUR, 'codes', email);
+}
+
+/** Its window is shorter than a reset code's life. */
+export function resetMailLimit(account: string): Limit {
+  return limit(5, QUARTER_HOUR, 'reset mails', account);
 }
 
 async function useOne(tx: Db, { bucket, most, windowMs }: Limit, now: Instant): Promise<void> {
-  const spent = sql`rate_limits.resets_at <= ${now} or rate_limits.used <= 0`;
+  const latest = later(now, windowMs + CLOCK_SLACK_MS);
+  const spent = sql`rate_limits.resets_at <= ${now} or rate_limits.resets_at > ${latest} or rate_limits.used <= 0`;
   const { used, resets_at } = await tx
     .insertInto('rate_limits')
     .values({ bucket, used: 1, resets_at: later(now, windowMs) })
@@ -47,10 +59,12 @@ async function useOne(tx: Db, { bucket, most, windowMs }: Limit, now: Instant): 
     .executeTakeFirstOrThrow();
   if (used > most) {
     const seconds = Math.ceil((Date.parse(resets_at) - Date.parse(now)) / 1000);
+    const minutes = Math.ceil(seconds / 60);
     const refusal = new HttpError(
       'RATE_LIMITED',
-      `Too many attempts. Try again in ${Math.ceil(seconds / 60)} min.`,
+      `Too many attempts. Try again in ${minutes} min.`,
     );
+    refusal.body.retry_minutes = minutes;
     refusal.headers = { 'retry-after': String(seconds) };
     throw refusal;
   }
@@ -71,6 +85,14 @@ export function countAttempt({ database, clock }: Services, limits: Limit[]): Pr
       .skipLocked();
     await tx.deleteFrom('rate_limits').where('bucket', 'in', expired).execute();
   });
+}
+
+/** Counts an attempt, for a limit that the caller must not hear of. */
+export function isAllowed(services: Services, limits: Limit[]): Promise<boolean> {
+  return countAttempt(services, limits).then(
+    () => true,
+    error => (error instanceof HttpError && error.status === 429 ? false : Promise.reject(error)),
+  );
 }
 
 /** Takes back an attempt that turned out not to be a failure of the caller's. */

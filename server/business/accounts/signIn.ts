@@ -1,10 +1,11 @@
+import type { AgentLogin } from '../../../src/lib/domain/routes/accounts';
 import { uniqueKey } from '../../../src/lib/domain/search';
 import type { DisabledSignIn, SignIn } from '../../../src/lib/domain/types/accounts';
 import type { Db } from '../../plumbing/db/database';
 import { invalid, HttpError } from '../../plumbing/httpError';
 import type { Caller } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
-import { optionalText } from '../records/storedText';
+import { agentsNamed } from './agentsNamed';
 import { hashPassword, passwordMatches } from './passwords';
 import { countAttempt, forgiveAttempt, signInLimits, type Limit } from './rateLimits';
 import { issueToken, replacePassword } from './tokens';
@@ -15,11 +16,24 @@ interface Account {
 }
 
 interface Attempt<Found extends Account, Result> {
-  account: Found | undefined;
+  /** The first whose password matches is signed in. */
+  accounts: Found[];
   password: string;
   limits: Limit[];
   refusal: HttpError;
   onMatch(tx: Db, account: Found): Promise<Result>;
+}
+
+async function firstMatch<Found extends Account>(
+  accounts: Found[],
+  password: string,
+): Promise<Found | undefined> {
+  for (const account of accounts.length > 0 ? accounts : [undefined]) {
+    if (await passwordMatches(account?.password_hash, password)) {
+      return account;
+    }
+  }
+  return undefined;
 }
 
 /** Checks a password under the rate limits. Only a wrong one stays counted. */
@@ -27,9 +41,10 @@ async function withPassword<Found extends Account, Result>(
   services: Services,
   attempt: Attempt<Found, Result>,
 ): Promise<Result> {
-  const { account, password, limits, refusal } = attempt;
+  const { accounts, password, limits, refusal } = attempt;
   await countAttempt(services, limits);
-  if (!(await passwordMatches(account?.password_hash, password)) || !account) {
+  const account = await firstMatch(accounts, password);
+  if (!account) {
     throw refusal;
   }
   return services.database.write(async tx => {
@@ -55,11 +70,11 @@ export async function signInAdministrator(
 ): Promise<SignIn> {
   const email = uniqueKey(input.email);
   const signIn = await withPassword(services, {
-    account: await services.database.read
+    accounts: await services.database.read
       .selectFrom('users')
       .select(['key', 'password_hash', 'verified'])
       .where('email', '=', email)
-      .executeTakeFirst(),
+      .execute(),
     password: input.password,
     limits: signInLimits(`administrator ${email}`, address),
     refusal: new HttpError('INVALID_CREDENTIALS', 'The email or password is wrong.'),
@@ -74,37 +89,24 @@ export async function signInAdministrator(
 
 export async function signInAgent(
   services: Services,
-  input: { username: string; password: string; company_code?: string | null },
+  input: AgentLogin,
   address: string,
 ): Promise<SignIn> {
+  const accounts = await agentsNamed(services.database.read, input);
   const username = uniqueKey(input.username);
-  const companyCode = optionalText(input.company_code).toUpperCase();
-  const [agent, namesake] = await services.database.read
-    .selectFrom('agents as a')
-    .innerJoin('users as u', 'u.key', 'a.key')
-    .innerJoin('companies as c', 'c.key', 'a.company_key')
-    .select(['u.key', 'u.password_hash', 'a.active'])
-    .where('a.unique_name', '=', username)
-    .$if(companyCode !== '', query => query.where('c.code', '=', companyCode))
-    .limit(2)
-    .execute();
-  if (namesake) {
-    throw new HttpError(
-      'COMPANY_REQUIRED',
-      'Enter your company code. Your administrator has it.',
-      'company_code',
-    );
-  }
-  const signIn = await withPassword(services, {
-    account: agent,
+  const { signIn, active } = await withPassword(services, {
+    accounts,
     password: input.password,
-    limits: signInLimits(`agent ${agent?.key ?? username}`, address),
+    limits: signInLimits(`agent ${username}`, address),
     refusal: new HttpError('INVALID_CREDENTIALS', 'The username or password is wrong.'),
-    onMatch: (tx, { key }) => issueToken(tx, key, services.clock()),
+    onMatch: async (tx, agent) => ({
+      signIn: await issueToken(tx, agent.key, services.clock()),
+      active: agent.active,
+    }),
   });
-  if (!agent?.active) {
+  if (!active) {
     const refusal = new HttpError('ACCOUNT_DISABLED', 'Account disabled');
-    const body: DisabledSignIn = { ...refusal.body, user_id: signIn.user_id, token: signIn.token };
+    const body: DisabledSignIn = { ...refusal.body, ...signIn };
     throw Object.assign(refusal, { body });
   }
   return signIn;
@@ -118,11 +120,11 @@ export async function changePassword(
 ): Promise<void> {
   const passwordHash = await hashPassword(input.password);
   await withPassword(services, {
-    account: await services.database.read
+    accounts: await services.database.read
       .selectFrom('users')
       .select(['key', 'password_hash'])
       .where('key', '=', caller.userKey)
-      .executeTakeFirst(),
+      .execute(),
     password: input.current_password,
     limits: signInLimits(`user ${caller.userKey}`, address),
     refusal: invalid('current_password', 'The current password is wrong.'),

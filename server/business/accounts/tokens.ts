@@ -9,6 +9,8 @@ import type { Caller } from '../../plumbing/scope';
 import { later, type Services } from '../../plumbing/services';
 
 const MAX_IDLE_MS = 90 * 24 * 3600_000;
+// So that signing in over and over cannot fill the disk.
+const MOST_TOKENS = 100;
 // Noting every request would cost a sync to disk for each.
 const SEEN_PRECISION_MS = 60_000;
 
@@ -23,10 +25,16 @@ async function markSeen(tx: Db, userKey: number, now: Instant): Promise<void> {
 export async function issueToken(tx: Db, userKey: number, now: Instant): Promise<SignIn> {
   const token = randomBytes(32).toString('base64url');
   await markSeen(tx, userKey, now);
+  const kept = tx
+    .selectFrom('tokens')
+    .select('digest')
+    .where('user_key', '=', userKey)
+    .orderBy('used_at', 'desc')
+    .limit(MOST_TOKENS - 1);
   await tx
     .deleteFrom('tokens')
     .where('user_key', '=', userKey)
-    .where('used_at', '<', later(now, -MAX_IDLE_MS))
+    .where('digest', 'not in', kept)
     .execute();
   await tx
     .insertInto('tokens')
@@ -106,6 +114,7 @@ const holderOf = prepared((db, { digest }: { digest: string }) =>
       'u.company_key',
       'c.id as company_id',
       'c.time_zone',
+      'c.stored_bytes',
       'a.active',
     ])
     .where('t.digest', '=', digest),
@@ -131,11 +140,13 @@ export async function authenticate(services: Services, token: string): Promise<C
     return undefined;
   }
   const { company_key: companyKey, company_id: companyId, time_zone: timeZone } = row;
+  const { signup, companyLimitBytes: limit } = services.settings;
   const person = {
     userKey: row.key,
     userName: row.name,
     userSince: row.created_at,
     agentKey: row.role === 'admin' ? null : row.key,
+    storage: signup === 'open' ? { used: row.stored_bytes ?? 0, limit } : undefined,
   };
   const caller: Caller = {
     userKey: row.key,
@@ -144,7 +155,8 @@ export async function authenticate(services: Services, token: string): Promise<C
     scope:
       companyKey && companyId && timeZone ? { companyKey, companyId, timeZone, ...person } : null,
   };
-  if (idle >= SEEN_PRECISION_MS) {
+  // Below zero after a clock that ran fast.
+  if (Math.abs(idle) >= SEEN_PRECISION_MS) {
     noteUse(services, caller, now);
   }
   return caller;

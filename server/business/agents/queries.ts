@@ -3,18 +3,27 @@ import { toAmount, type Money } from '../../../src/lib/domain/money';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { Agent } from '../../../src/lib/domain/types/records';
 import type { Db } from '../../plumbing/db/database';
-import { matches } from '../../plumbing/db/expressions';
+import { matches, sumOf } from '../../plumbing/db/expressions';
 import { byName, pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Tables } from '../../plumbing/db/tables';
-import type { Flag } from '../../plumbing/db/tables/common';
+import { flag, type Flag } from '../../plumbing/db/tables/common';
 import { invalid, referenced } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import { customerCount } from '../ledger/scoping';
 
-type Row = Omit<Agent, 'company_id' | 'active' | 'cash_held'> & { active: Flag; cash_held: Money };
+type Row = Omit<Agent, 'company_id' | 'active' | 'cash_held' | 'in_review'> & {
+  active: Flag;
+  cash_held: Money;
+  in_review: Money;
+};
 
 function agents(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'agents' | 'users', Row> {
   const areaCount = sql<number>`(select count(*) from areas where areas.company_key = agents.company_key and areas.agent_key = agents.key and areas.archived = 0)`;
+  const inReview = db
+    .selectFrom('payment_reviews')
+    .select(sumOf(sql`amount`).as('amount'))
+    .where('collector_key', '=', sql.ref<number>('agents.key'))
+    .where('state', '=', 'open');
   return db
     .selectFrom('agents')
     .innerJoin('users', 'users.key', 'agents.key')
@@ -32,6 +41,7 @@ function agents(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'agents' | 'us
     .select([
       customerCount(scope, 'agent_key', 'agents.key').as('customer_count'),
       areaCount.as('area_count'),
+      sql<Money>`${inReview}`.as('in_review'),
     ])
     .where('agents.company_key', '=', scope.companyKey);
 }
@@ -42,6 +52,7 @@ function present(scope: Scope, row: Row): Agent {
     company_id: scope.companyId,
     active: row.active === 1,
     cash_held: toAmount(row.cash_held),
+    in_review: toAmount(row.in_review),
   };
 }
 
@@ -53,10 +64,10 @@ export async function findAgent(db: Db, scope: Scope, id: string): Promise<Agent
 export function listAgents(
   db: Db,
   scope: Scope,
-  request: PageRequest & { q?: string },
+  request: PageRequest & { q?: string; deleted?: string },
 ): Promise<Page<Agent>> {
   const query = agents(db, scope)
-    .where('archived', '=', 0)
+    .where('archived', '=', flag(request.deleted === 'true'))
     .where(matches('search_text', request.q));
   return pageOf(query, { order: byName('agents'), request, present: row => present(scope, row) });
 }

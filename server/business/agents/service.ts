@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Insertable } from 'kysely';
-import type { AgentInput } from '../../../src/lib/domain/routes/agents';
-import { fold, uniqueKey } from '../../../src/lib/domain/search';
+import { sql, type Insertable } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import { cleanText } from '../../../src/lib/domain/cleanText';
+import type { AgentChange, AgentInput } from '../../../src/lib/domain/routes/agents';
+import { naturalKey, uniqueKey } from '../../../src/lib/domain/search';
+import { searchText } from '../../../src/lib/domain/searchRule';
 import type { Agent } from '../../../src/lib/domain/types/records';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
@@ -14,8 +17,10 @@ import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { hashPassword, passwordMatches } from '../accounts/passwords';
 import { endTokens, replacePassword } from '../accounts/tokens';
+import { changeCustomers } from '../events/changes';
+import { hasCustomers } from '../ledger/scoping';
 import { archive, liveKey, requireFreeName } from '../records/named';
-import { sortName, storedPhone } from '../records/storedText';
+import { storedPhone } from '../records/storedText';
 import { assignableAgent, findAgent } from './queries';
 
 function columnsOf(
@@ -26,8 +31,8 @@ function columnsOf(
     phone,
     username: input.username.trim(),
     unique_name: uniqueKey(input.username),
-    sort_name: sortName(input.name),
-    search_text: [input.name, input.username, phone].map(fold).join('\n'),
+    sort_name: naturalKey(cleanText(input.name)),
+    search_text: searchText({ name: input.name, phone, portal_username: input.username }),
     active: flag(input.active ?? true),
   };
 }
@@ -54,6 +59,28 @@ async function hashIfNew(
     : hashPassword(password);
 }
 
+async function moveWork(
+  tx: Db,
+  scope: Scope,
+  { from, toAgentId, now }: { from: number; toAgentId: string; now: Instant },
+): Promise<void> {
+  const to = await assignableAgent(tx, scope, { id: toAgentId, field: 'to_agent_id' });
+  if (to === from) {
+    throw invalid('to_agent_id', 'Choose another agent.');
+  }
+  await tx
+    .updateTable('areas')
+    .set({ agent_key: to })
+    .where('company_key', '=', scope.companyKey)
+    .where('agent_key', '=', from)
+    .execute();
+  await changeCustomers(tx, scope, {
+    who: sql`s.agent_key = ${from}`,
+    change: { agent_key: to },
+    now,
+  });
+}
+
 export async function createAgent(
   { database, clock }: Services,
   scope: Scope,
@@ -70,7 +97,7 @@ export async function createAgent(
         ...origin,
         id: randomUUID(),
         role: 'agent',
-        name: input.name.trim(),
+        name: cleanText(input.name),
         verified: 1,
         password_hash,
       })
@@ -90,10 +117,10 @@ export async function createAgent(
 }
 
 export async function changeAgent(
-  { database }: Services,
+  { database, clock }: Services,
   scope: Scope,
   id: string,
-  change: Partial<AgentInput>,
+  change: AgentChange,
 ): Promise<Agent> {
   const passwordHash =
     change.password && (await hashIfNew(database.read, scope, id, change.password));
@@ -101,9 +128,13 @@ export async function changeAgent(
     const { key, agent } = await liveAgent(tx, scope, id);
     const changed = { ...agent, ...change };
     await requireFreeName(tx, scope, 'agents', { id, name: changed.username });
+    // Before the agent's own row, as the order of locks asks.
+    if (change.to_agent_id) {
+      await moveWork(tx, scope, { from: key, toAgentId: change.to_agent_id, now: clock() });
+    }
     await tx
       .updateTable('users')
-      .set({ name: changed.name.trim() })
+      .set({ name: cleanText(changed.name) })
       .where('key', '=', key)
       .execute();
     await tx.updateTable('agents').set(columnsOf(changed)).where('key', '=', key).execute();
@@ -118,48 +149,44 @@ export async function changeAgent(
 export function deleteAgent({ database }: Services, scope: Scope, id: string): Promise<void> {
   return writeRecords(database, scope, async tx => {
     const { key, agent } = await liveAgent(tx, scope, id);
-    if (agent.area_count + agent.customer_count > 0) {
+    if (agent.area_count > 0 || (await hasCustomers(tx, scope, 'agent_key', key))) {
       throw new HttpError(
         'IN_USE',
         "Move this agent's areas and customers to another agent first.",
       );
     }
-    await tx.updateTable('agents').set({ active: 0 }).where('key', '=', key).execute();
+    await tx
+      .updateTable('agents')
+      .set({ active: 0, former_username: uniqueKey(agent.username) })
+      .where('key', '=', key)
+      .execute();
     await archive(tx, 'agents', key);
   });
 }
 
-export function signOutAgent({ database }: Services, scope: Scope, id: string): Promise<void> {
-  return database.write(async tx => {
-    const agent = await tx
-      .selectFrom('agents')
-      .select('key')
-      .where('key', '=', keyOf('agents', scope, id))
-      .executeTakeFirst();
-    await endTokens(tx, found(agent, 'agent').key);
-  });
+/** Deleted agents too, who can still sign in to hand in payments. */
+async function agentKey(tx: Db, scope: Scope, id: string): Promise<number> {
+  const agent = await tx
+    .selectFrom('agents')
+    .select('key')
+    .where('key', '=', keyOf('agents', scope, id))
+    .executeTakeFirst();
+  return found(agent, 'agent').key;
 }
 
-export function transferWork(
+export function signOutAgent({ database }: Services, scope: Scope, id: string): Promise<void> {
+  return database.write(async tx => endTokens(tx, await agentKey(tx, scope, id)));
+}
+
+/** Ends their tokens, even if the password is the one that they had. */
+export async function setAgentPassword(
   { database }: Services,
   scope: Scope,
   id: string,
-  toAgentId: string,
-): Promise<Agent> {
-  return writeRecords(database, scope, async tx => {
-    const from = found(await liveKey(tx, scope, 'agents', id), 'agent');
-    const to = await assignableAgent(tx, scope, { id: toAgentId, field: 'to_agent_id' });
-    if (to === from) {
-      throw invalid('to_agent_id', 'Choose another agent.');
-    }
-    for (const table of ['areas', 'subscriptions'] as const) {
-      await tx
-        .updateTable(table)
-        .set({ agent_key: to })
-        .where('company_key', '=', scope.companyKey)
-        .where('agent_key', '=', from)
-        .execute();
-    }
-    return found(await findAgent(tx, scope, id), 'agent');
-  });
+  password: string,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await database.write(async tx =>
+    replacePassword(tx, await agentKey(tx, scope, id), passwordHash),
+  );
 }

@@ -1,12 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { ianaName, isCountry, isCurrency } from '../../../src/lib/domain/places';
+import { PROBLEMS } from '../../../src/lib/domain/problems';
 import type { CompanyInput } from '../../../src/lib/domain/routes/company';
 import type { Company } from '../../../src/lib/domain/types/company';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import type { Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
 import { invalid, HttpError } from '../../plumbing/httpError';
+import { lockSetup } from '../../plumbing/migrations/migrate';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
+import { requireMaySignUp } from '../accounts/signUpPolicy';
 import { storedPhone } from '../records/storedText';
 
 // No 0, O, 1, I or L: agents type this from a note or a phone call.
@@ -15,14 +19,28 @@ const CODE_LENGTH = 6;
 
 type Profile = Omit<Company, 'id' | 'code' | 'owner_user_id' | 'created_at'>;
 
+/** Only what a request names is checked: release 1.0.0 may have stored a currency that is no ISO code. */
+function requireStandardCodes({ currency, country, time_zone }: Partial<CompanyInput>): void {
+  if (currency && !isCurrency(currency.toUpperCase())) {
+    throw invalid('currency', PROBLEMS.currency);
+  }
+  if (country && !isCountry(country.toUpperCase())) {
+    throw invalid('country', PROBLEMS.country);
+  }
+  if (time_zone && !ianaName(time_zone)) {
+    throw invalid('time_zone', PROBLEMS.timeZone);
+  }
+}
+
 function profileOf(input: CompanyInput): Profile {
+  const timeZone = input.time_zone ?? 'UTC';
   return {
     name: input.name.trim(),
     phone: storedPhone(input.phone),
     billing_day: input.billing_day ?? 1,
     advance_months: input.advance_months ?? 1,
     currency: input.currency.toUpperCase(),
-    time_zone: input.time_zone ?? 'UTC',
+    time_zone: ianaName(timeZone) ?? timeZone,
     country: input.country?.toUpperCase() || null,
   };
 }
@@ -71,15 +89,18 @@ export function getCompany(db: Db, scope: Pick<Scope, 'companyKey'>): Promise<Co
     .executeTakeFirstOrThrow();
 }
 
-export function registerCompany(
-  { database, clock }: Services,
+export async function registerCompany(
+  { database, clock, settings }: Services,
   userKey: number,
   input: CompanyInput,
 ): Promise<Saved<Company>> {
+  requireStandardCodes(input);
   return database.write(async tx => {
+    // Of two people who signed up before there was a company, only one may be the first.
+    await lockSetup(tx, database.kind);
     const owner = await tx
       .selectFrom('users')
-      .select(['id', 'company_key'])
+      .select(['id', 'email', 'company_key'])
       .where('key', '=', userKey)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
@@ -90,6 +111,7 @@ export function registerCompany(
       }
       return { record, isNew: false };
     }
+    await requireMaySignUp(tx, settings, owner.email ?? '');
     const { key } = await tx
       .insertInto('companies')
       .values({
@@ -106,15 +128,17 @@ export function registerCompany(
   });
 }
 
-export function changeCompany(
+export async function changeCompany(
   { database }: Services,
   scope: Scope,
   change: Partial<CompanyInput>,
 ): Promise<Company> {
+  requireStandardCodes(change);
   return writeRecords(database, scope, async tx => {
     const company = await getCompany(tx, scope);
     const profile = profileOf({ ...company, ...change });
-    if (profile.currency !== company.currency && (await hasMoneyRecorded(tx, scope))) {
+    const changesCurrency = profile.currency !== company.currency && isCurrency(company.currency);
+    if (changesCurrency && (await hasMoneyRecorded(tx, scope))) {
       throw invalid('currency', 'The currency cannot change once there are bills or payments.');
     }
     await tx.updateTable('companies').set(profile).where('key', '=', scope.companyKey).execute();

@@ -1,9 +1,54 @@
-import OTPInputView from '@twotalltotems/react-native-otp-input';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import OTPInputView, { type InputProps } from '@twotalltotems/react-native-otp-input';
+import { cloneElement, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInputProps, type ViewProps } from 'react-native';
 import { asciiDigits } from '../../lib/domain/digits';
 import { colors, size, typeScale } from '../../lib/theme';
 import { Labelled, type LabelledProps } from './Labelled';
+
+const LENGTH = 6;
+
+/** The library's own members, which its types leave out. */
+interface Internals {
+  handleChangeText(index: number, text: string): void;
+  renderOneInputField(
+    unused: unknown,
+    index: number,
+  ): ReactElement<ViewProps & { children: ReactElement<TextInputProps> }>;
+  focusField(index: number): void;
+  notifyCodeChanged(): void;
+}
+
+/** The library lets only the last box be tapped, and drops what is typed over a digit. */
+class CodeInput extends OTPInputView {
+  constructor(props: InputProps) {
+    super(props);
+    const library = this as unknown as Internals;
+    const { renderOneInputField } = library;
+
+    library.renderOneInputField = (unused, index) => {
+      const box = renderOneInputField(unused, index);
+      const input = cloneElement(box.props.children, {
+        value: this.state.digits[index] ?? '',
+        onFocus: () => this.setState({ selectedIndex: index }),
+        selectTextOnFocus: true,
+      });
+      return cloneElement(box, { pointerEvents: 'auto' }, input);
+    };
+
+    library.handleChangeText = (index, text) => {
+      const digits = [...this.state.digits];
+      const all = asciiDigits(text).replace(/\D/g, '');
+      // Where the old digit was not selected, it is still there beside what was typed or pasted.
+      const typed = [2, LENGTH + 1].includes(all.length)
+        ? all.replace(digits[index] ?? '', '')
+        : all;
+      const start = typed.length >= LENGTH ? 0 : index;
+      (typed ? [...typed] : ['']).forEach((digit, offset) => (digits[start + offset] = digit));
+      this.setState({ digits: digits.slice(0, LENGTH) }, library.notifyCodeChanged);
+      library.focusField(Math.min(start + typed.length, LENGTH - 1));
+    };
+  }
+}
 
 export function CodeBox({
   onChange,
@@ -12,11 +57,11 @@ export function CodeBox({
   return (
     <Labelled {...labels}>
       <View role="group" aria-label={labels.label}>
-        <OTPInputView
+        <CodeInput
           placeholderCharacter="·"
-          pinCount={6}
+          pinCount={LENGTH}
           autoFocusOnLoad
-          onCodeChanged={code => onChange(asciiDigits(code))}
+          onCodeChanged={onChange}
           style={styles.boxes}
           codeInputFieldStyle={styles.box}
           codeInputHighlightStyle={styles.focused}

@@ -2,21 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { failureOf } from '../../api/failure';
 import type { FormControl } from '../../lib/formControl';
+import { readInvitation, type Invitation } from '../../lib/invitation';
 import { parseServerAddress } from '../../lib/serverAddress';
 import { useDevice } from '../DeviceProvider';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm, type SchemaForm } from './useSchemaForm';
 
-/** An address is kept only once our server has answered at it. */
-export function useServerAddressForm(onDone: () => void): FormControl<{ address: string }> {
+/** An address is kept only once our server has answered at it. An invitation holds one too. */
+export function useServerAddressForm(
+  onDone: (invitation?: Invitation) => void,
+): FormControl<{ address: string }> {
   const { t } = useTranslation();
   const device = useDevice();
-  const form = useSchemaForm(
+  const form: SchemaForm<{ address: string }> = useSchemaForm(
     {
       initialValues: { address: device.address },
       schema: object(),
-      toBody: ({ address }) => parseServerAddress(address),
+      toBody: ({ address }) => parseServerAddress(readInvitation(address)?.address ?? address),
       check: parsed => ('problem' in parsed ? { address: t(`server.${parsed.problem}`) } : {}),
-      onDone,
+      onDone: () => onDone(readInvitation(form.formik.values.address)?.invitation),
     },
     async parsed => {
       try {

@@ -1,6 +1,7 @@
 import { boolean, mixed, number, string } from 'yup';
 import type { BooleanSchema, MixedSchema, NumberSchema, StringSchema } from 'yup';
 import { isDay, isInstant, isPeriod, isTimeZone } from './calendar';
+import { cleanText } from './cleanText';
 import { MAX_LONG_TEXT, MAX_TEXT, MIN_PASSWORD } from './limits';
 import { MAX_MONEY, parseAmount } from './money';
 import { parsePhone } from './phone';
@@ -53,13 +54,13 @@ function money(least: 0 | 1): MixedSchema<string | number | undefined> {
   return mixed<string | number>()
     .nonNullable('required')
     .test('money', (value, context) => {
-      const problem = value === undefined ? null : problemOf(value);
+      const problem = value === undefined || value === null ? null : problemOf(value);
       return problem === null || context.createError({ message: problem });
     });
 }
 
 export function filled(base: Text): Text {
-  return check('required', value => value.trim() !== '', base);
+  return check('required', value => cleanText(value) !== '', base);
 }
 
 export function choice<T extends string>(values: readonly T[]): StringSchema<T | undefined> {
@@ -86,10 +87,11 @@ export const phone = check(
   value => value.trim() === '' || parsePhone(value) !== null,
   text,
 );
-export const currency = check('currency', value => /^[A-Za-z]{3}$/.test(value));
+// The server also holds these three to the standards' lists, which are too long for every phone to load.
+export const currency = check('currency', value => /^[A-Za-z]{3}$/.test(value), filled(storable));
 export const advanceMonths = wholeNumber('advanceMonths', 1, 24);
 export const country = check('country', value => /^([A-Za-z]{2})?$/.test(value));
-export const timeZone = check('timeZone', isTimeZone, text);
+export const timeZone = check('timeZone', isTimeZone, filled(text));
 export const day = check('day', isDay);
 export const period = check('period', isPeriod);
 export const instant = check('instant', isInstant);

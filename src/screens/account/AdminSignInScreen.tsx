@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls, useOffersSignUp } from '../../hooks/useGuestCalls';
 import { adminLoginSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
@@ -11,6 +11,7 @@ import { FormScreen } from '../shell/FormScreen';
 export function AdminSignInScreen({ navigation }: ScreenProps<'AdminSignIn'>): ReactElement {
   const { t } = useTranslation();
   const guest = useGuestCalls();
+  const offersSignUp = useOffersSignUp();
   const form = useOnlineForm({
     initialValues: { email: '', password: '' },
     schema: adminLoginSchema,
@@ -20,10 +21,8 @@ export function AdminSignInScreen({ navigation }: ScreenProps<'AdminSignIn'>): R
         if (guest.codeOf(thrown) !== 'EMAIL_NOT_VERIFIED') {
           throw thrown;
         }
-        navigation.navigate('Verify', {
-          ...body,
-          delivery: await guest.requestCode('POST /auth/admin/signup', body),
-        });
+        // No new code is asked for, since that would void the one in the inbox.
+        navigation.navigate('Verify', { ...body, delivery: await guest.delivery() });
       }),
   });
   return (
@@ -40,7 +39,9 @@ export function AdminSignInScreen({ navigation }: ScreenProps<'AdminSignIn'>): R
         label={t('account.forgot')}
         onPress={() => navigation.navigate('ForgotPassword', { email: form.formik.values.email })}
       />
-      <Button label={t('account.create')} onPress={() => navigation.navigate('SignUp')} />
+      {offersSignUp && (
+        <Button label={t('account.create')} onPress={() => navigation.navigate('SignUp')} />
+      )}
     </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { TextField } from '../../components/inputs/fields';
 import { Text } from '../../components/Text';
 import { useDeviceState } from '../../hooks/DeviceProvider';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { agentLoginSchema } from '../../lib/domain/routes/accounts';
 import { FormScreen } from '../shell/FormScreen';
 
@@ -22,13 +22,13 @@ export function AgentSignInScreen(): ReactElement {
       company_code: (asksForCode && values.company_code) || undefined,
     }),
     send: body =>
-      guest.signIn('POST /auth/agent/login', body).catch(thrown => {
+      guest.signInAgent(body).catch(thrown => {
         if (asksForCode || guest.codeOf(thrown) !== 'COMPANY_REQUIRED') {
           throw thrown;
         }
         setAsksForCode(true);
         return rememberedCode
-          ? guest.signIn('POST /auth/agent/login', { ...body, company_code: rememberedCode })
+          ? guest.signInAgent({ ...body, company_code: rememberedCode })
           : undefined;
       }),
   });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { forgotSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
@@ -23,6 +24,13 @@ export function ForgotPasswordScreen({
         delivery: await guest.requestCode('POST /auth/admin/forgot', body),
       }),
   });
+  const enterCode = (): void => {
+    const { email } = form.formik.values;
+    // Submitting a wrong email only shows what is wrong with it.
+    return forgotSchema.isValidSync({ email })
+      ? navigation.navigate('ResetPassword', { email, delivery: 'console' })
+      : form.submit();
+  };
   return (
     <FormScreen
       leavesFreely
@@ -37,6 +45,7 @@ export function ForgotPasswordScreen({
         label={t('account.email')}
         hint={t('account.forgotHint')}
       />
+      <Button kind="link" label={t('account.haveCode')} onPress={enterCode} />
     </FormScreen>
   );
 }

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/fields';
+import { Notice } from '../../components/Notice';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { resetSchema } from '../../lib/domain/routes/accounts';
+import { showToast } from '../../lib/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
-import { CodeEntry } from './CodeEntry';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { email, delivery } = route.params;
@@ -18,6 +20,10 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     toBody: values => ({ ...values, email }),
     send: body => guest.signIn('POST /auth/admin/reset', body),
   });
+  const askAgain = (): void =>
+    guest.resendCode('POST /auth/admin/forgot', { email }, () =>
+      showToast({ message: t('account.resetAskedAgain') }),
+    );
   return (
     <FormScreen
       leavesFreely
@@ -25,10 +31,12 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
       form={form}
       submitLabel={t('account.savePassword')}
     >
-      <CodeEntry
-        email={email}
-        delivery={delivery}
-        onResend={() => guest.resendCode('POST /auth/admin/forgot', { email })}
+      <Notice text={t(`account.resetBy.${delivery}`, { email })} />
+      <TextField
+        name="code"
+        kind="exact"
+        label={t('account.resetCode')}
+        hint={t('account.resetCodeHint')}
       />
       <TextField
         submits
@@ -37,6 +45,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         label={t('account.newPassword')}
         hint={t('account.passwordHint')}
       />
+      <Button kind="link" label={t('account.resend')} onPress={askAgain} />
     </FormScreen>
   );
 }

@@ -10,9 +10,15 @@ export function ServerAddressScreen({
   route,
 }: ScreenProps<'ServerAddress'>): ReactElement {
   const { t } = useTranslation();
-  const form = useServerAddressForm(() =>
-    route.params ? navigation.replace(route.params.next) : navigation.goBack(),
-  );
+  const form = useServerAddressForm(invitation => {
+    if (invitation) {
+      navigation.replace('AgentSignIn');
+    } else if (route.params?.next) {
+      navigation.replace(route.params.next);
+    } else {
+      navigation.goBack();
+    }
+  });
   return (
     <FormScreen leavesFreely title={t('server.title')} form={form} submitLabel={t('server.check')}>
       <TextField

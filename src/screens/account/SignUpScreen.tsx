@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { signUpSchema } from '../../lib/domain/routes/accounts';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { CodeField } from '../../components/inputs/fields';
+import { Notice } from '../../components/Notice';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
-import { useGuestCalls } from '../../hooks/useAccount';
+import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { verifySchema } from '../../lib/domain/routes/accounts';
+import { showToast } from '../../lib/toast';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
-import { CodeEntry } from './CodeEntry';
 
 export function VerifyScreen({ route }: ScreenProps<'Verify'>): ReactElement {
   const { email, password, delivery } = route.params;
@@ -18,6 +21,14 @@ export function VerifyScreen({ route }: ScreenProps<'Verify'>): ReactElement {
     toBody: ({ code }) => ({ email, code, password }),
     send: body => guest.signIn('POST /auth/admin/verify', body),
   });
+  // The boxes keep their own digits, so each new code gets new boxes.
+  const [resends, setResends] = useState(0);
+  const resend = (): void =>
+    guest.resendCode('POST /auth/admin/signup', { email, password }, () => {
+      form.formik.resetForm();
+      setResends(count => count + 1);
+      showToast({ message: t('account.codeResent') });
+    });
   return (
     <FormScreen
       leavesFreely
@@ -25,11 +36,12 @@ export function VerifyScreen({ route }: ScreenProps<'Verify'>): ReactElement {
       form={form}
       submitLabel={t('account.verify')}
     >
-      <CodeEntry
-        email={email}
-        delivery={delivery}
-        onResend={() => guest.resendCode('POST /auth/admin/signup', { email, password })}
+      <Notice
+        icon={delivery === 'email' ? 'email-outline' : 'console'}
+        text={t(`account.codeBy.${delivery}`, { email })}
       />
+      <CodeField key={resends} name="code" label={t('account.code')} hint={t('account.codeHint')} />
+      <Button kind="link" label={t('account.resend')} onPress={resend} />
     </FormScreen>
   );
 }

@@ -10,9 +10,10 @@ import { CompanyFields, companyInput, companyValues } from './CompanyFields';
 
 export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile'>): ReactElement {
   const { t } = useTranslation();
+  const company = useCompany();
   const form = useRecordForm({
     resource: 'company',
-    record: useCompany(),
+    record: company,
     schemas: { create: companySchema, change: companyChangeSchema },
     toValues: companyValues,
     toInput: companyInput,
@@ -21,7 +22,7 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
   return (
     <FormScreen title={t('company.profile')} form={form} submitLabel={t('company.save')}>
       <CompanyCode />
-      <CompanyFields />
+      <CompanyFields company={company} />
     </FormScreen>
   );
 }

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
-import { useAgentAccess } from '../../hooks/useRecords';
-import { agentChangeSchema } from '../../lib/domain/routes/agents';
+import { useAgentAccess } from '../../hooks/useAgentAccess';
+import { agentPasswordSchema } from '../../lib/domain/routes/agents';
 import type { Agent } from '../../lib/domain/types/records';
 import { useFormat } from '../../lib/format';
 import { ask, askForText } from '../../lib/questions';
 import { showToast } from '../../lib/toast';
 import { problemsIn } from '../../lib/validation';
-import { CompanyCode } from '../company/CompanyCode';
 
-/** The part of an agent's page that acts at once, apart from the form. */
+/** What acts at once, apart from the form. A deleted agent's page has it too. */
 export function AgentAccess({ agent }: { agent: Agent }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +27,7 @@ export function AgentAccess({ agent }: { agent: Agent }): ReactElement {
       input: {
         label: t('account.newPassword'),
         secret: true,
-        problemWith: password => problemsIn(agentChangeSchema, { password }).password,
+        problemWith: password => problemsIn(agentPasswordSchema, { password }).password,
       },
     });
     if (typed !== null) {
@@ -52,11 +51,15 @@ export function AgentAccess({ agent }: { agent: Agent }): ReactElement {
         label={t('agent.lastSeen')}
         value={agent.last_seen_at ? format.dayAndTime(agent.last_seen_at) : t('agent.neverSeen')}
       />
-      <CompanyCode />
       <Button
         icon="book-open-outline"
         label={t('cash.dayBook')}
         onPress={() => navigation.navigate('DayBook', { agentId: agent.id })}
+      />
+      <Button
+        icon="hand-coin-outline"
+        label={t('cash.handovers')}
+        onPress={() => navigation.navigate('Handovers', { agentId: agent.id })}
       />
       <Button icon="lock-reset" label={t('agent.setPassword')} onPress={setPassword} />
       <Button icon="cellphone-off" label={t('agent.signOutPhones')} onPress={signOutPhones} />

@@ -4,13 +4,13 @@ import { SelectField, SwitchField, TextField } from '../../components/inputs/fie
 import { Notice } from '../../components/Notice';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
-import { useWrite } from '../../hooks/useWrite';
 import { agentChangeSchema, agentSchema } from '../../lib/domain/routes/agents';
 import type { Agent } from '../../lib/domain/types/records';
 import { useFormat } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { AgentAccess } from './AgentAccess';
+import { AgentInvitation } from './AgentInvitation';
 import { DeleteButton } from './DeleteButton';
 import { agentOptions } from './options';
 import { RecordForm } from './RecordForm';
@@ -24,7 +24,6 @@ function AgentForm({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const write = useWrite();
   const others = agentOptions(useAgents().data).filter(({ value }) => value !== record?.id);
   const customersOf = useCustomerCount('agent_id');
   const customers = record ? customersOf(record) : 0;
@@ -35,29 +34,23 @@ function AgentForm({
     resource: 'agents',
     record,
     schemas: { create: agentSchema, change: agentChangeSchema },
-    toValues: stored => ({
+    // A refused change comes back with the agent who was to take over.
+    toValues: (stored?: Agent & { to_agent_id?: string }) => ({
       name: stored?.name ?? '',
       phone: stored?.phone ?? '',
       username: stored?.username ?? '',
       password: '',
       active: stored?.active ?? true,
-      to_agent_id: '',
+      to_agent_id: stored?.to_agent_id ?? '',
     }),
-    toInput: ({ name, phone, username, password, active }) => ({
+    toInput: ({ name, phone, username, password, active, to_agent_id }) => ({
       name,
       phone,
       username,
       active,
       password: password || undefined,
+      to_agent_id: (!active && to_agent_id) || undefined,
     }),
-    prepare: async ({ active, to_agent_id }) =>
-      !record ||
-      active ||
-      !to_agent_id ||
-      write(
-        { resource: 'agents', action: 'transfer', id: record.id, body: { to_agent_id } },
-        record.name,
-      ),
     onDone,
   });
   const stored = form.isNew ? undefined : record;
@@ -95,9 +88,22 @@ function AgentForm({
           )}
         </>
       )}
+      {stored?.active && form.formik.values.active && (
+        <AgentInvitation name={stored.name} username={stored.username} />
+      )}
       {stored && <AgentAccess agent={stored} />}
       {stored && (
-        <DeleteButton kind="agent" record={stored} inUse={hasWork} onDeleted={form.finish} />
+        <DeleteButton
+          kind="agent"
+          record={stored}
+          inUse={hasWork}
+          effect={t('agent.deleteEffect', {
+            name: stored.name,
+            cash: format.money(stored.cash_held),
+            review: format.money(stored.in_review),
+          })}
+          onDeleted={form.finish}
+        />
       )}
     </FormScreen>
   );

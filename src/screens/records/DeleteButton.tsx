@@ -8,6 +8,8 @@ interface Props {
   kind: 'package' | 'agent' | 'area';
   record: { id: string; name: string };
   inUse: boolean;
+  /** What the question should say of the consequences. */
+  effect?: string;
   onDeleted(): void;
 }
 
@@ -15,6 +17,7 @@ export function DeleteButton({
   kind,
   record: { id, name },
   inUse,
+  effect,
   onDeleted,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +26,11 @@ export function DeleteButton({
     if (inUse) {
       await ask({ title: t('common.cannotDelete', { name }), message: t(`${kind}.inUse`) });
     } else if (
-      (await ask({ title: t('common.deleteTitle', { name }), confirmLabel: t('common.delete') })) &&
+      (await ask({
+        title: t('common.deleteTitle', { name }),
+        message: effect,
+        confirmLabel: t('common.delete'),
+      })) &&
       (await write({ resource: `${kind}s`, action: 'delete', id }, name))
     ) {
       onDeleted();

@@ -1,13 +1,21 @@
 import type { Option } from '../../components/Choices';
+import { agentName } from '../../lib/agentName';
 import type { Agent } from '../../lib/domain/types/records';
 
 export function namedOptions(records: readonly { id: string; name: string }[] = []): Option[] {
   return records.map(({ id, name }) => ({ value: id, label: name }));
 }
 
+/** For a filter, which offers those who are switched off too. */
+export function everyAgentOption(agents: readonly Agent[] = []): Option[] {
+  return agents.map(agent => ({ value: agent.id, label: agentName(agent, agents) }));
+}
+
 /** The agents who can be given work. One who already has it stays listed, so that the field shows them. */
 export function agentOptions(agents: readonly Agent[] = [], currentId?: string): Option[] {
-  return namedOptions(agents.filter(({ id, active }) => active || id === currentId));
+  return everyAgentOption(agents).filter(
+    ({ value }, at) => agents[at]?.active || value === currentId,
+  );
 }
 
 /** Where there is nothing to choose between, the form chooses. */

@@ -1,8 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { openBusiness } from '../../support/app/business';
 import { eventually, isInView, see } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { signInAsAdmin, signInAsAgent } from '../../support/app/steps';
-import { choose, control, field, fill, switchOff, tap, typeCode } from '../../support/app/touch';
+import {
+  choose,
+  control,
+  field,
+  fill,
+  hasControl,
+  switchOff,
+  tap,
+  typeCode,
+} from '../../support/app/touch';
 import { Client } from '../../support/client';
 import { codeFor, PASSWORD, unique } from '../../support/company';
 import { phoneStorage } from '../../support/jest/phoneStorage';
@@ -12,6 +22,12 @@ const WRONG_DETAILS = 'Those sign-in details are wrong. Check them and try again
 const WRONG_CODE = 'That code is wrong or has expired. Check it, or ask for a new one.';
 const phone = phoneForFile();
 
+const boxes = () => screen.getAllByPlaceholderText('·');
+const codeInBoxes = () =>
+  boxes()
+    .map(box => box.props.value)
+    .join('');
+
 function signInOutcome(role: string, credentials: object) {
   return new Client(phone.server.url).outcome('POST', `/auth/${role}/login`, credentials);
 }
@@ -20,7 +36,7 @@ function signInOutcome(role: string, credentials: object) {
 async function codeAfter(action: () => Promise<unknown>) {
   const from = phone.server.output.length;
   await action();
-  return (await phone.server.waitForOutput(/Mail to .*(\d{6})\./, from))[1];
+  return (await phone.server.waitForOutput(/code is:?\s(\w+)\W/, from))[1];
 }
 
 describe('the server address', () => {
@@ -61,18 +77,25 @@ describe('an administrator', () => {
 
     const resent = await codeAfter(() => tap('Resend code'));
     await see('A new code is on its way. The old one no longer works.');
-    await typeCode(resent);
+    expect(codeInBoxes()).toBe('');
+    await typeCode(resent.replace(/\d/g, digit => String((Number(digit) + 1) % 10)));
+    // Each digit of the full code is typed over, as a box reports it when its digit was not selected.
+    [...resent].forEach((digit, at) =>
+      fireEvent.changeText(boxes()[at], codeInBoxes()[at] + digit),
+    );
+    expect(codeInBoxes()).toBe(resent);
     await tap('Verify');
     await see('Company registration');
   });
 
-  test('who never verified gets a new code on signing in, and must register a company', async () => {
+  test('who never verified uses the code in the inbox on signing in, and must register a company', async () => {
     const email = `${unique('owner')}@example.com`;
-    await codeAfter(() =>
+    const code = await codeAfter(() =>
       new Client(phone.server.url).post('/auth/admin/signup', { email, password: PASSWORD }),
     );
     await phone.startSignedOut();
-    await typeCode(await codeAfter(() => signInAsAdmin(email)));
+    await signInAsAdmin(email);
+    await typeCode(code);
     await tap('Verify');
     await see('Company registration');
 
@@ -95,12 +118,41 @@ describe('an administrator', () => {
 
     await tap('Back', 'Forgot password');
     expect(await field('Email')).toHaveDisplayValue(email);
-    await codeAfter(() => tap('Send code'));
-    await typeCode(await codeAfter(() => tap('Resend code')));
-    await fill({ 'New password': NEW_PASSWORD });
+    const code = await codeAfter(() => tap('Send code'));
+    await codeAfter(() => tap('Resend code'));
+    await tap('Back', 'I already have a code');
+    await fill({ 'Reset code': `${code}\n`, 'New password': NEW_PASSWORD });
     await tap('Save password');
     await see('Total customers', '3');
     expect(await signInOutcome('admin', { email, password: NEW_PASSWORD })).toBe('200');
+  });
+
+  test('gets mail in the chosen language, and is told how long a lock-out lasts', async () => {
+    const email = `${unique('owner')}@example.com`;
+    await phone.startSignedOut();
+    await tap('Español', 'Acceso de administrador', 'Crear una cuenta');
+    await fill({ Correo: email, Contraseña: PASSWORD });
+    await tap('Registrarse');
+    await phone.server.waitForOutput(new RegExp(`${email}: Su código de registro`));
+    for (let count = 0; count < 4; count++) {
+      await new Client(phone.server.url).post('/auth/admin/signup', { email, password: PASSWORD });
+    }
+    await tap('Reenviar código');
+    await see('Demasiados intentos. Reinténtelo en 60 minutos.');
+  });
+
+  test('is offered no new account once sign-up is closed', async () => {
+    await openBusiness(phone.server);
+    await phone.server.restart({ SIGNUP: 'first' });
+    try {
+      await phone.startSignedOut();
+      await tap('Admin sign-in');
+      await control('Forgot password');
+      await phone.finishRequests();
+      expect(hasControl('Create an account')).toBe(false);
+    } finally {
+      await phone.server.restart({ SIGNUP: 'open' });
+    }
   });
 
   test('changes the password, which signs out other phones but not this one', async () => {
@@ -158,6 +210,22 @@ describe('an administrator', () => {
     await see('Meena S.', /3 customers$/);
     expect(await meena.client.all('/customers')).toHaveLength(3);
     expect(await business.admin.all('/areas')).toMatchObject([{ agent_id: meena.id }]);
+
+    await tap('Edit Ravi A.', 'Delete agent');
+    await see(/^Ravi A. holds 100.00 in cash, and has 0.00 in review/);
+  });
+
+  test('tells namesakes apart, and moves nothing when the save is refused', async () => {
+    const business = await openBusiness(phone.server);
+    const namesake = await business.addAgent({ name: 'Ravi A.' });
+    await phone.startAsAdmin(business);
+    await tap('More', 'Agents', new RegExp(business.ravi.username));
+    await fill({ Username: namesake.username });
+    await switchOff('Active');
+    await choose('Move all areas and customers to', `Ravi A. (${namesake.username})`);
+    await tap('Save agent');
+    await see('Another agent has this username.');
+    expect(await business.agent.all('/customers')).toHaveLength(3);
   });
 });
 

@@ -33,6 +33,8 @@ interface UsersTable extends Omit<CompanyRecord, 'company_key'> {
 interface AgentsTable extends Archivable {
   phone: string;
   username: string;
+  /** What `unique_name` was, once deleted. */
+  former_username: string | null;
   active: Flag;
   /** Successful cash payments less live hand-overs. */
   cash_held: Generated<Money>;

@@ -1,16 +1,28 @@
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 import * as field from '../fields';
-import type { CodeDelivery, SignIn } from '../types/accounts';
-import { name, newPassword, REQUIRED } from './common';
+import {
+  MAIL_LANGUAGES,
+  type CodeDelivery,
+  type SignIn,
+  type SignUpState,
+} from '../types/accounts';
+import { idList, name, newPassword, REQUIRED } from './common';
 import { accepted, json, NO_CONTENT, STAFF, type RouteTable } from './route';
 
+export const MAX_UNSENT_USERS = 50;
+
 const email = field.email.defined(REQUIRED);
-const code = field.code.defined(REQUIRED);
 const password = field.text.required(REQUIRED);
 
-export const signUpSchema = object({ email, password: newPassword });
+export const forgotSchema = object({ email, language: field.choice(MAIL_LANGUAGES) });
 
-export const verifySchema = object({ email, code, password: field.newPassword });
+export const signUpSchema = forgotSchema.shape({ password: newPassword });
+
+export const verifySchema = object({
+  email,
+  code: field.code.defined(REQUIRED),
+  password: field.newPassword,
+});
 
 export const adminLoginSchema = object({ email, password });
 
@@ -18,15 +30,19 @@ export const agentLoginSchema = object({
   username: name,
   password,
   company_code: field.text.nullable(),
+  /** The users whose unsent payments this phone holds. A deleted agent among them goes first. */
+  unsent_user_ids: idList(MAX_UNSENT_USERS).optional(),
 });
 
-export const forgotSchema = object({ email });
-
-export const resetSchema = object({ email, code, password: newPassword });
+export const resetSchema = object({ email, code: name, password: newPassword });
 
 export const changePasswordSchema = object({ current_password: password, password: newPassword });
 
+export type CodeRequest = InferType<typeof forgotSchema>;
+export type AgentLogin = InferType<typeof agentLoginSchema>;
+
 export const ACCOUNT_ROUTES = {
+  'GET /auth/admin/signup': { audience: 'everyone', answer: json<SignUpState>('open') },
   'POST /auth/admin/signup': {
     audience: 'everyone',
     body: signUpSchema,

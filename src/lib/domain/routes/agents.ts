@@ -14,16 +14,23 @@ export const agentSchema = object({
   active: field.flag,
 });
 
-export const agentChangeSchema = agentSchema.omit(['id']).partial();
+/** `to_agent_id` takes over their areas and customers in the same change. */
+export const agentChangeSchema = agentSchema
+  .omit(['id'])
+  .partial()
+  .shape({ to_agent_id: field.id });
+
+export const agentPasswordSchema = object({ password: newPassword });
 
 export const transferSchema = object({ to_agent_id: reference });
 
 export type AgentInput = InferType<typeof agentSchema>;
+export type AgentChange = InferType<typeof agentChangeSchema>;
 
 export const AGENT_ROUTES = {
   'GET /agents': {
     audience: ADMINISTRATOR,
-    query: searchQuery,
+    query: searchQuery.shape({ deleted: field.choice(['true', 'false']) }),
     answer: json<Page<Agent>>('items'),
   },
   'GET /agents/:id': { audience: ADMINISTRATOR, answer: json<Agent>('id') },
@@ -34,6 +41,11 @@ export const AGENT_ROUTES = {
     answer: json<Agent>('id'),
   },
   'DELETE /agents/:id': { audience: ADMINISTRATOR, answer: NO_CONTENT },
+  'POST /agents/:id/password': {
+    audience: ADMINISTRATOR,
+    body: agentPasswordSchema,
+    answer: NO_CONTENT,
+  },
   'POST /agents/:id/sign-out': { audience: ADMINISTRATOR, answer: NO_CONTENT },
   'POST /agents/:id/transfer': {
     audience: ADMINISTRATOR,

@@ -13,11 +13,16 @@ export interface SignIn {
 }
 
 /** The refusal of a deactivated agent's sign-in. Its token can only hand payments in for review. */
-export interface DisabledSignIn extends ErrorBody {
-  user_id: string;
-  token: string;
-}
+export type DisabledSignIn = ErrorBody & SignIn;
+
+export const MAIL_LANGUAGES = ['en', 'hi', 'es'] as const;
+export type MailLanguage = (typeof MAIL_LANGUAGES)[number];
 
 export interface CodeDelivery {
   delivery: 'email' | 'console';
+}
+
+export interface SignUpState extends CodeDelivery {
+  /** Whether anybody can still create an account. */
+  open: boolean;
 }

@@ -28,6 +28,8 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
   field?: string;
+  /** How long a rate limit still holds. */
+  retry_minutes?: number;
 }
 
 export interface Page<T> {

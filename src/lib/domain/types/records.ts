@@ -12,6 +12,8 @@ export interface Package {
   archived: boolean;
   /** Counted within the caller's scope. */
   customer_count: number;
+  /** Those of them whom its price does not reach. */
+  own_price_count: number;
 }
 
 export interface Agent {
@@ -27,6 +29,8 @@ export interface Agent {
   customer_count: number;
   area_count: number;
   cash_held: Amount;
+  /** Their payments that wait for the administrator's decision. */
+  in_review: Amount;
 }
 
 export interface Area {

@@ -11,7 +11,7 @@ export const accounts = {
   server: {
     title: 'Your server',
     address: 'Server address',
-    hint: 'Ask the owner for it. It looks like cable.example.com.',
+    hint: 'Paste the invitation link from the owner, or type an address such as cable.example.com.',
     check: 'Check and save',
     malformed: 'Type an address such as cable.example.com.',
     needsHttps: 'The phone app needs an address that starts with https://.',
@@ -27,12 +27,12 @@ export const accounts = {
     signOut: 'Sign out',
     create: 'Create an account',
     forgot: 'Forgot password',
-    forgotHint: 'If this email has an account, it gets a 6-digit code.',
+    forgotHint: 'The email that you signed up with.',
     sendCode: 'Send code',
     verifyTitle: 'Verify your email',
     verify: 'Verify',
     code: 'Verification code',
-    codeHint: 'It works for 10 minutes.',
+    codeHint: 'It works for 10 minutes. If yours is older, ask for a new one.',
     codeBy: {
       email: 'Look for the code in the email sent to {{email}}.',
       console:
@@ -40,6 +40,18 @@ export const accounts = {
     },
     resend: 'Resend code',
     codeResent: 'A new code is on its way. The old one no longer works.',
+    haveCode: 'I already have a code',
+    resetCode: 'Reset code',
+    resetCodeHint: 'Copy it and paste it here. It works for 30 minutes.',
+    resetBy: {
+      email:
+        'If {{email}} has an account, look in its inbox. If no mail comes, whoever runs the server can get a code with “cable-manager reset-password”.',
+      console:
+        'Whoever runs the server gets the code for {{email}} with “cable-manager reset-password”, or from its log if it sends no email.',
+    },
+    resetAskedAgain: 'Asked again. A code that you already have still works.',
+    wait_one: 'Too many tries. Try again in {{count, number}} minute.',
+    wait_other: 'Too many tries. Try again in {{count, number}} minutes.',
     resetTitle: 'New password',
     newPassword: 'New password',
     currentPassword: 'Current password',
@@ -51,6 +63,8 @@ export const accounts = {
     language: 'Language',
     disabled:
       'The administrator has switched off your account. Payments that you saved on this phone go to them for review.',
+    offlineTitle: 'Sign out without a signal?',
+    offlineMessage: 'Signing in again needs a signal. Until then you cannot work on this device.',
     unsentTitle_one: '{{count, number}} entry is not sent yet',
     unsentTitle_other: '{{count, number}} entries are not sent yet',
     unsentMessage: 'Unsent entries stay on this device, and go when you sign in here again.',
@@ -63,10 +77,13 @@ export const accounts = {
     name: 'Company name',
     billingDay: 'Billing day',
     billingDayHint: '1 to 28. From this day, Home reminds you to make the bills.',
-    currency: 'Currency code',
-    currencyHint: 'Such as INR, PKR or COP. It is fixed after the first bill or payment.',
-    country: 'Country code (optional)',
-    countryHint: 'Such as IN. For WhatsApp numbers; if blank, it follows the currency.',
+    currency: 'Currency',
+    currencyHint: 'It is fixed after the first bill or payment.',
+    country: 'Country',
+    countryHint: 'For WhatsApp numbers, and for how amounts are written.',
+    advanceMonths: 'Months ahead',
+    advanceMonthsHint: '1 to 24. How many months a customer may pay in advance.',
+    noCountry: 'That of the currency',
     timeZone: 'Time zone',
     timeZoneHint: 'Decides when a day and a month end.',
     code: 'Company code',
@@ -88,6 +105,13 @@ export const accounts = {
     leavesBehind_other: '{{name}} has {{count, number}} customers and holds {{amount}} in cash.',
     moveTo: 'Move all areas and customers to',
     moveToNobody: 'Nobody for now',
+    deleteEffect:
+      '{{name}} holds {{cash}} in cash, and has {{review}} in review. Both stay on the books, and unsent payments can still come in for review.',
+    deletedName: '{{name}} (deleted)',
+    deletedList: 'Deleted agents',
+    deletedHint:
+      'A deleted agent can still sign in, but only to hand in unsent payments for review. A new password ends that.',
+    noneDeleted: 'No agent has been deleted.',
     lastSeen: 'Last seen',
     seen: 'Last seen {{when}}',
     neverSeen: 'Not signed in yet',
@@ -96,5 +120,25 @@ export const accounts = {
     signOutEffect:
       '{{name}} will be signed out everywhere. Unsent payments stay on the phone until the next sign-in there.',
     signedOut: '{{name}} is signed out everywhere.',
+  },
+  invitation: {
+    title: 'Invitation',
+    how: 'Let {{name}} scan this with the phone’s camera, or send the link. It holds no password, so tell them that yourself.',
+    qrCode: 'QR code of the invitation link',
+    share: 'Share the link',
+    message: 'Open this link to sign in to {{company}} on Cable Manager:',
+    onlyHere:
+      'This address works only on this computer. For a link that phones can use, open the app at the server’s public address.',
+  },
+  ready: {
+    title: 'Working offline',
+    loading: 'Getting your round ready. Stay online for a moment.',
+    done_one: 'Your round is ready for offline use, with {{count, number}} customer.',
+    done_other: 'Your round is ready for offline use, with {{count, number}} customers.',
+    install: 'Add the app to your home screen',
+    android:
+      '1. In Chrome, tap the menu (⋮).\n2. Tap “Add to Home screen” or “Install app”.\n3. From now on, open Cable Manager by its icon.',
+    iphone:
+      '1. In Safari, tap Share.\n2. Tap “Add to Home Screen”.\n3. While you have a signal, open the new icon and sign in there too. Use only that icon from then on.',
   },
 };

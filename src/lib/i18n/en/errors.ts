@@ -7,6 +7,7 @@ export const errors = {
     STORAGE_UNREADABLE:
       'This device’s storage cannot be read. Free some space, or allow this site to store data.',
     REFUSED: 'The server refused this.',
+    RECOVERED: 'Recovered after a restore',
     PASSWORD_NEEDED: 'The password was cleared at sign-out. Type it again.',
     BAD_REQUEST: 'The server could not read the request.',
     TOO_LARGE: 'That is too large to send.',

@@ -11,7 +11,7 @@ export const accounts = {
   server: {
     title: 'Su servidor',
     address: 'Dirección del servidor',
-    hint: 'Pídasela al dueño. Es algo como cable.example.com.',
+    hint: 'Pegue el enlace de invitación del dueño, o escriba una dirección como cable.example.com.',
     check: 'Comprobar y guardar',
     malformed: 'Escriba una dirección como cable.example.com.',
     needsHttps: 'La app del teléfono necesita una dirección que empiece por https://.',
@@ -28,12 +28,12 @@ export const accounts = {
     signOut: 'Cerrar sesión',
     create: 'Crear una cuenta',
     forgot: 'Olvidé mi contraseña',
-    forgotHint: 'Si este correo tiene una cuenta, recibirá un código de 6 dígitos.',
+    forgotHint: 'El correo con el que se registró.',
     sendCode: 'Enviar código',
     verifyTitle: 'Verifique su correo',
     verify: 'Verificar',
     code: 'Código de verificación',
-    codeHint: 'Vale durante 10 minutos.',
+    codeHint: 'Vale durante 10 minutos. Si el suyo es más antiguo, pida otro.',
     codeBy: {
       email: 'Busque el código en el correo enviado a {{email}}.',
       console:
@@ -41,6 +41,18 @@ export const accounts = {
     },
     resend: 'Reenviar código',
     codeResent: 'Va en camino un código nuevo. El anterior ya no vale.',
+    haveCode: 'Ya tengo un código',
+    resetCode: 'Código de recuperación',
+    resetCodeHint: 'Cópielo y péguelo aquí. Vale durante 30 minutos.',
+    resetBy: {
+      email:
+        'Si {{email}} tiene una cuenta, revise su bandeja. Si no llega nada, quien administra el servidor puede obtener un código con «cable-manager reset-password».',
+      console:
+        'Quien administra el servidor obtiene el código de {{email}} con «cable-manager reset-password», o en su registro si no envía correos.',
+    },
+    resetAskedAgain: 'Se pidió otra vez. Un código que ya tenga sigue valiendo.',
+    wait_one: 'Demasiados intentos. Reinténtelo en {{count, number}} minuto.',
+    wait_other: 'Demasiados intentos. Reinténtelo en {{count, number}} minutos.',
     resetTitle: 'Nueva contraseña',
     newPassword: 'Nueva contraseña',
     currentPassword: 'Contraseña actual',
@@ -52,6 +64,9 @@ export const accounts = {
     language: 'Idioma',
     disabled:
       'El administrador desactivó su cuenta. Los pagos guardados en este teléfono se le envían para que los revise.',
+    offlineTitle: '¿Cerrar sesión sin señal?',
+    offlineMessage:
+      'Para volver a entrar hace falta señal. Hasta entonces no podrá trabajar en este dispositivo.',
     unsentTitle_one: 'Hay {{count, number}} registro sin enviar',
     unsentTitle_other: 'Hay {{count, number}} registros sin enviar',
     unsentMessage:
@@ -65,10 +80,13 @@ export const accounts = {
     name: 'Nombre de la empresa',
     billingDay: 'Día de facturación',
     billingDayHint: 'Del 1 al 28. Desde ese día, Inicio le recuerda facturar.',
-    currency: 'Código de moneda',
-    currencyHint: 'Como COP, MXN o USD. Queda fijo tras la primera factura o pago.',
-    country: 'Código de país (opcional)',
-    countryHint: 'Como CO. Para los números de WhatsApp; en blanco, se deduce de la moneda.',
+    currency: 'Moneda',
+    currencyHint: 'Queda fija tras la primera factura o pago.',
+    country: 'País',
+    countryHint: 'Para los números de WhatsApp y el formato de los importes.',
+    advanceMonths: 'Meses por adelantado',
+    advanceMonthsHint: 'De 1 a 24. Cuántos meses puede adelantar un cliente.',
+    noCountry: 'El de la moneda',
     timeZone: 'Zona horaria',
     timeZoneHint: 'Decide cuándo terminan el día y el mes.',
     code: 'Código de empresa',
@@ -89,6 +107,13 @@ export const accounts = {
     leavesBehind_other: '{{name}} tiene {{count, number}} clientes y {{amount}} en efectivo.',
     moveTo: 'Pasar todas sus zonas y clientes a',
     moveToNobody: 'Nadie por ahora',
+    deleteEffect:
+      '{{name}} tiene {{cash}} en efectivo y {{review}} en revisión. Ambos siguen en las cuentas, y sus pagos sin enviar aún pueden llegar a revisión.',
+    deletedName: '{{name}} (eliminado)',
+    deletedList: 'Cobradores eliminados',
+    deletedHint:
+      'Un cobrador eliminado aún puede entrar, pero solo para entregar a revisión sus pagos sin enviar. Una contraseña nueva lo impide.',
+    noneDeleted: 'No se ha eliminado ningún cobrador.',
     lastSeen: 'Última conexión',
     seen: 'Última conexión: {{when}}',
     neverSeen: 'Aún no ha entrado',
@@ -97,5 +122,25 @@ export const accounts = {
     signOutEffect:
       'Se cierran todas las sesiones de {{name}}. Los pagos sin enviar quedan en el teléfono hasta que vuelva a entrar en él.',
     signedOut: 'Se cerraron las sesiones de {{name}}.',
+  },
+  invitation: {
+    title: 'Invitación',
+    how: 'Pida a {{name}} que lo escanee con la cámara del teléfono, o envíele el enlace. No lleva la contraseña: dígasela usted.',
+    qrCode: 'Código QR del enlace de invitación',
+    share: 'Compartir el enlace',
+    message: 'Abra este enlace para entrar a {{company}} en Cable Manager:',
+    onlyHere:
+      'Esta dirección solo funciona en este equipo. Para un enlace que sirva en los teléfonos, abra la app con la dirección pública del servidor.',
+  },
+  ready: {
+    title: 'Trabajar sin conexión',
+    loading: 'Preparando su ruta. Siga conectado un momento.',
+    done_one: 'Su ruta está lista para usarse sin conexión, con {{count, number}} cliente.',
+    done_other: 'Su ruta está lista para usarse sin conexión, con {{count, number}} clientes.',
+    install: 'Agregue la app a la pantalla de inicio',
+    android:
+      '1. En Chrome, toque el menú (⋮).\n2. Toque «Agregar a la pantalla principal» o «Instalar app».\n3. Desde ahora, abra Cable Manager con su ícono.',
+    iphone:
+      '1. En Safari, toque Compartir.\n2. Toque «Agregar a Inicio».\n3. Mientras tenga señal, abra el ícono nuevo y entre también allí. Después use solo ese ícono.',
   },
 };

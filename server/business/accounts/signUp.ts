@@ -1,0 +1,139 @@
+// Signing up, where a 6-digit code proves the email address.
+import { randomInt, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { CodeRequest } from '../../../src/lib/domain/routes/accounts';
+import { uniqueKey } from '../../../src/lib/domain/search';
+import type { CodeDelivery, SignIn } from '../../../src/lib/domain/types/accounts';
+import { keyedDigest } from '../../plumbing/cipher';
+import { HttpError, wrongCode } from '../../plumbing/httpError';
+import { later, type Services } from '../../plumbing/services';
+import { CODE_MINUTES, mailCode } from './mails';
+import { hashPassword } from './passwords';
+import {
+  addressLimit,
+  CLOCK_SLACK_MS,
+  codeRequestLimit,
+  countAttempt,
+  forgiveAttempt,
+  signUpMailLimit,
+} from './rateLimits';
+import { requireMaySignUp } from './signUpPolicy';
+import { issueToken, replacePassword } from './tokens';
+
+const CODE_MS = CODE_MINUTES.signUp * 60_000;
+const CODE_TRIES = 5;
+
+function codeDigest({ secretKey }: Services, code: string): string {
+  return keyedDigest(secretKey, `sign-up${code}`);
+}
+
+async function storeCode(services: Services, userKey: number, code: string): Promise<void> {
+  const fresh = {
+    digest: codeDigest(services, code),
+    tries_left: CODE_TRIES,
+    expires_at: later(services.clock(), CODE_MS),
+  };
+  await services.database.write(tx =>
+    tx
+      .insertInto('codes')
+      .values({ user_key: userKey, ...fresh })
+      .onConflict(conflict => conflict.column('user_key').doUpdateSet(fresh))
+      .execute(),
+  );
+}
+
+export async function signUp(
+  services: Services,
+  input: CodeRequest & { password: string },
+  address: string,
+): Promise<CodeDelivery> {
+  const { database, settings } = services;
+  const email = uniqueKey(input.email);
+  await requireMaySignUp(database.read, settings, email);
+  const mailLimit = signUpMailLimit(email);
+  await countAttempt(services, [codeRequestLimit('sign-up', address), mailLimit]);
+  const password_hash = await hashPassword(input.password);
+  const user = await database.write(tx =>
+    tx
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        role: 'admin',
+        name: email,
+        email,
+        verified: 0,
+        password_hash,
+        created_at: services.clock(),
+      })
+      .onConflict(conflict =>
+        conflict.column('email').doUpdateSet({ password_hash }).where('users.verified', '=', 0),
+      )
+      .returning('key')
+      .executeTakeFirst(),
+  );
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const { language } = input;
+  if (!user || !(await mailCode(services, { email, purpose: 'signUp', code, language }))) {
+    // The email got no code, so its allowance stays whole. The address has still had its try.
+    await database.write(tx => forgiveAttempt(tx, [mailLimit]));
+    throw user
+      ? new HttpError(
+          'MAIL_FAILED',
+          "The code could not be emailed. Try again, or check the server's mail settings.",
+        )
+      : new HttpError('DUPLICATE', 'This email already has an account. Sign in instead.', 'email');
+  }
+  // Only now, so that a mail that fails neither voids the last code nor grants fresh guesses.
+  await storeCode(services, user.key, code);
+  return { delivery: services.mailer.delivery };
+}
+
+/** Signs in with the code. A password sent with it replaces the stored one. */
+export async function verifyEmail(
+  services: Services,
+  input: { email: string; code: string; password?: string },
+  address: string,
+): Promise<SignIn> {
+  const email = uniqueKey(input.email);
+  await requireMaySignUp(services.database.read, services.settings, email);
+  const limits = [addressLimit(address)];
+  await countAttempt(services, limits);
+  const passwordHash = input.password && (await hashPassword(input.password));
+  const now = services.clock();
+  // A wrong code returns instead of throwing, so that the used try is committed.
+  const signIn = await services.database.write(async tx => {
+    const user = await tx
+      .selectFrom('users')
+      .select('key')
+      .where('email', '=', email)
+      .where('verified', '=', 0)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!user) {
+      return undefined;
+    }
+    const code = await tx
+      .updateTable('codes')
+      .set({ tries_left: sql`tries_left - 1` })
+      .where('user_key', '=', user.key)
+      .where('tries_left', '>', 0)
+      .where('expires_at', '>', now)
+      .where('expires_at', '<=', later(now, CODE_MS + CLOCK_SLACK_MS))
+      .returning('digest')
+      .executeTakeFirst();
+    if (code?.digest !== codeDigest(services, input.code)) {
+      return undefined;
+    }
+    await tx.deleteFrom('codes').where('user_key', '=', user.key).execute();
+    await tx.updateTable('users').set({ verified: 1 }).where('key', '=', user.key).execute();
+    if (passwordHash) {
+      await replacePassword(tx, user.key, passwordHash);
+    }
+    await forgiveAttempt(tx, limits);
+    return issueToken(tx, user.key, now);
+  });
+  if (!signIn) {
+    throw wrongCode();
+  }
+  return signIn;
+}

@@ -1,0 +1,93 @@
+// Where anyone may sign up, every write counts against its company's limit, whatever its route.
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { RouteName } from '../../../src/lib/domain/routes';
+import { WRITE_KEY_HEADER } from '../../../src/lib/domain/routes/outbox';
+import { addStoredBytes, limitReached } from '../db/storageUse';
+import type { Scope } from '../scope';
+import type { Services } from '../services';
+
+// A row with its indexes, and its text, which is also kept folded for search and order.
+const BYTES_PER_WRITE = 500;
+const COPIES_OF_TEXT = 3;
+// Gathered in memory first, so that a payment costs no second write.
+const SAVE_EVERY_BYTES = 50_000;
+
+/** Taking in and counting money goes on past the limit, for this much more of it. */
+const RESERVE = 0.25;
+const USES_RESERVE: readonly string[] = [
+  'POST /payments',
+  'POST /payments/:id/void',
+  'POST /payment-reviews',
+  'POST /payment-reviews/:id/accept',
+  'POST /payment-reviews/:id/reject',
+  'POST /handovers',
+  'POST /handovers/:id/void',
+] satisfies RouteName[];
+
+/** These add no row, and a full company must still be able to shut somebody out. */
+const ALWAYS_ALLOWED: readonly string[] = [
+  'POST /auth/logout',
+  'POST /auth/password',
+  'POST /agents/:id/password',
+  'POST /agents/:id/sign-out',
+  'DELETE /agents/:id',
+] satisfies RouteName[];
+
+function isAlwaysAllowed(route: string): boolean {
+  return ALWAYS_ALLOWED.includes(route) || route.startsWith('POST /outbox/');
+}
+
+function routeOf({ method, routeOptions }: FastifyRequest): string {
+  return `${method} ${routeOptions.url}`;
+}
+
+function writerOf({ method, caller }: FastifyRequest): Scope | null | undefined {
+  return method === 'GET' || method === 'HEAD' ? undefined : caller?.scope;
+}
+
+export function limitStorage(app: FastifyInstance, { settings, database, log }: Services): void {
+  if (settings.signup !== 'open') {
+    return;
+  }
+  const unsaved = new Map<number, { bytes: number; saving: boolean }>();
+
+  function count(companyKey: number, bytes: number): void {
+    const tally = unsaved.get(companyKey) ?? { bytes: 0, saving: false };
+    unsaved.set(companyKey, tally);
+    tally.bytes += bytes;
+    if (tally.bytes >= SAVE_EVERY_BYTES && !tally.saving) {
+      const saved = tally.bytes;
+      tally.saving = true;
+      database
+        .write(tx => addStoredBytes(tx, companyKey, saved))
+        .then(() => (tally.bytes -= saved))
+        .catch((error: Error) => log(`Could not note a company's storage: ${error.message}`))
+        .finally(() => (tally.saving = false));
+    }
+  }
+
+  app.addHook('preHandler', async request => {
+    const { storage, companyKey = 0 } = writerOf(request) ?? {};
+    const used = (storage?.used ?? 0) + (unsaved.get(companyKey)?.bytes ?? 0);
+    const route = routeOf(request);
+    if (!storage || (used >= storage.limit && isAlwaysAllowed(route))) {
+      // An outbox key is a row too.
+      delete request.headers[WRITE_KEY_HEADER];
+    } else if (used >= storage.limit && !USES_RESERVE.includes(route)) {
+      throw limitReached('STORAGE_LIMIT', storage.limit);
+    } else if (used >= storage.limit * (1 + RESERVE)) {
+      // As for a full disk: the phone keeps the payment, and sends it until it is taken.
+      throw limitReached('STORAGE_FULL', storage.limit);
+    }
+  });
+
+  app.addHook('onSend', async (request, reply) => {
+    const scope = writerOf(request);
+    const addsRow = !isAlwaysAllowed(routeOf(request)) || WRITE_KEY_HEADER in request.headers;
+    if (scope && addsRow && reply.statusCode < 300) {
+      // An upload has no parsed body, and claims its own room.
+      const sent = Buffer.byteLength(JSON.stringify(request.body ?? ''));
+      count(scope.companyKey, BYTES_PER_WRITE + COPIES_OF_TEXT * sent);
+    }
+  });
+}
