@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import plist from 'plist';
 
+const KOTLIN = 'android/app/src/main/java/org/cablemanager/app';
+
 const read = (file: string) => fs.readFileSync(file, 'utf8');
 const info = plist.parse(read('ios/CableManager/Info.plist')) as any;
 const swift = read('ios/CableManager/AppDelegate.swift');
@@ -29,12 +31,26 @@ test('the Podfile raises every pod to React Native’s lowest iOS, and lowers no
   expect(left.trim().split('\n')).toEqual(['15.1', '15.1', '15.1', '16.4']);
 });
 
-test('the folder kept out of iCloud is the one that AsyncStorage writes to', () => {
-  const [, folder] = swift.match(/appendingPathComponent\("(.+?)".*isExcludedFromBackup = true/s);
-  const library = fs.readFileSync(
-    'node_modules/@react-native-async-storage/async-storage/apple-frameworks/SharedAsyncStorage.xcframework/ios-arm64/SharedAsyncStorage.framework/SharedAsyncStorage',
+test('iCloud’s exclusion and StoreSync name the folder that AsyncStorage writes to', () => {
+  // Its paths are compiled in, and were read in this version's source: see DatabaseFiles.kt there.
+  expect(
+    JSON.parse(read('node_modules/@react-native-async-storage/async-storage/package.json')).version,
+  ).toBe('3.1.1');
+  expect(swift).toMatch(
+    /applicationSupport.*bundleIdentifier.*"async-storage".*isExcludedFromBackup = true/s,
   );
-  expect(library.includes(`/${folder}/databases/`, 0, 'utf16le')).toBe(true);
+  expect(read('ios/CableManager/StoreSync.m')).toContain(
+    '"%@/%@/async-storage/databases/%@", support, NSBundle.mainBundle.bundleIdentifier',
+  );
+  expect(read(`${KOTLIN}/StoreSync.kt`)).toContain(
+    'File(databases, "async-storage/databases/$store")',
+  );
+});
+
+test('both projects build and register StoreSync', () => {
+  expect(read(`${KOTLIN}/MainApplication.kt`)).toContain('add(StoreSyncPackage())');
+  const project = read('ios/CableManager.xcodeproj/project.pbxproj');
+  expect(project).toMatch(/isa = PBXSourcesBuildPhase;[^}]*StoreSync\.m in Sources/);
 });
 
 test('Android needs a version that trusts Let’s Encrypt, and takes no backups', () => {

@@ -27,6 +27,8 @@ export class Phone {
   readonly shared: Record<string, any>[] = [];
   readonly network: Network;
   private readonly disk: Disk = {};
+  /** The stores that have been synced, as they were then. */
+  private readonly synced: Disk = {};
   private readonly timers = new Set<NodeJS.Timeout>();
   private views: Views;
   private world: vm.Context | null = null;
@@ -66,6 +68,12 @@ export class Phone {
     this.world = null;
     this.timers.forEach(clearTimeout);
     this.timers.clear();
+  }
+
+  /** The worst that a power cut can do to this store: it loses all that was not synced. */
+  cutPowerTo(store: string) {
+    this.stop();
+    this.disk[store] = new Map(this.synced[store]);
   }
 
   setConnected(connected: boolean) {
@@ -152,6 +160,14 @@ export class Phone {
       ...this.network.modules,
       NativeDOMCxx: this.views.dom,
       RNAsyncStorage: storageModule(this.disk),
+      StoreSync: {
+        // It takes a while, so that a screen which did not wait for it would be seen.
+        sync: async (store: string) => {
+          const written = new Map(this.disk[store]);
+          await sleep(300);
+          this.synced[store] = written;
+        },
+      },
       RNCNetInfo: { getCurrentState: async () => this.networkState() },
       ExceptionsManager: {
         reportException: ({ message, stack }) =>

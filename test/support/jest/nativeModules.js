@@ -5,6 +5,10 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: require('./phoneStorage').createAsyncStorage,
 }));
 
+jest.mock('../../../src/lib/device/storeSync', () => ({
+  storeSync: { sync: async () => undefined },
+}));
+
 jest.mock('@react-native-community/netinfo', () => require('./phoneNetwork').createNetInfo());
 
 // Node has crypto.getRandomValues already.
