@@ -2,8 +2,10 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inspect } from '../../server/running/backups/inspect';
 import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
+import { Client } from '../support/client';
 import { runCommand, startServer, type ServerProcess } from '../support/serverProcess';
 import { attempt, openTown, periodAt, report } from './town';
 
@@ -23,6 +25,8 @@ afterAll(() => {
   }
   fs.rmSync(disk, { recursive: true });
 });
+
+const health = () => new Client(server.url).outcome('GET', '/health');
 
 function fillDisk(roomLeft: number) {
   const { bavail, bsize } = fs.statfsSync(disk);
@@ -48,13 +52,20 @@ async function runOutOfRoom(
   expect(new Set(outcomes)).toEqual(new Set(['201', FULL]));
   expect(await attempt(town.admin, '/bills/generate', { period: periods[1] })).toBe(FULL);
   expect(server.output).toContain('STORAGE_FULL');
+  expect(await health()).toBe(FULL);
   await steps.whileFull?.();
+  // Long enough for a new trial, which must find no room either.
+  await sleep(5100);
+  expect(await health()).toBe(FULL);
   // Reading goes on, and shows that no refused payment was saved.
   await town.expectBooks(periods.slice(0, 1));
   report(`${label}: ${town.acknowledged.size} payments saved, then ${town.unsure.size} refused`);
 
   steps.free();
   expect(new Set(await town.resend())).toEqual(new Set(['201']));
+  while ((await health()) !== '200') {
+    await sleep(200);
+  }
   await town.bill(periods[1]);
   await town.expectBooks(periods);
   await server.stop();
@@ -75,6 +86,7 @@ async function runOutOfRoom(
         fillDisk(0);
         await server.kill();
         await server.start({ BACKUP_KEEP: '1' });
+        await server.waitForOutput(/disk is full, so payments cannot be saved/);
         await server.waitForOutput(/daily backup failed.*too full/);
         expect(backups()).toEqual(before);
       },
@@ -84,7 +96,18 @@ async function runOutOfRoom(
   120_000,
 );
 
-test('so is a limit on the size of its files', async () => {
+(canMount ? test : test.skip)('a start with no room to open the database says so', async () => {
+  fs.rmSync(path.join(disk, 'data'), { recursive: true, force: true });
+  server = await startServer({ DATA_DIR: path.join(disk, 'data') });
+  await server.stop();
+  fillDisk(0);
+  await expect(server.start()).rejects.toThrow('the disk is full');
+  fs.rmSync(filler);
+  await server.start();
+  expect(await health()).toBe('200');
+});
+
+test('a limit on the size of its files is as clear an error', async () => {
   server = await startServer({ BACKUP_KEEP: '0' });
   const limit = (bytes: number | string) =>
     execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);

@@ -53,13 +53,14 @@ test.each([
         [...outcomes, await billing].filter(each => !/^20/.test(each) && each !== NO_ANSWER),
       ).toEqual([]);
 
+      const from = server.output.length;
       await server.start();
+      await server.waitForOutput(/is running/, from);
       const latest = await latestRun();
+      expect(latest).toMatchObject({ state: 'live', count: CUSTOMERS });
       const repeated = await town.bill(period);
-      if (latest.state === 'billing') {
-        interrupted++;
-        expect(repeated).toMatchObject({ run_id: latest.id, new_count: CUSTOMERS });
-      }
+      expect(repeated.new_count).toBe(latest.period === period ? 0 : CUSTOMERS);
+      interrupted += Number(server.output.includes(`Finished billing ${period}`));
       if ((await billing) !== NO_ANSWER) {
         expect(repeated.new_count).toBe(0);
       }

@@ -5,8 +5,8 @@ import { readSettings } from '../../server/plumbing/settings';
 import { openServices } from '../../server/running/serving/start';
 import { Client, outcomeOf } from '../support/client';
 import { openCompany, paymentOf } from '../support/company';
-import { addCrowd } from '../support/crowd';
 import { cents, decimal, expectConsistentLedger } from '../support/ledgerModel';
+import { addManyCustomers } from '../support/manyCustomers';
 import type { ServerProcess } from '../support/serverProcess';
 
 const PRICE = 350_00;
@@ -34,7 +34,7 @@ export async function openTown(server: ServerProcess, size: number, settings: ob
   const company = await openCompany(server);
   const { admin } = company;
   const services = await openServices(readSettings({ DATA_DIR: server.dataDir, ...settings }));
-  const customers = await addCrowd({ services } as any, company, size);
+  const customers = await addManyCustomers({ services } as any, company, size);
   await services.database.write(tx =>
     tx.updateTable('subscriptions').set({ registration_date: '2020-01-01' }).execute(),
   );

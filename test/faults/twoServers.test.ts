@@ -89,7 +89,7 @@ test('the payment limit and the rate limits hold across both', async () => {
   expect(await attempt(owner, '/auth/admin/login', { email, password: PASSWORD })).toBe('200');
 
   const codes = await twenty(url =>
-    attempt(from(url), '/auth/admin/forgot', { email: `x${email}` }),
+    attempt(from(url), '/auth/admin/signup', { email: `x${email}`, password: PASSWORD }),
   );
   expect([countOf(codes, '202'), countOf(codes, '429')]).toEqual([5, 15]);
 });

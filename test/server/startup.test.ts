@@ -120,6 +120,18 @@ test('a server that has had books does not start on an empty database', async ()
   }
 });
 
+test('reset-password prints a code that the running server takes', async () => {
+  const server = await startProcess(scratch.environment);
+  try {
+    const { email } = await openCompany(server);
+    const { output } = await runCommand(['reset-password', email], scratch.environment);
+    const reset = { email, code: output.trim().split('\n').pop(), password: 'a new password' };
+    expect(await new Client(server.url).outcome('POST', '/auth/admin/reset', reset)).toBe('200');
+  } finally {
+    await server.dispose();
+  }
+});
+
 test('a database from a newer version is refused', async () => {
   await openAndClose({}, database =>
     database.write(tx =>

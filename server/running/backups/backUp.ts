@@ -7,10 +7,10 @@ import { SCHEMA_VERSION } from '../../plumbing/migrations/migrate';
 import { systemClock } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
 import { failingAs, StartupError } from '../../plumbing/startupError';
-import { claimBackupTurn, requireOwner, syncToDisk } from '../data/dataFolder';
+import { besideServer, claimBackupTurn, syncToDisk } from '../data/dataFolder';
 import { isLatestDailyOf, numberAsLatest, removeDrafts, rotateDailies } from './folder';
 import { dailyName, draftOf, manualName, upgradeName } from './names';
-import { besideServer, writeSnapshot } from './snapshot';
+import { writeSnapshot } from './snapshot';
 
 /** The file gets its name only once it is complete, checked and on disk. */
 async function writeBackup(settings: Settings, file: string): Promise<void> {
@@ -55,7 +55,6 @@ async function fromCommand<T>(
       'DATABASE_URL is set. Back PostgreSQL up with pg_dump, or add --bucket.',
     );
   }
-  requireOwner(settings.dataDir);
   return besideServer(settings, () => inTurn(settings, place, work));
 }
 

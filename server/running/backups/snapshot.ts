@@ -8,8 +8,8 @@ import { openDatabase } from '../../plumbing/db/open';
 import { openSqlite } from '../../plumbing/db/sqlite';
 import { migrate, SCHEMA_VERSION } from '../../plumbing/migrations/migrate';
 import type { Settings } from '../../plumbing/settings';
-import { dependingOn, StartupError } from '../../plumbing/startupError';
-import { requireDatabase, requireNotMoved, shareData } from '../data/dataFolder';
+import { StartupError } from '../../plumbing/startupError';
+import { requireDatabase } from '../data/dataFolder';
 import { postgresBatches, tablesOf } from '../data/tables';
 import { inspect, withSqlite, type Contents } from './inspect';
 
@@ -66,20 +66,6 @@ async function fromPostgres(source: Db, file: string): Promise<void> {
   } finally {
     target.close();
   }
-}
-
-/** Keeps a restore or a move away from the SQLite file while a command reads it. */
-export async function besideServer<T>(
-  { databaseUrl, dataDir }: Settings,
-  work: () => Promise<T>,
-): Promise<T> {
-  if (databaseUrl) {
-    return work();
-  }
-  requireDatabase(dataDir);
-  requireNotMoved(dataDir);
-  const release = await dependingOn('DATA_DIR', async () => shareData(dataDir));
-  return work().finally(release);
 }
 
 export async function writeSnapshot(settings: Settings, file: string): Promise<Contents> {

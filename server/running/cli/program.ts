@@ -5,6 +5,7 @@ import { moveToPostgres } from '../move/moveToPostgres';
 import { serve } from '../serving/serve';
 import { addSetupCommands } from '../setup/command';
 import { addBackupCommands } from './backupCommands';
+import { resetCodeFor } from './resetPassword';
 
 const SETTINGS_HELP = `
 Settings are environment variables, explained in docs/deployment.md:
@@ -31,6 +32,12 @@ export const program = new Command('cable-manager')
   );
 
 program.command('serve').description('serve the API and the web app (default)').action(runServer);
+
+program
+  .command('reset-password')
+  .description('print a code with which the owner sets a new password, with no mail')
+  .argument('<email>', "the owner's")
+  .action(async (email: string) => console.log(await resetCodeFor(settings(), email)));
 
 addSetupCommands(program);
 addBackupCommands(program);

@@ -4,7 +4,8 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { isBusy } from '../../plumbing/db/faults';
 import { sqliteFileIn } from '../../plumbing/db/sqlite';
-import { StartupError } from '../../plumbing/startupError';
+import type { Settings } from '../../plumbing/settings';
+import { dependingOn, StartupError } from '../../plumbing/startupError';
 
 export type Release = () => void;
 
@@ -96,6 +97,21 @@ export function requireNotMoved(dataDir: string): void {
       `These books were moved to PostgreSQL, so set DATABASE_URL. To use the old SQLite file all the same, delete ${note}.`,
     );
   }
+}
+
+/** For a command that may run while the server does. It keeps a restore or a move away. */
+export async function besideServer<T>(
+  { databaseUrl, dataDir }: Settings,
+  work: () => Promise<T>,
+): Promise<T> {
+  requireOwner(dataDir);
+  if (databaseUrl) {
+    return work();
+  }
+  requireDatabase(dataDir);
+  requireNotMoved(dataDir);
+  const release = await dependingOn('DATA_DIR', async () => shareData(dataDir));
+  return work().finally(release);
 }
 
 /** Makes a file's content, or a folder's renames, outlast a power cut. */

@@ -4,6 +4,7 @@ import { acceptJson, MAX_BODY_BYTES } from '../../plumbing/http/bodies';
 import { answerErrors, refuseBadUrl } from '../../plumbing/http/errors';
 import { addHeaders } from '../../plumbing/http/headers';
 import { stopPromptly } from '../../plumbing/http/stopping';
+import { limitStorage } from '../../plumbing/http/storageLimit';
 import { serveWebApp } from '../../plumbing/http/webApp';
 import { HttpError } from '../../plumbing/httpError';
 import type { Services } from '../../plumbing/services';
@@ -36,6 +37,7 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
       services.health.hear(error);
     }
   });
+  limitStorage(app, services);
   addRoutes(app, services);
   if (webRoot) {
     serveWebApp(app, webRoot);

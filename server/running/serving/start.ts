@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { finishInterruptedRuns } from '../../business/bills/steps';
 import { BackupStatus } from '../../plumbing/backupStatus';
 import { HealthCheck } from '../../plumbing/db/health';
 import { openDatabase } from '../../plumbing/db/open';
@@ -78,6 +79,11 @@ export async function startServer(
       release?.();
       throw error;
     });
+  // On a full disk people can still read, and the next bill run finishes this one first.
+  await finishInterruptedRuns(services).catch((error: Error) => {
+    services.health.hear(error);
+    services.log(`A bill run that was cut short could not be finished: ${error.message}`);
+  });
   await logFault(services);
   const stopNoting = await noteBooks(services);
   const app = await buildApp(services, options.webRoot);

@@ -28,6 +28,8 @@ test.each([
   [['backup'], POSTGRES, 'pg_dump'],
   [['restore', __filename], POSTGRES, 'pg_restore'],
   [['restore', __dirname], {}, 'There is no file'],
+  [['backup', '--bucket'], {}, 'Set BACKUP_URL'],
+  [['reset-password', 'a@example.com'], { DATA_DIR: `${__dirname}/none` }, 'There is no database'],
   [['move-to-postgres'], {}, 'Set DATABASE_URL'],
 ])('%j with %j fails in plain words', async (args, settings, words) => {
   const { code, output } = await runCommand(args, settings);

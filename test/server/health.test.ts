@@ -1,0 +1,84 @@
+import fs from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { sqliteFileIn } from '../../server/plumbing/db/sqlite';
+import { keepBooks } from '../support/books';
+import { Client } from '../support/client';
+import { paymentOf } from '../support/company';
+import { startTestServer } from '../support/server';
+import { runCommand, startServer } from '../support/serverProcess';
+
+test('however often strangers ask, they cause one write in five seconds', async () => {
+  const server = await startTestServer();
+  const write = jest.spyOn(server.services.database, 'write');
+  const start = performance.now();
+  try {
+    for (let round = 0; round < 20; round++) {
+      await Promise.all(Array.from({ length: 10 }, () => server.anonymous.get('/health')));
+    }
+    expect(write.mock.calls.length).toBeLessThanOrEqual(1 + (performance.now() - start) / 5000);
+  } finally {
+    await server.dispose();
+  }
+});
+
+describe('on SQLite', () => {
+  let server: Awaited<ReturnType<typeof startServer>>;
+  let company: Awaited<ReturnType<typeof keepBooks>>;
+  const health = () => new Client(server.url).outcome('GET', '/health');
+
+  beforeEach(async () => {
+    server = await startServer({ BACKUP_KEEP: '0' });
+    company = await keepBooks(server);
+  });
+  afterEach(() => server.dispose());
+
+  async function restartWithDamageIn(name: string) {
+    await runCommand(['backup'], { DATA_DIR: server.dataDir });
+    await server.stop();
+    const file = sqliteFileIn(server.dataDir);
+    const database = new Sqlite(file);
+    const page = database
+      .prepare('select rootpage from sqlite_schema where name = ?')
+      .pluck()
+      .get(name) as number;
+    database.close();
+    fs.writeFileSync(file, fs.readFileSync(file).fill(7, (page - 1) * 4096, page * 4096));
+    await server.start();
+  }
+
+  test.each(['payments', 'payments_by_collector', 'subscriptions'])(
+    'damage in %s fails it before any payment is tried, and the start names the backup',
+    async name => {
+      await restartWithDamageIn(name);
+      expect(await health()).toBe('503 UNAVAILABLE');
+      await server.waitForOutput(/database is damaged.*cable-manager restore .*manual-/);
+      expect(await company.agent.outcome('POST', '/payments', paymentOf(company.asha, '1'))).toBe(
+        '500 INTERNAL',
+      );
+    },
+  );
+
+  test('damage that only a payment meets fails it from then on', async () => {
+    await restartWithDamageIn('agents');
+    expect(await company.agent.outcome('POST', '/payments', paymentOf(company.asha, '1'))).toBe(
+      '500 INTERNAL',
+    );
+    expect(await health()).toBe('503 UNAVAILABLE');
+  });
+
+  test('a file deleted under the server fails it', async () => {
+    fs.rmSync(sqliteFileIn(server.dataDir));
+    expect(await health()).toBe('503 UNAVAILABLE');
+  });
+
+  test('a write lock that is held for a while does not, and its trial leaves no payment', async () => {
+    const before = await company.admin.all('/payments');
+    const holder = new Sqlite(sqliteFileIn(server.dataDir)).exec('begin immediate');
+    // Until a new trial is due.
+    await sleep(5000);
+    expect(await health().finally(() => holder.close())).toBe('200');
+    await server.restart();
+    expect(await company.admin.all('/payments')).toEqual(before);
+  });
+});
