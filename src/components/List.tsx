@@ -1,33 +1,32 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView } from 'react-native';
+import { useIsDesk } from '../lib/desk';
+import { ListCell } from '../lib/device/ListCell';
 import { RefreshControl } from '../lib/device/RefreshControl';
 import type { LoadedList } from '../lib/loading';
 import { useRefreshing } from '../lib/useRefreshing';
 import { Message, Unloaded, type MessageProps } from './Message';
+import type { TableLayout } from './table/columns';
+import { Table } from './table/Table';
+import { TableRow } from './table/TableRow';
 
 const NOTHING: never[] = [];
 // A browser takes any scroll for a drag, also the one back to the top while typing a search.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_OFFSET = { disabled: true };
 
-interface Props<T> {
+interface RowsProps<T> extends Pick<
+  FlashListProps<T>,
+  'renderItem' | 'role' | 'ListHeaderComponent' | 'ListEmptyComponent'
+> {
   list: LoadedList<T>;
-  renderRow(item: T): ReactElement;
-  empty: MessageProps;
-  header?: ReactElement;
   /** The list goes back to its top when this changes. */
   resetOn?: unknown;
 }
 
-/** A list with its loading, empty and failed states. It mounts only the rows in view. */
-export function List<T extends { id: string }>({
-  list,
-  renderRow,
-  empty,
-  header,
-  resetOn,
-}: Props<T>): ReactElement {
+/** Mounts only the rows in view. */
+function Rows<T extends { id: string }>({ list, resetOn, ...props }: RowsProps<T>): ReactElement {
   const view = useRef<FlashListRef<T>>(null);
   useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [resetOn]);
   return (
@@ -35,11 +34,7 @@ export function List<T extends { id: string }>({
       ref={view}
       data={list.data ?? NOTHING}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        list.data && !list.failed ? <Message {...empty} /> : <Unloaded {...list} />
-      }
+      CellRendererComponent={ListCell}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
@@ -47,7 +42,61 @@ export function List<T extends { id: string }>({
       keyboardDismissMode={DISMISS_KEYBOARD}
       tabIndex={0}
       refreshControl={<RefreshControl {...useRefreshing(list.refresh)} />}
+      {...props}
     />
+  );
+}
+
+interface Props<T, Sort> extends Pick<RowsProps<T>, 'list' | 'resetOn'> {
+  renderRow(item: T): ReactElement;
+  /** What the list is at a desk. */
+  table?: TableLayout<T, Sort>;
+  empty: MessageProps;
+  /** Scrolls away with the rows, but stays above a table. */
+  header?: ReactElement;
+}
+
+/** A list with its loading, empty and failed states. */
+export function List<T extends { id: string }, Sort = never>({
+  renderRow,
+  table,
+  empty,
+  header,
+  ...rows
+}: Props<T, Sort>): ReactElement {
+  const { list } = rows;
+  const isDesk = useIsDesk();
+  const noRows = list.data && !list.failed ? <Message {...empty} /> : <Unloaded {...list} />;
+  if (!isDesk || !table) {
+    return (
+      <Rows
+        {...rows}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={noRows}
+      />
+    );
+  }
+  const count = list.data?.length ?? 0;
+  // The headings stay while another order loads, so that the one just pressed keeps the focus.
+  return (
+    <>
+      {header}
+      <Table table={table} rowCount={list.total ?? count} fills={count > 0}>
+        {fitted =>
+          count > 0 && (
+            <Rows
+              {...rows}
+              role="rowgroup"
+              renderItem={({ item, index }) => (
+                <TableRow item={item} index={index} table={fitted} />
+              )}
+            />
+          )
+        }
+      </Table>
+      {count === 0 && noRows}
+    </>
   );
 }
 

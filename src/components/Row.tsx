@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colors, size, space } from '../lib/theme';
+import { colors, size, space, tones, type Tone } from '../lib/theme';
 import { Icon } from './Icon';
+import { checkboxIcon } from './table/Checkbox';
 import { Tag, type State } from './Tag';
 import { Text } from './Text';
 
@@ -15,6 +16,8 @@ export interface RowProps {
   title: string;
   /** Money or a count, at the end of the title's line. It is never cut. */
   figure?: string;
+  /** Makes a debt stand out. */
+  figureTone?: Tone;
   struck?: boolean;
   /** A second figure, at the end of the first detail's line. */
   underFigure?: string;
@@ -23,6 +26,8 @@ export interface RowProps {
   brief?: boolean;
   states?: Maybe<State>[];
   icon?: string;
+  /** Makes the row a checkbox, while rows are being selected. */
+  checked?: boolean;
   onPress?(): void;
   disabled?: boolean;
   /** A control of its own at the row's end. */
@@ -34,12 +39,14 @@ export interface RowProps {
 export function Row({
   title,
   figure,
+  figureTone,
   struck,
   underFigure,
   details = [],
   brief,
   states = [],
-  icon,
+  checked,
+  icon = checked === undefined ? undefined : checkboxIcon(checked),
   onPress,
   disabled,
   action,
@@ -70,7 +77,11 @@ export function Row({
             {title}
           </Text>
           {figure !== undefined && (
-            <Text variant="name" color={ink} style={[styles.figure, struck && styles.struck]}>
+            <Text
+              variant="name"
+              color={figureTone ? tones[figureTone].ink : ink}
+              style={[styles.figure, struck && styles.struck]}
+            >
               {figure}
             </Text>
           )}
@@ -91,7 +102,7 @@ export function Row({
           </Text>
         ))}
         {tags.length > 0 && (
-          <View style={[styles.line, !sharedLine && styles.wraps]}>
+          <View style={[styles.line, !sharedLine && styles.wraps, styles.atEnd]}>
             {sharedLine && (
               <Text variant="detail" numberOfLines={1} style={styles.fill}>
                 {sharedLine}
@@ -110,7 +121,8 @@ export function Row({
       <View style={styles.main}>
         {onPress ? (
           <TouchableRipple
-            role="button"
+            role={checked === undefined ? 'button' : 'checkbox'}
+            aria-checked={checked}
             disabled={disabled}
             onPress={() => onPress()}
             style={styles.fill}
@@ -140,6 +152,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', columnGap: space.s, rowGap: space.xs },
+  atEnd: { justifyContent: 'flex-end' },
   wraps: { flexWrap: 'wrap' },
   apart: { justifyContent: 'flex-end', rowGap: 0 },
   title: { flexGrow: 1, flexBasis: '50%' },

@@ -1,29 +1,23 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { debounce } from 'ts-debounce';
 import { MAX_TEXT } from '../lib/domain/limits';
 import { colors, size } from '../lib/theme';
 import { TYPING_PAUSE_MS } from '../lib/typingPause';
 
-/** Keeps the text to itself until typing pauses, so that a key redraws no list. `onSearch` must be stable. */
-export function SearchBar({
-  hint,
-  onSearch,
-}: {
+interface BoxProps extends Pick<
+  TextInputProps,
+  'onChangeText' | 'onKeyPress' | 'onSubmitEditing' | 'blurOnSubmit'
+> {
   hint: string;
-  onSearch(query: string): void;
-}): ReactElement {
+  value: string;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchBox({ hint, ...input }: BoxProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const search = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
-  useEffect(() => () => search.cancel(), [search]);
-  const type = (typed: string): void => {
-    setText(typed);
-    // It rejects when the screen closes first.
-    search(typed.trim()).catch(() => undefined);
-  };
   return (
     <Searchbar
       aria-label={t('common.search')}
@@ -34,15 +28,51 @@ export function SearchBar({
       clearIcon="close"
       placeholder={hint}
       placeholderTextColor={colors.softInk}
-      value={text}
-      onChangeText={type}
       maxLength={MAX_TEXT}
       autoCapitalize="none"
       autoCorrect={false}
       style={styles.bar}
       inputStyle={styles.input}
+      {...input}
     />
   );
+}
+
+/** Keeps the text to itself until typing pauses, so that a key redraws no list. `onSearch` must be stable. */
+export function SearchBar({
+  hint,
+  query = '',
+  onSearch,
+}: {
+  hint: string;
+  /** For a search that is kept elsewhere, as in the screen's address. */
+  query?: string;
+  onSearch(query: string): void;
+}): ReactElement {
+  const [text, setText] = useState(query);
+  const sent = useRef(query);
+  const search = useMemo(
+    () =>
+      debounce((typed: string) => {
+        sent.current = typed;
+        onSearch(typed);
+      }, TYPING_PAUSE_MS),
+    [onSearch],
+  );
+  // Its own search coming back must not undo the keys typed since.
+  useEffect(() => {
+    if (query !== sent.current) {
+      sent.current = query;
+      setText(query);
+    }
+  }, [query]);
+  useEffect(() => () => search.cancel(), [search]);
+  const type = (typed: string): void => {
+    setText(typed);
+    // It rejects when the screen closes first.
+    search(typed.trim()).catch(() => undefined);
+  };
+  return <SearchBox hint={hint} value={text} onChangeText={type} />;
 }
 
 const styles = StyleSheet.create({

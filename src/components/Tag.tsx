@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
+    alignSelf: 'center',
     maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: 6,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsDesk } from '../lib/desk';
 import { colors, space } from '../lib/theme';
 import { Text } from './Text';
 
@@ -17,9 +18,9 @@ export function Inline({ children }: Props): ReactElement {
   return <View style={styles.inline}>{children}</View>;
 }
 
-/** A list's search and filters. */
+/** A list's search and filters. At a desk they share a line. */
 export function Toolbar({ children }: Props): ReactElement {
-  return <View style={styles.toolbar}>{children}</View>;
+  return <View style={[styles.toolbar, useIsDesk() && styles.inline]}>{children}</View>;
 }
 
 /** Holds the main button at the bottom of a screen. */
@@ -38,7 +39,13 @@ export function Heading({ children }: Props): ReactElement {
 const styles = StyleSheet.create({
   block: { padding: space.l, gap: space.m },
   tight: { padding: space.xs, gap: space.xs },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+    maxWidth: '100%',
+  },
   toolbar: {
     paddingHorizontal: space.m,
     paddingVertical: space.s,

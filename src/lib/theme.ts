@@ -25,7 +25,17 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
-export const size = { corner: 4, target: 48, mainButton: 56, column: 720 } as const;
+export const size = {
+  corner: 4,
+  target: 48,
+  mainButton: 56,
+  column: 720,
+  /** From this width the owner gets the desk's layout. */
+  desk: 1000,
+  sideNav: 208,
+  panel: 368,
+  tableRow: 34,
+} as const;
 
 export const typeScale = {
   figure: { fontSize: 30, lineHeight: 38, fontWeight: '800' },

@@ -1,7 +1,6 @@
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-
-const HOME = '/app/';
+import { APP_PATH } from '../../../src/lib/domain/appPath';
 
 export function serveWebApp(app: FastifyInstance, root: string): void {
   app.register(async web => {
@@ -12,9 +11,9 @@ export function serveWebApp(app: FastifyInstance, root: string): void {
       dotfiles: 'ignore',
     });
     for (const url of ['/', '/app']) {
-      web.get(url, (_request, reply) => reply.redirect(HOME));
+      web.get(url, (_request, reply) => reply.redirect(APP_PATH));
     }
-    web.get<{ Params: { '*': string } }>(`${HOME}*`, (request, reply) => {
+    web.get<{ Params: { '*': string } }>(`${APP_PATH}*`, (request, reply) => {
       const path = request.params['*'];
       // A path without an extension is one of the app's own screens.
       return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html');

@@ -5,8 +5,6 @@ export interface Host {
   allowsPlainHttp: boolean;
   /** False where the app cannot open without a network. */
   opensOffline: boolean;
-  /** The page's path, where there is a browser history to keep. */
-  pagePath: string | null;
   askToKeepStorage(): void;
   /** Has a browser ask before it reloads or closes the page, until the answer is called. */
   guardPage(): () => void;
@@ -18,7 +16,6 @@ export const host: Host = {
   fixedAddress: null,
   allowsPlainHttp: __DEV__,
   opensOffline: true,
-  pagePath: null,
   askToKeepStorage: () => undefined,
   guardPage: () => () => undefined,
   declareLanguage: () => undefined,

@@ -4,7 +4,6 @@ export const host: Host = {
   fixedAddress: window.location.origin,
   allowsPlainHttp: true,
   opensOffline: window.isSecureContext,
-  pagePath: window.location.pathname,
   declareLanguage: locale => {
     document.documentElement.lang = locale;
   },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { CSSProperties, ReactElement } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { Scenes } from './scenes';
 
@@ -8,8 +8,19 @@ const HIDDEN: CSSProperties = { ...SHOWN, visibility: 'hidden' };
 
 function Scene({ children }: { children: ReactElement }): ReactElement {
   const isFocused = useIsFocused();
+  const left = useRef<HTMLElement>(null);
+  // Back returns the keyboard to the row or button that it left. A field would raise a phone's keypad.
+  useEffect(() => {
+    if (isFocused && !left.current?.matches('input, textarea')) {
+      left.current?.focus({ preventScroll: true });
+    }
+  }, [isFocused]);
   return (
-    <div inert={!isFocused} style={isFocused ? SHOWN : HIDDEN}>
+    <div
+      onFocus={({ target }) => (left.current = target)}
+      inert={!isFocused}
+      style={isFocused ? SHOWN : HIDDEN}
+    >
       {children}
     </div>
   );

@@ -4,38 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Heading } from '../../components/layout';
 import { Row } from '../../components/Row';
+import { useIsDesk } from '../../lib/desk';
 import { AccountRows } from '../account/AccountRows';
+import { MENU } from '../navigation/menu';
 import { Screen } from '../shell/Screen';
 
-const GROUPS = [
-  {
-    heading: 'more.business',
-    links: [
-      ['Customers', 'customer.list', 'account-multiple-outline'],
-      ['Packages', 'package.list', 'television-classic'],
-      ['Agents', 'agent.list', 'walk'],
-      ['Areas', 'area.list', 'map-marker-outline'],
-    ],
-  },
-  {
-    heading: 'more.books',
-    links: [
-      ['Receipts', 'receipt.list', 'receipt-text-outline'],
-      ['Reviews', 'review.title', 'account-clock-outline'],
-      ['Import', 'import.title', 'file-import-outline'],
-      ['Export', 'export.title', 'file-export-outline'],
-    ],
-  },
-  { heading: 'more.account', links: [['CompanyProfile', 'company.profile', 'storefront-outline']] },
-] as const;
+const ACCOUNT = {
+  heading: 'more.account',
+  links: [['CompanyProfile', 'company.profile', 'storefront-outline']],
+} as const;
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const groups = useIsDesk() ? [ACCOUNT] : [...MENU, ACCOUNT];
   return (
     <Screen title={t('tabs.More')}>
       <ScrollView>
-        {GROUPS.map(({ heading, links }) => (
+        {groups.map(({ heading, links }) => (
           <Fragment key={heading}>
             <Heading>{t(heading)}</Heading>
             {links.map(([route, title, icon]) => (

@@ -3,6 +3,7 @@ import {
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
+import { useIsDesk } from '../../lib/desk';
 import { scenes } from '../../lib/device/scenes';
 import { GenerateBillScreen } from '../billing/GenerateBillScreen';
 import { PaymentsScreen } from '../billing/PaymentsScreen';
@@ -17,11 +18,15 @@ function renderTabBar(props: MaterialTopTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function noTabBar(): null {
+  return null;
+}
+
 export function AdminTabs(): ReactElement {
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"
-      tabBar={renderTabBar}
+      tabBar={useIsDesk() ? noTabBar : renderTabBar}
       screenLayout={scenes.layout}
       style={scenes.pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}

@@ -1,22 +1,23 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { host } from '../../lib/device/host';
+import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { addressBar } from '../../lib/device/addressBar';
 import { scenes } from '../../lib/device/scenes';
 import { dismissQuestion } from '../../lib/questions';
 import { offerReceipt } from '../../lib/receiptOffer';
 import { colors } from '../../lib/theme';
 import { hideToast } from '../../lib/toast';
-import { Stack, type Routes } from './routes';
+import { linkingFor, stateAt } from './linking';
+import { Stack, type Routes, type Screens } from './routes';
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
-
-// The browser's Back button steps through the screens. No address holds data or opens a screen.
-const browserHistory: LinkingOptions<Routes> = {
-  enabled: host.pagePath !== null,
-  prefixes: [],
-  getPathFromState: ({ routes }) => `${host.pagePath}?${routes[routes.length - 1]?.name}`,
-  getStateFromPath: () => undefined,
-};
+const MOST_MOUNTED = 8;
 
 /** Nothing that one user had open may show to the next. */
 function closeOverlays(): void {
@@ -25,20 +26,58 @@ function closeOverlays(): void {
   offerReceipt(null);
 }
 
-export function Navigator({ children }: { children: ReactNode }): ReactElement {
+/** A day at the desk piles up screens for Back. The oldest are drawn again from their addresses. */
+function Recent({
+  routeKey,
+  children,
+}: {
+  routeKey: string;
+  children: ReactElement;
+}): ReactElement | null {
+  const isRecent = useNavigationState(
+    ({ routes }) => !routes.slice(0, -MOST_MOUNTED).some(({ key }) => key === routeKey),
+  );
+  return isRecent ? (scenes.layout?.({ children }) ?? children) : null;
+}
+
+function screenLayout({
+  route,
+  children,
+}: {
+  route: { key: string };
+  children: ReactElement;
+}): ReactElement {
+  return <Recent routeKey={route.key}>{children}</Recent>;
+}
+
+interface Props extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
+  screens: Screens;
+  /** Goes on to the bookmark that the page was opened with, also after a sign-in. */
+  opensBookmark?: boolean;
+}
+
+export function Navigator({ screens, opensBookmark, layout }: Props): ReactElement {
   useEffect(() => closeOverlays, []);
+  const names = useMemo(() => Object.keys(screens) as (keyof Routes)[], [screens]);
+  const linking = useMemo(() => ({ ...linkingFor(names), enabled: addressBar.exists }), [names]);
+  const [bookmark] = useState(() => (opensBookmark ? addressBar.bookmark() : null));
+  useEffect(() => (opensBookmark ? addressBar.forgetBookmark() : undefined), [opensBookmark]);
   return (
     <NavigationContainer
       theme={theme}
       onStateChange={dismissQuestion}
-      linking={browserHistory}
+      linking={linking}
+      initialState={bookmark ? stateAt(bookmark, names) : undefined}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenLayout={scenes.layout}
+        layout={layout}
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false, ...scenes.stackOptions }}
       >
-        {children}
+        {names.map(name => (
+          <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

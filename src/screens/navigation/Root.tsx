@@ -11,17 +11,21 @@ import type { Company } from '../../lib/domain/types/company';
 import { AccountDisabledScreen } from '../account/AccountDisabledScreen';
 import { RegisterCompanyScreen } from '../company/RegisterCompanyScreen';
 import { Stage } from '../shell/Stage';
+import Agent from './Agent';
+import { guestScreens } from './guestScreens';
 import { Navigator } from './Navigator';
-import { Stack } from './routes';
-import { adminScreens, agentScreens, guestScreens } from './stacks';
+import Owner from './Owner';
+
+const disabledScreens = { AccountDisabled: AccountDisabledScreen };
+const newOwnerScreens = { RegisterCompany: RegisterCompanyScreen };
 
 // Memoised, because its parent follows the outbox and every screen is below it.
 const CompanyScreens = memo(function Screens({ company }: { company: Company }): ReactElement {
   const { role } = useSession();
   return (
     <CompanyProvider company={company}>
-      <Stage country={countryOf(company)}>
-        <Navigator>{role === 'admin' ? adminScreens : agentScreens}</Navigator>
+      <Stage country={countryOf(company)} hasDesk={role === 'admin'}>
+        {role === 'admin' ? <Owner /> : <Agent />}
       </Stage>
     </CompanyProvider>
   );
@@ -49,13 +53,7 @@ function SignedIn(): ReactElement {
   }
   return (
     <Stage country={null}>
-      <Navigator>
-        {disabled ? (
-          <Stack.Screen name="AccountDisabled" component={AccountDisabledScreen} />
-        ) : (
-          <Stack.Screen name="RegisterCompany" component={RegisterCompanyScreen} />
-        )}
-      </Navigator>
+      <Navigator screens={disabled ? disabledScreens : newOwnerScreens} />
     </Stage>
   );
 }
@@ -91,7 +89,7 @@ export function Root(): ReactElement | null {
     </WorkspaceProvider>
   ) : (
     <Stage country={null}>
-      <Navigator>{guestScreens}</Navigator>
+      <Navigator screens={guestScreens} />
     </Stage>
   );
 }

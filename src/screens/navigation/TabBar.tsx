@@ -8,14 +8,8 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, size, space } from '../../lib/theme';
 import { AddSheet } from '../home/AddSheet';
+import { TABS } from './menu';
 import type { TabRoutes } from './routes';
-
-const ICONS: Record<keyof TabRoutes, string> = {
-  Home: 'home',
-  GenerateBill: 'file-document-edit',
-  Payments: 'cash-multiple',
-  More: 'menu',
-};
 
 export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -26,24 +20,25 @@ export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElem
 
   const tab = (name: keyof TabRoutes): ReactElement => {
     const current = state.routes[state.index]?.name === name;
+    const [, title, icon] = TABS[name];
     const ink = current ? colors.cobalt : colors.softInk;
     return (
       <TouchableRipple
         role="tab"
-        aria-label={t(`tabs.${name}`)}
+        aria-label={t(title)}
         aria-selected={current}
         onPress={() => navigation.navigate(name, undefined, { merge: true })}
         style={[styles.tab, current && styles.current]}
       >
         <>
-          <Icon name={ICONS[name]} size={24} color={ink} />
+          <Icon name={icon} size={24} color={ink} />
           <Text
             variant={current ? 'label' : 'detail'}
             color={ink}
             maxFontSizeMultiplier={1.15}
             style={styles.label}
           >
-            {t(`tabs.${name}`)}
+            {t(title)}
           </Text>
         </>
       </TouchableRipple>

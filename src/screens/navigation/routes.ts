@@ -1,63 +1,90 @@
+// A new screen is a line here, and its component in guestScreens, staffScreens, Agent or Owner.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { object } from 'yup';
 import type { Delivery } from '../../hooks/useAccount';
-import type { Period } from '../../lib/domain/calendar';
-import type { CustomerFilter } from '../../lib/domain/types/customers';
-import type { AdjustmentKind } from '../../lib/domain/types/ledger';
+import * as field from '../../lib/domain/fields';
+import { BILL_ROUTES } from '../../lib/domain/routes/bills';
+import { reference } from '../../lib/domain/routes/common';
+import { CUSTOMER_ROUTES } from '../../lib/domain/routes/customers';
+import { PAYMENT_ROUTES } from '../../lib/domain/routes/payments';
+import { ADJUSTMENT_KINDS } from '../../lib/domain/types/ledger';
+import { at, formAt, noAddress, type ParamsOf } from './address';
 
-export type TabRoutes = {
-  Home: undefined;
-  GenerateBill: { period: Period } | undefined;
-  Payments: { period: Period } | undefined;
-  More: undefined;
+/** The customer beside a list. */
+export type Chosen = { chosen?: string };
+
+// A list's address takes the filters of its route on the server.
+const PAGING = ['limit', 'cursor'] as const;
+const chosen = { chosen: field.id };
+const customerList = CUSTOMER_ROUTES['GET /customers'].query.omit(PAGING).shape(chosen);
+const billList = BILL_ROUTES['GET /bills'].query.omit(PAGING).shape(chosen);
+const receiptList = PAYMENT_ROUTES['GET /payments'].query.omit(PAGING).shape(chosen);
+
+const record = object({ id: reference });
+const month = object({ period: field.period });
+const agent = object({ agentId: reference });
+
+export const TAB_ADDRESSES = {
+  Home: noAddress(),
+  GenerateBill: at('generate-bill', month),
+  Payments: at('payments', billList),
+  More: at('more'),
 };
 
-/** With no id, a form adds a record. */
-type FormParams = { id: string } | undefined;
-
-export type Routes = {
-  Welcome: undefined;
-  ServerAddress: { next: 'AdminSignIn' | 'AgentSignIn' } | undefined;
-  AdminSignIn: undefined;
-  SignUp: undefined;
-  Verify: { email: string; password: string; delivery: Delivery };
-  ForgotPassword: { email: string };
-  ResetPassword: { email: string; delivery: Delivery };
-  AgentSignIn: undefined;
-  AccountDisabled: undefined;
-  RegisterCompany: undefined;
-  ChangePassword: undefined;
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CompanyProfile: undefined;
-  Packages: undefined;
-  PackageForm: FormParams;
-  Agents: undefined;
-  AgentForm: FormParams;
-  Areas: undefined;
-  AreaForm: FormParams;
-  Customers: CustomerFilter | undefined;
-  CustomerForm: FormParams;
-  Customer: { id: string };
-  History: { id: string };
-  RecordPayment: { id: string };
-  Adjustment: { id: string; kind: AdjustmentKind };
-  Receipts: undefined;
+export const STACK_ADDRESSES = {
+  Welcome: noAddress(),
+  ServerAddress: noAddress<{ next: 'AdminSignIn' | 'AgentSignIn' } | undefined>(),
+  AdminSignIn: at('sign-in'),
+  SignUp: at('sign-up'),
+  Verify: noAddress<{ email: string; password: string; delivery: Delivery }>(),
+  ForgotPassword: noAddress<{ email: string }>(),
+  ResetPassword: noAddress<{ email: string; delivery: Delivery }>(),
+  AgentSignIn: at('join', object({ company: field.text, username: field.text })),
+  AccountDisabled: noAddress(),
+  RegisterCompany: noAddress(),
+  ChangePassword: at('password'),
+  Tabs: noAddress<NavigatorScreenParams<TabRoutes> | undefined>(),
+  CompanyProfile: at('company'),
+  Packages: at('packages'),
+  PackageForm: formAt('packages'),
+  Agents: at('agents'),
+  AgentForm: formAt('agents'),
+  Areas: at('areas'),
+  AreaForm: formAt('areas'),
+  Customers: at('customers', customerList),
+  CustomerForm: formAt('customers'),
+  Customer: at('customer/:id', record),
+  History: at('customer/:id/history', record),
+  RecordPayment: at('customer/:id/pay', record),
+  Adjustment: at(
+    'customer/:id/adjust/:kind',
+    record.shape({ kind: field.choice(ADJUSTMENT_KINDS).defined() }),
+  ),
+  Receipts: at('receipts', receiptList),
   /** A null agent is the office. */
-  DayBook: { agentId: string | null };
-  Handovers: { agentId: string };
-  ReceiveCash: { agentId: string };
-  Reviews: undefined;
-  AgentHome: undefined;
-  AgentMenu: undefined;
-  SyncList: undefined;
-  Import: undefined;
-  Export: undefined;
+  DayBook: at('day-book', object({ agentId: field.id.nullable().default(null) })),
+  Handovers: at('agent/:agentId/hand-overs', agent),
+  ReceiveCash: at('agent/:agentId/receive-cash', agent),
+  Reviews: at('reviews'),
+  AgentHome: noAddress(),
+  AgentMenu: at('menu'),
+  SyncList: at('sync'),
+  Import: at('import'),
+  Export: at('export'),
 };
+
+export type TabRoutes = ParamsOf<typeof TAB_ADDRESSES>;
+export type Routes = ParamsOf<typeof STACK_ADDRESSES>;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** The screens that one kind of user has. The first is their home. */
+export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
 export const Stack = createNativeStackNavigator<Routes>();
 

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Icon } from '../../components/Icon';
 import { QuestionHost } from '../../components/QuestionHost';
 import { ToastHost } from '../../components/ToastHost';
 import { useLocale } from '../../hooks/useLanguage';
+import { DeskContext } from '../../lib/desk';
 import { colors, paperTheme, size } from '../../lib/theme';
 
 const paperSettings = { icon: Icon };
@@ -13,27 +14,37 @@ interface Props {
   /** The company's, once it is known. */
   country: string | null;
   centred?: boolean;
+  /** The screens have a layout for a desk, which a wide window gets. */
+  hasDesk?: boolean;
   children: ReactNode;
 }
 
 /** The column that screens, dialogs and toasts appear in. */
-export function Stage({ country, centred, children }: Props): ReactElement {
+export function Stage({ country, centred, hasDesk = false, children }: Props): ReactElement {
   useLocale(country);
+  const isDesk = useWindowDimensions().width >= size.desk && hasDesk;
   return (
-    <PaperProvider theme={paperTheme} settings={paperSettings}>
-      <View style={styles.window}>
-        <View role="main" style={[styles.column, centred && styles.centred]}>
-          {children}
-          <ToastHost />
+    <DeskContext value={isDesk}>
+      {' '}
+      <PaperProvider theme={paperTheme} settings={paperSettings}>
+        <View style={styles.window}>
+          <View
+            role="main"
+            style={[styles.column, isDesk && styles.desk, centred && styles.centred]}
+          >
+            {children}
+            <ToastHost />
+          </View>
         </View>
-      </View>
-      <QuestionHost />
-    </PaperProvider>
+        <QuestionHost />
+      </PaperProvider>
+    </DeskContext>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.wash },
   column: { flex: 1, width: '100%', maxWidth: size.column, backgroundColor: colors.white },
+  desk: { maxWidth: '100%' },
   centred: { justifyContent: 'center' },
 });

@@ -31,6 +31,7 @@ export const common = {
     reason: 'Reason',
     reasonOptional: 'Reason (optional)',
     retry: 'Retry',
+    selectAll: 'Select all',
     search: 'Search',
   },
   form: {

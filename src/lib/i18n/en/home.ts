@@ -1,4 +1,11 @@
 export const home = {
+  counter: {
+    open: 'Take payment',
+    hint: 'Type a name, phone or box number.',
+    found_one: 'Enter opens the payment of {{name}}.',
+    found_other:
+      '{{count, number}} match. Enter opens the payment of {{name}}; ↑ and ↓ choose another.',
+  },
   home: {
     pending: 'Pending',
     pendingNote: 'Includes older dues',

@@ -31,6 +31,7 @@ export const common = {
     reason: 'Motivo',
     reasonOptional: 'Motivo (opcional)',
     retry: 'Reintentar',
+    selectAll: 'Seleccionar todo',
     search: 'Buscar',
   },
   form: {

@@ -1,4 +1,10 @@
 export const home = {
+  counter: {
+    open: 'Cobrar',
+    hint: 'Escriba un nombre, teléfono o número de decodificador.',
+    found_one: 'Intro abre el pago de {{name}}.',
+    found_other: '{{count, number}} coinciden. Intro abre el pago de {{name}}; ↑ y ↓ eligen otro.',
+  },
   home: {
     pending: 'Pendiente',
     pendingNote: 'Incluye deudas anteriores',

@@ -31,6 +31,7 @@ export const common = {
     reason: 'कारण',
     reasonOptional: 'कारण (वैकल्पिक)',
     retry: 'फिर कोशिश करें',
+    selectAll: 'सभी चुनें',
     search: 'खोजें',
   },
   form: {

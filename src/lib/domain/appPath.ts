@@ -1,0 +1,2 @@
+/** Where the server serves the web app. */
+export const APP_PATH = '/app/';

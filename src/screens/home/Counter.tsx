@@ -1,0 +1,98 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { Unloaded } from '../../components/Message';
+import { SearchBox } from '../../components/SearchBar';
+import { Text } from '../../components/Text';
+import { useCustomers } from '../../hooks/useCustomers';
+import { DialogFocus } from '../../lib/device/DialogFocus';
+import { colors, dialogStyles, space } from '../../lib/theme';
+import { FoundCustomer } from './FoundCustomer';
+
+const MOST_SHOWN = 6;
+const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+
+function Finder({ onPick, onClose }: { onPick(id: string): void; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [marked, setMarked] = useState(0);
+  const [entered, setEntered] = useState(false);
+  // No pause after typing: Enter must never pick from the matches of an earlier text.
+  const q = text.trim();
+  const found = useCustomers(useMemo(() => ({ q: q || undefined }), [q]));
+  const matches = q ? found.data?.slice(0, MOST_SHOWN) : [];
+  const count = found.total ?? found.data?.length ?? 0;
+  useEffect(() => input.current?.focus(), []);
+
+  // An Enter that came before the server's matches counts only if there is no doubt whom it meant.
+  const onlyMatch = matches?.length === 1 ? matches[0]?.id : undefined;
+  useEffect(
+    () => (entered && onlyMatch ? onPick(onlyMatch) : undefined),
+    [entered, onlyMatch, onPick],
+  );
+
+  const type = (typed: string): void => {
+    setText(typed);
+    setMarked(0);
+    setEntered(false);
+  };
+  const move = (by = 0): void =>
+    setMarked(Math.max(0, Math.min(marked + by, (matches?.length ?? 0) - 1)));
+  const current = matches?.[marked];
+  return (
+    <>
+      <DialogFocus onClose={onClose} />
+      <View style={styles.edges}>
+        <SearchBox
+          ref={input}
+          hint={t('customer.searchHint')}
+          value={text}
+          onChangeText={type}
+          onKeyPress={({ nativeEvent }) => nativeEvent.key in STEPS && move(STEPS[nativeEvent.key])}
+          onSubmitEditing={() => (current ? onPick(current.id) : setEntered(!matches))}
+          blurOnSubmit={false}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {matches?.map(customer => (
+          <View key={customer.id} style={[styles.match, customer === current && styles.marked]}>
+            <FoundCustomer customer={customer} onPress={() => onPick(customer.id)} />
+          </View>
+        )) ?? <Unloaded {...found} />}
+      </ScrollView>
+      <Text variant="detail" aria-live="polite" style={styles.edges}>
+        {current
+          ? t('counter.found', { count, name: current.name })
+          : t(q && matches ? 'common.noMatch' : 'counter.hint')}
+      </Text>
+    </>
+  );
+}
+
+/** Finds who is at the counter, and opens their payment. */
+export function Counter({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pick = (id: string): void => {
+    onClose();
+    navigation.dispatch(StackActions.push('RecordPayment', { id }));
+  };
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onClose} style={[dialogStyles.box, styles.box]}>
+        <Dialog.Title>{t('counter.open')}</Dialog.Title>
+        <Finder onPick={pick} onClose={onClose} />
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', top: space.xl, maxWidth: 560 },
+  edges: { paddingHorizontal: space.xl, paddingVertical: space.m },
+  match: { borderLeftWidth: space.s, borderColor: 'transparent' },
+  marked: { borderColor: colors.cobalt, backgroundColor: colors.wash },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ReceiveCashScreen } from '../cash/ReceiveCashScreen';
+import { ReviewsScreen } from '../cash/ReviewsScreen';
+import { CompanyProfileScreen } from '../company/CompanyProfileScreen';
+import { AdjustmentScreen } from '../customers/AdjustmentScreen';
+import { CustomerFormScreen } from '../customers/CustomerFormScreen';
+import { CustomersScreen } from '../customers/CustomersScreen';
+import { AgentFormScreen } from '../records/AgentFormScreen';
+import { AgentsScreen } from '../records/AgentsScreen';
+import { AreaFormScreen } from '../records/AreaFormScreen';
+import { AreasScreen } from '../records/AreasScreen';
+import { PackageFormScreen } from '../records/PackageFormScreen';
+import { PackagesScreen } from '../records/PackagesScreen';
+import { ExportScreen } from '../spreadsheets/ExportScreen';
+import { ImportScreen } from '../spreadsheets/ImportScreen';
+import { AdminTabs } from './AdminTabs';
+import { deskLayout } from './DeskLayout';
+import { Navigator } from './Navigator';
+import type { Screens } from './routes';
+import { staffScreens } from './staffScreens';
+
+const screens: Screens = {
+  Tabs: AdminTabs,
+  CompanyProfile: CompanyProfileScreen,
+  Packages: PackagesScreen,
+  PackageForm: PackageFormScreen,
+  Agents: AgentsScreen,
+  AgentForm: AgentFormScreen,
+  Areas: AreasScreen,
+  AreaForm: AreaFormScreen,
+  Customers: CustomersScreen,
+  CustomerForm: CustomerFormScreen,
+  Adjustment: AdjustmentScreen,
+  ReceiveCash: ReceiveCashScreen,
+  Reviews: ReviewsScreen,
+  Import: ImportScreen,
+  Export: ExportScreen,
+  ...staffScreens,
+};
+
+export default function Owner(): ReactElement {
+  return <Navigator opensBookmark screens={screens} layout={deskLayout} />;
+}
