@@ -4,13 +4,11 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors, size, space, tones, type Tone } from '../lib/theme';
 import { Icon } from './Icon';
 import { checkboxIcon } from './table/Checkbox';
-import { Tag, type State } from './Tag';
+import { Tag, type Maybe, type State } from './Tag';
 import { Text } from './Text';
 
 // As long as a phone number.
 const SHORT_DETAIL = 16;
-
-type Maybe<T> = T | false | null | undefined | '';
 
 export interface RowProps {
   title: string;

@@ -23,6 +23,7 @@ const STATES = {
   rejected: { icon: 'close-circle', tone: 'bad' },
 } satisfies Record<string, { icon: string; tone: Tone }>;
 
+export type Maybe<T> = T | false | null | undefined | '';
 export type State = keyof typeof STATES;
 
 /** A state is a word and an icon, never colour alone. */

@@ -7,14 +7,14 @@ import { countWhere, rowCount, sumOf } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
 import { liveBills } from '../bills/queries';
 import { IN_STATE } from '../ledger/billFigures';
-import { balance, inScope } from '../ledger/scoping';
+import { balance, inScope, isOpen } from '../ledger/scoping';
 import { paidIn } from '../ledger/timeSpans';
 
 export async function summaryOf(db: Db, scope: Scope, period: Period): Promise<Summary> {
   const customers = await db
     .selectFrom('subscriptions as s')
     .select([
-      rowCount.as('total'),
+      countWhere(isOpen).as('total'),
       countWhere(sql`s.connected = 1`).as('connected'),
       sumOf(balance, sql`${balance} > 0`).as('pending'),
     ])

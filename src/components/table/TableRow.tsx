@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type PressableStateCallbackType } from 'react-native';
 import { colors, size, space } from '../../lib/theme';
+import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { Checkbox } from './Checkbox';
 import { columnStyle, type Column, type TableLayout } from './columns';
@@ -19,6 +20,8 @@ function Cell<T, Sort>({ item, column }: { item: T; column: Column<T, Sort> }): 
         >
           {content}
         </Text>
+      ) : Array.isArray(content) ? (
+        content.map(state => state && <Tag key={state} state={state} />).filter(Boolean)
       ) : (
         content
       )}
@@ -86,8 +89,15 @@ const styles = StyleSheet.create({
   },
   touched: { backgroundColor: colors.wash },
   chosen: { backgroundColor: colors.wash, borderLeftColor: colors.cobalt },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.s },
+  cell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+  },
   figure: { justifyContent: 'flex-end' },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
   digits: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

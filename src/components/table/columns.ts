@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
+import type { Maybe, State } from '../Tag';
 
 export interface Column<T, Sort = never> {
   title: string;
-  cell(item: T): string | ReactElement | false | null | undefined;
+  /** A text, a list of states, or anything else. */
+  cell(item: T): Maybe<string | Maybe<State>[] | ReactElement>;
   /** The least that it needs. */
   width: number;
   /** Takes a share of the width that is left over. */

@@ -39,6 +39,9 @@ export const deskKeys: DeskKeys = {
     document.addEventListener('keydown', onKey, true);
     return () => document.removeEventListener('keydown', onKey, true);
   },
+  // Not at once: the dialog that opened the form still holds the focus.
   focusFirstField: within =>
-    (within as unknown as HTMLElement | null)?.querySelector('input')?.focus(),
+    queueMicrotask(() =>
+      (within as unknown as HTMLElement | null)?.querySelector('input')?.focus(),
+    ),
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
@@ -14,13 +14,15 @@ import { useCustomers } from '../../hooks/useCustomerList';
 import { useAgents, useAreas } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';
 import { periodOf } from '../../lib/domain/calendar';
-import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/customers';
+import { CUSTOMER_STATUSES } from '../../lib/domain/types/customers';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
 import { AddButton } from '../home/AddButton';
 import type { ScreenProps } from '../navigation/routes';
+import { useListAddress } from '../navigation/useListAddress';
 import { namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
+import { ChosenCustomer, useOpenCustomer } from './ChosenCustomer';
 
 const CustomerLine = memo(function Line({ customer }: { customer: CustomerRow }): ReactElement {
   const format = useFormat();
@@ -40,9 +42,9 @@ const CustomerLine = memo(function Line({ customer }: { customer: CustomerRow })
 
 export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState<CustomerFilter>(route.params ?? {});
-  const filter = useMemo(() => ({ ...chosen, q: query || undefined }), [chosen, query]);
+  const format = useFormat();
+  const { filter, chosen, setFilter, search } = useListAddress(route.params);
+  const open = useOpenCustomer();
   const customers = useCustomers(filter);
   // Finds out whether an agent has collected since the phone's list was read.
   useSummary(periodOf(useToday()));
@@ -66,6 +68,8 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
 
   return (
     <Screen
+      wide
+      beside={<ChosenCustomer />}
       title={t('customer.list')}
       actions={
         count !== 0 && (
@@ -80,15 +84,15 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
       footer={count === 0 && !isFiltered && <AddButton kind="customer" />}
     >
       <Toolbar>
-        <SearchBar hint={t('customer.searchHint')} onSearch={setQuery} />
+        <SearchBar hint={t('customer.searchHint')} query={filter.q} onSearch={search} />
         <Inline>
           {chips.map(([field, label, options]) => (
             <FilterChip<string>
               key={field}
               label={label}
               options={options}
-              value={chosen[field]}
-              onChange={value => setChosen({ ...chosen, [field]: value })}
+              value={filter[field]}
+              onChange={value => setFilter({ [field]: value })}
             />
           ))}
           <Text variant="label" aria-live="polite">
@@ -100,6 +104,41 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
         list={customers}
         resetOn={filter}
         renderRow={customer => <CustomerLine customer={customer} />}
+        table={{
+          label: t('customer.list'),
+          onOpen: ({ id }) => open(id),
+          isChosen: ({ id }) => id === chosen,
+          columns: [
+            {
+              title: t('common.name'),
+              kind: 'name',
+              width: 170,
+              grows: true,
+              cell: row => row.name,
+            },
+            { title: t('customer.box'), width: 130, cell: row => row.box_number },
+            {
+              title: t('customer.address'),
+              width: 170,
+              grows: true,
+              optional: true,
+              cell: row => row.address,
+            },
+            { title: t('area.one'), width: 130, optional: true, cell: row => row.area_name },
+            {
+              title: t('customer.status'),
+              width: 160,
+              optional: true,
+              cell: row => [row.status, row.sync],
+            },
+            {
+              title: t('customer.due'),
+              kind: 'figure',
+              width: 130,
+              cell: row => format.balance(row.balance),
+            },
+          ],
+        }}
         empty={
           isFiltered
             ? { icon: 'magnify', text: t('customer.noMatch') }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDesk } from '../../lib/desk';
 import { deskKeys } from '../../lib/device/deskKeys';
+import { newId } from '../../lib/ids';
 import { AddSheet } from '../home/AddSheet';
 import { Counter } from '../home/Counter';
 import { placeOf, routeTo } from './linking';
@@ -21,13 +22,16 @@ function Side({ state }: Pick<Props, 'state'>): ReactElement {
   // The browser's Back button can change the screen under a dialog.
   useEffect(close, [state.index]);
 
-  const shown = state.routes.map(route => placeOf(route as never).name);
+  const shown = state.routes.map(route => placeOf(route).name);
   const sectionAt = shown.map(name => SECTIONS.includes(name)).lastIndexOf(true);
   // Back returns to the section before. A form on top of it closes, and so asks about typed text.
   const open = (name: string): void => {
     const kept = state.routes.slice(0, shown[sectionAt] === name ? sectionAt : sectionAt + 1);
-    const routes = [...kept, routeTo({ name })];
-    navigation.dispatch(CommonActions.reset({ index: kept.length, routes } as never));
+    const routes = [...kept, { ...routeTo({ name }), key: newId() }];
+    // The stack keeps its own key, or the browser's history would gain no entry.
+    navigation.dispatch(
+      CommonActions.reset({ ...state, index: kept.length, routes } as NavigationState),
+    );
   };
   return (
     <>

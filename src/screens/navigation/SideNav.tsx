@@ -36,7 +36,6 @@ export function SideNav({ current, onOpen, onPay, onAdd }: Props): ReactElement 
       <ScrollView style={styles.links}>
         <View style={styles.actions}>
           <Button
-            kind="main"
             label={`${t('counter.open')}\u2003/`}
             spoken={t('counter.open')}
             onPress={onPay}

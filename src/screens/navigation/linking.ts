@@ -2,6 +2,7 @@ import {
   findFocusedRoute,
   getPathFromState,
   getStateFromPath,
+  type InitialState,
   type LinkingOptions,
   type NavigationState,
   type PartialState,
@@ -36,7 +37,7 @@ function declared({ schema }: Address, params: Params = {}): Params {
 }
 
 /** The screen that a route of the stack shows. */
-export function placeOf(route: State['routes'][number]): Place {
+export function placeOf(route: Place & { state?: InitialState }): Place {
   if (route.name !== 'Tabs') {
     return route;
   }
@@ -58,7 +59,7 @@ export function routeTo({ name, params }: Place): State['routes'][number] {
 }
 
 export function addressOf({ routes }: Pick<State, 'routes'>): string {
-  const { name, params } = placeOf(routes[routes.length - 1] as State['routes'][number]);
+  const { name, params } = placeOf(routes[routes.length - 1] as Place);
   const address = ADDRESSES[name];
   return address?.path
     ? getPathFromState({ routes: [{ name, params: declared(address, params as Params) }] }, CONFIG)
