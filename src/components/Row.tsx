@@ -30,6 +30,8 @@ export interface RowProps {
   disabled?: boolean;
   /** A control of its own at the row's end. */
   action?: ReactNode;
+  /** Further lines, inside what is tapped. */
+  below?: ReactNode;
   /** Controls under the row. */
   children?: ReactNode;
 }
@@ -48,6 +50,7 @@ export function Row({
   onPress,
   disabled,
   action,
+  below,
   children,
 }: RowProps): ReactElement {
   const lines = details.filter((line): line is string => Boolean(line));
@@ -111,6 +114,7 @@ export function Row({
             ))}
           </View>
         )}
+        {below}
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { Text } from './Text';
 const STATES = {
   connected: { icon: 'power-plug', tone: 'good' },
   disconnected: { icon: 'power-plug-off', tone: 'bad' },
+  closed: { icon: 'lock-outline', tone: 'quiet' },
   pending: { icon: 'alert-circle-outline', tone: 'bad' },
   partial: { icon: 'circle-half-full', tone: 'waiting' },
   paid: { icon: 'check-circle', tone: 'good' },

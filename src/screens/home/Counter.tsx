@@ -6,7 +6,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { Unloaded } from '../../components/Message';
 import { SearchBox } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
-import { useCustomers } from '../../hooks/useCustomers';
+import { useCustomers } from '../../hooks/useCustomerList';
 import { DialogFocus } from '../../lib/device/DialogFocus';
 import { colors, dialogStyles, space } from '../../lib/theme';
 import { FoundCustomer } from './FoundCustomer';

@@ -23,13 +23,13 @@ function noTabBar(): null {
 }
 
 export function AdminTabs(): ReactElement {
-const isDesk = useIsDesk();
+  const isDesk = useIsDesk();
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"
       // The side navigation opens a tab on top of any screen, and Back returns there.
-backBehavior={isDesk ? 'history' : 'firstRoute'}
-tabBar={isDesk ? noTabBar : renderTabBar}
+      backBehavior={isDesk ? 'history' : 'firstRoute'}
+      tabBar={isDesk ? noTabBar : renderTabBar}
       screenLayout={scenes.layout}
       style={scenes.pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { arrival } from '../../lib/invitation';
+import { GetReadyScreen } from '../account/GetReadyScreen';
 import { AgentHomeScreen } from '../round/AgentHomeScreen';
 import { AgentMenuScreen } from '../round/AgentMenuScreen';
 import { Navigator } from './Navigator';
@@ -7,10 +9,17 @@ import { staffScreens } from './staffScreens';
 
 const screens: Screens = {
   AgentHome: AgentHomeScreen,
+  GetReady: GetReadyScreen,
   AgentMenu: AgentMenuScreen,
   ...staffScreens,
 };
 
 export default function Agent(): ReactElement {
-  return <Navigator opensBookmark screens={screens} />;
+  return (
+    <Navigator
+      opensBookmark
+      startsOn={arrival.invited ? 'GetReady' : undefined}
+      screens={screens}
+    />
+  );
 }

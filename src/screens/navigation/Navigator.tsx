@@ -13,7 +13,7 @@ import { dismissQuestion } from '../../lib/questions';
 import { offerReceipt } from '../../lib/receiptOffer';
 import { colors } from '../../lib/theme';
 import { hideToast } from '../../lib/toast';
-import { linkingFor, stateAt } from './linking';
+import { linkingFor, placeAt, stateOf } from './linking';
 import { Stack, type Routes, type Screens } from './routes';
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
@@ -54,20 +54,26 @@ interface Props extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
   screens: Screens;
   /** Goes on to the bookmark that the page was opened with, also after a sign-in. */
   opensBookmark?: boolean;
+  /** Shown first instead, with home under it. */
+  startsOn?: keyof Routes;
 }
 
-export function Navigator({ screens, opensBookmark, layout }: Props): ReactElement {
+export function Navigator({ screens, opensBookmark, startsOn, layout }: Props): ReactElement {
   useEffect(() => closeOverlays, []);
   const names = useMemo(() => Object.keys(screens) as (keyof Routes)[], [screens]);
   const linking = useMemo(() => ({ ...linkingFor(names), enabled: addressBar.exists }), [names]);
-  const [bookmark] = useState(() => (opensBookmark ? addressBar.bookmark() : null));
+  const [initialState] = useState(() => {
+    const bookmark = opensBookmark && addressBar.bookmark();
+    const place = startsOn ? { name: startsOn } : bookmark && placeAt(bookmark);
+    return place ? stateOf(place, names) : undefined;
+  });
   useEffect(() => (opensBookmark ? addressBar.forgetBookmark() : undefined), [opensBookmark]);
   return (
     <NavigationContainer
       theme={theme}
       onStateChange={dismissQuestion}
       linking={linking}
-      initialState={bookmark ? stateAt(bookmark, names) : undefined}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

@@ -9,6 +9,7 @@ import { AgentFormScreen } from '../records/AgentFormScreen';
 import { AgentsScreen } from '../records/AgentsScreen';
 import { AreaFormScreen } from '../records/AreaFormScreen';
 import { AreasScreen } from '../records/AreasScreen';
+import { DeletedAgentsScreen } from '../records/DeletedAgentsScreen';
 import { PackageFormScreen } from '../records/PackageFormScreen';
 import { PackagesScreen } from '../records/PackagesScreen';
 import { ExportScreen } from '../spreadsheets/ExportScreen';
@@ -26,6 +27,7 @@ const screens: Screens = {
   PackageForm: PackageFormScreen,
   Agents: AgentsScreen,
   AgentForm: AgentFormScreen,
+  DeletedAgents: DeletedAgentsScreen,
   Areas: AreasScreen,
   AreaForm: AreaFormScreen,
   Customers: CustomersScreen,

@@ -66,7 +66,7 @@ export function addressOf({ routes }: Pick<State, 'routes'>): string {
     : APP_PATH;
 }
 
-function placeAt(path: string): Place | undefined {
+export function placeAt(path: string): Place | undefined {
   const route = getStateFromPath(path, CONFIG)?.routes[0];
   const address = route && ADDRESSES[route.name];
   if (!address) {
@@ -80,10 +80,9 @@ function placeAt(path: string): Place | undefined {
   return { name: route.name, params: Object.keys(params).length > 0 ? params : undefined };
 }
 
-/** The screen at an address, with home under it for Back. Home, if this user has no such screen. */
-export function stateAt(path: string, screens: readonly string[]): State {
+/** A screen with home under it for Back. Home, if this user has no such screen. */
+export function stateOf(place: Place | undefined, screens: readonly string[]): State {
   const home = { name: screens[0] as string };
-  const place = placeAt(path);
   const route = place && routeTo(place);
   if (!route || !screens.includes(route.name)) {
     return { routes: [home] };
@@ -95,7 +94,7 @@ export function linkingFor(screens: readonly string[]): LinkingOptions<Routes> {
   return {
     prefixes: [],
     getPathFromState: state => addressOf(state as State),
-    getStateFromPath: path => stateAt(path, screens),
+    getStateFromPath: path => stateOf(placeAt(path), screens),
     // Forward after a reload shows what the address says, as Back does.
     getActionFromState: () => undefined,
   };

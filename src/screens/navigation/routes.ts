@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { object } from 'yup';
-import type { Delivery } from '../../hooks/useAccount';
+import type { Delivery } from '../../hooks/useGuestCalls';
 import * as field from '../../lib/domain/fields';
 import { BILL_ROUTES } from '../../lib/domain/routes/bills';
 import { reference } from '../../lib/domain/routes/common';
@@ -54,6 +54,7 @@ export const STACK_ADDRESSES = {
   PackageForm: formAt('packages'),
   Agents: at('agents'),
   AgentForm: formAt('agents'),
+  DeletedAgents: at('agents/deleted'),
   Areas: at('areas'),
   AreaForm: formAt('areas'),
   Customers: at('customers', customerList),
@@ -65,6 +66,8 @@ export const STACK_ADDRESSES = {
     'customer/:id/adjust/:kind',
     record.shape({ kind: field.choice(ADJUSTMENT_KINDS).defined() }),
   ),
+  Remind: at('remind', customerList),
+  Statement: at('customer/:id/statement', record),
   Receipts: at('receipts', receiptList),
   /** A null agent is the office. */
   DayBook: at('day-book', object({ agentId: field.id.nullable().default(null) })),
@@ -72,6 +75,7 @@ export const STACK_ADDRESSES = {
   ReceiveCash: at('agent/:agentId/receive-cash', agent),
   Reviews: at('reviews'),
   AgentHome: noAddress(),
+  GetReady: at('offline'),
   AgentMenu: at('menu'),
   SyncList: at('sync'),
   Import: at('import'),

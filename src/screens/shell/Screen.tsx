@@ -75,7 +75,7 @@ export function Screen({
         !isTab && { paddingBottom: bottom },
       ]}
     >
-      <View style={styles.screen}>
+      <View style={styles.ground}>
         <View style={[styles.header, { paddingTop: top }]}>
           {goesBack && (
             <IconButton
@@ -115,7 +115,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.wash },
+  frame: { flex: 1, flexDirection: 'row' },
+  ground: { flex: 1, backgroundColor: colors.wash },
   screen: { flex: 1 },
   body: { flex: 1, backgroundColor: colors.white },
   column: { maxWidth: size.column, borderRightWidth: 1, borderColor: colors.rule },

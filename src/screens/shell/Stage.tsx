@@ -25,7 +25,6 @@ export function Stage({ country, centred, hasDesk = false, children }: Props): R
   const isDesk = useWindowDimensions().width >= size.desk && hasDesk;
   return (
     <DeskContext value={isDesk}>
-      {' '}
       <PaperProvider theme={paperTheme} settings={paperSettings}>
         <View style={styles.window}>
           <View

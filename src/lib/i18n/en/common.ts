@@ -45,6 +45,7 @@ export const common = {
   state: {
     connected: 'Connected',
     disconnected: 'Disconnected',
+    closed: 'Closed',
     pending: 'Pending',
     partial: 'Partial',
     paid: 'Paid',

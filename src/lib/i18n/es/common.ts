@@ -45,6 +45,7 @@ export const common = {
   state: {
     connected: 'Conectado',
     disconnected: 'Desconectado',
+    closed: 'Cuenta cerrada',
     pending: 'Pendiente',
     partial: 'Parcial',
     paid: 'Pagado',

@@ -45,6 +45,7 @@ export const common = {
   state: {
     connected: 'चालू',
     disconnected: 'बंद',
+    closed: 'खाता बंद',
     pending: 'बाकी',
     partial: 'आंशिक',
     paid: 'चुकता',
