@@ -6,9 +6,10 @@ import { addStoredBytes, limitReached } from '../db/storageUse';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
 
-// A row with its indexes, and its text, which is also kept folded for search and order.
-const BYTES_PER_WRITE = 500;
-const COPIES_OF_TEXT = 3;
+// A row with its indexes.
+const BYTES_PER_WRITE = 300;
+// A record's text is also kept and indexed in several forms, for search and order. A payment's is not.
+const COPIES_OF_RECORD_TEXT = 10;
 // Gathered in memory first, so that a payment costs no second write.
 const SAVE_EVERY_BYTES = 50_000;
 
@@ -83,11 +84,13 @@ export function limitStorage(app: FastifyInstance, { settings, database, log }: 
 
   app.addHook('onSend', async (request, reply) => {
     const scope = writerOf(request);
-    const addsRow = !isAlwaysAllowed(routeOf(request)) || WRITE_KEY_HEADER in request.headers;
+    const route = routeOf(request);
+    const addsRow = !isAlwaysAllowed(route) || WRITE_KEY_HEADER in request.headers;
     if (scope && addsRow && reply.statusCode < 300) {
-      // An upload has no parsed body, and claims its own room.
-      const sent = Buffer.byteLength(JSON.stringify(request.body ?? ''));
-      count(scope.companyKey, BYTES_PER_WRITE + COPIES_OF_TEXT * sent);
+      // An upload has no parsed body, and claims its own room. Folding can make text many times longer.
+      const sent = Buffer.byteLength(JSON.stringify(request.body ?? '').normalize('NFKD'));
+      const copies = USES_RESERVE.includes(route) ? 1 : COPIES_OF_RECORD_TEXT;
+      count(scope.companyKey, BYTES_PER_WRITE + copies * sent);
     }
   });
 }

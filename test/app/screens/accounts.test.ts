@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { openBusiness } from '../../support/app/business';
 import { eventually, isInView, see } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
-import { signInAsAdmin, signInAsAgent } from '../../support/app/steps';
+import { collect, signInAsAdmin, signInAsAgent } from '../../support/app/steps';
 import {
   choose,
   control,
@@ -250,6 +250,32 @@ describe('an agent', () => {
     await tap('Menu', 'Sign out');
     await signInAsAgent(username);
     await see('Salim K.');
+  });
+
+  test('who was deleted hands in an unsent payment, then signs in as the new holder of the username', async () => {
+    const business = await openBusiness(phone.server);
+    const { admin, ravi } = business;
+    await phone.startAsAgent(ravi);
+    await control('Asha Rao');
+    phone.goOffline();
+    await collect('550.00', 'Asha Rao');
+    await tap('Menu', 'Sign out');
+    await see(/Signing in again needs a signal/);
+    await tap('Sign out');
+    await see('Cable Manager');
+    await admin.patch(`/agents/${ravi.id}`, { to_agent_id: (await business.addMeena()).id });
+    await admin.delete(`/agents/${ravi.id}`);
+    await business.addAgent({ name: 'Ravi again', username: ravi.username });
+
+    phone.reconnect();
+    await signInAsAgent(ravi.username);
+    await see('In review');
+    expect(await admin.all('/payment-reviews')).toMatchObject([
+      { amount: '550.00', collector_name: 'Ravi A.' },
+    ]);
+    await tap('Sign out');
+    await signInAsAgent(ravi.username);
+    await see('Ravi again');
   });
 
   test('is signed out by a 401, and the phone forgets the token and the customers', async () => {
