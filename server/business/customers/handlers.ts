@@ -8,6 +8,7 @@ import { listCustomers } from './list';
 import { findCustomer } from './queries';
 import { roundPage } from './round';
 import { changeCustomer, createCustomer, reRegister, revealPortalPassword } from './service';
+import { timelinePage } from './timeline';
 import { recordVisit } from './visits';
 
 export const customerHandlers: Handlers<typeof CUSTOMER_ROUTES> = {
@@ -27,6 +28,9 @@ export const customerHandlers: Handlers<typeof CUSTOMER_ROUTES> = {
   'POST /visits': ({ services, scope, body }) => recordVisit(services, scope, body),
   'GET /customers/:id/portal-password': ({ db, services, scope, id }) =>
     revealPortalPassword(db, services.secretKey, scope, id),
-  'GET /customers/:id/history': ({ db, scope, id, query }) => historyPage(db, scope, id, query),
+  'GET /customers/:id/history': ({ db, scope, id, query }) =>
+    query.events === 'true'
+      ? (timelinePage(db, scope, id, query) as Promise<never>)
+      : historyPage(db, scope, id, query),
   'GET /round': ({ db, scope, query }) => roundPage(db, scope, query),
 };

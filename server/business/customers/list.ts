@@ -1,5 +1,5 @@
 // The list of customers. `src/lib/customerFilter.ts` is its twin on the phone.
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { toAmount } from '../../../src/lib/domain/money';
 import { uniqueKey } from '../../../src/lib/domain/search';
 import { boxMark, isSearch } from '../../../src/lib/domain/searchRule';
@@ -11,12 +11,15 @@ import type {
 } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
 import { allOf, among, holds, rowCount, sumOf } from '../../plumbing/db/expressions';
-import { pageOf, type Order, type PageRequest } from '../../plumbing/db/paging';
+import { pageOf, type PageRequest } from '../../plumbing/db/paging';
+import type { Tables } from '../../plumbing/db/tables';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
-import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
+import { balance, chosen, isBehind, isNarrowed, isOpen, joinedPrice } from '../ledger/scoping';
 import { loadCustomers } from './queries';
-import { isFound } from './search';
+import { isFound, isFoundAmongAll } from './search';
+
+type Listed = Tables & { s: Tables['subscriptions'] };
 
 // Below every name, address and amount.
 const FIRST_PLACES = { string: ['', ' ', '  '], number: [-9e15, -8e15, -7e15] };
@@ -43,20 +46,46 @@ function placeIn({ q, sort = 'name' }: CustomerFilter): RawBuilder<unknown> {
   end`;
 }
 
-function passing(scope: Scope, filter: CustomerFilter): RawBuilder<SqlBool> {
-  const { status, state, min_months, promised_by, closed } = filter;
+function passing(
+  db: Db,
+  scope: Scope,
+  filter: CustomerFilter,
+): SelectQueryBuilder<Listed, 's', object> {
+  const { q, status, state, min_months, promised_by, closed } = filter;
   const isDues = state === 'pending' || min_months || promised_by;
-  return allOf([
-    chosen(scope, filter),
-    closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(filter.q))) && isOpen,
-    status && sql`s.connected = ${flag(status === 'connected')}`,
-    isDues && sql`${balance} > 0`,
-    state === 'paid' && sql`${balance} <= 0`,
-    min_months && isBehind(Number(min_months)),
-    promised_by &&
-      sql`(select promised_on from visits where key = s.promise_key and visited_at >= coalesce(s.last_paid_at, '')) <= ${promised_by}`,
-    isFound(filter.q),
-  ]);
+  const promisedDay = sql`(select promised_on from visits where key = s.promise_key and visited_at >= coalesce(s.last_paid_at, ''))`;
+  return db
+    .selectFrom('subscriptions as s')
+    .$if(Boolean(min_months), query => query.innerJoin('packages', 'packages.key', 's.package_key'))
+    .where(
+      allOf([
+        chosen(scope, filter),
+        closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(q))) && isOpen,
+        status && sql`s.connected = ${flag(status === 'connected')}`,
+        isDues && sql`${balance} > 0`,
+        state === 'paid' && sql`${balance} <= 0`,
+        min_months && isBehind(Number(min_months), joinedPrice),
+        promised_by && sql`s.promise_key is not null and ${promisedDay} <= ${promised_by}`,
+        isNarrowed(scope, filter) ? isFound(q) : isFoundAmongAll(scope, q),
+      ]),
+    );
+}
+
+/** The keys of the list, in a query that has what `placeIn` needs. */
+function keysIn(
+  db: Db,
+  scope: Scope,
+  filter: CustomerFilter,
+): SelectQueryBuilder<Listed, 's', { customer_key: number }> {
+  const keys = passing(db, scope, filter).select('s.customer_key');
+  const isByText = PLACES[filter.sort ?? 'name'].type === 'string';
+  // Naming the company lets the database walk all its names or addresses in order, which only pays for a long list.
+  const mayWalk = !isNarrowed(scope, filter) && !isSearch(filter.q);
+  return keys.$if(isByText || isSearch(filter.q), query =>
+    query
+      .innerJoin('customers as c', 'c.key', 's.customer_key')
+      .$if(mayWalk, joined => joined.where('c.company_key', '=', scope.companyKey)),
+  );
 }
 
 export async function listCustomers(
@@ -64,49 +93,33 @@ export async function listCustomers(
   scope: Scope,
   request: CustomerFilter & PageRequest,
 ): Promise<CustomerPage> {
-  const wanted = db.selectFrom('subscriptions as s').where(passing(scope, request));
-  const { total, due } = await wanted
+  const { total, due } = await passing(db, scope, request)
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
     .executeTakeFirstOrThrow();
   const { type } = PLACES[request.sort ?? 'name'];
-  const placed = wanted
-    .innerJoin('customers as c', 'c.key', 's.customer_key')
-    .select(['c.key', 'c.id', placeIn(request).as('place')]);
-  const order: Order = [
-    { column: 'place', type, direction: 'asc' },
-    { column: 'key', type: 'number', direction: 'asc' },
-  ];
-  const page = await pageOf(db.selectFrom(placed.as('placed')).select(['key', 'id']), {
-    order,
+  const page = await pageOf(keysIn(db, scope, request), {
+    order: [
+      { column: placeIn(request), type, direction: 'asc' },
+      { column: type === 'string' ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },
+    ],
     request,
-    present: row => row,
+    present: row => row.customer_key,
     count: async () => total,
   });
-  const customers = await loadCustomers(
-    db,
-    scope,
-    among(
-      's.customer_key',
-      page.items.map(row => row.key),
-    ),
-  );
-  const byId = new Map(customers.map(customer => [customer.id, customer]));
+  const customers = await loadCustomers(db, scope, among('s.customer_key', page.items));
+  const byKey = new Map(customers.map(customer => [customer.added_order, customer]));
   return {
     ...page,
-    items: page.items.map(row => byId.get(row.id) as Customer),
+    items: page.items.map(key => byKey.get(key) as Customer),
     due_total: toAmount(due),
   };
 }
 
 /** The keys of the whole list, in its order. */
 export async function listedKeys(db: Db, scope: Scope, filter: CustomerFilter): Promise<number[]> {
-  const rows = await db
-    .selectFrom('subscriptions as s')
-    .innerJoin('customers as c', 'c.key', 's.customer_key')
-    .select('c.key')
-    .where(passing(scope, filter))
+  const rows = await keysIn(db, scope, filter)
     .orderBy(placeIn(filter))
-    .orderBy('c.key')
+    .orderBy('s.customer_key')
     .execute();
-  return rows.map(row => row.key);
+  return rows.map(row => row.customer_key);
 }

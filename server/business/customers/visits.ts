@@ -14,20 +14,20 @@ import { lockLedger } from '../ledger/entries';
 import { inScope } from '../ledger/scoping';
 import { optionalText } from '../records/storedText';
 
-/** The visits that a condition on `visits as v` picks, by their keys and oldest first. */
+/** The visits that a condition on `visits as v` picks, oldest first. */
 export async function loadVisits(
   db: Db,
   condition: RawBuilder<SqlBool>,
-): Promise<Map<number, Visit>> {
+): Promise<{ key: number; after_seq: number; visit: Visit }[]> {
   const rows = await db
     .selectFrom('visits as v')
     .innerJoin('customers as c', 'c.key', 'v.customer_key')
-    .select(['v.key', 'v.id', 'c.id as customer_id', 'outcome', 'promised_on', 'note'])
+    .select(['v.key', 'after_seq', 'v.id', 'c.id as customer_id', 'outcome', 'promised_on', 'note'])
     .select(['recorded_by_name', 'visited_at', 'v.created_at'])
     .where(condition)
     .orderBy('v.key')
     .execute();
-  return new Map(rows.map(({ key, ...visit }) => [key, visit]));
+  return rows.map(({ key, after_seq, ...visit }) => ({ key, after_seq, visit }));
 }
 
 export async function visitsByKey(
@@ -35,7 +35,8 @@ export async function visitsByKey(
   keys: (number | null)[],
 ): Promise<Map<number | null, Visit>> {
   const wanted = keys.filter(key => key !== null);
-  return wanted.length > 0 ? loadVisits(db, among('v.key', wanted)) : new Map();
+  const rows = wanted.length > 0 ? await loadVisits(db, among('v.key', wanted)) : [];
+  return new Map(rows.map(({ key, visit }) => [key, visit]));
 }
 
 function latest(customerKey: number, condition = sql`true`): RawBuilder<number | null> {
@@ -89,7 +90,7 @@ export function recordVisit(
   const { id = randomUUID() } = input;
   const find = async (tx: Db): Promise<Visit | undefined> => {
     const stored = await loadVisits(tx, sql`v.company_key = ${scope.companyKey} and v.id = ${id}`);
-    const [visit] = stored.values();
+    const visit = stored[0]?.visit;
     if (visit && visit.customer_id !== input.customer_id) {
       throw new HttpError('ID_REUSED', 'A visit to another customer has this id.', 'id');
     }

@@ -8,7 +8,7 @@ import { anyOf } from '../../plumbing/db/expressions';
 import { claimRoom } from '../../plumbing/db/storageUse';
 import type { SubscriptionsTable } from '../../plumbing/db/tables/customers';
 import type { Scope } from '../../plumbing/scope';
-import { inScope, priceOf } from '../ledger/scoping';
+import { inScope, packagePrice, priceOf } from '../ledger/scoping';
 
 const EVENT_BYTES = 300;
 
@@ -31,7 +31,8 @@ const EVENTS: Record<Column, { field: EventField; shown(values: Values): RawBuil
   package_key: { field: 'package', shown: ({ package_key }) => nameIn('packages', package_key) },
   own_price: {
     field: 'price',
-    shown: ({ own_price, package_key }) => sql`cast(${priceOf(own_price, package_key)} as text)`,
+    shown: ({ own_price, package_key }) =>
+      sql`cast(${priceOf(own_price, packagePrice(package_key))} as text)`,
   },
   area_key: { field: 'area', shown: ({ area_key }) => nameIn('areas', area_key) },
   agent_key: { field: 'agent', shown: ({ agent_key }) => nameIn('users', agent_key) },

@@ -16,15 +16,22 @@ export interface CustomerChoice {
 
 export const balance = sql<Money>`(s.old_balance + s.debits - s.credits)`;
 
+export function packagePrice(key: RawBuilder<unknown>): RawBuilder<Money> {
+  return sql`(select monthly_price from packages where key = ${key})`;
+}
+
 export function priceOf(
-  ownPrice: RawBuilder<unknown>,
-  packageKey: RawBuilder<unknown>,
+  own: RawBuilder<unknown>,
+  ofPackage: RawBuilder<unknown>,
 ): RawBuilder<Money> {
-  return sql`coalesce(${ownPrice}, (select monthly_price from packages where key = ${packageKey}))`;
+  return sql`coalesce(${own}, ${ofPackage})`;
 }
 
 /** What a month costs the customer. */
-export const price = priceOf(sql`s.own_price`, sql`s.package_key`);
+export const price = priceOf(sql`s.own_price`, packagePrice(sql`s.package_key`));
+
+/** The same for a query that joins `packages`, which PostgreSQL reads far quicker for many rows. */
+export const joinedPrice = priceOf(sql`s.own_price`, sql`packages.monthly_price`);
 
 /** Lists and counts leave closed accounts out. */
 export const isOpen = sql<SqlBool>`s.closed_at is null`;
@@ -33,8 +40,8 @@ export const isOpen = sql<SqlBool>`s.closed_at is null`;
 export const isOpenOrOwing = sql<SqlBool>`(${isOpen} or ${balance} > 0)`;
 
 /** Whether they owe, and at least so many months of their price. */
-export function isBehind(months: number): RawBuilder<SqlBool> {
-  return sql`(${balance} > 0 and ${balance} >= ${sql.lit(months)} * ${price})`;
+export function isBehind(months: number, monthly = price): RawBuilder<SqlBool> {
+  return sql`(${balance} > 0 and ${balance} >= ${sql.lit(months)} * ${monthly})`;
 }
 
 /** The company's customers for the administrator, and their own for an agent. */

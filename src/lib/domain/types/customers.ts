@@ -96,8 +96,11 @@ export interface CustomerEvent {
   created_at: Instant;
 }
 
+export type VisitEntry = Visit & { kind: 'visit' };
+
 /** A row of History with `events=true`. */
-export type TimelineEntry = HistoryEntry | CustomerEvent | (Visit & { kind: 'visit' });
+export type TimelineEntry =
+  HistoryEntry | ((CustomerEvent | VisitEntry) & Pick<HistoryEntry, 'seq' | 'running_balance'>);
 
 /** `GET /round?cursor&version`: the caller's customers in the order they were added, for the phone to keep. */
 export interface RoundPage {
