@@ -60,7 +60,7 @@ test('one wrong customer or value changes nobody', async () => {
     [[id, closed.id], { status }, '409 CONFLICT status'],
     [[id], { status, package_id: other.basic.id }, '422 INVALID package_id'],
     [[id], { status, agent_id: inactive.id }, '422 INVALID agent_id'],
-    [[id], { status, name: 'Renamed' }, '422 INVALID change'],
+    [[id], { status, name: 'Renamed' }, '422 INVALID name'],
     [[id], {}, '422 INVALID change'],
     [[id], null, '422 INVALID change'],
     [[id], undefined, '422 INVALID change'],

@@ -50,7 +50,7 @@ test('the phone filters and sorts as the server does', async () => {
     name: oneOf('Asha Rao', 'asha rao', 'Ásha', 'Flat 10', 'Flat 2', 'राम', 'Zoya B1'),
     address: oneOf('', '2 Temple St', '10 temple st', 'गली 5'),
     old_balance: oneOf('0', '0', '349.99', '350', '1000'),
-    own_price: oneOf(undefined, undefined, '0', '100'),
+    own_price: oneOf(null, null, '0', '100'),
     area_id: oneOf(area.id, south.id),
     package_id: oneOf(basic.id, gold.id),
     status: oneOf('connected', 'disconnected'),

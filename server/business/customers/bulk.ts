@@ -1,7 +1,12 @@
-import type { BulkInput, BulkResult } from '../../../src/lib/domain/routes/customers';
+import {
+  bulkChangeSchema,
+  type BulkInput,
+  type BulkResult,
+} from '../../../src/lib/domain/routes/customers';
 import { writeRecords } from '../../plumbing/db/companyLock';
 import type { Db } from '../../plumbing/db/database';
 import { among } from '../../plumbing/db/expressions';
+import { checked } from '../../plumbing/http/input';
 import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
@@ -32,10 +37,10 @@ export function changeInBulk(
 ): Promise<BulkResult> {
   const { id } = input;
   const company_key = scope.companyKey;
-  // Ids and statuses alike are in lower case, and only a body's outer fields are put so for us.
-  const wanted = Object.fromEntries(
-    Object.entries(input.change).map(([field, value]) => [field, value.toLowerCase()]),
-  );
+  const wanted = checked(bulkChangeSchema, input.change);
+  if (Object.keys(wanted).length === 0) {
+    throw invalid('change', 'Give any of package_id, area_id, agent_id and status.');
+  }
   return writeRecords(database, scope, async tx => {
     const earlier =
       id &&

@@ -15,11 +15,22 @@ import { pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Tables } from '../../plumbing/db/tables';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
-import { balance, chosen, isBehind, isNarrowed, isOpen, joinedPrice } from '../ledger/scoping';
+import {
+  allInScope,
+  balance,
+  chosen,
+  isBehind,
+  isNarrowed,
+  isOpen,
+  joinedPrice,
+} from '../ledger/scoping';
 import { loadCustomers } from './queries';
 import { isFound, isFoundAmongAll } from './search';
 
 type Listed = Tables & { s: Tables['subscriptions'] };
+
+// Up to this many customers, sorting them is quicker than looking for them among all the names.
+const FEW_CUSTOMERS = 2500;
 
 // Below every name, address and amount.
 const FIRST_PLACES = { string: ['', ' ', '  '], number: [-9e15, -8e15, -7e15] };
@@ -59,6 +70,7 @@ function passing(
     .$if(Boolean(min_months), query => query.innerJoin('packages', 'packages.key', 's.package_key'))
     .where(
       allOf([
+        allInScope(scope),
         chosen(scope, filter),
         closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(q))) && isOpen,
         status && sql`s.connected = ${flag(status === 'connected')}`,
@@ -76,11 +88,12 @@ function keysIn(
   db: Db,
   scope: Scope,
   filter: CustomerFilter,
+  total = 0,
 ): SelectQueryBuilder<Listed, 's', { customer_key: number }> {
   const keys = passing(db, scope, filter).select('s.customer_key');
   const isByText = PLACES[filter.sort ?? 'name'].type === 'string';
-  // Naming the company lets the database walk all its names or addresses in order, which only pays for a long list.
-  const mayWalk = !isNarrowed(scope, filter) && !isSearch(filter.q);
+  // Naming the company lets the database walk all its names or addresses in order.
+  const mayWalk = total > FEW_CUSTOMERS && !isNarrowed(scope, filter) && !isSearch(filter.q);
   return keys.$if(isByText || isSearch(filter.q), query =>
     query
       .innerJoin('customers as c', 'c.key', 's.customer_key')
@@ -96,8 +109,11 @@ export async function listCustomers(
   const { total, due } = await passing(db, scope, request)
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
     .executeTakeFirstOrThrow();
+  if (total === 0 && !request.cursor) {
+    return { items: [], total, next_cursor: null, due_total: toAmount(due) };
+  }
   const { type } = PLACES[request.sort ?? 'name'];
-  const page = await pageOf(keysIn(db, scope, request), {
+  const page = await pageOf(keysIn(db, scope, request, total), {
     order: [
       { column: placeIn(request), type, direction: 'asc' },
       { column: type === 'string' ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },

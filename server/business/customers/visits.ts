@@ -6,7 +6,7 @@ import type { Visit } from '../../../src/lib/domain/types/visits';
 import { createOnce, type Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
 import { among } from '../../plumbing/db/expressions';
-import { HttpError, referenced } from '../../plumbing/httpError';
+import { HttpError, invalid, referenced } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { onlyCustomer } from '../events/changes';
@@ -88,6 +88,9 @@ export function recordVisit(
   input: VisitInput,
 ): Promise<Saved<Visit>> {
   const { id = randomUUID() } = input;
+  if (input.promised_on && input.outcome !== 'promised') {
+    throw invalid('promised_on', 'Only a promise has a date.');
+  }
   const find = async (tx: Db): Promise<Visit | undefined> => {
     const stored = await loadVisits(tx, sql`v.company_key = ${scope.companyKey} and v.id = ${id}`);
     const visit = stored[0]?.visit;

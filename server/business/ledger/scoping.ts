@@ -51,6 +51,16 @@ export function inScope({ companyKey, agentKey }: Scope): RawBuilder<SqlBool> {
     : sql`s.company_key = ${companyKey} and s.agent_key = ${agentKey}`;
 }
 
+/**
+ * `inScope` for a query that reads all of them. Left to itself, SQLite reads the whole company to find
+ * an agent's customers.
+ */
+export function allInScope(scope: Scope): RawBuilder<SqlBool> {
+  return scope.agentKey === null
+    ? inScope(scope)
+    : sql`s.company_key = ${scope.companyKey} and s.customer_key in (select s.customer_key from subscriptions as s where ${inScope(scope)})`;
+}
+
 /** The customers in scope whom the filters choose. */
 export function chosen(scope: Scope, choice: CustomerChoice): RawBuilder<SqlBool> {
   return allOf([

@@ -4,8 +4,6 @@ import { parsePhone } from '../../../src/lib/domain/phone';
 import { naturalKey, uniqueKey } from '../../../src/lib/domain/search';
 import { searchText } from '../../../src/lib/domain/searchRule';
 
-export { naturalKey as sortName };
-
 export function optionalText(text: string | null | undefined): string {
   return text?.trim() ?? '';
 }

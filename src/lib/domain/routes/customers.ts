@@ -56,16 +56,17 @@ export const closeSchema = object({ reason, write_off: field.flag });
 
 export const reopenSchema = object({ box_number: field.filled(field.text) });
 
-const SOME_CHANGE = 'Give any of package_id, area_id, agent_id and status, and nothing else.';
+export const bulkChangeSchema = object({
+  package_id: field.id,
+  area_id: field.id,
+  agent_id: field.id,
+  status,
+});
 
 export const bulkSchema = object({
   id: field.id,
   customer_ids: idList(MAX_BULK),
-  change: object({ package_id: field.id, area_id: field.id, agent_id: field.id, status })
-    .typeError(SOME_CHANGE)
-    .noUnknown(SOME_CHANGE)
-    .required(REQUIRED)
-    .test('some', SOME_CHANGE, change => Object.values(change).some(Boolean)),
+  change: bulkChangeSchema.typeError(REQUIRED).required(REQUIRED),
 });
 
 export const visitSchema = object({
@@ -74,11 +75,7 @@ export const visitSchema = object({
   outcome: field.choice(VISIT_OUTCOMES).defined(REQUIRED),
   promised_on: field.day
     .nullable()
-    .when('outcome', ([outcome], day) =>
-      outcome === 'promised'
-        ? day.required(REQUIRED)
-        : day.test('promised', 'Only a promise has a date.', value => !value),
-    ),
+    .when('outcome', ([outcome], day) => (outcome === 'promised' ? day.required(REQUIRED) : day)),
   note: field.longText.nullable(),
   visited_at: field.instant,
 });
