@@ -20,7 +20,8 @@ export async function startBucket() {
   );
   let output = '';
   await new Promise((resolve, reject) => {
-    const fail = () => reject(new Error(`These tests need rclone 1.65 or later. ${output}`));
+    const fail = () =>
+      reject(new Error(`These tests need an rclone that has "serve s3". ${output}`));
     child.on('error', fail).on('exit', fail);
     child.stderr.on('data', text => /Starting s3 server/.test((output += text)) && resolve(null));
   });

@@ -104,7 +104,9 @@ function keepLaterAgents(connection: Connection): string {
     const key = insertRow(connection, 'users', { ...rowIn('users'), key: undefined, company_key });
     insertRow(connection, 'agents', {
       ...agent,
-      ...(isNameTaken ? { unique_name: null, archived: 1 } : {}),
+      ...(isNameTaken
+        ? { unique_name: null, former_username: agent.unique_name, archived: 1 }
+        : {}),
       key,
       company_key,
       active: 0,

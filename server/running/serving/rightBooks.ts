@@ -7,7 +7,7 @@ import { openDatabase } from '../../plumbing/db/open';
 import { sqliteFileIn } from '../../plumbing/db/sqlite';
 import type { Services } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
-import { StartupError } from '../../plumbing/startupError';
+import { dependingOn, StartupError } from '../../plumbing/startupError';
 import { latestGoodBackupIn } from '../backups/folder';
 import { firstCompanyIn, withSqlite } from '../backups/inspect';
 import { booksNoteIn, movedNoteIn, requireNotMoved } from '../data/dataFolder';
@@ -51,11 +51,12 @@ async function postgresHasCompany(settings: Settings): Promise<boolean> {
   }
 }
 
-function hadCompany({ dataDir, backupDir }: Settings): boolean {
-  return existsSync(booksNoteIn(dataDir)) || latestGoodBackupIn(backupDir) !== undefined;
+async function hadCompany({ dataDir, backupDir }: Settings): Promise<boolean> {
+  const backup = await dependingOn('BACKUP_DIR', async () => latestGoodBackupIn(backupDir));
+  return backup !== undefined || existsSync(booksNoteIn(dataDir));
 }
 
-function requireSqliteBooks(settings: Settings): void {
+async function requireSqliteBooks(settings: Settings): Promise<void> {
   const { dataDir } = settings;
   const file = sqliteFileIn(dataDir);
   requireNotMoved(dataDir);
@@ -63,7 +64,7 @@ function requireSqliteBooks(settings: Settings): void {
   const [hasKey, hasLog] = [existsSync(keyFileIn(dataDir)), Boolean(sizeOf(`${file}-wal`))];
   const size = sizeOf(file);
   const wasEmptied = !size && (hasLog || (size === 0 && hasKey));
-  if (wasEmptied || (!sqliteHasCompany(dataDir) && hadCompany(settings))) {
+  if (wasEmptied || (!sqliteHasCompany(dataDir) && (await hadCompany(settings)))) {
     const state = size === undefined ? 'is missing' : 'is empty';
     throw lostBooks(
       `${file} ${state}, but this server has had books. If they are in PostgreSQL, set DATABASE_URL.`,
@@ -82,7 +83,7 @@ async function requirePostgresBooks(settings: Settings): Promise<void> {
   }
   if (
     !(await postgresHasCompany(settings)) &&
-    (hadCompany(settings) || sqliteHasCompany(dataDir))
+    ((await hadCompany(settings)) || sqliteHasCompany(dataDir))
   ) {
     throw lostBooks(
       'The database at DATABASE_URL is empty, but this server has had books. Check the address.',

@@ -108,6 +108,24 @@ test('a restore ends every token, and says what the replaced books held beyond t
   });
 });
 
+test('a later agent whose username the backup has given away can still hand cash in', async () => {
+  const { admin, asha, ravi } = company;
+  await admin.patch(`/agents/${ravi.id}`, { username: 'renamed' });
+  const heir = { ...ravi.credentials, password: 'the password of the heir' };
+  await admin.post('/agents', { name: 'Heir', username: heir.username, password: heir.password });
+  const { user_id } = await new Client(server.url).post('/auth/agent/login', heir);
+  await server.stop();
+  await restore([backup, '--replace']);
+  await server.start();
+  expect(await books()).toEqual(backedUp);
+  const { body } = await new Client(server.url).send('POST', '/auth/agent/login', heir);
+  expect(body).toMatchObject({ code: 'ACCOUNT_DISABLED', user_id });
+  const unsent = paymentOf(asha, '25', { reason: 'ACCOUNT_DISABLED' });
+  expect(await new Client(server.url, body.token).outcome('POST', '/payment-reviews', unsent)).toBe(
+    '201',
+  );
+});
+
 test("release 1.0.0's backup replaces today's books, and so does any backup a damaged file", async () => {
   await server.stop();
   const old = [path.join(FIRST_RELEASE, 'cable-manager.sqlite'), '--key', keyFileIn(FIRST_RELEASE)];
