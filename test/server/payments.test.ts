@@ -261,6 +261,12 @@ test('lists filter and count payments, and an agent keeps those of customers who
     { amount: '1.00', customer_balance: null },
   ]);
   expect(await amounts('')).toEqual([4, 3, 2, 1]);
+  expect(await amounts('reverse=true')).toEqual([1, 2, 3, 4]);
+  expect(await amounts('period=2026-03&sort=name')).toEqual([3, 1, 4, 2]);
+  expect(await amounts('period=2026-03&sort=name', agent)).toEqual([1, 4, 2]);
+  expect(await amounts('period=2026-03&sort=amount&reverse=true', agent)).toEqual([1, 2, 4]);
+  expect(await amounts('date=2026-03-15&sort=collector')).toEqual([2, 4, 3, 1]);
+  expect(await admin.outcome('GET', '/payments?sort=name')).toBe('422 INVALID sort');
   expect(await amounts('state=voided')).toEqual([4]);
   expect(await amounts('state=successful')).toEqual([3, 2, 1]);
   expect(await amounts('office=true')).toEqual([2]);

@@ -73,17 +73,19 @@ async function takeCancelledPlaces(tx: Db, run: Run, range: KeyRange): Promise<v
 /** Turns planned bills into bills. Answers the run as it stands afterwards. */
 export async function postPlannedBills(tx: Db, run: Run, range: KeyRange): Promise<Run> {
   const planned = sql`(select amount from planned_bills where run_key = ${run.key} and customer_key = s.customer_key)`;
-  const isPlanned = sql`${customersIn(run, range)} and ${planned} is not null`;
+  // The limit cuts nothing off. It has each amount looked up once instead of twice.
   await sql`
     insert into bills (run_key, customer_key, seq, amount, debits_before, credits_before, previous_run_key)
-    select ${sql.lit(run.key)}, s.customer_key, s.last_seq + 1, ${planned}, s.debits, s.credits, s.last_run_key
-    from subscriptions as s where ${isPlanned}
+    select * from (
+      select ${sql.lit(run.key)}, s.customer_key, s.last_seq + 1, ${planned} as amount, s.debits, s.credits, s.last_run_key
+      from subscriptions as s where ${customersIn(run, range)} limit ${range.last - range.first + 1}
+    ) as billed where amount is not null
   `.execute(tx);
   await sql`
     update subscriptions as s
     set debits = debits + ${planned}, bill_count = bill_count + 1,
       last_seq = last_seq + 1, last_run_key = ${run.key}
-    where ${isPlanned}
+    where ${customersIn(run, range)} and ${planned} is not null
   `.execute(tx);
   await tx
     .deleteFrom('planned_bills')

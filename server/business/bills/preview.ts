@@ -1,7 +1,7 @@
 // What a run would do, in counts and by name.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Instant, Period } from '../../../src/lib/domain/calendar';
-import { toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import { hundredths, sum, toAmount, type Money } from '../../../src/lib/domain/money';
 import type { Page } from '../../../src/lib/domain/types/http';
 import {
   SKIP_REASONS,
@@ -10,10 +10,11 @@ import {
   type PreviewGroup,
 } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { among, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { allOf, among, rowCount } from '../../plumbing/db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Scope } from '../../plumbing/scope';
 import { isFound } from '../customers/search';
+import { fewCustomers, keysOf } from '../ledger/fewCustomers';
 import { price } from '../ledger/scoping';
 import { groupIn, openAccounts, requireBillablePeriod } from './eligibility';
 import { runKeys } from './runRows';
@@ -56,16 +57,18 @@ export async function previewRun(
   const group = await groupIn(db, scope, period);
   const accounts = db.selectFrom('subscriptions as s').where(openAccounts(scope));
   const rows = await accounts
-    .select([group.as('name'), rowCount.as('count'), sumOf(price).as('total')])
-    .groupBy(sql`1`)
+    .select([group.as('name'), rowCount.as('count'), price.as('price')])
+    // So that a price is looked up once for all who share it.
+    .groupBy([sql`1`, 's.package_key', 's.own_price'])
     .execute();
-  const of = (name: PreviewGroup): { count: number; total: Money } =>
-    rows.find(row => row.name === name) ?? { count: 0, total: ZERO };
-  const skipped = SKIP_REASONS.map(reason => [reason, of(reason).count]);
+  const rowsOf = (name: PreviewGroup): typeof rows => rows.filter(row => row.name === name);
+  const countOf = (name: PreviewGroup): number =>
+    rowsOf(name).reduce((count, row) => count + row.count, 0);
+  const skipped = SKIP_REASONS.map(reason => [reason, countOf(reason)]);
   const cancelled = await cancelledAmount(db, scope, period);
   return {
-    new_count: of('new').count,
-    total: toAmount(of('new').total),
+    new_count: countOf('new'),
+    total: toAmount(sum(rowsOf('new').map(row => hundredths(row.count * row.price)))),
     skipped: Object.fromEntries(skipped) as BillPreview['skipped'],
     not_rebilled: await countRows(accounts.where(isNotRebilled(group, cancelled))),
   };
@@ -79,24 +82,33 @@ export async function listPreviewCustomers(
   const group = await groupIn(db, scope, request.period);
   const cancelled =
     request.group === 'not_rebilled' ? await cancelledAmount(db, scope, request.period) : null;
-  const members = db
-    .selectFrom('subscriptions as s')
-    .where(openAccounts(scope))
+  const isMember = allOf([
+    openAccounts(scope),
+    request.group === 'not_rebilled'
+      ? isNotRebilled(group, cancelled)
+      : sql`${group} = ${request.group}`,
+    isFound(request.q),
+  ]);
+  const ofMember = <Value>(value: RawBuilder<Value>): RawBuilder<Value> =>
+    sql`(select ${value} from subscriptions as s where s.customer_key = c.key and ${isMember})`;
+  const few = await fewCustomers(db, keysOf(isMember));
+  const query = db
+    .selectFrom('customers as c')
+    .select(['c.id', 'c.name', 'c.box_number'])
+    .select([
+      ofMember(sql<string>`(select name from areas where key = s.area_key)`).as('area_name'),
+      ofMember(price).as('price'),
+      ofMember(cancelled ?? sql<null>`null`).as('cancelled'),
+    ])
     .where(
-      request.group === 'not_rebilled'
-        ? isNotRebilled(group, cancelled)
-        : sql<SqlBool>`${group} = ${request.group}`,
-    )
-    .where(isFound(request.q));
-  const query = members
-    .innerJoin('customers as c', 'c.key', 's.customer_key')
-    .innerJoin('areas', 'areas.key', 's.area_key')
-    .select(['c.id', 'c.name', 'c.box_number', 'areas.name as area_name', price.as('price')])
-    .select((cancelled ?? sql<null>`null`).as('cancelled'));
+      few
+        ? among('c.key', few)
+        : sql<SqlBool>`c.company_key = ${scope.companyKey} and ${ofMember(sql`1`)} is not null`,
+    );
   return pageOf(query, {
     order: byName('c'),
     request,
-    count: () => countRows(members),
+    count: () => countRows(db.selectFrom('subscriptions as s').where(isMember)),
     present: ({ price: monthly, cancelled: amount, ...shown }) => ({
       ...shown,
       monthly_price: toAmount(monthly),

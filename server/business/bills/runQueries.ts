@@ -111,9 +111,8 @@ export async function previewCancelling(
   );
   const skipped = wouldBeSkipped(db, scope, period, runs);
   const named = await skipped
-    .innerJoin('customers as c', 'c.key', 's.customer_key')
-    .select('c.name')
-    .orderBy('c.sort_name')
+    .select(sql<string>`(select name from customers where key = s.customer_key)`.as('name'))
+    .orderBy('s.customer_key')
     .limit(NAMES_SHOWN)
     .execute();
   return {

@@ -1,31 +1,53 @@
 // A company may have millions of payments, so a list is put together from parts that each have an index.
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { toAmount, type Amount } from '../../../src/lib/domain/money';
+import { add, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { PaymentQuery } from '../../../src/lib/domain/routes/payments';
 import { isSearch } from '../../../src/lib/domain/searchRule';
-import type { PaymentPage } from '../../../src/lib/domain/types/ledger';
+import type { PaymentPage, PaymentSort } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, keyOf, sumOf } from '../../plumbing/db/expressions';
-import { countRows, pageOf, type Order } from '../../plumbing/db/paging';
+import { allOf, among, keyOf, rowCount, sumOf } from '../../plumbing/db/expressions';
+import {
+  countRows,
+  fromAToZ,
+  highestFirst,
+  pageOf,
+  reversedIf,
+  type Order,
+  type Sort,
+} from '../../plumbing/db/paging';
 import type { Tables } from '../../plumbing/db/tables';
+import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import { isFound } from '../customers/search';
-import { fewCustomers } from '../ledger/fewCustomers';
-import { chosen, inScope } from '../ledger/scoping';
+import { fewCustomers, keysFound, keysOf, type CustomerKeys } from '../ledger/fewCustomers';
+import { chosen, inScope, isNarrowed } from '../ledger/scoping';
 import { paidIn, paidOn } from '../ledger/timeSpans';
 import { loadPayments } from './queries';
-import { foundByText } from './textSearch';
+import { keysWithText } from './textSearch';
 
 type Condition = RawBuilder<SqlBool>;
-type Listed = SelectQueryBuilder<Tables & { p: Tables['payments'] }, 'p', { key: number }>;
+type Payments = SelectQueryBuilder<Tables & { p: Tables['payments'] }, 'p', object>;
 
-const NEWEST_FIRST: Order = [
-  { column: 'p.paid_at', type: 'string', direction: 'desc' },
-  { column: 'p.key', type: 'number', direction: 'desc' },
-];
+interface Listing {
+  db: Db;
+  scope: Scope;
+  request: PaymentQuery;
+}
 
-function keysOf(customers: Condition): RawBuilder<number> {
-  return sql`(select s.customer_key from subscriptions as s where ${customers})`;
+const SORTS: Record<PaymentSort, Sort> = {
+  time: { column: 'p.paid_at', type: 'string', direction: 'desc' },
+  name: fromAToZ(sql`(select sort_name from customers where key = p.customer_key)`),
+  amount: highestFirst('p.amount'),
+  collector: fromAToZ(
+    sql`coalesce((select sort_name from agents where key = p.collector_key), '')`,
+  ),
+};
+
+function orderOf({ sort = 'time', reverse, period, date }: PaymentQuery): Order {
+  if (sort !== 'time' && !period && !date) {
+    throw invalid('sort', 'Only the payments of one period or date can be sorted this way.');
+  }
+  return [reversedIf(reverse, SORTS[sort]), reversedIf(reverse, highestFirst('p.key'))];
 }
 
 /** The filters that look at the payment alone. Here `agent_id` is the collector. */
@@ -40,43 +62,75 @@ function passing(scope: Scope, { agent_id, office, period, date, state }: Paymen
   ]);
 }
 
-/** What an agent collected stays theirs to see after the customer has moved. */
-function seenBy(scope: Scope): Condition | null {
-  return scope.agentKey === null
-    ? null
-    : sql`(p.collector_key = ${scope.agentKey} or p.customer_key + 0 in ${keysOf(inScope(scope))})`;
+function hasCollector({ agent_id, office }: PaymentQuery): boolean {
+  return Boolean(agent_id) || office === 'true';
 }
 
-/** The customers whose payments can be listed, as a condition on `s`. Null for all the company's. */
-function customersInReach(scope: Scope, request: PaymentQuery): Condition | null {
-  const { area_id, customer_id } = request;
-  const customers = chosen({ ...scope, agentKey: null }, { area_id, customer_id });
-  if (scope.agentKey === null) {
-    return area_id || customer_id ? customers : null;
+/** Without `keys`, any payment of the company. */
+function paidBy({ scope, request }: Listing, keys: CustomerKeys | number[] | null): Condition {
+  if (Array.isArray(keys)) {
+    return among('p.customer_key', keys);
   }
-  return sql`${customers} and s.customer_key in (
-    select s.customer_key from subscriptions as s where ${inScope(scope)}
-    union select p.customer_key from payments as p where p.collector_key = ${scope.agentKey} and ${passing(scope, request)}
+  return allOf([
+    // A collector's payments are all the company's, and have a better index.
+    !hasCollector(request) && sql`p.company_key = ${scope.companyKey}`,
+    // "is true" has the keys listed once and then looked up, instead of joined.
+    keys && sql`(p.customer_key in ${keys}) is true`,
+  ]);
+}
+
+/**
+ * The payments whose customer the search finds, and apart from them those whose own text it finds.
+ * `customers` is a condition on `s`, or null for all the company's.
+ */
+async function partsOf(
+  listing: Listing,
+  customers: Condition | null,
+): Promise<[Condition, ...Condition[]]> {
+  const { db, scope, request } = listing;
+  const few = customers && (await fewCustomers(db, keysOf(customers)));
+  const all = paidBy(listing, few ?? (customers && keysOf(customers)));
+  if (!isSearch(request.q)) {
+    return [all];
+  }
+  const isFoundHere = allOf([sql`s.company_key = ${scope.companyKey}`, isFound(request.q)]);
+  const found = customers
+    ? keysOf(allOf([few ? among('s.customer_key', few) : customers, isFoundHere]))
+    : keysFound(scope, request.q);
+  const withText = await keysWithText(db, scope, request.q, customers && all);
+  return [
+    paidBy(listing, (await fewCustomers(db, found)) ?? found),
+    sql`p.key in ${withText} and (select 1 from subscriptions as s where s.customer_key = p.customer_key and ${isFoundHere}) is null`,
+  ];
+}
+
+/** What an agent collected stays theirs to see after the customer has moved. */
+async function partsOfMoved(listing: Listing): Promise<Condition[]> {
+  const { scope, request } = listing;
+  const { area_id, customer_id } = request;
+  const collected = sql`p.collector_key = ${scope.agentKey}`;
+  const moved = sql<SqlBool>`${chosen({ ...scope, agentKey: null }, { area_id, customer_id })} and s.customer_key in (
+    select p.customer_key from payments as p
+    where ${collected} and ${passing(scope, request)} and p.customer_key + 0 not in ${keysOf(inScope(scope))}
   )`;
+  return (await partsOf(listing, moved)).map(part => allOf([part, collected]));
 }
 
-async function paidBy(db: Db, scope: Scope, customers: Condition): Promise<Condition> {
-  const few = await fewCustomers(db, customers);
-  // "+ 0" keeps SQLite from reading many customers' payments one customer at a time.
-  return few
-    ? among('p.customer_key', few)
-    : sql`(p.company_key = ${scope.companyKey} and p.customer_key + 0 in ${keysOf(customers)})`;
-}
-
-/** The payments of these parts, which must not overlap, that pass the request's filters. */
-function listed(db: Db, scope: Scope, request: PaymentQuery, parts: Condition[]): Listed {
-  const filters = allOf([seenBy(scope), passing(scope, request)]);
-  const selects = parts.map(
-    part =>
-      sql`select key, paid_at, voided, amount from payments as p where ${part} and ${filters}`,
-  );
-  const rows = sql<Tables['payments']>`(${sql.join(selects, sql` union all `)})`;
-  return db.selectFrom(rows.as('p')).select('p.key');
+async function tally(
+  payments: Payments,
+  parts: Condition[],
+  amount = sql`0`,
+): Promise<{ count: number; collected: Money }> {
+  const totals = { count: 0, collected: ZERO };
+  for (const part of parts) {
+    const { count, collected } = await payments
+      .select([rowCount.as('count'), sumOf(amount, sql`p.voided = 0`).as('collected')])
+      .where(part)
+      .executeTakeFirstOrThrow();
+    totals.count += count;
+    totals.collected = add(totals.collected, collected);
+  }
+  return totals;
 }
 
 async function countEverPaid(db: Db, customers: Condition): Promise<number> {
@@ -84,53 +138,45 @@ async function countEverPaid(db: Db, customers: Condition): Promise<number> {
   return (await query.where(customers).executeTakeFirstOrThrow()).count;
 }
 
-async function sumCollected(payments: Listed): Promise<Amount> {
-  const query = payments.clearSelect().select(sumOf(sql`p.amount`).as('collected'));
-  return toAmount((await query.where('p.voided', '=', 0).executeTakeFirstOrThrow()).collected);
-}
-
 export async function listPayments(
   db: Db,
   scope: Scope,
   request: PaymentQuery,
 ): Promise<PaymentPage> {
-  const { q, agent_id, office, period, date, state } = request;
-  const reach = customersInReach(scope, request);
-  const customers = allOf([reach ?? inScope(scope), isFound(q)]);
-  const hasCollector = Boolean(agent_id) || office === 'true';
-  // A collector's payments are all the company's, and have a better index than the company's own.
-  const ofCompany = hasCollector
-    ? sql<SqlBool>`true`
-    : sql<SqlBool>`p.company_key = ${scope.companyKey}`;
-  const byCustomer = reach || isSearch(q) ? await paidBy(db, scope, customers) : ofCompany;
-  const byText: Condition[] = [];
-  if (isSearch(q)) {
-    const keys = await foundByText(db, scope, q, reach && (await paidBy(db, scope, reach)));
-    byText.push(sql`p.key in ${keys} and not ${byCustomer}`);
-  }
-  const payments = listed(db, scope, request, [byCustomer, ...byText]);
+  const { q, area_id, customer_id, period, date, state } = request;
+  const listing = { db, scope, request };
+  const customers = chosen(scope, { area_id, customer_id });
+  const isPart = isNarrowed(scope, { area_id, customer_id });
+  const [theirs, ...others] = [
+    ...(await partsOf(listing, isPart ? customers : null)),
+    ...(scope.agentKey === null ? [] : await partsOfMoved(listing)),
+  ];
+  const parts = [theirs, ...others];
+  const payments = db.selectFrom('payments as p').where(passing(scope, request));
+  const dated = period || date ? await tally(payments, parts, sql`p.amount`) : null;
 
   const count = async (): Promise<number> => {
-    if (scope.agentKey !== null || hasCollector || period || date || state === 'voided') {
-      return countRows(payments);
+    if (dated || hasCollector(request) || state === 'voided') {
+      return (dated ?? (await tally(payments, parts))).count;
     }
     // Each customer's running count saves reading all their payments.
-    const voided = listed(db, scope, { state: 'voided' }, [byCustomer]);
-    return (
-      (await countEverPaid(db, customers)) -
-      (state === 'successful' ? await countRows(voided) : 0) +
-      (isSearch(q) ? await countRows(listed(db, scope, request, byText)) : 0)
-    );
+    const ever = await countEverPaid(db, allOf([customers, isFound(q)]));
+    const voided = db
+      .selectFrom('payments as p')
+      .where(sql<SqlBool>`p.voided = 1`)
+      .where(theirs);
+    return ever - (state ? await countRows(voided) : 0) + (await tally(payments, others)).count;
   };
-  const page = await pageOf(payments, {
-    order: NEWEST_FIRST,
+  const page = await pageOf(payments.select('p.key'), {
+    order: orderOf(request),
     request,
+    parts,
     count,
     present: row => row.key,
   });
   return {
     ...page,
     items: await loadPayments(db, scope, page.items),
-    collected: period || date ? await sumCollected(payments) : null,
+    collected: dated && toAmount(dated.collected),
   };
 }

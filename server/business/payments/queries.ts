@@ -17,6 +17,7 @@ interface Row
   extends
     Omit<Payment, Amounts | 'company_id' | 'state' | 'receipt_number'>,
     Record<Amounts, Money> {
+  key: number;
   voided: Flag;
   run_id: string | null;
   customer_key: number;
@@ -42,6 +43,7 @@ function paymentsWhere(
       join.onRef('b.run_key', '=', 'p.bill_run_key').onRef('b.customer_key', '=', 'p.customer_key'),
     )
     .select([
+      'p.key',
       'p.id',
       'p.amount',
       'p.method',
@@ -57,12 +59,13 @@ function paymentsWhere(
     .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
     .select(['u.id as collected_by', 'u.name as collector_name', 'a.id as agent_id'])
     .select(balance.as('customer_balance'))
-    .where(condition)
-    .orderBy('p.paid_at', 'desc')
-    .orderBy('p.key', 'desc');
+    .where(condition);
 }
 
-function present(scope: Scope, { voided, run_id, customer_key, agent_key, ...row }: Row): Payment {
+function present(
+  scope: Scope,
+  { key: _key, voided, run_id, customer_key, agent_key, ...row }: Row,
+): Payment {
   const hasMovedAway = scope.agentKey !== null && agent_key !== scope.agentKey;
   return {
     ...row,
@@ -75,10 +78,11 @@ function present(scope: Scope, { voided, run_id, customer_key, agent_key, ...row
   };
 }
 
-/** The payments with keys that a scoped query gave, newest first. */
+/** The payments with keys that a scoped query gave, in that order. */
 export async function loadPayments(db: Db, scope: Scope, keys: number[]): Promise<Payment[]> {
   const rows = await paymentsWhere(db, among('p.key', keys)).execute();
-  return rows.map(row => present(scope, row));
+  const byKey = new Map(rows.map(row => [row.key, row]));
+  return keys.map(key => present(scope, byKey.get(key) as Row));
 }
 
 const paymentById = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>

@@ -26,7 +26,7 @@ async function receiptsFound(db: Db, query: string, within: Condition): Promise<
 }
 
 /** A subquery: the keys of the payments that a search finds, `within` some or in all the company. */
-export async function foundByText(
+export async function keysWithText(
   db: Db,
   scope: Scope,
   query: string,

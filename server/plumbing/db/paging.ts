@@ -37,6 +37,20 @@ export function newestFirst(table: string): Order {
   return [{ column: `${table}.key`, type: 'number', direction: 'desc' }];
 }
 
+export function fromAToZ(column: Sort['column']): Sort {
+  return { column, type: 'string', direction: 'asc' };
+}
+
+export function highestFirst(column: Sort['column']): Sort {
+  return { column, type: 'number', direction: 'desc' };
+}
+
+/** `reverse` is a query's parameter. */
+export function reversedIf(reverse: string | undefined, sort: Sort): Sort {
+  const opposite = sort.direction === 'asc' ? 'desc' : 'asc';
+  return reverse === 'true' ? { ...sort, direction: opposite } : sort;
+}
+
 export function limitOf(request: PageRequest): number {
   return Number(request.limit ?? DEFAULT_LIMIT);
 }
@@ -97,6 +111,23 @@ interface Listing<Row, Item> {
   count?(): Promise<number>;
   /** Conditions that split the rows into consecutive stretches, each quicker to read by itself. */
   stretches?: RawBuilder<SqlBool>[];
+  /** The same for parts whose rows interleave. */
+  parts?: RawBuilder<SqlBool>[];
+}
+
+/** As both databases do, which compare text byte by byte. */
+function compare(left: string | number, right: string | number): number {
+  return typeof left === 'string'
+    ? Buffer.compare(Buffer.from(left), Buffer.from(String(right)))
+    : left - Number(right);
+}
+
+function comparing(order: Order): (left: Positioned, right: Positioned) => number {
+  return (left, right) => {
+    const place = left.position_0 === right.position_0 ? 1 : 0;
+    const sign = order[place]?.direction === 'asc' ? 1 : -1;
+    return sign * compare(left[`position_${place}`], right[`position_${place}`]);
+  };
 }
 
 export async function pageOf<DB, TB extends keyof DB, Row, Item>(
@@ -107,6 +138,7 @@ export async function pageOf<DB, TB extends keyof DB, Row, Item>(
     present,
     count = () => countRows(query),
     stretches = [WHOLE],
+    parts,
   }: Listing<Row, Item>,
 ): Promise<Page<Item>> {
   const limit = limitOf(request);
@@ -116,11 +148,14 @@ export async function pageOf<DB, TB extends keyof DB, Row, Item>(
     ordered = positioned.orderBy(sql.ref(`position_${place}`), direction);
   }
   const rows: (Row & Positioned)[] = [];
-  for (const stretch of stretches) {
-    if (rows.length <= limit) {
-      const rest = ordered.where(stretch).limit(limit + 1 - rows.length);
-      rows.push(...((await rest.execute()) as typeof rows));
+  for (const piece of parts ?? stretches) {
+    const wanted = limit + 1 - (parts ? 0 : rows.length);
+    if (wanted > 0) {
+      rows.push(...((await ordered.where(piece).limit(wanted).execute()) as typeof rows));
     }
+  }
+  if (parts) {
+    rows.sort(comparing(order));
   }
   const hasMore = rows.length > limit;
   const items: Item[] = [];

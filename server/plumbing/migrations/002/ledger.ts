@@ -85,5 +85,7 @@ export const ledger: Migration = kind => {
       primary key (run_key, customer_key)
     ) ${clustered}`,
     PLAN_UNFINISHED_RUNS,
+    // Until it has sampled the new columns, PostgreSQL reads every payment to find the noted ones.
+    ...(kind === 'postgres' ? ['analyze payments, bills, subscriptions'] : []),
   ];
 };

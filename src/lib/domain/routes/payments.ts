@@ -1,7 +1,7 @@
 import { mixed, object, type InferType } from 'yup';
 import * as field from '../fields';
 import { parseAmount } from '../money';
-import { PAYMENT_METHODS, type Payment, type PaymentPage } from '../types/ledger';
+import { PAYMENT_METHODS, PAYMENT_SORTS, type Payment, type PaymentPage } from '../types/ledger';
 import { ledgerQuery, positiveAmount, reference, REQUIRED } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
 
@@ -18,6 +18,8 @@ const paymentQuery = ledgerQuery.shape({
   date: field.day,
   office: field.choice(['true', 'false']),
   state: field.choice(['successful', 'voided'] as const),
+  sort: field.choice(PAYMENT_SORTS),
+  reverse: field.choice(['true', 'false']),
 });
 
 export const paymentSchema = object({

@@ -151,6 +151,9 @@ export interface Payment extends Voiding {
   created_at: Instant;
 }
 
+export const PAYMENT_SORTS = ['time', 'name', 'amount', 'collector'] as const;
+export type PaymentSort = (typeof PAYMENT_SORTS)[number];
+
 export interface PaymentPage extends Page<Payment> {
   /** The sum of all the successful payments that match. Null without a month or a day. */
   collected: Amount | null;

@@ -1,1 +1,0 @@
-export { addManyCustomers as addCrowd } from './manyCustomers';
