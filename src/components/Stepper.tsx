@@ -69,5 +69,5 @@ export function DayStepper({ value, last, onChange }: Props<Day>): ReactElement 
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  month: { flex: 1, textAlign: 'center' },
+  month: { flexGrow: 1, flexShrink: 1, minWidth: 170, textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDesk } from '../lib/desk';
 import { colors, space } from '../lib/theme';
@@ -16,6 +16,18 @@ export function Block({ children, tight }: Props & { tight?: boolean }): ReactEl
 /** Things beside one another, wrapping when the text is large. */
 export function Inline({ children }: Props): ReactElement {
   return <View style={styles.inline}>{children}</View>;
+}
+
+/** Its children stand side by side where there is room, and below one another where not. */
+export function Columns({ children }: Props): ReactElement {
+  const isDesk = useIsDesk();
+  return (
+    <View style={isDesk && styles.columns}>
+      {Children.map(children, child => (
+        <View style={isDesk && styles.column}>{child}</View>
+      ))}
+    </View>
+  );
 }
 
 /** A list's search and filters. At a desk they share a line. */
@@ -46,6 +58,8 @@ const styles = StyleSheet.create({
     gap: space.s,
     maxWidth: '100%',
   },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xl, padding: space.l },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 520, gap: space.l },
   toolbar: {
     paddingHorizontal: space.m,
     paddingVertical: space.s,

@@ -11,6 +11,8 @@ export const colors = {
   white: '#FFFFFF',
   wash: '#EDF1FB',
   rule: '#C9D1E6',
+  /** Apart from both white and cobalt by 3:1. */
+  billedBar: '#7C93D6',
   outline: '#6B7590',
 } as const;
 

@@ -1,24 +1,36 @@
+import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Board } from '../../components/Board';
+import { Columns, Toolbar } from '../../components/layout';
 import { Page } from '../../components/List';
 import { Unloaded } from '../../components/Message';
+import { Row } from '../../components/Row';
+import { SearchBar } from '../../components/SearchBar';
 import { useBillsReadAhead } from '../../hooks/useBills';
 import { useCompany, useToday } from '../../hooks/useCompany';
 import { useSummary } from '../../hooks/useSummary';
 import { periodOf, type Period } from '../../lib/domain/calendar';
 import type { Summary } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
+import { ChosenCustomer } from '../customers/ChosenCustomer';
+import type { TabRoutes } from '../navigation/routes';
+import { useListAddress } from '../navigation/useListAddress';
+import { useFigureLists } from '../report/useFigureLists';
 import { Screen } from '../shell/Screen';
 import { Alerts } from './Alerts';
 import { Checklist } from './Checklist';
+import { HomeSearch } from './HomeSearch';
+import { Promises } from './Promises';
 import { TodayByAgent } from './TodayByAgent';
 
 function Figures({ summary, period }: { summary: Summary; period: Period }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useNavigation();
+  const open = useFigureLists();
   const { customers } = summary;
   return (
     <>
@@ -27,7 +39,7 @@ function Figures({ summary, period }: { summary: Summary; period: Period }): Rea
           label: t('home.pending'),
           value: format.money(summary.pending),
           note: t('home.pendingNote'),
-          onPress: () => navigate('Customers', { state: 'pending' }),
+          onPress: () => open.pending({ period }),
         }}
         figures={[
           {
@@ -40,7 +52,7 @@ function Figures({ summary, period }: { summary: Summary; period: Period }): Rea
             label: t('home.collected'),
             value: format.money(summary.collected),
             note: t('cash.payments', { count: summary.payment_count }),
-            onPress: () => navigate('Receipts'),
+            onPress: () => open.collected({ period }),
           },
         ]}
       />
@@ -62,21 +74,46 @@ function Figures({ summary, period }: { summary: Summary; period: Period }): Rea
   );
 }
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ route }: MaterialTopTabScreenProps<TabRoutes, 'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const period = periodOf(useToday());
   const summary = useSummary(period);
   useBillsReadAhead(period);
+  const { filter, search } = useListAddress(route.params);
+  const isNew = summary.data?.customers.total === 0;
   return (
-    <Screen title={useCompany().name}>
-      <Page refresh={summary.refresh}>
-        <Alerts />
-        {summary.data ? (
-          <Figures summary={summary.data} period={period} />
-        ) : (
-          <Unloaded {...summary} />
-        )}
-        {summary.data?.customers.total === 0 ? <Checklist /> : summary.data && <TodayByAgent />}
-      </Page>
+    <Screen wide title={useCompany().name} beside={<ChosenCustomer />}>
+      {!isNew && (
+        <Toolbar>
+          <SearchBar hint={t('customer.searchHint')} query={filter.q} onSearch={search} />
+        </Toolbar>
+      )}
+      {filter.q ? (
+        <HomeSearch q={filter.q} />
+      ) : (
+        <Page refresh={summary.refresh}>
+          <Columns>
+            <View>
+              <Alerts />
+              {summary.data ? (
+                <Figures summary={summary.data} period={period} />
+              ) : (
+                <Unloaded {...summary} />
+              )}
+              <Promises />
+              {!isNew && (
+                <Row
+                  icon="chart-bar"
+                  title={t('report.title')}
+                  onPress={() => navigate('Report')}
+                />
+              )}
+            </View>
+            <View>{isNew ? <Checklist /> : summary.data && <TodayByAgent />}</View>
+          </Columns>
+        </Page>
+      )}
     </Screen>
   );
 }

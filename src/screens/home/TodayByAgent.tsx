@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Heading } from '../../components/layout';
 import { Unloaded } from '../../components/Message';
 import { Row } from '../../components/Row';
+import { useAgentName } from '../../hooks/useAgentName';
 import { useCollections } from '../../hooks/useCash';
 import { isAboveZero, sum, toMoney } from '../../lib/domain/money';
 import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
@@ -13,6 +14,7 @@ export function TodayByAgent(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const nameOf = useAgentName();
   const collections = useCollections();
   return (
     <>
@@ -22,7 +24,7 @@ export function TodayByAgent(): ReactElement {
         return (
           <Row
             key={agentId ?? 'office'}
-            title={agentId ? row.name : t('cash.office')}
+            title={agentId ? nameOf(agentId, row.name) : t('cash.office')}
             figure={format.money(sum(PAYMENT_METHODS.map(method => toMoney(row[method]))))}
             details={[
               joinFacts(

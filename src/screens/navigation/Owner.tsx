@@ -12,6 +12,7 @@ import { AreasScreen } from '../records/AreasScreen';
 import { DeletedAgentsScreen } from '../records/DeletedAgentsScreen';
 import { PackageFormScreen } from '../records/PackageFormScreen';
 import { PackagesScreen } from '../records/PackagesScreen';
+import { ReportScreen } from '../report/ReportScreen';
 import { ExportScreen } from '../spreadsheets/ExportScreen';
 import { ImportScreen } from '../spreadsheets/ImportScreen';
 import { AdminTabs } from './AdminTabs';
@@ -34,6 +35,7 @@ const screens: Screens = {
   CustomerForm: CustomerFormScreen,
   Adjustment: AdjustmentScreen,
   ReceiveCash: ReceiveCashScreen,
+  Report: ReportScreen,
   Reviews: ReviewsScreen,
   Import: ImportScreen,
   Export: ExportScreen,

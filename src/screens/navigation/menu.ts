@@ -20,6 +20,7 @@ export const MENU = [
   {
     heading: 'more.books',
     links: [
+      ['Report', 'report.title', 'chart-bar'],
       ['Receipts', 'receipt.list', 'receipt-text-outline'],
       ['Reviews', 'review.title', 'account-clock-outline'],
       ['Import', 'import.title', 'file-import-outline'],

@@ -12,6 +12,7 @@ import { BILL_ROUTES } from '../../lib/domain/routes/bills';
 import { reference } from '../../lib/domain/routes/common';
 import { CUSTOMER_ROUTES } from '../../lib/domain/routes/customers';
 import { PAYMENT_ROUTES } from '../../lib/domain/routes/payments';
+import { monthQuery } from '../../lib/domain/routes/summary';
 import { ADJUSTMENT_KINDS } from '../../lib/domain/types/ledger';
 import { at, formAt, noAddress, type ParamsOf } from './address';
 
@@ -26,12 +27,11 @@ const billList = BILL_ROUTES['GET /bills'].query.omit(PAGING).shape(chosen);
 const receiptList = PAYMENT_ROUTES['GET /payments'].query.omit(PAGING).shape(chosen);
 
 const record = object({ id: reference });
-const month = object({ period: field.period });
 const agent = object({ agentId: reference });
 
 export const TAB_ADDRESSES = {
-  Home: noAddress(),
-  GenerateBill: at('generate-bill', month),
+  Home: noAddress<(Chosen & { q?: string }) | undefined>(),
+  GenerateBill: at('generate-bill', monthQuery),
   Payments: at('payments', billList),
   More: at('more'),
 };
@@ -62,6 +62,7 @@ export const STACK_ADDRESSES = {
   Customer: at('customer/:id', record),
   History: at('customer/:id/history', record),
   RecordPayment: at('customer/:id/pay', record),
+  CloseAccount: at('customer/:id/close', record),
   Adjustment: at(
     'customer/:id/adjust/:kind',
     record.shape({ kind: field.choice(ADJUSTMENT_KINDS).defined() }),
@@ -73,6 +74,7 @@ export const STACK_ADDRESSES = {
   DayBook: at('day-book', object({ agentId: field.id.nullable().default(null) })),
   Handovers: at('agent/:agentId/hand-overs', agent),
   ReceiveCash: at('agent/:agentId/receive-cash', agent),
+  Report: at('report', monthQuery),
   Reviews: at('reviews'),
   AgentHome: noAddress(),
   GetReady: at('offline'),

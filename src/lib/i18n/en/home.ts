@@ -6,6 +6,20 @@ export const home = {
     found_other:
       '{{count, number}} match. Enter opens the payment of {{name}}; ↑ and ↓ choose another.',
   },
+  report: {
+    title: 'Monthly report',
+    pendingNow: 'Pending today',
+    byAgent: 'By agent',
+    byArea: 'By area',
+    byMonth: 'Month by month',
+    month: 'Month',
+    behind: 'Months behind',
+    orMore_one: '{{count}} month or more',
+    orMore_other: '{{count}} months or more',
+    chart: 'Chart of billed against collected over 12 months. Its figures follow, month by month.',
+    waiting_one: '{{count, number}} entry that waits to sync is not counted here yet.',
+    waiting_other: '{{count, number}} entries that wait to sync are not counted here yet.',
+  },
   home: {
     pending: 'Pending',
     pendingNote: 'Includes older dues',
@@ -19,6 +33,8 @@ export const home = {
     unbilled_other: '{{count, number}} customers have no bill for {{month}}',
     toReview_one: '{{count, number}} payment to review',
     toReview_other: '{{count, number}} payments to review',
+    promises_one: '{{count, number}} promise is due',
+    promises_other: '{{count, number}} promises are due',
     start: 'Get started',
     step: {
       package: '1. A package to sell',

@@ -1,9 +1,23 @@
 export const home = {
   counter: {
     open: 'Cobrar',
-    hint: 'Escriba un nombre, teléfono o número de decodificador.',
+    hint: 'Escriba un nombre, teléfono o número de equipo.',
     found_one: 'Intro abre el pago de {{name}}.',
     found_other: '{{count, number}} coinciden. Intro abre el pago de {{name}}; ↑ y ↓ eligen otro.',
+  },
+  report: {
+    title: 'Informe del mes',
+    pendingNow: 'Pendiente hoy',
+    byAgent: 'Por cobrador',
+    byArea: 'Por zona',
+    byMonth: 'Mes a mes',
+    month: 'Mes',
+    behind: 'Meses de atraso',
+    orMore_one: '{{count}} mes o más',
+    orMore_other: '{{count}} meses o más',
+    chart: 'Gráfico de lo facturado y lo cobrado en 12 meses. Sus cifras siguen, mes a mes.',
+    waiting_one: '{{count, number}} registro sin sincronizar aún no cuenta aquí.',
+    waiting_other: '{{count, number}} registros sin sincronizar aún no cuentan aquí.',
   },
   home: {
     pending: 'Pendiente',
@@ -18,6 +32,8 @@ export const home = {
     unbilled_other: '{{count, number}} clientes sin factura de {{month}}',
     toReview_one: '{{count, number}} pago por revisar',
     toReview_other: '{{count, number}} pagos por revisar',
+    promises_one: '{{count, number}} promesa vencida',
+    promises_other: '{{count, number}} promesas vencidas',
     start: 'Para empezar',
     step: {
       package: '1. Un plan para vender',

@@ -1,0 +1,135 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Board, type Figure } from '../../components/Board';
+import { Block, Columns, Toolbar } from '../../components/layout';
+import { Page } from '../../components/List';
+import { Unloaded } from '../../components/Message';
+import { Notice } from '../../components/Notice';
+import { MonthStepper } from '../../components/Stepper';
+import { useAgentName } from '../../hooks/useAgentName';
+import { useToday } from '../../hooks/useCompany';
+import { useOutboxCounts } from '../../hooks/useOutbox';
+import { useReport } from '../../hooks/useReport';
+import { useIsDesk } from '../../lib/desk';
+import { addMonths, MAX_MONTHS_AHEAD, periodOf, type Period } from '../../lib/domain/calendar';
+import { sum, toMoney } from '../../lib/domain/money';
+import type { Report } from '../../lib/domain/types/report';
+import { useFormat } from '../../lib/format';
+import type { ScreenProps } from '../navigation/routes';
+import { Screen } from '../shell/Screen';
+import { Breakdown } from './Breakdown';
+import { FIGURES, useFigureLists, type FigureName } from './useFigureLists';
+import { YearChart } from './YearChart';
+
+interface Props {
+  report: Report;
+  period: Period;
+  onMonth(period: Period): void;
+}
+
+function Figures({ report, period, onMonth }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useAgentName();
+  const isDesk = useIsDesk();
+  const open = useFigureLists();
+  const total = (figure: FigureName): Figure => ({
+    label: t(`home.${figure}`),
+    value: format.money(sum(report.by_area.map(row => toMoney(row[figure])))),
+    onPress: () => open[figure]({ period }),
+  });
+  const chart = <YearChart months={report.months} onPick={onMonth} />;
+  return (
+    <Columns>
+      <>
+        <Board
+          lead={total('collected')}
+          figures={[total('billed'), { ...total('pending'), label: t('report.pendingNow') }]}
+        />
+        {!isDesk && chart}
+        <Breakdown
+          title={t('report.byAgent')}
+          kind={t('agent.one')}
+          figures={FIGURES}
+          lines={report.by_agent.map(({ id, name, ...row }) => ({
+            ...(id
+              ? { ...row, name: nameOf(id, name) }
+              : { collected: row.collected, name: t('cash.office') }),
+            part: { period, agent_id: id },
+          }))}
+        />
+        <Breakdown
+          title={t('report.byArea')}
+          kind={t('area.one')}
+          figures={FIGURES}
+          lines={report.by_area.map(row => ({
+            ...row,
+            part: { period, area_id: row.id ?? undefined },
+          }))}
+        />
+      </>
+      <>
+        {isDesk && chart}
+        <Breakdown
+          title={t('report.behind')}
+          kind={t('report.behind')}
+          figures={['pending']}
+          lines={report.by_months_behind.map(({ min_months, customers, pending }) => ({
+            name: t('report.orMore', { count: min_months }),
+            detail: t('customer.count', { count: customers }),
+            pending,
+            part: { period, min_months: String(min_months) },
+          }))}
+        />
+        <Breakdown
+          title={t('report.byMonth')}
+          kind={t('report.month')}
+          figures={['billed', 'collected']}
+          lines={report.months.map(month => ({
+            ...month,
+            name: format.month(month.period),
+            part: { period: month.period },
+          }))}
+        />
+      </>
+    </Columns>
+  );
+}
+
+export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
+  const { t } = useTranslation();
+  const thisMonth = periodOf(useToday());
+  const period = route.params?.period ?? thisMonth;
+  const report = useReport(period);
+  const { waiting } = useOutboxCounts();
+  const showMonth = useCallback(
+    (next: Period) => navigation.setParams({ period: next }),
+    [navigation],
+  );
+  return (
+    <Screen wide title={t('report.title')}>
+      <Toolbar>
+        <MonthStepper
+          value={period}
+          last={addMonths(thisMonth, MAX_MONTHS_AHEAD)}
+          onChange={showMonth}
+        />
+      </Toolbar>
+      <Page refresh={report.refresh}>
+        {report.data && (waiting > 0 || report.failed) && (
+          <Block tight>
+            <Notice
+              tone="waiting"
+              text={waiting > 0 ? t('report.waiting', { count: waiting }) : t('common.loadFailed')}
+            />
+          </Block>
+        )}
+        {report.data ? (
+          <Figures report={report.data} period={period} onMonth={showMonth} />
+        ) : (
+          <Unloaded {...report} />
+        )}
+      </Page>
+    </Screen>
+  );
+}
