@@ -1,4 +1,6 @@
+import type { Day } from '../lib/domain/calendar';
 import type { SignIn } from '../lib/domain/types/accounts';
+import type { CustomerSort } from '../lib/domain/types/customers';
 import { parseStored, type Store } from '../lib/storage';
 
 export interface Session extends SignIn {
@@ -12,6 +14,9 @@ export interface Settings {
   serverAddress: string | null;
   companyCode: string | null;
   language: string | null;
+  roundOrder: CustomerSort | null;
+  /** The day of each recent reminder, by the customer's id. */
+  reminded: Record<string, Day> | null;
 }
 
 export const NO_SETTINGS: Settings = {
@@ -19,6 +24,8 @@ export const NO_SETTINGS: Settings = {
   serverAddress: null,
   companyCode: null,
   language: null,
+  roundOrder: null,
+  reminded: null,
 };
 
 export async function readSettings(store: Store): Promise<Settings> {

@@ -1,21 +1,34 @@
 import { useEffect, useMemo } from 'react';
-import { pagedQuery } from '../api/query';
+import { useTranslation } from 'react-i18next';
+import { pagedQuery, wholeListQuery } from '../api/query';
 import type { KnownCustomers } from '../api/sync/knownCustomers';
-import { customerMatcher, prepareSearch } from '../lib/customerFilter';
-import type { CustomerFilter } from '../lib/domain/types/customers';
+import { byOrder, customerMatcher, inListOrder, prepareSearch } from '../lib/customerFilter';
+import { MAX_ROUND } from '../lib/domain/limits';
+import { toMoney, type Money } from '../lib/domain/money';
+import type { Customer, CustomerFilter, CustomerPage } from '../lib/domain/types/customers';
+import { dueTotalOf } from '../lib/dues';
 import type { LoadedList } from '../lib/loading';
+import { ask } from '../lib/questions';
 import { useKnownCustomers, type CustomerRow } from './useCustomers';
+import { useOnlineCall } from './useOnlineCall';
 import { usePages } from './useRead';
 import { useWorkspace } from './WorkspaceProvider';
 
 // Work that can wait is done once the screen has been drawn.
 const SETTLE_MS = 600;
 
+export interface CustomerList extends LoadedList<CustomerRow> {
+  /** What all who match owe, whether or not they are loaded. */
+  dueTotal?: Money;
+  /** True when `data` holds all who match. */
+  isWhole: boolean;
+}
+
+/** Picks a list's rows from the phone's customers, who come in the list's order. */
+type Select = (rows: readonly CustomerRow[]) => CustomerRow[];
+
 /** The server's list, for a phone that does not hold every customer. Its rows join the known. */
-function useListedCustomers(
-  filter: CustomerFilter,
-  known: KnownCustomers,
-): LoadedList<CustomerRow> {
+function useServerList(filter: CustomerFilter, known: KnownCustomers): CustomerList {
   const { round } = useWorkspace();
   const { pages, ...list } = usePages(
     pagedQuery('GET /customers', { query: filter }),
@@ -30,28 +43,88 @@ function useListedCustomers(
     () => pages?.flatMap(page => page.data.items.map(item => known.find(item.id) ?? item)),
     [pages, known],
   );
-  return { ...list, data };
+  const first = pages?.[0]?.data as CustomerPage | undefined;
+  return {
+    ...list,
+    data,
+    dueTotal: first && toMoney(first.due_total),
+    isWhole: data !== undefined && data.length === list.total,
+  };
 }
 
-/** With `sticky`, a row that stops matching stays in place until the filter changes. The filter must be stable. */
-export function useCustomers(filter: CustomerFilter, sticky = false): LoadedList<CustomerRow> {
+function useList(filter: CustomerFilter, select: Select): CustomerList {
   const known = useKnownCustomers();
-  const listed = useListedCustomers(filter, known);
-  const select = useMemo(() => {
-    const matches = customerMatcher(filter);
-    const stillBelongs = customerMatcher({ ...filter, state: undefined });
-    const shown = new Set<string>();
-    return (row: CustomerRow): boolean =>
-      matches(row) ? !sticky || Boolean(shown.add(row.id)) : shown.has(row.id) && stillBelongs(row);
-  }, [filter, sticky]);
+  const listed = useServerList(filter, known);
   useEffect(() => {
     const timer = setTimeout(() => prepareSearch(known.rows), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [known]);
   const onPhone = known.whole || (listed.failed && !listed.data && known.rows.length > 0);
-  const rows = useMemo(
-    () => (onPhone ? known.rows.filter(select) : undefined),
-    [onPhone, known, select],
+  const rows = useMemo(() => {
+    const selected = onPhone ? select(known.inOrder(filter.sort ?? 'name')) : undefined;
+    return selected && filter.q ? inListOrder(selected, filter) : selected;
+  }, [onPhone, known, select, filter]);
+  return rows
+    ? { data: rows, failed: false, refresh: listed.refresh, isWhole: known.whole }
+    : listed;
+}
+
+/** The filter must be stable. */
+export function useCustomers(filter: CustomerFilter): CustomerList {
+  const select = useMemo((): Select => {
+    const matches = customerMatcher(filter);
+    return rows => rows.filter(matches);
+  }, [filter]);
+  const list = useList(filter, select);
+  const { data, dueTotal } = list;
+  return {
+    ...list,
+    dueTotal: useMemo(() => dueTotal ?? (data && dueTotalOf(data)), [data, dueTotal]),
+  };
+}
+
+/** A door that was just seen to is matched and placed as it was, so that no row moves under the thumb. */
+function keepingPlaces(filter: CustomerFilter): Select {
+  const matches = customerMatcher(filter);
+  const shown = new Map<string, Customer>();
+  const asShown = ({ id }: Customer): Customer => shown.get(id) as Customer;
+  const byDue = byOrder('due');
+  return rows => {
+    const selected = rows.filter(row => {
+      const before = shown.get(row.id);
+      const isSeenTo =
+        before &&
+        (before.last_paid_at !== row.last_paid_at || before.last_visit?.id !== row.last_visit?.id);
+      return isSeenTo || before === row || (matches(row) && Boolean(shown.set(row.id, row)));
+    });
+    return filter.sort === 'due'
+      ? selected.sort((left, right) => byDue(asShown(left), asShown(right)))
+      : selected;
+  };
+}
+
+/** An agent's list, whose rows stay in place until the filter changes. The filter must be stable. */
+export function useRound(filter: CustomerFilter): CustomerList {
+  return useList(
+    filter,
+    useMemo(() => keepingPlaces(filter), [filter]),
   );
-  return rows ? { data: rows, failed: false, refresh: listed.refresh } : listed;
+}
+
+/** Gives every row of a list to an action, asking the server for those that are not loaded. */
+export function useWholeList(
+  list: CustomerList,
+  filter: CustomerFilter,
+): (act: (customers: readonly Customer[]) => void) => void {
+  const { t } = useTranslation();
+  const { call } = useOnlineCall();
+  return act => {
+    if (list.data && list.isWhole) {
+      act(list.data);
+    } else if ((list.total ?? 0) > MAX_ROUND) {
+      ask({ title: t('dues.tooMany'), message: t('dues.narrow', { most: MAX_ROUND }) });
+    } else {
+      call(wholeListQuery('GET /customers', { query: filter }).fetch, act);
+    }
+  };
 }

@@ -16,7 +16,12 @@ export interface Format {
   ): string;
   count(value: number): string;
   day(day: Day): string;
+  /** Without its year, if that is the year of `today`. */
+  nearDay(day: Day, today: Day): string;
+  /** The day in the company's time zone. */
+  dayOf(at: Instant): Day;
   month(period: Period): string;
+  shortMonth(period: Period): string;
   time(at: Instant): string;
   dayAndTime(at: Instant): string;
 }
@@ -49,7 +54,11 @@ function createFormat(locale: string, timeZone: string, t: TFunction): Format {
     },
     count: value => whole.format(value),
     day,
+    nearDay: (value, today) =>
+      value.startsWith(today.slice(0, 4)) ? calendar(value, 'D MMM') : day(value),
+    dayOf: at => dayIn(timeZone, at),
     month: period => calendar(firstDayOf(period), 'MMMM YYYY'),
+    shortMonth: period => calendar(firstDayOf(period), 'MMM'),
     time,
     dayAndTime: at => `${day(dayIn(timeZone, at))}, ${time(at)}`,
   };

@@ -43,11 +43,12 @@ test('a day: payments, a receipt, a short hand-over, a discount and a run made a
   await agent.tap('Collect 350.00 from Imran Khan');
   await agent.tap('Bank transfer', 'radio');
   await agent.tap('Save 350.00 by transfer');
-  await expect(agent.control('2 payments, 750.00')).toBeVisible();
+  await expect(agent.control('2 paid this month, 750.00')).toBeVisible();
   await context.setOffline(true);
   await agent.tap('Collect 350.00 from Lakshmi Nair');
   await agent.tap('Save 350.00 cash');
-  await agent.tap('3 payments, 1,100.00');
+  await agent.tap('Menu');
+  await agent.tap('Today’s collections');
   await expect(agent.control('Cash to hand over, 750.00', 'group')).toBeVisible();
   await expect(agent.control(/Lakshmi Nair.*Waiting to sync/)).toBeVisible();
   await context.setOffline(false);
@@ -92,7 +93,8 @@ test('a day: payments, a receipt, a short hand-over, a discount and a run made a
 
   await page.reload();
   await expect(agent.control('To collect, 1,150.00', 'group')).toBeVisible();
-  await agent.tap('3 payments, 1,100.00');
+  await agent.tap('Menu');
+  await agent.tap('Today’s collections');
   await agent.tap('Hand-overs');
   await expect(agent.text('Expected 750.00, carried forward 50.00')).toBeVisible();
   await expect(agent.control('Void 700.00')).toBeHidden();

@@ -1,7 +1,8 @@
+import { byOrder } from '../../lib/customerFilter';
 import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib/domain/money';
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
-import type { Customer } from '../../lib/domain/types/customers';
+import type { Customer, CustomerSort } from '../../lib/domain/types/customers';
 import { changesBeyond, markOf, type Change, type SyncState } from './changes';
 import { withChange, type CustomerRow } from './overlay/customers';
 import type { RoundState } from './round';
@@ -12,8 +13,10 @@ import type { Lookups } from './writes/kind';
 export interface KnownCustomers {
   /** True when these are all the customers in the user's scope. */
   whole: boolean;
-  /** By name for the administrator, and in the order of the walk for an agent. */
+  /** In the register's order. */
   rows: readonly CustomerRow[];
+  /** An agent's addresses go area by area. */
+  inOrder(sort: CustomerSort): readonly CustomerRow[];
   find(id: string): CustomerRow | undefined;
   tally: Tally;
 }
@@ -26,15 +29,26 @@ export interface Tally {
   pending: Money;
 }
 
-interface Sorted {
+type Compare = (left: Customer, right: Customer) => number;
+
+/** What is worked out once per download, and not once per payment. */
+interface Download {
   tally: Tally;
-  rows: Customer[];
-  places: Map<string, number>;
-  /** Which page of the round each customer came in. */
-  pages: Map<string, number>;
+  /** Each customer, with the page of the round that they came in. */
+  byId: Map<string, { customer: Customer; page: number }>;
+  inOrder(sort: CustomerSort): readonly Customer[];
 }
 
-const sortedPages = new WeakMap<RoundState['pages'], Sorted>();
+const downloads = new WeakMap<RoundState['pages'], Download>();
+
+function onceEach<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return key => {
+    const value = known.get(key) ?? work(key);
+    known.set(key, value);
+    return value;
+  };
+}
 
 function tallyOf(customers: readonly Customer[]): Tally {
   return {
@@ -44,44 +58,44 @@ function tallyOf(customers: readonly Customer[]): Tally {
   };
 }
 
-function sortKey(role: Role, customer: Customer): string {
-  const parts = role === 'admin' ? [customer.name] : [customer.area_name, customer.address];
-  return `${parts.map(naturalKey).join('\n')}\n${customer.box_number}`;
-}
-
-function sorted<T extends Customer>(role: Role, customers: readonly T[]): T[] {
-  return customers
-    .map(customer => ({ customer, key: sortKey(role, customer) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ customer }) => customer);
-}
-
-/** Sorting and counting are the costly steps, so they happen once per download and not once per payment. */
-function sortPages(role: Role, pages: RoundState['pages']): Sorted {
-  let result = sortedPages.get(pages);
-  if (!result) {
-    const rows = sorted(
-      role,
-      pages.flatMap(({ items }) => items),
-    );
-    result = {
-      rows,
-      tally: tallyOf(rows),
-      places: new Map(rows.map(({ id }, place) => [id, place])),
-      pages: new Map(pages.flatMap(({ items }, page) => items.map(({ id }) => [id, page]))),
-    };
-    sortedPages.set(pages, result);
+function comparing(role: Role, sort: CustomerSort): Compare {
+  const compare = byOrder(sort);
+  if (role === 'admin' || sort !== 'address') {
+    return compare;
   }
-  return result;
+  const areaKey = onceEach((name: string) => `${naturalKey(name)}\n${name}`);
+  return (left, right) => {
+    if (left.area_name === right.area_name) {
+      return compare(left, right);
+    }
+    return areaKey(left.area_name) < areaKey(right.area_name) ? -1 : 1;
+  };
 }
 
-function insertInOrder(role: Role, rows: CustomerRow[], row: CustomerRow): void {
-  const key = sortKey(role, row);
+function downloadOf(role: Role, pages: RoundState['pages']): Download {
+  let download = downloads.get(pages);
+  if (!download) {
+    const rows = pages.flatMap(({ items }) => items);
+    download = {
+      tally: tallyOf(rows),
+      byId: new Map(
+        pages.flatMap(({ items }, page) =>
+          items.map(customer => [customer.id, { customer, page }]),
+        ),
+      ),
+      inOrder: onceEach(sort => (sort === 'added' ? rows : [...rows].sort(comparing(role, sort)))),
+    };
+    downloads.set(pages, download);
+  }
+  return download;
+}
+
+function insertInOrder(rows: CustomerRow[], row: CustomerRow, compare: Compare): void {
   let [low, high] = [0, rows.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
     [low, high] =
-      sortKey(role, rows[middle] as CustomerRow) < key ? [middle + 1, high] : [low, middle];
+      compare(rows[middle] as CustomerRow, row) > 0 ? [low, middle] : [middle + 1, high];
   }
   rows.splice(low, 0, row);
 }
@@ -93,7 +107,7 @@ export function knownCustomers(
   lookups: Lookups,
 ): KnownCustomers {
   const { role } = user;
-  const base = sortPages(role, round.pages);
+  const base = downloadOf(role, round.pages);
   const changed = new Map<string, CustomerRow>();
   const holdsApart = new Map<string, readonly string[]>();
   for (const { data, holds } of round.apart) {
@@ -102,12 +116,12 @@ export function knownCustomers(
       holdsApart.set(customer.id, holds);
     }
   }
-  const stored = (id: string): Customer | undefined => base.rows[base.places.get(id) ?? -1];
+  const stored = (id: string): Customer | undefined => base.byId.get(id)?.customer;
   const find = (id: string): CustomerRow | undefined => changed.get(id) ?? stored(id);
   // A customer who is new would have been on the last page.
   const holdsOf = (id: string): readonly string[] =>
     holdsApart.get(id) ??
-    round.index?.pages[base.pages.get(id) ?? round.pages.length - 1]?.holds ??
+    round.index?.pages[base.byId.get(id)?.page ?? round.pages.length - 1]?.holds ??
     [];
 
   const lacking = new Map<readonly string[], Change[]>();
@@ -120,7 +134,7 @@ export function knownCustomers(
   for (const change of changes) {
     const isForAny = kindOf(change.write).customers === 'any';
     for (const id of isForAny
-      ? new Set([...base.places.keys(), ...changed.keys()])
+      ? new Set([...base.byId.keys(), ...changed.keys()])
       : customersOf(change.write)) {
       const lacked = lackedBy(holdsOf(id));
       const before = find(id);
@@ -142,23 +156,21 @@ export function knownCustomers(
     }
   }
 
-  let rows: CustomerRow[] | undefined;
-  const listRows = (): CustomerRow[] => {
-    const list: CustomerRow[] = [...base.rows];
-    const moved: CustomerRow[] = [];
-    for (const row of changed.values()) {
-      const before = stored(row.id);
-      if (before && sortKey(role, before) === sortKey(role, row)) {
-        list[base.places.get(row.id) as number] = row;
-      } else {
-        moved.push(row);
-      }
-    }
-    const left = new Set(moved.map(({ id }) => stored(id)));
-    const kept = moved.length > 0 ? list.filter(row => !left.has(row)) : list;
-    moved.forEach(row => insertInOrder(role, kept, row));
-    return kept;
-  };
+  const inOrder = onceEach((sort: CustomerSort): CustomerRow[] => {
+    const compare = comparing(role, sort);
+    const moved = new Set(
+      [...changed.values()].filter(row => {
+        const before = stored(row.id);
+        return !before || compare(before, row) !== 0;
+      }),
+    );
+    const rows = base
+      .inOrder(sort)
+      .map(row => changed.get(row.id) ?? row)
+      .filter(row => !moved.has(row));
+    moved.forEach(row => insertInOrder(rows, row, compare));
+    return rows;
+  });
   const replaced = tallyOf([...changed.keys()].flatMap(id => stored(id) ?? []));
   const replacing = tallyOf([...changed.values()]);
   return {
@@ -169,9 +181,9 @@ export function knownCustomers(
     },
     whole: round.index?.whole ?? false,
     find,
+    inOrder,
     get rows() {
-      rows ??= listRows();
-      return rows;
+      return inOrder('added');
     },
   };
 }

@@ -1,5 +1,9 @@
 import { Linking, Platform, Share } from 'react-native';
 
+export async function dial(phone: string): Promise<void> {
+  await Linking.openURL(`tel:${phone}`);
+}
+
 export async function sendSms(phone: string, text: string): Promise<void> {
   await Linking.openURL(
     `sms:${phone}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`,

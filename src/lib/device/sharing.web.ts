@@ -1,3 +1,7 @@
+export async function dial(phone: string): Promise<void> {
+  window.open(`tel:${phone}`, '_self');
+}
+
 export async function sendSms(phone: string, text: string): Promise<void> {
   // "?&" suits both Android and iOS.
   window.open(`sms:${phone}?&body=${encodeURIComponent(text)}`, '_self');

@@ -1,70 +1,52 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '../../components/FilterChip';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Inline, Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
-import { SearchBar } from '../../components/SearchBar';
-import { Text } from '../../components/Text';
-import { useToday } from '../../hooks/useCompany';
-import type { CustomerRow } from '../../hooks/useCustomers';
-import { useCustomers } from '../../hooks/useCustomerList';
-import { useAgents, useAreas } from '../../hooks/useRecords';
-import { useSummary } from '../../hooks/useSummary';
-import { periodOf } from '../../lib/domain/calendar';
-import { CUSTOMER_STATUSES } from '../../lib/domain/types/customers';
+import { useCustomers, useWholeList } from '../../hooks/useCustomerList';
+import { useFreshCustomers } from '../../hooks/useCustomers';
+import { useSelection } from '../../hooks/useSelection';
+import { useIsDesk } from '../../lib/desk';
+import type { Customer } from '../../lib/domain/types/customers';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
+import { Band } from '../dues/Band';
+import { ChangeSelected } from '../dues/ChangeSelected';
+import { CustomerLine } from '../dues/CustomerLine';
+import { DuesToolbar } from '../dues/DuesToolbar';
+import { ListActions } from '../dues/ListActions';
+import { useDuesColumns } from '../dues/useDuesColumns';
+import { filterText, useFilterChips } from '../dues/useFilterChips';
 import { AddButton } from '../home/AddButton';
 import type { ScreenProps } from '../navigation/routes';
 import { useListAddress } from '../navigation/useListAddress';
-import { namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
 import { ChosenCustomer, useOpenCustomer } from './ChosenCustomer';
-
-const CustomerLine = memo(function Line({ customer }: { customer: CustomerRow }): ReactElement {
-  const format = useFormat();
-  const navigation = useNavigation();
-  const { id, name, balance, box_number, address, status, sync } = customer;
-  return (
-    <Row
-      brief
-      title={name}
-      figure={format.balance(balance)}
-      details={[joinFacts(box_number, address)]}
-      states={[status, sync]}
-      onPress={() => navigation.navigate('Customer', { id })}
-    />
-  );
-});
 
 export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const { filter, chosen, setFilter, search } = useListAddress(route.params);
-  const open = useOpenCustomer();
-  const customers = useCustomers(filter);
-  // Finds out whether an agent has collected since the phone's list was read.
-  useSummary(periodOf(useToday()));
-  const count = customers.total ?? customers.data?.length;
-  const isFiltered = Object.values(filter).some(Boolean);
+  const { sort = 'name', ...narrowing } = filter;
+  const chips = useFilterChips(filter);
+  const columns = useDuesColumns();
+  const openById = useOpenCustomer();
+  const open = useCallback(({ id }: Customer) => openById(id), [openById]);
+  const list = useCustomers(filter);
+  useFreshCustomers();
+  const withAll = useWholeList(list, filter);
+  const selection = useSelection(filter);
+  // A table always has its checkboxes, so there it is the first tick that starts a selection.
+  const picked = isDesk && selection.picked?.size === 0 ? null : selection.picked;
 
-  const chips = [
-    [
-      'status',
-      t('customer.status'),
-      CUSTOMER_STATUSES.map(value => ({ value, label: t(`state.${value}`) })),
-    ],
-    ['area_id', t('area.one'), namedOptions(useAreas().data)],
-    ['agent_id', t('agent.one'), namedOptions(useAgents().data)],
-    [
-      'state',
-      t('customer.payment'),
-      (['pending', 'paid'] as const).map(value => ({ value, label: t(`state.${value}`) })),
-    ],
-  ] as const;
+  const count = list.total ?? list.data?.length;
+  const isFiltered = Object.keys(narrowing).length > 0;
+  const isAll = picked?.size === count && Boolean(list.data?.every(({ id }) => picked?.has(id)));
+  const toggleAll = (): void => (isAll ? selection.set([]) : withAll(selection.set));
+  const stopSelecting = (): void => selection.set(null);
+  const clearFilters = (): void =>
+    setFilter(Object.fromEntries(Object.keys(narrowing).map(field => [field, undefined])));
 
   return (
     <Screen
@@ -72,7 +54,7 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
       beside={<ChosenCustomer />}
       title={t('customer.list')}
       actions={
-        count !== 0 && (
+        (count !== 0 || isFiltered) && (
           <IconButton
             icon="plus"
             label={t('add.customer')}
@@ -81,67 +63,72 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
           />
         )
       }
-      footer={count === 0 && !isFiltered && <AddButton kind="customer" />}
+      footer={
+        picked ? (
+          <ChangeSelected customers={[...picked.values()]} onDone={stopSelecting} />
+        ) : (
+          count === 0 && !isFiltered && <AddButton kind="customer" />
+        )
+      }
     >
-      <Toolbar>
-        <SearchBar hint={t('customer.searchHint')} query={filter.q} onSearch={search} />
-        <Inline>
-          {chips.map(([field, label, options]) => (
-            <FilterChip<string>
-              key={field}
-              label={label}
-              options={options}
-              value={filter[field]}
-              onChange={value => setFilter({ [field]: value })}
+      <DuesToolbar filter={filter} chips={chips} onChange={setFilter} onSearch={search} />
+      {picked ? (
+        <Band text={t('bulk.selected', { count: picked.size })}>
+          <Button
+            kind="link"
+            label={t(isAll ? 'common.clear' : 'common.selectAll')}
+            onPress={toggleAll}
+          />
+          <IconButton icon="close" label={t('bulk.stop')} onPress={stopSelecting} />
+        </Band>
+      ) : (
+        <Band
+          text={count === undefined ? ' ' : t('customer.count', { count })}
+          figure={
+            list.dueTotal ? t('dues.total', { amount: format.money(list.dueTotal) }) : undefined
+          }
+        >
+          {Boolean(count) && (
+            <ListActions
+              list={list}
+              filter={filter}
+              chosenBy={filterText(chips, filter.q)}
+              onSelect={() => selection.set([])}
             />
-          ))}
-          <Text variant="label" aria-live="polite">
-            {count === undefined ? ' ' : t('customer.count', { count })}
-          </Text>
-        </Inline>
-      </Toolbar>
+          )}
+        </Band>
+      )}
       <List
-        list={customers}
+        list={list}
         resetOn={filter}
-        renderRow={customer => <CustomerLine customer={customer} />}
+        renderRow={customer => (
+          <CustomerLine
+            customer={customer}
+            checked={picked?.has(customer.id)}
+            onPress={picked ? selection.toggle : open}
+          />
+        )}
         table={{
           label: t('customer.list'),
-          onOpen: ({ id }) => open(id),
+          columns,
+          onOpen: open,
           isChosen: ({ id }) => id === chosen,
-          columns: [
-            {
-              title: t('common.name'),
-              kind: 'name',
-              width: 170,
-              grows: true,
-              cell: row => row.name,
-            },
-            { title: t('customer.box'), width: 130, cell: row => row.box_number },
-            {
-              title: t('customer.address'),
-              width: 170,
-              grows: true,
-              optional: true,
-              cell: row => row.address,
-            },
-            { title: t('area.one'), width: 130, optional: true, cell: row => row.area_name },
-            {
-              title: t('customer.status'),
-              width: 160,
-              optional: true,
-              cell: row => [row.status, row.sync],
-            },
-            {
-              title: t('customer.due'),
-              kind: 'figure',
-              width: 130,
-              cell: row => format.balance(row.balance),
-            },
-          ],
+          sorting: { by: sort, onChange: by => setFilter({ sort: by }) },
+          selection: {
+            has: ({ id }) => picked?.has(id) ?? false,
+            toggle: selection.toggle,
+            nameOf: ({ name, box_number }) => joinFacts(name, box_number),
+            isAll,
+            toggleAll,
+          },
         }}
         empty={
           isFiltered
-            ? { icon: 'magnify', text: t('customer.noMatch') }
+            ? {
+                icon: 'magnify',
+                text: t('customer.noMatch'),
+                action: { label: t('dues.clearFilters'), onPress: clearFilters },
+              }
             : { icon: 'account-plus-outline', text: t('customer.empty') }
         }
       />

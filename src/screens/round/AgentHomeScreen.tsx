@@ -8,21 +8,29 @@ import { IconButton } from '../../components/IconButton';
 import { Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
 import { SearchBar } from '../../components/SearchBar';
+import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
-import { useCustomers } from '../../hooks/useCustomerList';
+import { useRound } from '../../hooks/useCustomerList';
 import { useDayPayments } from '../../hooks/usePayments';
 import { useAreas, usePackages } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';
 import { useSession } from '../../hooks/WorkspaceProvider';
 import { periodOf } from '../../lib/domain/calendar';
-import type { CustomerFilter } from '../../lib/domain/types/customers';
+import type { Customer, CustomerFilter } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
 import { colors, space } from '../../lib/theme';
 import type { ScreenProps } from '../navigation/routes';
 import { namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
+import { DuePromises } from './DuePromises';
+import { OrderButton } from './OrderButton';
 import { RoundRow } from './RoundRow';
+import { VisitSheet } from './VisitSheet';
+
+const ORDERS = ['address', 'added', 'due'] as const;
+
+type Tab = 'pending' | 'promised' | 'paid' | 'all';
 
 /** Reads what other screens will need at a door with no signal. */
 function ReadAhead(): null {
@@ -35,18 +43,26 @@ function ReadAhead(): null {
 export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, agent_id: agentId } = useSession();
-  const summary = useSummary(periodOf(useToday())).data;
+  const device = useDevice();
+  const today = useToday();
+  const period = periodOf(today);
+  const summary = useSummary(period).data;
   const areas = namedOptions(useAreas().data);
+  const sort = useDeviceState(state => state.roundOrder) ?? 'address';
   const [query, setQuery] = useState('');
   const [areaId, setAreaId] = useState<string>();
-  const [state, setState] = useState<CustomerFilter['state']>('pending');
-  // A search looks through the whole round, so that a paid customer is never "not found".
-  const filter = useMemo(
-    () => (query ? { q: query } : { state, area_id: areaId }),
-    [query, state, areaId],
-  );
-  const customers = useCustomers(filter, true);
+  const [tab, setTab] = useState<Tab>('pending');
+  const [visited, setVisited] = useState<Customer | null>(null);
+  const filter = useMemo((): CustomerFilter => {
+    // A search looks through the whole round, so that a paid customer is never "not found".
+    if (query) {
+      return { sort, q: query };
+    }
+    return tab === 'promised'
+      ? { sort, promised_by: today }
+      : { sort, area_id: areaId, state: tab === 'all' ? undefined : tab };
+  }, [sort, query, tab, areaId, today]);
+  const customers = useRound(filter);
   const open = useCallback(
     (screen: 'Customer' | 'RecordPayment', id: string) => navigation.navigate(screen, { id }),
     [navigation],
@@ -60,7 +76,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
   };
   return (
     <Screen
-      title={name}
+      title={useSession().name}
       actions={
         <IconButton
           icon="menu"
@@ -78,41 +94,62 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
             value: summary ? format.count(summary.customers.total) : '…',
           },
           {
-            label: t('cash.payments', { count: summary?.payment_count ?? 0 }),
+            label: t('round.thisMonth', { count: summary?.payment_count ?? 0 }),
             value: summary ? format.money(summary.collected) : '…',
-            onPress: () => navigation.navigate('DayBook', { agentId }),
+            onPress: () => navigation.navigate('Receipts', { period }),
           },
           { label: t('round.toCollect'), value: summary ? format.money(summary.pending) : '…' },
         ]}
       />
       <Toolbar>
-        <View style={styles.search}>
+        <View style={styles.line}>
           <SearchBar hint={t('round.searchHint')} onSearch={setQuery} />
-          {areas.length > 1 && !query && (
+          {areas.length > 1 && 'area_id' in filter && (
             <FilterChip label={t('area.one')} options={areas} value={areaId} onChange={setAreaId} />
           )}
         </View>
         {!query && (
-          <Choices<CustomerFilter['state']>
-            label={t('customer.payment')}
-            value={state}
-            onChange={setState}
-            options={[
-              { value: 'pending', label: t('round.toCollect') },
-              { value: 'paid', label: t('state.paid') },
-              { value: undefined, label: t('common.all') },
-            ]}
-          />
+          <View style={styles.line}>
+            <View style={styles.tabs}>
+              <Choices<Tab>
+                label={t('customer.payment')}
+                value={tab}
+                onChange={setTab}
+                options={[
+                  { value: 'pending', label: t('round.toCollect') },
+                  { value: 'paid', label: t('state.paid') },
+                  { value: 'all', label: t('common.all') },
+                ]}
+              />
+            </View>
+            <OrderButton
+              orders={ORDERS}
+              value={sort}
+              onChange={roundOrder => device.remember({ roundOrder })}
+            />
+          </View>
         )}
       </Toolbar>
       <List
         list={customers}
         resetOn={filter}
-        renderRow={customer => <RoundRow customer={customer} onOpen={open} />}
+        header={
+          filter.state === 'pending' || filter.promised_by ? (
+            <DuePromises
+              isChosen={tab === 'promised'}
+              onToggle={() => setTab(tab === 'promised' ? 'pending' : 'promised')}
+            />
+          ) : undefined
+        }
+        renderRow={customer => <RoundRow customer={customer} onOpen={open} onVisit={setVisited} />}
         empty={{ icon: 'home-search-outline', text: emptyText() }}
       />
+      {visited && <VisitSheet customer={visited} onClose={() => setVisited(null)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { flexDirection: 'row', gap: space.s } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.s },
+  tabs: { flex: 1 },
+});

@@ -2,22 +2,25 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import type { CustomerRow } from '../../hooks/useCustomers';
 import { toMoney } from '../../lib/domain/money';
 import { joinFacts, useFormat } from '../../lib/format';
 import { colors, size, space } from '../../lib/theme';
+import { Remarks } from './Remarks';
 
 interface Props {
   customer: CustomerRow;
   onOpen(screen: 'Customer' | 'RecordPayment', id: string): void;
+  onVisit(customer: CustomerRow): void;
 }
 
-export const RoundRow = memo(function Door({ customer, onOpen }: Props): ReactElement {
+export const RoundRow = memo(function Door({ customer, onOpen, onVisit }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, name, box_number, address, balance, status, sync } = customer;
+  const { id, name, box_number, address, balance } = customer;
   const due = toMoney(balance);
   return (
     <View style={styles.row}>
@@ -32,10 +35,24 @@ export const RoundRow = memo(function Door({ customer, onOpen }: Props): ReactEl
           <Text variant="detail" numberOfLines={1}>
             {joinFacts(address, customer.area_name)}
           </Text>
-          {status === 'disconnected' && <Tag state={status} />}
-          {sync && <Tag state={sync} />}
+          <Remarks customer={customer} lines={2} />
         </View>
       </TouchableRipple>
+      {due > 0 && (
+        <TouchableRipple
+          role="button"
+          aria-label={t('visit.recordAt', { name })}
+          onPress={() => onVisit(customer)}
+          style={styles.visit}
+        >
+          <>
+            <Icon name="door-closed" />
+            <Text variant="detail" color={colors.cobalt}>
+              {t('visit.short')}
+            </Text>
+          </>
+        </TouchableRipple>
+      )}
       {due > 0 ? (
         <TouchableRipple
           role="button"
@@ -69,7 +86,15 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   customer: { flex: 1 },
-  texts: { paddingLeft: space.l, paddingRight: space.s, paddingVertical: 6 },
+  texts: { paddingLeft: space.l, paddingVertical: 6 },
+  visit: {
+    minWidth: size.target,
+    minHeight: size.mainButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: space.xs,
+    borderRadius: size.corner,
+  },
   end: {
     minWidth: 96,
     minHeight: size.mainButton,

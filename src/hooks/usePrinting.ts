@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { answerPrintCommand, printPage } from '../lib/device/printing';
+import { useFormat } from '../lib/format';
+import { printablePage, type PrintedTable, type PrintWording } from '../lib/print/page';
+import { showToast } from '../lib/toast';
+import { useCompany, useToday } from './useCompany';
+
+export function usePrintWording(): PrintWording {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const format = useFormat();
+  const company = useCompany();
+  const today = useToday();
+  return useMemo(
+    () => ({ t, format, language, company, today }),
+    [t, format, language, company, today],
+  );
+}
+
+/**
+ * Gives the action that prints a table. The browser's own Print command prints `shown` while the
+ * screen is in view. `toTable` must be stable.
+ */
+export function usePrinting<Data>(
+  name: string,
+  toTable: (data: Data, wording: PrintWording) => PrintedTable,
+  shown: Data | undefined,
+): (data: Data) => void {
+  const wording = usePrintWording();
+  const pageOf = useCallback(
+    (data: Data) => printablePage(toTable(data, wording), wording),
+    [toTable, wording],
+  );
+  useFocusEffect(
+    useCallback(() => answerPrintCommand(() => (shown ? pageOf(shown) : null)), [shown, pageOf]),
+  );
+  return data =>
+    printPage(`${name}-${wording.today}`, pageOf(data)).catch(() =>
+      showToast({ message: wording.t('print.failed') }),
+    );
+}

@@ -1,0 +1,98 @@
+import { SIDE_OF } from '../domain/ledger';
+import type { Money } from '../domain/money';
+import type { Customer } from '../domain/types/customers';
+import type { HistoryEntry } from '../domain/types/ledger';
+import { entryTitle, signedAmountText } from '../entryText';
+import { joinFacts } from '../format';
+import type { Statement } from '../statement';
+import type { PrintedTable, PrintWording } from './page';
+
+export interface CustomerStatement extends Statement {
+  customer: Customer;
+}
+
+function detailOf(entry: HistoryEntry, { t }: PrintWording): string {
+  if (entry.kind === 'payment') {
+    return t('receipt.number', { number: entry.receipt_number });
+  }
+  return 'reason' in entry ? entry.reason : '';
+}
+
+function factsOf({ customer, from, to }: CustomerStatement, { t, format }: PrintWording): string[] {
+  return [
+    joinFacts(customer.name, t('receipt.box', { box: customer.box_number })),
+    joinFacts(customer.address, customer.area_name),
+    `${format.day(from)} – ${format.day(to)}`,
+  ];
+}
+
+/** A statement of past days also says what is due now, lest an old balance be taken for that. */
+export function closingLines(
+  { to, closing, now }: Statement,
+  { t, format, today }: PrintWording,
+): { label: string; balance: Money }[] {
+  const last = { label: t('statement.closing', { day: format.day(to) }), balance: closing };
+  return closing === now
+    ? [last]
+    : [last, { label: t('statement.now', { day: format.day(today) }), balance: now }];
+}
+
+export function statementTable(statement: CustomerStatement, wording: PrintWording): PrintedTable {
+  const { t, format, company } = wording;
+  const balanceRow = (label: string, balance: Money): string[] => [
+    '',
+    label,
+    '',
+    '',
+    format.balance(balance),
+  ];
+  const figure = { width: 16, isFigure: true };
+  return {
+    title: t('statement.title'),
+    facts: factsOf(statement, wording),
+    columns: [
+      { title: t('statement.date'), width: 15 },
+      { title: t('statement.entry') },
+      { ...figure, title: t('statement.charged') },
+      { ...figure, title: t('statement.credited') },
+      { ...figure, title: `${t('statement.balance')} (${company.currency})` },
+    ],
+    rows: [
+      balanceRow(t('statement.broughtForward'), statement.broughtForward),
+      ...statement.lines.map(({ entry, day, balance }) => [
+        format.day(day),
+        `${entryTitle(entry, t, format)}\n${detailOf(entry, wording)}`,
+        ...['debits', 'credits'].map(side =>
+          SIDE_OF[entry.kind] === side ? format.money(entry.amount) : '',
+        ),
+        format.balance(balance),
+      ]),
+    ],
+    totals: closingLines(statement, wording).map(({ label, balance }) =>
+      balanceRow(label, balance),
+    ),
+  };
+}
+
+export function statementText(statement: CustomerStatement, wording: PrintWording): string {
+  const { t, format, company } = wording;
+  const balanceLine = (label: string, balance: Money): string =>
+    `${label} (${company.currency}): ${format.balance(balance)}`;
+  return [
+    joinFacts(company.name, company.phone),
+    t('statement.title'),
+    ...factsOf(statement, wording),
+    '',
+    balanceLine(t('statement.broughtForward'), statement.broughtForward),
+    ...statement.lines.map(({ entry, day }) => {
+      const what = joinFacts(
+        format.day(day),
+        entryTitle(entry, t, format),
+        detailOf(entry, wording),
+      );
+      return `${what}: ${signedAmountText(entry, format)}`;
+    }),
+    '',
+    ...closingLines(statement, wording).map(({ label, balance }) => balanceLine(label, balance)),
+  ].join('\n');
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FilterChip } from '../../components/FilterChip';
+import { IconButton } from '../../components/IconButton';
+import { Inline, Toolbar } from '../../components/layout';
+import { SearchBar } from '../../components/SearchBar';
+import { useIsDesk } from '../../lib/desk';
+import { CUSTOMER_SORTS, type CustomerFilter } from '../../lib/domain/types/customers';
+import { space } from '../../lib/theme';
+import { OrderButton } from '../round/OrderButton';
+import type { Chip } from './useFilterChips';
+
+// As many as one line of a phone holds.
+const FIRST_CHIPS = 3;
+
+interface Props {
+  filter: CustomerFilter;
+  chips: readonly Chip[];
+  onChange(change: CustomerFilter): void;
+  onSearch(query: string): void;
+}
+
+export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [wantsMore, setWantsMore] = useState(false);
+  const showsAll = useIsDesk() || wantsMore;
+  return (
+    <Toolbar>
+      <View style={styles.search}>
+        <SearchBar hint={t('customer.searchHint')} query={filter.q} onSearch={onSearch} />
+        <OrderButton
+          orders={CUSTOMER_SORTS}
+          value={filter.sort ?? 'name'}
+          onChange={sort => onChange({ sort })}
+        />
+      </View>
+      <Inline>
+        {chips
+          .filter(({ value }, at) => showsAll || at < FIRST_CHIPS || value)
+          .map(({ change, ...chip }) => (
+            <FilterChip<string>
+              key={chip.label}
+              {...chip}
+              onChange={value => onChange(change(value))}
+            />
+          ))}
+        {!showsAll && (
+          <IconButton
+            icon="tune"
+            label={t('dues.moreFilters')}
+            onPress={() => setWantsMore(true)}
+          />
+        )}
+      </Inline>
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flexDirection: 'row', flexGrow: 1, gap: space.xs } });

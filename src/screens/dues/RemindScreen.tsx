@@ -1,0 +1,126 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Choices } from '../../components/Choices';
+import { Toolbar } from '../../components/layout';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { TapShield } from '../../components/TapShield';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useCompany';
+import { useCustomers } from '../../hooks/useCustomerList';
+import { useFreshCustomers } from '../../hooks/useCustomers';
+import { useMessages } from '../../hooks/useMessages';
+import { useReminded } from '../../hooks/useReminded';
+import { isAboveZero } from '../../lib/domain/money';
+import type { Customer } from '../../lib/domain/types/customers';
+import { nearDayText } from '../../lib/dues';
+import { joinFacts, useFormat } from '../../lib/format';
+import { space } from '../../lib/theme';
+import type { ScreenProps } from '../navigation/routes';
+import { useListAddress } from '../navigation/useListAddress';
+import { Remarks } from '../round/Remarks';
+import { Screen } from '../shell/Screen';
+import { Band } from './Band';
+
+const CHANNELS = ['whatsApp', 'sms'] as const;
+
+/** Goes through those of a list who owe. Tapping a row marks it as done, or takes the mark back. */
+export function RemindScreen({ route }: ScreenProps<'Remind'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const messages = useMessages();
+  const { filter } = useListAddress(route.params);
+  const list = useCustomers(useMemo(() => ({ ...filter, state: 'pending' }), [filter]));
+  useFreshCustomers();
+  const { days, mark } = useReminded();
+  const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('whatsApp');
+
+  const { data: rows = [], loadMore, failed } = list;
+  // Someone whose payment is in review may have paid already.
+  const waiting = rows.filter(
+    ({ id, phone, in_review }) => !days[id] && phone && !isAboveZero(in_review),
+  );
+  const [next] = waiting;
+  useEffect(() => {
+    if (!next && !failed) {
+      loadMore?.();
+    }
+  }, [next, failed, loadMore]);
+
+  const send = async (customer: Customer): Promise<void> => {
+    const channels = messages.reminder(customer);
+    // A number that WhatsApp cannot take gets an SMS.
+    if (await (channels[channel] ?? channels.sms)?.()) {
+      mark(customer.id, true);
+    }
+  };
+  const progress = {
+    done: rows.filter(({ id }) => days[id]).length,
+    left: waiting.length + (list.total ?? rows.length) - rows.length,
+  };
+  const footer = next ? (
+    <View style={styles.next}>
+      <Text variant="detail">
+        {joinFacts(next.box_number, next.phone, format.balance(next.balance, 'payment.due'))}
+      </Text>
+      <View style={styles.buttons}>
+        <Button label={t('remind.skip')} onPress={() => mark(next.id, true)} />
+        <View style={styles.main}>
+          <Button
+            kind="main"
+            label={t('remind.next', { name: next.name })}
+            onPress={() => send(next)}
+          />
+        </View>
+      </View>
+      <TapShield key={next.id} />
+    </View>
+  ) : (
+    rows.length > 0 && list.isWhole && <Notice tone="good" text={t('remind.finished')} />
+  );
+  return (
+    <Screen title={t('remind.title')} footer={footer}>
+      <Toolbar>
+        <Choices
+          label={t('remind.by')}
+          value={channel}
+          onChange={setChannel}
+          options={CHANNELS.map(value => ({ value, label: t(`send.${value}`) }))}
+        />
+      </Toolbar>
+      <Band text={t('remind.progress', progress)} />
+      <List
+        list={list}
+        renderRow={customer => {
+          const { id, name, balance, box_number, phone } = customer;
+          const day = days[id];
+          return (
+            <Row
+              brief
+              title={name}
+              figure={format.balance(balance)}
+              details={[
+                joinFacts(box_number, phone || t('remind.noPhone')),
+                day && t('remind.doneOn', { day: nearDayText(day, { t, format, today }) }),
+              ]}
+              below={<Remarks customer={customer} lines={1} />}
+              checked={Boolean(day)}
+              onPress={() => mark(id, !day)}
+            />
+          );
+        }}
+        empty={{ icon: 'check-circle', text: t('remind.nobody') }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  next: { gap: space.s },
+  buttons: { flexDirection: 'row', gap: space.s },
+  main: { flex: 1 },
+});

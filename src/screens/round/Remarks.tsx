@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/useCompany';
+import type { CustomerRow } from '../../hooks/useCustomers';
+import { remarksOn, statesOf } from '../../lib/dues';
+import { useFormat } from '../../lib/format';
+import { size, space, tones } from '../../lib/theme';
+
+interface Props {
+  customer: CustomerRow;
+  /** Cuts each remark to this many lines. */
+  lines?: number;
+}
+
+/** All that is out of the ordinary: their state, money in review, a standing promise and the last visit. */
+export function Remarks({ customer, lines }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const remarks = remarksOn(customer, { t, format: useFormat(), today: useToday() });
+  const states = statesOf(customer);
+  return remarks.length + states.length === 0 ? null : (
+    <View style={styles.all}>
+      {remarks.map(({ text, icon, tone }) => {
+        const { ink, tint } = tones[tone];
+        return (
+          <View key={icon} style={[styles.remark, { backgroundColor: tint }]}>
+            <Icon name={icon} size={16} color={ink} />
+            <Text variant="label" color={ink} numberOfLines={lines} style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        );
+      })}
+      {states.map(state => (
+        <Tag key={state} state={state} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  all: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingVertical: 2,
+  },
+  remark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: size.corner,
+  },
+  text: { flexShrink: 1 },
+});
