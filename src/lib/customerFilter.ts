@@ -74,6 +74,12 @@ export function withBox<Row extends Customer>(customers: readonly Row[], box: st
     .sort((left, right) => rank(left) - rank(right) || left.added_order - right.added_order);
 }
 
+/** The open account that has this very box, which no other can have. */
+export function holderOf(customers: readonly Customer[], box: string): Customer | undefined {
+  const key = uniqueKey(box);
+  return customers.find(customer => !customer.closed_at && uniqueKey(customer.box_number) === key);
+}
+
 /** Compares by `sort`, and then as they were added. */
 export function byOrder(sort: CustomerSort): (left: Customer, right: Customer) => number {
   const placeOf = PLACES[sort];

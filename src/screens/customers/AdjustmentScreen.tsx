@@ -5,13 +5,14 @@ import { TextField } from '../../components/inputs/fields';
 import { Text } from '../../components/Text';
 import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
 import { useWriteForm } from '../../hooks/forms/useWriteForm';
-import { negate, shiftAmount, ZERO } from '../../lib/domain/money';
+import { negate, shiftAmount, subtract, toMoney, ZERO } from '../../lib/domain/money';
 import { adjustmentSchema } from '../../lib/domain/routes/adjustments';
 import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Customer } from '../../lib/domain/types/customers';
 import type { AdjustmentKind } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import { newId } from '../../lib/ids';
+import { ask } from '../../lib/questions';
 import { typedAmount } from '../../lib/validation';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
@@ -39,6 +40,23 @@ function AdjustmentForm({
       amount: typedAmount(amount),
       reason,
     }),
+    prepare: async values => {
+      const typed = parseTypedMoney(values.amount) ?? ZERO;
+      const advance = subtract(typed, toMoney(customer.balance));
+      return (
+        kind === 'charge' ||
+        advance <= 0 ||
+        ask({
+          title: t('customer.advanceTitle', { name: customer.name }),
+          message: t('customer.advanceMessage', {
+            amount: format.money(typed),
+            advance: format.money(advance),
+          }),
+          confirmLabel: t('adjustment.save.discount', { amount: format.money(typed) }),
+          cancelLabel: t('form.keepEditing'),
+        })
+      );
+    },
     toDraft: body => ({
       label: customer.name,
       write: { resource: 'adjustments', action: 'create', id, body },

@@ -8,21 +8,26 @@ import { DatePicker } from '../../lib/device/DatePicker';
 import type { Day } from '../../lib/domain/calendar';
 import type { Customer, CustomerStatus } from '../../lib/domain/types/customers';
 import { ask } from '../../lib/questions';
+import { useLaterDate } from './useLaterDate';
+import { useReopen } from './useReopen';
 
-/** What only the administrator does to a customer. */
-export function CustomerActions({
-  customer: { id, name, status },
-}: {
+interface Props {
   customer: Customer;
-}): ReactElement {
+}
+
+function ConnectionRows({ customer }: Props): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const write = useWrite();
   const today = useToday();
+  const laterDate = useLaterDate();
   const [picksDate, setPicksDate] = useState(false);
+  const { id, name, status } = customer;
 
   const setStatus = (next: CustomerStatus): Promise<boolean> =>
     write({ resource: 'customers', action: 'update', id, body: { status: next } }, name);
+  const connect = async (): Promise<void> => {
+    await setStatus('connected');
+  };
   const disconnect = async (): Promise<void> => {
     if (
       await ask({
@@ -34,22 +39,17 @@ export function CustomerActions({
       await setStatus('disconnected');
     }
   };
-  const reRegister = (registration_date: Day): void => {
+  const reRegister = async (day: Day): Promise<void> => {
     setPicksDate(false);
-    write({ resource: 'customers', action: 're-register', id, body: { registration_date } }, name);
+    if (await laterDate.confirm(day)) {
+      await write(
+        { resource: 'customers', action: 're-register', id, body: { registration_date: day } },
+        name,
+      );
+    }
   };
   return (
     <>
-      <Row
-        icon="plus-box-outline"
-        title={t('adjustment.charge')}
-        onPress={() => navigate('Adjustment', { id, kind: 'charge' })}
-      />
-      <Row
-        icon="minus-box-outline"
-        title={t('adjustment.discount')}
-        onPress={() => navigate('Adjustment', { id, kind: 'discount' })}
-      />
       {status === 'connected' ? (
         <Row
           icon="power-plug-off"
@@ -62,7 +62,7 @@ export function CustomerActions({
           icon="power-plug"
           title={t('customer.connect')}
           details={[t('customer.connectEffect')]}
-          onPress={() => setStatus('connected')}
+          onPress={connect}
         />
       )}
       <Row
@@ -78,6 +78,43 @@ export function CustomerActions({
           onPick={reRegister}
           onCancel={() => setPicksDate(false)}
         />
+      )}
+    </>
+  );
+}
+
+function ReopenRow({ customer }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="lock-open-variant-outline"
+      title={t('closing.reopen')}
+      onPress={useReopen(customer)}
+    />
+  );
+}
+
+/** What only the administrator does to a customer. */
+export function CustomerActions({ customer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { id } = customer;
+  return (
+    <>
+      <Row
+        icon="plus-box-outline"
+        title={t('adjustment.charge')}
+        onPress={() => navigate('Adjustment', { id, kind: 'charge' })}
+      />
+      <Row
+        icon="minus-box-outline"
+        title={t('adjustment.discount')}
+        onPress={() => navigate('Adjustment', { id, kind: 'discount' })}
+      />
+      {customer.closed_at ? (
+        <ReopenRow customer={customer} />
+      ) : (
+        <ConnectionRows customer={customer} />
       )}
     </>
   );

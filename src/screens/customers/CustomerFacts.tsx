@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '../../components/Fact';
 import { IconButton } from '../../components/IconButton';
 import { Block } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { usePortalPassword } from '../../hooks/usePortalPassword';
 import { useAgents, usePackages } from '../../hooks/useRecords';
 import { useIsAdmin, useSession } from '../../hooks/WorkspaceProvider';
+import { agentName } from '../../lib/agentName';
 import type { Customer } from '../../lib/domain/types/customers';
 import { joinFacts, useFormat } from '../../lib/format';
+import { useLaterDate } from './useLaterDate';
 
 const MASK = '••••••••';
 
 function AssignedAgent({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Fact label={t('agent.one')} value={useAgents().data?.find(agent => agent.id === id)?.name} />
-  );
+  const agents = useAgents().data ?? [];
+  const agent = agents.find(each => each.id === id);
+  return <Fact label={t('agent.one')} value={agent && agentName(agent, agents)} />;
 }
 
 export function CustomerFacts({ customer }: { customer: Customer }): ReactElement {
@@ -25,8 +28,19 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
   const { name } = useSession();
   const plan = usePackages().data?.find(({ id }) => id === customer.package_id);
   const { password, toggle } = usePortalPassword(customer.id);
+  const { own_price, closed_at, notes } = customer;
+  const startsLater = useLaterDate().warning(customer.registration_date);
   return (
     <Block>
+      {closed_at ? (
+        <Notice
+          icon="lock-outline"
+          text={t('closing.closedOn', { day: format.dayAndTime(closed_at) })}
+        />
+      ) : (
+        startsLater && <Notice tone="waiting" text={startsLater} />
+      )}
+      {notes !== '' && <Notice tone="quiet" icon="note-text-outline" text={notes} />}
       <Fact label={t('customer.box')} value={customer.box_number} />
       <Fact label={t('common.phone')} value={customer.phone} />
       <Fact label={t('customer.address')} value={customer.address} />
@@ -39,8 +53,9 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
       )}
       <Fact
         label={t('package.one')}
-        value={joinFacts(plan?.name, format.money(customer.monthly_price))}
+        value={joinFacts(plan?.name, own_price === null && format.money(customer.monthly_price))}
       />
+      <Fact label={t('customer.ownPriceFact')} value={own_price && format.money(own_price)} />
       <Fact label={t('customer.registered')} value={format.day(customer.registration_date)} />
       <Fact label={t('customer.oldBalance')} value={format.money(customer.old_balance)} />
       <Fact label={t('customer.username')} value={customer.portal_username} />

@@ -1,11 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ChoiceField, DateField, SelectField, TextField } from '../../components/inputs/fields';
+import {
+  ChoiceField,
+  DateField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../components/inputs/fields';
 import { Text } from '../../components/Text';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useToday } from '../../hooks/useCompany';
+import { useKnownCustomers } from '../../hooks/useCustomers';
 import { useAgents, useAreas, usePackages } from '../../hooks/useRecords';
+import { holderOf } from '../../lib/customerFilter';
 import { customerChangeSchema, customerSchema } from '../../lib/domain/routes/customers';
 import { CUSTOMER_STATUSES, type Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
@@ -13,10 +21,20 @@ import { colors } from '../../lib/theme';
 import { typedAmount } from '../../lib/validation';
 import type { ScreenProps } from '../navigation/routes';
 import { agentOptions, namedOptions, onlyChoice } from '../records/options';
+import { useAskIfTaken } from '../records/useAskIfTaken';
 import { FormScreen } from '../shell/FormScreen';
+import { BoxNotice } from './BoxNotice';
+import { CustomerExtras } from './CustomerExtras';
+import { useLaterDate } from './useLaterDate';
 import { WithCustomer } from './WithCustomer';
 
-function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void }): ReactElement {
+interface Props {
+  record?: Customer;
+  /** Leaves the form. */
+  onSaved(): void;
+}
+
+function CustomerForm({ record, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -29,6 +47,19 @@ function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void })
   }));
   const agentOf = (areaId: string): string => areas.find(({ id }) => id === areaId)?.agent_id ?? '';
   const onlyArea = onlyChoice(namedOptions(areas));
+  const known = useKnownCustomers();
+  const laterDate = useLaterDate();
+  const askIfTaken = useAskIfTaken();
+  // The record follows the form's own write.
+  const [before] = useState(record);
+
+  const takenText = (box: string): string | undefined => {
+    const isKept = Boolean(before?.closed_at) || box === before?.box_number;
+    const holder = !isKept && holderOf(known.rows, box);
+    return holder && holder.id !== before?.id
+      ? t('customer.boxTaken', { name: holder.name })
+      : undefined;
+  };
 
   const form = useRecordForm({
     resource: 'customers',
@@ -45,18 +76,26 @@ function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void })
       box_number: stored?.box_number ?? '',
       portal_username: stored?.portal_username ?? '',
       portal_password: '',
+      removesPassword: false,
       old_balance: stored?.old_balance ?? '',
       registration_date: stored?.registration_date ?? today,
       status: stored?.status ?? ('connected' as const),
+      own_price: stored?.own_price ?? '',
+      notes: stored?.notes ?? '',
     }),
-    toInput: values => ({
+    toInput: ({ removesPassword, ...values }) => ({
       ...values,
-      portal_password: values.portal_password || undefined,
+      portal_password: removesPassword ? null : values.portal_password || undefined,
+      own_price: typedAmount(values.own_price) || null,
       old_balance: typedAmount(values.old_balance) || '0.00',
     }),
-    onDone,
+    prepare: async ({ box_number, registration_date: day }) =>
+      (await askIfTaken(takenText(box_number))) &&
+      (day === before?.registration_date || laterDate.confirm(day)),
+    onDone: onSaved,
   });
   const { values, setValues } = form.formik;
+  const isOpen = !before?.closed_at;
 
   return (
     <FormScreen
@@ -88,13 +127,25 @@ function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void })
       />
       <SelectField name="package_id" label={t('package.one')} options={packages} />
       <TextField name="box_number" kind="code" label={t('customer.box')} />
+      {isOpen && form.phase === 'editing' && (
+        <BoxNotice box={values.box_number} ownId={record?.id} />
+      )}
       <TextField name="portal_username" kind="exact" label={t('customer.username')} />
-      <TextField
-        name="portal_password"
-        kind="newPassword"
-        label={t('customer.password')}
-        hint={record?.has_portal_password ? t('customer.passwordHint') : undefined}
-      />
+      {!values.removesPassword && (
+        <TextField
+          name="portal_password"
+          kind="newPassword"
+          label={t('customer.password')}
+          hint={before?.has_portal_password ? t('customer.passwordHint') : undefined}
+        />
+      )}
+      {before?.has_portal_password && (
+        <SwitchField
+          name="removesPassword"
+          label={t('customer.removePassword')}
+          hint={t('customer.removePasswordHint')}
+        />
+      )}
       <TextField
         name="old_balance"
         kind="money"
@@ -102,12 +153,14 @@ function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void })
         hint={t('customer.oldBalanceHint')}
       />
       <DateField name="registration_date" label={t('customer.registered')} />
-      <ChoiceField
-        name="status"
-        label={t('customer.connection')}
-        options={CUSTOMER_STATUSES.map(value => ({ value, label: t(`state.${value}`) }))}
-      />
-      {!form.isNew && (
+      {isOpen && (
+        <ChoiceField
+          name="status"
+          label={t('customer.connection')}
+          options={CUSTOMER_STATUSES.map(value => ({ value, label: t(`state.${value}`) }))}
+        />
+      )}
+      {isOpen && !form.isNew && (
         <Button
           icon="calendar-refresh"
           label={t('customer.reRegister')}
@@ -115,6 +168,7 @@ function CustomerForm({ record, onDone }: { record?: Customer; onDone(): void })
           onPress={() => setValues({ ...values, registration_date: today, status: 'connected' })}
         />
       )}
+      <CustomerExtras isUsed={Boolean(values.own_price || values.notes)} />
     </FormScreen>
   );
 }
@@ -125,9 +179,9 @@ export function CustomerFormScreen({
 }: ScreenProps<'CustomerForm'>): ReactElement {
   return route.params ? (
     <WithCustomer holds id={route.params.id}>
-      {customer => <CustomerForm record={customer} onDone={navigation.goBack} />}
+      {customer => <CustomerForm record={customer} onSaved={() => navigation.goBack()} />}
     </WithCustomer>
   ) : (
-    <CustomerForm onDone={navigation.goBack} />
+    <CustomerForm onSaved={navigation.goBack} />
   );
 }

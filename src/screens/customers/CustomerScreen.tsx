@@ -62,7 +62,7 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
             value: format.balance(balance),
             note: dueBreakdown(customer, t, format),
           }}
-          states={[customer.status, customer.sync]}
+          states={[customer.closed_at ? 'closed' : customer.status, customer.sync]}
         />
         <CustomerFacts customer={customer} />
         <Heading>{t('history.last')}</Heading>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, TextField } from '../../components/inputs/fields';
+import { Notice } from '../../components/Notice';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
 import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
 import { areaChangeSchema, areaSchema } from '../../lib/domain/routes/areas';
@@ -10,11 +11,15 @@ import { FormScreen } from '../shell/FormScreen';
 import { DeleteButton } from './DeleteButton';
 import { agentOptions, onlyChoice } from './options';
 import { RecordForm } from './RecordForm';
+import { useAskIfTaken } from './useAskIfTaken';
+import { useTakenName } from './useTakenName';
 
 function AreaForm({ record, onDone }: { record: Area | undefined; onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const agents = agentOptions(useAgents().data, record?.agent_id);
   const customersOf = useCustomerCount('area_id');
+  const takenText = useTakenName('area', useAreas().data, record);
+  const askIfTaken = useAskIfTaken();
   const form = useRecordForm({
     resource: 'areas',
     record,
@@ -24,8 +29,10 @@ function AreaForm({ record, onDone }: { record: Area | undefined; onDone(): void
       agent_id: stored?.agent_id ?? onlyChoice(agents),
     }),
     toInput: values => values,
+    prepare: ({ name }) => askIfTaken(takenText(name)),
     onDone,
   });
+  const taken = form.phase === 'editing' && takenText(form.formik.values.name);
   return (
     <FormScreen
       title={t(form.isNew ? 'add.area' : 'area.edit')}
@@ -33,6 +40,7 @@ function AreaForm({ record, onDone }: { record: Area | undefined; onDone(): void
       submitLabel={t('area.save')}
     >
       <TextField name="name" kind="name" label={t('area.name')} />
+      {taken && <Notice tone="waiting" text={taken} />}
       <SelectField
         name="agent_id"
         label={t('agent.one')}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAgents, useAreas, useCustomerCount } from '../../hooks/useRecords';
+import { agentName } from '../../lib/agentName';
 import { joinFacts } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
 import { RecordList } from './RecordList';
 
 export function AreasScreen({ navigation }: ScreenProps<'Areas'>): ReactElement {
   const { t } = useTranslation();
-  const agents = useAgents().data;
+  const agents = useAgents().data ?? [];
   const customersOf = useCustomerCount('area_id');
   return (
     <RecordList
@@ -15,9 +16,14 @@ export function AreasScreen({ navigation }: ScreenProps<'Areas'>): ReactElement 
       list={useAreas()}
       onEdit={id => navigation.navigate('AreaForm', { id })}
       describe={area => {
-        const agent = agents?.find(({ id }) => id === area.agent_id);
+        const agent = agents.find(({ id }) => id === area.agent_id);
         return {
-          details: [joinFacts(agent?.name, t('customer.count', { count: customersOf(area) }))],
+          details: [
+            joinFacts(
+              agent && agentName(agent, agents),
+              t('customer.count', { count: customersOf(area) }),
+            ),
+          ],
           states: [agent?.active === false && 'inactive'],
         };
       }}

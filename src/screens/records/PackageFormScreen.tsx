@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/inputs/fields';
+import { Notice } from '../../components/Notice';
 import { useRecordForm } from '../../hooks/forms/useRecordForm';
+import { useKnownCustomers } from '../../hooks/useCustomers';
 import { useCustomerCount, usePackages } from '../../hooks/useRecords';
 import { packageChangeSchema, packageSchema } from '../../lib/domain/routes/packages';
 import type { Package } from '../../lib/domain/types/records';
@@ -10,6 +12,19 @@ import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { DeleteButton } from './DeleteButton';
 import { RecordForm } from './RecordForm';
+import { useAskIfTaken } from './useAskIfTaken';
+import { useTakenName } from './useTakenName';
+
+/** Says how many of the package's customers a new price does not reach. */
+function OwnPrices({ record }: { record: Package }): ReactElement | null {
+  const { t } = useTranslation();
+  const { whole, rows } = useKnownCustomers();
+  const count = whole
+    ? rows.filter(row => row.package_id === record.id && row.own_price !== null && !row.closed_at)
+        .length
+    : record.own_price_count;
+  return count > 0 ? <Notice text={t('package.ownPrices', { count })} /> : null;
+}
 
 function PackageForm({
   record,
@@ -20,6 +35,8 @@ function PackageForm({
 }): ReactElement {
   const { t } = useTranslation();
   const customersOf = useCustomerCount('package_id');
+  const takenText = useTakenName('package', usePackages().data, record);
+  const askIfTaken = useAskIfTaken();
   const form = useRecordForm({
     resource: 'packages',
     record,
@@ -35,8 +52,11 @@ function PackageForm({
       monthly_price: typedAmount(values.monthly_price),
       channel_count: values.channel_count.trim() === '' ? null : typedCount(values.channel_count),
     }),
+    prepare: ({ name }) => askIfTaken(takenText(name)),
     onDone,
   });
+  const isRepriced = form.formik.values.monthly_price !== form.formik.initialValues.monthly_price;
+  const taken = form.phase === 'editing' && takenText(form.formik.values.name);
   return (
     <FormScreen
       title={t(form.isNew ? 'add.package' : 'package.edit')}
@@ -44,12 +64,14 @@ function PackageForm({
       submitLabel={t('package.save')}
     >
       <TextField name="name" kind="name" label={t('common.name')} />
+      {taken && <Notice tone="waiting" text={taken} />}
       <TextField
         name="monthly_price"
         kind="money"
         label={t('package.price')}
         hint={form.isNew ? undefined : t('package.priceHint')}
       />
+      {record && isRepriced && <OwnPrices record={record} />}
       <TextField name="channel_count" kind="count" label={t('package.channelCount')} />
       <TextField name="description" kind="note" label={t('package.description')} />
       {record && !form.isNew && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +16,7 @@ interface Props<T> {
   onEdit(id: string): void;
 }
 
+/** A row opens the record's customers, and its pencil edits it. */
 export function RecordList<T extends Marked<{ id: string; name: string }>>({
   kind,
   list,
@@ -22,20 +24,20 @@ export function RecordList<T extends Marked<{ id: string; name: string }>>({
   onEdit,
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const renderRow = (record: T): ReactElement => {
     const { states = [], ...description } = describe(record);
-    const edit = (): void => onEdit(record.id);
     return (
       <Row
         {...description}
         title={record.name}
         states={[...states, record.sync]}
-        onPress={edit}
+        onPress={() => navigate('Customers', { [`${kind}_id`]: record.id })}
         action={
           <IconButton
             icon="pencil"
             label={t('common.editNamed', { name: record.name })}
-            onPress={edit}
+            onPress={() => onEdit(record.id)}
           />
         }
       />
