@@ -15,7 +15,10 @@ test('an owner signs up, sets up, bills, collects and voids', async ({ page, ser
   await expect(owner.text(/window or log where the server runs/)).toBeVisible();
   await page.keyboard.type(await codeFor(server, 'owner@example.com'), { delay: 20 });
   await owner.tap('Verify');
-  await owner.fill({ 'Company name': 'Demo Net', 'Currency code': 'inr' });
+  await owner.fill({ 'Company name': 'Demo Net' });
+  await owner.tap(/^Currency: /);
+  await owner.fill({ Search: 'inr' });
+  await owner.tap(/^INR/, 'radio');
   await owner.tap('Register company');
   await expect(owner.control('Total customers, 0')).toBeVisible();
 

@@ -4,12 +4,15 @@ import { Fact } from '../../components/Fact';
 import { IconButton } from '../../components/IconButton';
 import { Block } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { useToday } from '../../hooks/useCompany';
 import { usePortalPassword } from '../../hooks/usePortalPassword';
 import { useAgents, usePackages } from '../../hooks/useRecords';
 import { useIsAdmin, useSession } from '../../hooks/WorkspaceProvider';
 import { agentName } from '../../lib/agentName';
 import type { Customer } from '../../lib/domain/types/customers';
+import { remarksOn } from '../../lib/dues';
 import { joinFacts, useFormat } from '../../lib/format';
+import { callPhone } from '../../lib/otherApps';
 import { useLaterDate } from './useLaterDate';
 
 const MASK = '••••••••';
@@ -28,8 +31,9 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
   const { name } = useSession();
   const plan = usePackages().data?.find(({ id }) => id === customer.package_id);
   const { password, toggle } = usePortalPassword(customer.id);
-  const { own_price, closed_at, notes } = customer;
+  const { phone, own_price, closed_at, notes } = customer;
   const startsLater = useLaterDate().warning(customer.registration_date);
+  const remarks = remarksOn(customer, { t, format, today: useToday() });
   return (
     <Block>
       {closed_at ? (
@@ -40,9 +44,18 @@ export function CustomerFacts({ customer }: { customer: Customer }): ReactElemen
       ) : (
         startsLater && <Notice tone="waiting" text={startsLater} />
       )}
+      {remarks.map(remark => (
+        <Notice key={remark.icon} {...remark} />
+      ))}
       {notes !== '' && <Notice tone="quiet" icon="note-text-outline" text={notes} />}
       <Fact label={t('customer.box')} value={customer.box_number} />
-      <Fact label={t('common.phone')} value={customer.phone} />
+      <Fact label={t('common.phone')} value={phone}>
+        <IconButton
+          icon="phone"
+          label={t('visit.call', { phone })}
+          onPress={() => callPhone(phone)}
+        />
+      </Fact>
       <Fact label={t('customer.address')} value={customer.address} />
       <Fact label={t('customer.idNumber')} value={customer.id_number} />
       <Fact label={t('area.one')} value={customer.area_name} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/Board';
 import { Button } from '../../components/Button';
@@ -18,6 +18,7 @@ import { dueBreakdown } from '../../lib/dueBreakdown';
 import { useFormat } from '../../lib/format';
 import { colors } from '../../lib/theme';
 import type { ScreenProps } from '../navigation/routes';
+import { VisitSheet } from '../round/VisitSheet';
 import { Screen } from '../shell/Screen';
 import { CustomerActions } from './CustomerActions';
 import { CustomerFacts } from './CustomerFacts';
@@ -33,6 +34,7 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
   const isAdmin = useIsAdmin();
   const history = useHistory(customer);
   const messages = useMessages();
+  const [recordsVisit, setRecordsVisit] = useState(false);
   const { id, name, balance } = customer;
   return (
     <Screen
@@ -75,11 +77,26 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
               {t(history.failed ? 'common.loadFailed' : 'history.empty')}
             </Text>
           )}
-          <Button
-            icon="history"
-            label={t('history.title')}
-            onPress={() => navigate('History', { id })}
-          />
+          <Inline>
+            <Button
+              grows
+              icon="history"
+              label={t('history.title')}
+              onPress={() => navigate('History', { id })}
+            />
+            <Button
+              grows
+              icon="file-document-outline"
+              label={t('statement.title')}
+              onPress={() => navigate('Statement', { id })}
+            />
+            <Button
+              grows
+              icon="door-closed"
+              label={t('visit.record')}
+              onPress={() => setRecordsVisit(true)}
+            />
+          </Inline>
         </Block>
         {isAboveZero(balance) && (
           <>
@@ -98,6 +115,7 @@ function CustomerDetail({ customer }: { customer: CustomerRow }): ReactElement {
           </>
         )}
       </Page>
+      {recordsVisit && <VisitSheet customer={customer} onClose={() => setRecordsVisit(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 // One operator's first days, from a fresh install. Each check starts the app where the last left off.
-import { monthName, NEXT_MONTH, TIME_ZONE } from '../../support/app/business';
+import { dayIn } from '../../../src/lib/domain/calendar';
+import { ZONE_COUNTRIES } from '../../../src/lib/domain/places';
+import { monthName, NEXT_MONTH, TODAY } from '../../support/app/business';
 import { eventually, isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { openCustomer, signInAsAdmin, signInAsAgent } from '../../support/app/steps';
@@ -38,6 +40,18 @@ async function pay(amount: string) {
 
 beforeEach(() => phone.start());
 
+/** A list of currencies or zones is long, so it is searched. */
+async function pick(label: string, option: string) {
+  await tap(new RegExp(`^${label}: `));
+  await search(option);
+  await tap(new RegExp(`^${option}`));
+}
+
+function isAboutNoonIn(zone: string) {
+  const hours = [-8, 8].map(shift => Date.now() + shift * 3_600_000);
+  return hours.every(time => dayIn(zone, time) === TODAY);
+}
+
 test('1. New company setup: Home shows zero counts, and "+" disables area and customer', async () => {
   await tap('Admin sign-in');
   await fill({ 'Server address': phone.link.url });
@@ -47,7 +61,9 @@ test('1. New company setup: Home shows zero counts, and "+" disables area and cu
   await see(/^This server sends no email/);
   await typeCode(await codeFor(phone.server, EMAIL));
   await tap('Verify');
-  await fill({ 'Company name': 'Demo Net', 'Currency code': 'inr', 'Time zone': TIME_ZONE });
+  await fill({ 'Company name': 'Demo Net' });
+  await pick('Currency', 'INR');
+  await pick('Time zone', Object.keys(ZONE_COUNTRIES).find(isAboutNoonIn));
   await tap('Register company');
 
   await see('Demo Net');
@@ -173,7 +189,7 @@ test("9. Agent scope and search: ravi01 finds and counts only Ravi's customers",
   await addCustomer('Imran Khan', 'N7003', { old_balance: '900' });
   await tap('More', 'Sign out');
   await signInAsAgent('ravi01');
-  await see('Customers', '1', '0 payments', '0.00', 'To collect', '350.00');
+  await see('Customers', '1', '0 paid this month', '0.00', 'To collect', '350.00');
 
   await search('N7003');
   await see('No customer matches. Change the search or the filters.');

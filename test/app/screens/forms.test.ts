@@ -179,11 +179,16 @@ describe('saving', () => {
   test('the company profile saves a new name, and refuses a new currency after a bill', async () => {
     await phone.startAsAdmin(business);
     await tap('More', 'Company profile');
-    await fill({ 'Company name': 'Star Cable', 'Currency code': 'PKR' });
+    await fill({ 'Company name': 'Star Cable' });
+    await tap(/^Currency: /);
+    await search('PKR');
+    await tap(/^PKR/);
     await tap('Save company');
-    await see('Currency code', 'The currency cannot change once there is a bill or a payment.');
+    await see('The currency cannot change once there is a bill or a payment.');
 
-    await fill({ 'Currency code': 'INR' });
+    await tap(/^Currency: /);
+    await search('INR');
+    await tap(/^INR/);
     await tap('Save company', 'Home');
     await see('Star Cable');
   });
@@ -251,10 +256,16 @@ describe('customers', () => {
       ['lnair', 'Lakshmi Nair'],
     ]) {
       await search(text);
-      await see('1 customer', name);
+      await see('1 customer', / due$/, name);
     }
     await tap('Lakshmi Nair', 'Back');
-    await see('1 customer', 'Lakshmi Nair', '350.00', 'BOX-3 · 14 Temple St', 'Connected');
+    await see(
+      '1 customer',
+      '350.00 due',
+      'Lakshmi Nair',
+      '350.00',
+      'BOX-3 · 14 Temple St · North Block',
+    );
     expect(await field('Search')).toHaveDisplayValue('lnair');
   });
 
@@ -268,13 +279,13 @@ describe('customers', () => {
     await phone.startAsAdmin(business);
 
     await tap('Disconnected');
-    await see('1 customer', 'Imran Khan');
+    await see('1 customer', '350.00 due', 'Imran Khan');
     await choose('Status', 'All');
     await choose('Payment', 'Paid');
     await see('1 customer', 'Asha Rao', 'Advance 50.00');
     await choose('Payment', 'Pending');
     await choose('Area', 'Lake Side');
-    await see('1 customer', 'Lakshmi Nair');
+    await see('1 customer', '350.00 due', 'Lakshmi Nair');
     await choose('Agent', 'Ravi A.');
     await see('0 customers', 'No customer matches. Change the search or the filters.');
   });
