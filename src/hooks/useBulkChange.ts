@@ -47,7 +47,7 @@ export function useBulkChange(): (
   return async (picked, change) => {
     const changing = picked.filter(one => isChangedBy(known.find(one.id) ?? one, change));
     const count = changing.length;
-    const leftOut = count < picked.length && t('bulk.leftOut', { left: picked.length - count });
+    const leftOut = count < picked.length && t('bulk.leftOut', { count: picked.length - count });
     if (count === 0) {
       return ask({ title: t('bulk.nothing'), message: leftOut || undefined });
     }

@@ -58,7 +58,11 @@ export function statesOf<Mark extends string>({
 }
 
 /** What a collector should know before knocking. A payment ends what earlier visits found, apart from a note. */
-export function remarksOn(customer: Customer, wording: DayWording): Remark[] {
+export function remarksOn(
+  customer: Customer,
+  wording: DayWording,
+  dayText = (day: Day): string => nearDayText(day, wording),
+): Remark[] {
   const { t, format, today } = wording;
   const { in_review, last_visit: visit, last_paid_at } = customer;
   const promised = promisedDay(customer);
@@ -69,7 +73,7 @@ export function remarksOn(customer: Customer, wording: DayWording): Remark[] {
   }
   if (promised) {
     remarks.push({
-      text: t('visit.promisedFor', { day: nearDayText(promised, wording) }),
+      text: t('visit.promisedFor', { day: dayText(promised) }),
       icon: VISIT_ICONS.promised,
       tone: promised <= today ? 'waiting' : 'quiet',
     });
@@ -81,7 +85,7 @@ export function remarksOn(customer: Customer, wording: DayWording): Remark[] {
   ) {
     const found = visit.outcome === 'other' ? visit.note : t(`visit.outcome.${visit.outcome}`);
     remarks.push({
-      text: joinFacts(found, nearDayText(format.dayOf(visit.visited_at), wording)),
+      text: joinFacts(found, dayText(format.dayOf(visit.visited_at))),
       icon: VISIT_ICONS[visit.outcome],
       tone: 'quiet',
     });

@@ -73,7 +73,7 @@ test('two tabs share one outbox', async ({ page, context, server }) => {
   await context.setOffline(false);
   for (const tab of [first, second]) {
     await expect(tab.text(/waiting to sync/i)).toBeHidden();
-    await expect(tab.control('2 paid this month, 700.00')).toBeVisible();
+    await expect(tab.control('This month (2), 700.00')).toBeVisible();
   }
   expect(await amountsOn(company)).toEqual(['350.00', '350.00']);
 

@@ -9,12 +9,13 @@ export function collectorSheet(
   chosenBy: string,
   wording: PrintWording,
 ): PrintedTable {
-  const { t, format, company } = wording;
+  const { t, format, company, today } = wording;
   const total = format.money(dueTotalOf(customers));
   const rows = customers.map((customer, at) => {
     const remarks = joinFacts(
       ...statesOf<never>({ ...customer, sync: undefined }).map(state => t(`state.${state}`)),
-      ...remarksOn(customer, wording).map(({ text }) => text),
+      // "Today" would mislead whoever carries the paper tomorrow.
+      ...remarksOn(customer, wording, day => format.nearDay(day, today)).map(({ text }) => text),
     );
     const months = monthsBehind(customer);
     return [

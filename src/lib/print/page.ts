@@ -37,15 +37,15 @@ export interface PrintablePage {
 
 const STYLE = `
 @page { margin: 12mm 10mm 14mm; @bottom-right { content: counter(page) " / " counter(pages); font: 9pt system-ui, sans-serif; } }
-.printed { font: 10pt/1.3 system-ui, sans-serif; color: #000; }
+.printed { font: 9.5pt/1.25 system-ui, sans-serif; color: #000; }
 .printed header { display: flex; justify-content: space-between; gap: 8mm; font-weight: 700; }
 .printed h1 { margin: 2mm 0 1mm; font-size: 16pt; }
 .printed p { margin: 0; }
 .printed table { width: 100%; margin-top: 3mm; border-collapse: collapse; table-layout: fixed; }
 .printed tr { break-inside: avoid; }
-.printed th, .printed td { padding: 1.2mm 1.5mm; border: 0.5pt solid #777; text-align: left; overflow-wrap: anywhere; }
+.printed th, .printed td { padding: 0.8mm 1.5mm; border: 0.5pt solid #777; text-align: left; overflow-wrap: anywhere; }
 .printed th { border-bottom: 1.5pt solid #000; font-size: 9pt; }
-.printed small { display: block; font-size: 8.5pt; }
+.printed small { display: block; font-size: 8pt; }
 .printed .figure { text-align: right; font-variant-numeric: tabular-nums; }
 .printed .totals { font-weight: 700; break-inside: avoid; }
 `;

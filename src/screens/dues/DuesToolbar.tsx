@@ -24,11 +24,16 @@ interface Props {
 export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const [wantsMore, setWantsMore] = useState(false);
-  const showsAll = useIsDesk() || wantsMore;
+  const isDesk = useIsDesk();
+  const showsAll = isDesk || wantsMore;
   return (
     <Toolbar>
-      <View style={styles.search}>
-        <SearchBar hint={t('customer.searchHint')} query={filter.q} onSearch={onSearch} />
+      <View style={[styles.search, isDesk && styles.besideChips]}>
+        <SearchBar
+          hint={t(isDesk ? 'customer.searchHint' : 'round.searchHint')}
+          query={filter.q}
+          onSearch={onSearch}
+        />
         <OrderButton
           orders={CUSTOMER_SORTS}
           value={filter.sort ?? 'name'}
@@ -57,4 +62,7 @@ export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ search: { flexDirection: 'row', flexGrow: 1, gap: space.xs } });
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', gap: space.xs },
+  besideChips: { flexGrow: 1, flexBasis: 220 },
+});

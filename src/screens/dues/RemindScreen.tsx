@@ -38,11 +38,13 @@ export function RemindScreen({ route }: ScreenProps<'Remind'>): ReactElement {
   useFreshCustomers();
   const { days, mark } = useReminded();
   const [channel, setChannel] = useState<(typeof CHANNELS)[number]>('whatsApp');
+  const [skipped, setSkipped] = useState<readonly string[]>([]);
 
   const { data: rows = [], loadMore, failed } = list;
   // Someone whose payment is in review may have paid already.
   const waiting = rows.filter(
-    ({ id, phone, in_review }) => !days[id] && phone && !isAboveZero(in_review),
+    ({ id, phone, in_review }) =>
+      !days[id] && phone && !isAboveZero(in_review) && !skipped.includes(id),
   );
   const [next] = waiting;
   useEffect(() => {
@@ -68,7 +70,7 @@ export function RemindScreen({ route }: ScreenProps<'Remind'>): ReactElement {
         {joinFacts(next.box_number, next.phone, format.balance(next.balance, 'payment.due'))}
       </Text>
       <View style={styles.buttons}>
-        <Button label={t('remind.skip')} onPress={() => mark(next.id, true)} />
+        <Button label={t('remind.skip')} onPress={() => setSkipped([...skipped, next.id])} />
         <View style={styles.main}>
           <Button
             kind="main"

@@ -18,7 +18,7 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
     {
       title: t('common.name'),
       kind: 'name',
-      width: 140,
+      width: 164,
       grows: true,
       ascending: 'name',
       cell: row => row.name,
@@ -53,7 +53,7 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
     },
     {
       title: t('dues.remarks'),
-      width: 176,
+      width: 170,
       grows: true,
       optional: true,
       cell: row => <Remarks customer={row} lines={1} />,

@@ -94,7 +94,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
             value: summary ? format.count(summary.customers.total) : '…',
           },
           {
-            label: t('round.thisMonth', { count: summary?.payment_count ?? 0 }),
+            label: t('round.thisMonth', { payments: summary?.payment_count ?? 0 }),
             value: summary ? format.money(summary.collected) : '…',
             onPress: () => navigation.navigate('Receipts', { period }),
           },
