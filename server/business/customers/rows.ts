@@ -18,9 +18,7 @@ import type { Scope } from '../../plumbing/scope';
 // Keeps a statement well within both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 500;
 
-export type Identity = DetailsInput;
-
-export interface NewCustomer extends Identity {
+export interface NewCustomer extends DetailsInput {
   id: string;
   area_key: number;
   agent_key: number;

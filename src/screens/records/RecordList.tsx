@@ -12,6 +12,7 @@ import { Screen } from '../shell/Screen';
 interface Props<T> {
   kind: 'package' | 'agent' | 'area';
   list: LoadedList<T>;
+  header?: ReactElement;
   describe(record: T): Pick<RowProps, 'figure' | 'details' | 'states'>;
   onEdit(id: string): void;
 }
@@ -20,6 +21,7 @@ interface Props<T> {
 export function RecordList<T extends Marked<{ id: string; name: string }>>({
   kind,
   list,
+  header,
   describe,
   onEdit,
 }: Props<T>): ReactElement {
@@ -47,6 +49,7 @@ export function RecordList<T extends Marked<{ id: string; name: string }>>({
     <Screen title={t(`${kind}.list`)} footer={<AddButton kind={kind} />}>
       <List
         list={list}
+        header={header}
         renderRow={renderRow}
         empty={{ icon: 'playlist-plus', text: t(`${kind}.empty`) }}
       />
