@@ -7,8 +7,6 @@ import { useDevice, useIsOffline } from './DeviceProvider';
 import { useOutboxCounts } from './useOutbox';
 import { useWorkspace } from './WorkspaceProvider';
 
-export type { Delivery } from './useGuestCalls';
-
 export function useAccountCalls(): {
   changePassword(body: Credentials<'POST /auth/password'>): Promise<void>;
   registerCompany(input: CompanyInput): Promise<void>;

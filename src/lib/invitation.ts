@@ -1,4 +1,5 @@
 // The link that opens an agent's sign-in filled in. It never holds a password.
+import { APP_PATH } from './domain/appPath';
 
 export interface Invitation {
   company: string;
@@ -17,7 +18,7 @@ function encode(text: string): string {
 }
 
 export function invitationLink(address: string, { company, username }: Invitation): string {
-  return `${address}/app/join?company=${company}&username=${encode(username)}`;
+  return `${address}${APP_PATH}join?company=${company}&username=${encode(username)}`;
 }
 
 export function readInvitation(text: string): { address: string; invitation: Invitation } | null {
@@ -32,5 +33,5 @@ export function readInvitation(text: string): { address: string; invitation: Inv
   }
 }
 
-/** Whether the last sign-in on this run of the app came by an invitation. */
+/** Set from a sign-in by invitation until the agent has been shown how to get ready. */
 export const arrival = { invited: false };

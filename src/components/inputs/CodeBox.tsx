@@ -14,6 +14,7 @@ interface Internals {
     unused: unknown,
     index: number,
   ): ReactElement<ViewProps & { children: ReactElement<TextInputProps> }>;
+  renderTextFields(): ReactElement[];
   focusField(index: number): void;
   notifyCodeChanged(): void;
 }
@@ -48,6 +49,11 @@ class CodeInput extends OTPInputView {
       library.focusField(Math.min(start + typed.length, LENGTH - 1));
     };
   }
+
+  /** Without the library's wrapper, whose press would move the focus away from the tapped box. */
+  render(): ReactElement {
+    return <View style={styles.boxes}>{(this as unknown as Internals).renderTextFields()}</View>;
+  }
 }
 
 export function CodeBox({
@@ -62,7 +68,6 @@ export function CodeBox({
           pinCount={LENGTH}
           autoFocusOnLoad
           onCodeChanged={onChange}
-          style={styles.boxes}
           codeInputFieldStyle={styles.box}
           codeInputHighlightStyle={styles.focused}
         />
@@ -72,7 +77,7 @@ export function CodeBox({
 }
 
 const styles = StyleSheet.create({
-  boxes: { height: size.mainButton, width: '100%', maxWidth: 360 },
+  boxes: { flexDirection: 'row', justifyContent: 'space-between', width: '100%', maxWidth: 360 },
   box: {
     width: size.target,
     height: size.mainButton,

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { useSignOut } from '../../hooks/useAccount';
+import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { LanguageRow } from '../shell/LanguagePicker';
 
 /** The end of both the administrator's and the agent's menu. */
 export function AccountRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const signOut = useSignOut();
   return (
     <>
@@ -17,6 +19,13 @@ export function AccountRows(): ReactElement {
         title={t('sync.title')}
         onPress={() => navigation.navigate('SyncList')}
       />
+      {!isAdmin && (
+        <Row
+          icon="cloud-download-outline"
+          title={t('ready.title')}
+          onPress={() => navigation.navigate('GetReady')}
+        />
+      )}
       <LanguageRow />
       <Row
         icon="lock-outline"

@@ -6,23 +6,28 @@ import { useDeviceState } from '../../hooks/DeviceProvider';
 import { useOnlineForm } from '../../hooks/forms/useOnlineForm';
 import { useGuestCalls } from '../../hooks/useGuestCalls';
 import { agentLoginSchema } from '../../lib/domain/routes/accounts';
+import { arrival } from '../../lib/invitation';
+import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
+import { LanguageChoices } from '../shell/LanguagePicker';
 
-export function AgentSignInScreen(): ReactElement {
+export function AgentSignInScreen({ route }: ScreenProps<'AgentSignIn'>): ReactElement {
+  const { company: invitedCode, username = '' } = route.params ?? {};
   const { t } = useTranslation();
   const guest = useGuestCalls();
   const rememberedCode = useDeviceState(state => state.companyCode);
-  const [asksForCode, setAsksForCode] = useState(false);
+  const [asksForCode, setAsksForCode] = useState(Boolean(invitedCode));
   const form = useOnlineForm({
-    initialValues: { username: '', password: '', company_code: rememberedCode ?? '' },
+    initialValues: { username, password: '', company_code: invitedCode ?? rememberedCode ?? '' },
     schema: agentLoginSchema,
     // The remembered code is only offered: this phone may last have been used for another company.
     toBody: values => ({
       ...values,
       company_code: (asksForCode && values.company_code) || undefined,
     }),
-    send: body =>
-      guest.signInAgent(body).catch(thrown => {
+    send: body => {
+      arrival.invited = Boolean(invitedCode);
+      return guest.signInAgent(body).catch(thrown => {
         if (asksForCode || guest.codeOf(thrown) !== 'COMPANY_REQUIRED') {
           throw thrown;
         }
@@ -30,7 +35,8 @@ export function AgentSignInScreen(): ReactElement {
         return rememberedCode
           ? guest.signInAgent({ ...body, company_code: rememberedCode })
           : undefined;
-      }),
+      });
+    },
   });
   return (
     <FormScreen
@@ -47,10 +53,11 @@ export function AgentSignInScreen(): ReactElement {
           name="company_code"
           kind="code"
           label={t('company.code')}
-          hint={t('errors.COMPANY_REQUIRED')}
+          hint={invitedCode ? undefined : t('errors.COMPANY_REQUIRED')}
         />
       )}
       <Text variant="detail">{t('account.agentForgot')}</Text>
+      {invitedCode && <LanguageChoices />}
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useKnownCustomers } from '../../hooks/useCustomers';
 import { host } from '../../lib/device/host';
 import { installation } from '../../lib/device/installation';
+import { arrival } from '../../lib/invitation';
 import { Screen } from '../shell/Screen';
 
 function Readiness(): ReactElement {
@@ -32,6 +33,9 @@ function Readiness(): ReactElement {
 export function GetReadyScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useEffect(() => {
+    arrival.invited = false;
+  }, []);
   return (
     <Screen
       plain

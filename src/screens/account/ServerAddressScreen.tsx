@@ -12,7 +12,7 @@ export function ServerAddressScreen({
   const { t } = useTranslation();
   const form = useServerAddressForm(invitation => {
     if (invitation) {
-      navigation.replace('AgentSignIn');
+      navigation.replace('AgentSignIn', invitation);
     } else if (route.params?.next) {
       navigation.replace(route.params.next);
     } else {

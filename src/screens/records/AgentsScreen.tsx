@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useDeletedAgents } from '../../hooks/useAgentAccess';
 import { useAgents, useCustomerCount } from '../../hooks/useRecords';
 import { joinFacts } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
@@ -8,10 +10,19 @@ import { RecordList } from './RecordList';
 export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactElement {
   const { t } = useTranslation();
   const customersOf = useCustomerCount('agent_id');
+  const deleted = useDeletedAgents().data?.length ? (
+    <Button
+      kind="link"
+      icon="account-off"
+      label={t('agent.deletedList')}
+      onPress={() => navigation.navigate('DeletedAgents')}
+    />
+  ) : undefined;
   return (
     <RecordList
       kind="agent"
       list={useAgents()}
+      header={deleted}
       onEdit={id => navigation.navigate('AgentForm', { id })}
       describe={agent => ({
         details: [

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native/pure';
+import { invitationLink } from '../../../src/lib/invitation';
 import { openBusiness } from '../../support/app/business';
 import { eventually, isInView, see } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
@@ -215,6 +216,19 @@ describe('an administrator', () => {
     await see(/^Ravi A. holds 100.00 in cash, and has 0.00 in review/);
   });
 
+  test("reaches a deleted agent's hand-overs, and signs their phones out", async () => {
+    const business = await openBusiness(phone.server);
+    const meena = await business.addMeena();
+    await business.admin.post('/handovers', { agent_id: meena.id, amount: '70' });
+    await business.admin.delete(`/agents/${meena.id}`);
+    await phone.startAsAdmin(business);
+    await tap('More', 'Agents', 'Deleted agents', /Meena S./, 'Sign out all phones', 'Sign out');
+    await see('Meena S. is signed out everywhere.');
+    expect(await meena.client.outcome('GET', '/company')).toBe('401 UNAUTHENTICATED');
+    await tap('Hand-overs');
+    await control(/^Void.*70.00/);
+  });
+
   test('tells namesakes apart, and moves nothing when the save is refused', async () => {
     const business = await openBusiness(phone.server);
     const namesake = await business.addAgent({ name: 'Ravi A.' });
@@ -250,6 +264,21 @@ describe('an agent', () => {
     await tap('Menu', 'Sign out');
     await signInAsAgent(username);
     await see('Salim K.');
+  });
+
+  test('pastes an invitation, types only the password, and hears that the round is ready', async () => {
+    const { company, ravi } = await openBusiness(phone.server);
+    await (await openBusiness(phone.server)).addAgent({ username: ravi.username });
+    const link = invitationLink(phone.link.url, { company: company.code, username: ravi.username });
+    await phone.start();
+    await tap('Set the server address');
+    await fill({ 'Server address': `Open this link: ${link}` });
+    await tap('Check and save');
+    await fill({ Password: PASSWORD });
+    await tap('Sign in');
+    await see('Your round is ready for offline use, with 3 customers.');
+    await tap('Done');
+    await control('Asha Rao');
   });
 
   test('who was deleted hands in an unsent payment, then signs in as the new holder of the username', async () => {

@@ -1,0 +1,54 @@
+import type { Locator } from '@playwright/test';
+import jsQR from 'jsqr';
+import { openCompany, PASSWORD } from '../support/company';
+import { faultsOn } from './audit';
+import { expect, Person, test } from './support';
+
+/** What a camera would read from a picture of the element. */
+async function scan(element: Locator) {
+  const picture = [...(await element.screenshot())];
+  const { pixels, width, height } = await element.page().evaluate(async bytes => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    const { data } = canvas.getImageData(0, 0, image.width, image.height);
+    return { pixels: [...data], width: image.width, height: image.height };
+  }, picture);
+  return jsQR(Uint8ClampedArray.from(pixels), width, height)?.data;
+}
+
+test('an agent scans the invitation, types the password, and can then work offline', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const company = await openCompany(server);
+  const meena = await company.addAgent({ name: 'Meena S.', username: 'मीना & co.' });
+  await company.addCustomer({ agent_id: meena.id, old_balance: '200' });
+  await (await openCompany(server)).addAgent({ username: meena.username });
+  const owner = new Person(page);
+  await owner.signInAsAdmin(server.url, company.email);
+  await owner.tap('More', 'tab');
+  await owner.tap('Agents');
+  await owner.tap('Edit Meena S.');
+  const link = await scan(owner.control('QR code of the invitation link', 'img'));
+  await expect(owner.text(link)).toBeVisible();
+  expect([...new URL(link).searchParams]).toEqual([
+    ['company', company.company.code],
+    ['username', meena.username],
+  ]);
+  expect(await faultsOn(page)).toEqual([]);
+
+  const phone = await browser.newContext();
+  const agent = new Person(await phone.newPage());
+  await agent.page.goto(link);
+  await agent.fill({ Password: PASSWORD });
+  await agent.tap('Sign in');
+  await expect(agent.text('Add the app to your home screen')).toBeVisible();
+  await expect(agent.text('Your round is ready for offline use, with 1 customer.')).toBeVisible();
+  expect(await faultsOn(agent.page)).toEqual([]);
+
+  await phone.setOffline(true);
+  await agent.page.goto(`${server.url}/app/`);
+  await expect(agent.control('Collect 200.00 from Asha Rao')).toBeVisible();
+});
