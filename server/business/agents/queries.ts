@@ -23,7 +23,8 @@ function agents(db: Db, scope: Scope): SelectQueryBuilder<Tables, 'agents' | 'us
     .selectFrom('payment_reviews')
     .select(sumOf(sql`amount`).as('amount'))
     .where('collector_key', '=', sql.ref<number>('agents.key'))
-    .where('state', '=', 'open');
+    .where('state', '=', 'open')
+    .where('method', '=', 'cash');
   return db
     .selectFrom('agents')
     .innerJoin('users', 'users.key', 'agents.key')

@@ -29,7 +29,7 @@ export interface Agent {
   customer_count: number;
   area_count: number;
   cash_held: Amount;
-  /** Their payments that wait for the administrator's decision. */
+  /** Their cash payments that wait for the administrator's decision. */
   in_review: Amount;
 }
 
