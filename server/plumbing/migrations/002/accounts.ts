@@ -21,8 +21,9 @@ async function nameDeletedAgents(tx: Db): Promise<void> {
 
 /** An abbreviation becomes the zone that Node took it for, whatever was meant, so no day moves. */
 function zoneFor(typed: string): string {
-  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-  return ianaName(typed) ?? currentZoneName(timeZone) ?? typed;
+  const taken = (): string =>
+    new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
+  return ianaName(typed) ?? currentZoneName(taken()) ?? typed;
 }
 
 /** A currency that is no ISO code cannot be guessed. The owner may correct it in the profile. */
