@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useDeletedAgents } from '../../hooks/useAgentAccess';
 import { useAgents, useCustomerCount } from '../../hooks/useRecords';
+import { agentName } from '../../lib/agentName';
 import { joinFacts } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
 import { RecordList } from './RecordList';
@@ -10,6 +11,8 @@ import { RecordList } from './RecordList';
 export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactElement {
   const { t } = useTranslation();
   const customersOf = useCustomerCount('agent_id');
+  const agents = useAgents();
+  const data = agents.data?.map((agent, _, all) => ({ ...agent, name: agentName(agent, all) }));
   const deleted = useDeletedAgents().data?.length ? (
     <Button
       kind="link"
@@ -21,7 +24,7 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactElemen
   return (
     <RecordList
       kind="agent"
-      list={useAgents()}
+      list={{ ...agents, data }}
       header={deleted}
       onEdit={id => navigation.navigate('AgentForm', { id })}
       describe={agent => ({

@@ -233,7 +233,7 @@ describe('an administrator', () => {
     const business = await openBusiness(phone.server);
     const namesake = await business.addAgent({ name: 'Ravi A.' });
     await phone.startAsAdmin(business);
-    await tap('More', 'Agents', new RegExp(business.ravi.username));
+    await tap('More', 'Agents', `Edit Ravi A. (${business.ravi.username})`);
     await fill({ Username: namesake.username });
     await switchOff('Active');
     await choose('Move all areas and customers to', `Ravi A. (${namesake.username})`);
