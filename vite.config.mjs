@@ -1,6 +1,8 @@
+import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { compressedCopies, onlyIconsInUse } from './scripts/lib/webPlugins.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -25,7 +27,7 @@ export default defineConfig({
     emptyOutDir: true,
     // The content security policy allows files from the server, and no data: addresses.
     assetsInlineLimit: 0,
-    modulePreload: false,
+    modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 2500,
     reportCompressedSize: false,
     rolldownOptions: {
@@ -33,14 +35,19 @@ export default defineConfig({
       moduleTypes: { '.js': 'jsx' },
       // Their 'use client' lines mean nothing outside server rendering.
       checks: { moduleLevelDirective: false },
-      // One script: a page left open across an update never asks for a chunk that is gone.
-      output: { codeSplitting: false },
     },
   },
   plugins: [
+    onlyIconsInUse(),
+    compressedCopies(),
+    {
+      name: 'launch-screen',
+      transformIndexHtml: page =>
+        page.replace('<!-- icon -->', fs.readFileSync(here('assets/icon.svg'), 'utf8')),
+    },
     VitePWA({
-      // This script only registers the worker. Nothing reloads a page that is in use.
-      injectRegister: 'script-defer',
+      // The app registers the worker, once its user can work.
+      injectRegister: false,
       manifest: {
         name: 'Cable Manager',
         short_name: 'Cable Manager',
@@ -56,7 +63,7 @@ export default defineConfig({
       },
       workbox: {
         // The app's own files only. Answers from the API are never cached here.
-        globPatterns: ['**/*.{html,js,css,png,ttf,woff2}'],
+        globPatterns: ['**/*.{html,js,css,png,woff2}'],
         maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,
         // A new version takes over at once, and shows the next time that the app is opened.
         skipWaiting: true,

@@ -11,11 +11,44 @@
     <title>Cable Manager</title>
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
-    <link rel="stylesheet" href="./shell.css" />
+    <!-- In the page itself, so that the first answer on a slow line already shows something. -->
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+
+      /* Screens scroll inside themselves, and pulling one down must not reload the page. */
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+
+      /* It is the launch screen's ground too, until the app covers it. */
+      #root {
+        display: flex;
+        background: #0b2e8a;
+      }
+
+      #launch {
+        width: 144px;
+        margin: auto;
+      }
+
+      /* A focused field comes into view with its label above and its error below. */
+      input,
+      textarea {
+        scroll-margin-block: 56px;
+      }
+    </style>
   </head>
   <body>
     <noscript>Cable Manager needs JavaScript. Switch it on for this site, then reload.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="launch" role="progressbar" aria-label="Cable Manager"><!-- icon --></div>
+    </div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

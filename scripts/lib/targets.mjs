@@ -54,7 +54,16 @@ export const targets = {
     make: folder => bundleForNode({ bench: fromRoot('bench/main.ts') }, folder),
   },
   web: {
-    sources: ['App.tsx', 'app.json', 'assets', 'patches', 'src', 'web', 'vite.config.mjs'],
+    sources: [
+      'App.tsx',
+      'app.json',
+      'assets',
+      'patches',
+      'src',
+      'web',
+      'vite.config.mjs',
+      'scripts/lib/webPlugins.mjs',
+    ],
     folder: 'dist/web',
     make: bundleForWeb,
   },

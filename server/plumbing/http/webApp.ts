@@ -8,6 +8,7 @@ export function serveWebApp(app: FastifyInstance, root: string): void {
       root,
       serve: false,
       cacheControl: false,
+      preCompressed: true,
       dotfiles: 'ignore',
     });
     for (const url of ['/', '/app']) {

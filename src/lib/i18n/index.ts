@@ -6,8 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import { host } from '../device/host';
 import { deviceLocale } from '../device/locale';
 import { en } from './en';
-import { es } from './es';
-import { hi } from './hi';
+import { languages } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,13 +22,30 @@ export type Language = keyof typeof LANGUAGES;
 moment.locale('en');
 
 i18next.use(initReactI18next).init({
-  resources: { en: { translation: en }, hi: { translation: hi }, es: { translation: es } },
+  resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   // Nothing here is HTML.
   interpolation: { escapeValue: false },
 });
+
+for (const [language, texts] of Object.entries(languages)) {
+  if (typeof texts !== 'function') {
+    i18next.addResourceBundle(language, 'translation', texts);
+  }
+}
+
+export function hasTexts(language: Language): boolean {
+  return i18next.hasResourceBundle(language, 'translation');
+}
+
+export async function downloadTexts(language: Language): Promise<void> {
+  const texts = language !== 'en' && languages[language];
+  if (typeof texts === 'function') {
+    i18next.addResourceBundle(language, 'translation', await texts());
+  }
+}
 
 /** The user's choice, or else the device's language. */
 export function languageFor(chosen: string | null): Language {

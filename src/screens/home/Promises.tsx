@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { useToday } from '../../hooks/useCompany';
 import { useCustomers } from '../../hooks/useCustomerList';
+import { useFormat } from '../../lib/format';
 
 const MOST_NAMED = 5;
 
 /** Those who promised to pay by today, and have not. */
 export function Promises(): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
   const filter = useMemo(() => ({ promised_by: today, sort: 'due' }) as const, [today]);
-  const { data = [], total = data.length } = useCustomers(filter);
+  const { data = [], total = data.length, dueTotal } = useCustomers(filter);
   return total > 0 ? (
     <Row
       brief
       icon="calendar-clock"
       title={t('home.promises', { count: total })}
+      figure={dueTotal === undefined ? undefined : format.money(dueTotal)}
       details={[
         data
           .slice(0, MOST_NAMED)

@@ -3,7 +3,7 @@ import { arrival } from '../../lib/invitation';
 import { GetReadyScreen } from '../account/GetReadyScreen';
 import { AgentHomeScreen } from '../round/AgentHomeScreen';
 import { AgentMenuScreen } from '../round/AgentMenuScreen';
-import { Navigator } from './Navigator';
+import { AtWork } from './AtWork';
 import type { Screens } from './routes';
 import { staffScreens } from './staffScreens';
 
@@ -15,11 +15,5 @@ const screens: Screens = {
 };
 
 export default function Agent(): ReactElement {
-  return (
-    <Navigator
-      opensBookmark
-      startsOn={arrival.invited ? 'GetReady' : undefined}
-      screens={screens}
-    />
-  );
+  return <AtWork startsOn={arrival.invited ? 'GetReady' : undefined} screens={screens} />;
 }

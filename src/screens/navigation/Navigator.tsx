@@ -50,7 +50,7 @@ function screenLayout({
   return <Recent routeKey={route.key}>{children}</Recent>;
 }
 
-interface Props extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
+export interface NavigatorProps extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
   screens: Screens;
   /** Goes on to the bookmark that the page was opened with, also after a sign-in. */
   opensBookmark?: boolean;
@@ -58,7 +58,12 @@ interface Props extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
   startsOn?: keyof Routes;
 }
 
-export function Navigator({ screens, opensBookmark, startsOn, layout }: Props): ReactElement {
+export function Navigator({
+  screens,
+  opensBookmark,
+  startsOn,
+  layout,
+}: NavigatorProps): ReactElement {
   useEffect(() => closeOverlays, []);
   const names = useMemo(() => Object.keys(screens) as (keyof Routes)[], [screens]);
   const linking = useMemo(() => ({ ...linkingFor(names), enabled: addressBar.exists }), [names]);

@@ -5,6 +5,7 @@ import { CompanyProfileScreen } from '../company/CompanyProfileScreen';
 import { AdjustmentScreen } from '../customers/AdjustmentScreen';
 import { CustomerFormScreen } from '../customers/CustomerFormScreen';
 import { CustomersScreen } from '../customers/CustomersScreen';
+import { RemindScreen } from '../dues/RemindScreen';
 import { AgentFormScreen } from '../records/AgentFormScreen';
 import { AgentsScreen } from '../records/AgentsScreen';
 import { AreaFormScreen } from '../records/AreaFormScreen';
@@ -17,7 +18,7 @@ import { ExportScreen } from '../spreadsheets/ExportScreen';
 import { ImportScreen } from '../spreadsheets/ImportScreen';
 import { AdminTabs } from './AdminTabs';
 import { deskLayout } from './DeskLayout';
-import { Navigator } from './Navigator';
+import { AtWork } from './AtWork';
 import type { Screens } from './routes';
 import { staffScreens } from './staffScreens';
 
@@ -32,6 +33,7 @@ const screens: Screens = {
   Areas: AreasScreen,
   AreaForm: AreaFormScreen,
   Customers: CustomersScreen,
+  Remind: RemindScreen,
   CustomerForm: CustomerFormScreen,
   Adjustment: AdjustmentScreen,
   ReceiveCash: ReceiveCashScreen,
@@ -43,5 +45,5 @@ const screens: Screens = {
 };
 
 export default function Owner(): ReactElement {
-  return <Navigator opensBookmark screens={screens} layout={deskLayout} />;
+  return <AtWork screens={screens} layout={deskLayout} />;
 }

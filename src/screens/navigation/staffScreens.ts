@@ -3,6 +3,7 @@ import { DayBookScreen } from '../cash/DayBookScreen';
 import { HandoversScreen } from '../cash/HandoversScreen';
 import { CustomerScreen } from '../customers/CustomerScreen';
 import { HistoryScreen } from '../customers/HistoryScreen';
+import { StatementScreen } from '../customers/StatementScreen';
 import { ReceiptsScreen } from '../payments/ReceiptsScreen';
 import { RecordPaymentScreen } from '../payments/RecordPaymentScreen';
 import { SyncListScreen } from '../sync/SyncListScreen';
@@ -12,6 +13,7 @@ import type { Screens } from './routes';
 export const staffScreens: Screens = {
   Customer: CustomerScreen,
   History: HistoryScreen,
+  Statement: StatementScreen,
   RecordPayment: RecordPaymentScreen,
   Receipts: ReceiptsScreen,
   DayBook: DayBookScreen,

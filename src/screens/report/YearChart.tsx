@@ -54,7 +54,7 @@ export const YearChart = memo(function Chart({ months, onPick }: Props): ReactEl
             theme={THEME}
             legend
             barRadius={0}
-            formatXLabel={period => format.month(String(period))}
+            formatXLabel={period => format.shortMonth(String(period))}
             formatYLabel={format.count}
             interaction={{ mode: 'tap', onSelect: ({ raw }) => raw && onPick(raw.period) }}
             selectionAnimation={false}

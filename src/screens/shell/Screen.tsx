@@ -4,7 +4,14 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,8 +26,10 @@ import { deskKeys } from '../../lib/device/deskKeys';
 import { colors, size, space } from '../../lib/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { PanelContext } from './Panel';
-import { ReceiptOffer } from './ReceiptOffer';
 import { SyncButton } from './SyncButton';
+
+/** The receipt offer comes from outside, so that the sign-in screens load without it. */
+export const AboveFooter = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -60,6 +69,7 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isDesk = useIsDesk();
   const closePanel = useContext(PanelContext);
+  const aboveFooter = useContext(AboveFooter);
   const atWork = useIsSignedIn() && !plain && !closePanel;
   const goesBack = !isTab && !isFirst && !closePanel;
   const body = useRef<View>(null);
@@ -104,7 +114,7 @@ export function Screen({
         {!closePanel && <OfflineBanner />}
         <View ref={body} style={[styles.body, isDesk && !wide && !closePanel && styles.column]}>
           <View style={styles.screen}>{children}</View>
-          {atWork && <ReceiptOffer />}
+          {atWork && aboveFooter}
           {footer && <Footer>{footer}</Footer>}
           {!closePanel && <Arrival title={title} />}
         </View>

@@ -20,9 +20,12 @@ interface Props {
 }
 
 /** The column that screens, dialogs and toasts appear in. */
-export function Stage({ country, centred, hasDesk = false, children }: Props): ReactElement {
-  useLocale(country);
+export function Stage({ country, centred, hasDesk = false, children }: Props): ReactElement | null {
+  const hasTexts = useLocale(country);
   const isDesk = useWindowDimensions().width >= size.desk && hasDesk;
+  if (!hasTexts) {
+    return null;
+  }
   return (
     <DeskContext value={isDesk}>
       <PaperProvider theme={paperTheme} settings={paperSettings}>

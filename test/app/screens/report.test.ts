@@ -11,7 +11,7 @@ test('Home finds a customer, and names those whose promise is due', async () => 
   const promise = { outcome: 'promised', promised_on: TODAY };
   await business.agent.post('/visits', { ...promise, customer_id: business.imran.id });
   await phone.startAsAdmin(business);
-  await see('1 promise is due', 'Imran Khan');
+  await see('1 promise is due', '350.00', 'Imran Khan');
   await tap('1 promise is due');
   await see('Imran Khan');
   await seeNo('Asha Rao');

@@ -17,6 +17,8 @@ export const common = {
     hideTyped: 'Hide what I type',
     showTyped: 'Show what I type',
     keep: 'Keep it',
+    languageFailed:
+      '{{language}} could not be downloaded. Check the connection and reload the page.',
     loadFailed: 'The latest could not be loaded. Check the connection and try again.',
     loading: 'Loading',
     name: 'Name',

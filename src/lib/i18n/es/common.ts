@@ -17,6 +17,7 @@ export const common = {
     hideTyped: 'Ocultar lo que escribo',
     showTyped: 'Mostrar lo que escribo',
     keep: 'Conservar',
+    languageFailed: 'No se pudo descargar {{language}}. Revise la conexión y recargue la página.',
     loadFailed: 'No se pudo cargar lo más reciente. Revise la conexión e inténtelo de nuevo.',
     loading: 'Cargando',
     name: 'Nombre',

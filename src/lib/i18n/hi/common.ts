@@ -17,6 +17,7 @@ export const common = {
     hideTyped: 'लिखा हुआ छिपाएँ',
     showTyped: 'लिखा हुआ दिखाएँ',
     keep: 'बना रहने दें',
+    languageFailed: '{{language}} डाउनलोड नहीं हो सकी। कनेक्शन जाँचें और पेज फिर से खोलें।',
     loadFailed: 'ताज़ा जानकारी नहीं आ सकी। कनेक्शन देखकर फिर कोशिश करें।',
     loading: 'लोड हो रहा है',
     name: 'नाम',

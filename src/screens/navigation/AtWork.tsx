@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Unloaded } from '../../components/Message';
+import { useSignOut } from '../../hooks/useAccount';
+import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
+import { useIsAdmin } from '../../hooks/WorkspaceProvider';
+import { countryOf } from '../../lib/country';
+import type { Company } from '../../lib/domain/types/company';
+import { ReceiptOffer } from '../shell/ReceiptOffer';
+import { AboveFooter } from '../shell/Screen';
+import { Stage } from '../shell/Stage';
+import { Navigator, type NavigatorProps } from './Navigator';
+
+const receiptOffer = <ReceiptOffer />;
+
+// Memoised, because its parent follows the outbox and every screen is below it.
+const CompanyScreens = memo(function Screens({
+  company,
+  ...navigator
+}: NavigatorProps & { company: Company }): ReactElement {
+  return (
+    <CompanyProvider company={company}>
+      <Stage country={countryOf(company)} hasDesk={useIsAdmin()}>
+        <AboveFooter value={receiptOffer}>
+          <Navigator opensBookmark {...navigator} />
+        </AboveFooter>
+      </Stage>
+    </CompanyProvider>
+  );
+});
+
+/** The screens of someone who works for a company, once that has been read. */
+export function AtWork(navigator: NavigatorProps): ReactElement {
+  const { t } = useTranslation();
+  const company = useCompanyRead();
+  const signOut = useSignOut();
+  if (!company.data) {
+    return (
+      <Stage country={null} centred>
+        <Unloaded {...company} />
+        {company.failed && <Button kind="link" label={t('account.signOut')} onPress={signOut} />}
+      </Stage>
+    );
+  }
+  return <CompanyScreens company={company.data} {...navigator} />;
+}

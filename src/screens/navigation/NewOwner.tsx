@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { RegisterCompanyScreen } from '../company/RegisterCompanyScreen';
+import { Stage } from '../shell/Stage';
+import { Navigator } from './Navigator';
+import type { Screens } from './routes';
+
+const screens: Screens = { RegisterCompany: RegisterCompanyScreen };
+
+export default function NewOwner(): ReactElement {
+  return (
+    <Stage country={null}>
+      <Navigator screens={screens} />
+    </Stage>
+  );
+}
