@@ -67,6 +67,12 @@ export const STACK_ADDRESSES = {
     'customer/:id/adjust/:kind',
     record.shape({ kind: field.choice(ADJUSTMENT_KINDS).defined() }),
   ),
+  BillCustomer: at('customer/:id/bill', record.shape({ period: field.period })),
+  BillRuns: at('bill-runs'),
+  PreviewList: at(
+    'generate-bill/:period/:group',
+    BILL_ROUTES['GET /bills/preview/customers'].query.pick(['period', 'group']),
+  ),
   Remind: at('remind', customerList),
   Statement: at('customer/:id/statement', record),
   Receipts: at('receipts', receiptList),
