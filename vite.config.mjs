@@ -18,6 +18,10 @@ export default defineConfig({
     extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^@react-native-vector-icons\/material-design-icons$/,
+        replacement: here('web/icons.tsx'),
+      },
       // Locale files require moment.js. Imports must get that copy too, not the ES module one.
       { find: /^moment$/, replacement: here('node_modules/moment/moment.js') },
     ],

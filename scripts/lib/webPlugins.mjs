@@ -9,7 +9,7 @@ const ICONS = fromRoot('node_modules/@react-native-vector-icons/material-design-
 const FONT = path.join(ICONS, 'fonts/MaterialDesignIcons.ttf');
 const GLYPHS = path.join(ICONS, 'glyphmaps/MaterialDesignIcons.json');
 // Paper names some icons by itself, such as a chip's tick.
-const ICON_USERS = ['src', 'node_modules/react-native-paper/src/components'];
+const ICON_USERS = ['src', 'web', 'node_modules/react-native-paper/src/components'];
 
 function filesIn(folder, pattern) {
   return fs
@@ -44,17 +44,11 @@ export function onlyIconsInUse() {
       const source = await subsetFont(
         fs.readFileSync(FONT),
         String.fromCodePoint(...Object.values(glyphs)),
-        { targetFormat: 'woff2' },
+        { targetFormat: 'woff2', noLayoutClosure: true },
       );
       font = this.getFileName(this.emitFile({ type: 'asset', name: 'icons.woff2', source }));
     },
-    load(id) {
-      const file = path.normalize(id);
-      if (file === GLYPHS) {
-        return JSON.stringify(glyphs);
-      }
-      return file === FONT ? { code: 'export {};', moduleType: 'js' } : null;
-    },
+    load: id => (path.normalize(id) === GLYPHS ? JSON.stringify(glyphs) : null),
     transformIndexHtml: () => [
       {
         tag: 'link',

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { version } from '../../package.json';
 import { serverForFile } from '../support/server';
 
@@ -12,6 +13,7 @@ writeFileSync(path.join(folder, 'outside.txt'), 'private');
 writeFileSync(path.join(webRoot, 'index.html'), '<title>App</title>');
 writeFileSync(path.join(webRoot, 'sw.js'), SCRIPT);
 writeFileSync(path.join(webRoot, 'assets/index-abc123.js'), SCRIPT);
+writeFileSync(path.join(webRoot, 'assets/index-abc123.js.br'), brotliCompressSync(SCRIPT));
 
 const server = serverForFile({}, { webRoot });
 const get = (url: string) => server().anonymous.send('GET', url);
@@ -55,4 +57,13 @@ test('answers carry security headers that also work over plain HTTP', async () =
   expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
   expect(headers.get('x-content-type-options')).toBe('nosniff');
   expect((await get('/health')).body).toEqual({ service: 'cable-manager', version });
+});
+
+test('a browser that takes Brotli gets the copy that the build made', async () => {
+  const asset = await fetch(`${server().url}/app/assets/index-abc123.js`, {
+    headers: { 'accept-encoding': 'gzip, br' },
+  });
+  expect(asset.headers.get('content-encoding')).toBe('br');
+  expect(asset.headers.get('vary')).toMatch(/accept-encoding/i);
+  expect(await asset.text()).toBe(SCRIPT);
 });

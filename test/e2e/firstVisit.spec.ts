@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { openCompany } from '../support/company';
+import { expect, Person, test } from './support';
+
+/** The parts of the app that the page itself has fetched, and their bytes on the wire. */
+function downloads(page: Page) {
+  return page.evaluate(() => {
+    const entries = ['navigation', 'resource'].flatMap(
+      kind => performance.getEntriesByType(kind) as PerformanceResourceTiming[],
+    );
+    return {
+      parts: entries.flatMap(({ name }) => /assets\/(\w+?)-.*\.js$/.exec(name)?.[1] ?? []),
+      bytes: entries.reduce((total, { transferSize }) => total + transferSize, 0),
+    };
+  });
+}
+
+test('Welcome is whole within 300 KB, and a mark shows before any script has come', async ({
+  page,
+  server,
+}) => {
+  let letThrough: () => void;
+  const held = new Promise<void>(resolve => (letThrough = resolve));
+  await page.route('**/*.js', route => held.then(() => route.continue()));
+  await page.goto(server.url, { waitUntil: 'commit' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  letThrough();
+
+  await expect(new Person(page).control('Agent sign-in')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  expect(await page.evaluate(() => document.fonts.check('20px MaterialDesignIcons'))).toBe(true);
+  expect((await downloads(page)).bytes).toBeLessThan(300_000);
+});
+
+test("an agent works without the owner's screens or other languages, which then open offline", async ({
+  page,
+  context,
+  server,
+}) => {
+  const company = await openCompany(server);
+  await company.addCustomer({ old_balance: '100' });
+  const agent = new Person(page);
+  await agent.signInAsAgent(server.url, company.ravi.username);
+  await expect(agent.text('Asha Rao')).toBeVisible();
+  const { parts } = await downloads(page);
+  expect(parts).toContain('Agent');
+  expect(parts.filter(part => ['Owner', 'hi', 'es'].includes(part))).toEqual([]);
+
+  await agent.installed();
+  await context.setOffline(true);
+  await page.goto(`${server.url}/app/menu`);
+  await agent.tap(/^Language/);
+  await agent.tap('हिन्दी', 'radio');
+  await page.reload();
+  await expect(page.getByText(new Person(page, 'hi').t('account.language'))).toBeVisible();
+});
+
+test.describe('where no copy is kept', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('screens that could not be downloaded are offered again, with no second sign-in', async ({
+    page,
+    server,
+  }) => {
+    const company = await openCompany(server);
+    const owner = new Person(page);
+    await page.route('**/Owner-*.js', route => route.abort());
+    await owner.signInAsAdmin(server.url, company.email);
+    await expect(owner.control('Retry')).toBeVisible();
+    await page.unrouteAll();
+    await owner.tap('Retry');
+    await expect(owner.text('Get started')).toBeVisible();
+  });
+});
