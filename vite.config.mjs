@@ -38,7 +38,7 @@ export default defineConfig({
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       // Their 'use client' lines mean nothing outside server rendering.
-      checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
   plugins: [

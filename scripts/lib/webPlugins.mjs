@@ -22,7 +22,11 @@ function filesIn(folder, pattern) {
 function glyphsInUse() {
   const words = new Set(
     ICON_USERS.flatMap(folder => filesIn(fromRoot(folder), /\.tsx?$/)).flatMap(
-      file => fs.readFileSync(file, 'utf8').match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? [],
+      file =>
+        fs
+          .readFileSync(file, 'utf8')
+          .replace(/^ \*.*/gm, '')
+          .match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? [],
     ),
   );
   const all = JSON.parse(fs.readFileSync(GLYPHS, 'utf8'));

@@ -21,7 +21,9 @@ test('Welcome is whole within 300 KB, and a mark shows before any script has com
 }) => {
   let letThrough: () => void;
   const held = new Promise<void>(resolve => (letThrough = resolve));
-  await page.route('**/*.js', route => held.then(() => route.continue()));
+  await page.route('**/index-*.js', route => held.then(() => route.continue()));
+  // Welcome must need none of what follows it.
+  await page.route(/assets\/(?!index-).*\.js$/, route => route.abort());
   await page.goto(server.url, { waitUntil: 'commit' });
   await expect(page.getByRole('progressbar')).toBeVisible();
   letThrough();

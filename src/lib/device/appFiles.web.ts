@@ -7,7 +7,9 @@ const openedUnder = workers?.controller ?? null;
 
 export const appFiles: AppFiles = {
   // Offline, the next start tries again.
-  keepForOffline: () => workers?.register(`${APP_PATH}sw.js`).catch(() => undefined),
+  keepForOffline: () => {
+    workers?.register(`${APP_PATH}sw.js`).catch(() => undefined);
+  },
   reloadIfReplaced: () => {
     if (workers && workers.controller !== openedUnder) {
       window.location.reload();

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Unloaded } from '../../components/Message';
@@ -6,6 +6,7 @@ import { useSignOut } from '../../hooks/useAccount';
 import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { countryOf } from '../../lib/country';
+import { appFiles } from '../../lib/device/appFiles';
 import type { Company } from '../../lib/domain/types/company';
 import { ReceiptOffer } from '../shell/ReceiptOffer';
 import { AboveFooter } from '../shell/Screen';
@@ -19,6 +20,7 @@ const CompanyScreens = memo(function Screens({
   company,
   ...navigator
 }: NavigatorProps & { company: Company }): ReactElement {
+  useEffect(() => appFiles.keepForOffline(), []);
   return (
     <CompanyProvider company={company}>
       <Stage country={countryOf(company)} hasDesk={useIsAdmin()}>

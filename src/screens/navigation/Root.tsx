@@ -4,16 +4,15 @@ import { Message } from '../../components/Message';
 import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
 import { useSession, WorkspaceProvider } from '../../hooks/WorkspaceProvider';
 import { Stage } from '../shell/Stage';
-import { guestScreens } from './guestScreens';
-import { Navigator } from './Navigator';
-import { roles } from './roles';
+import { Guest } from './Guest';
+import { parts } from './parts';
 
 function SignedIn(): ReactElement {
   const { role, disabled, company_id } = useSession();
   const { Screens } =
     role === 'admin'
-      ? roles[company_id ? 'owner' : 'newOwner']
-      : roles[disabled ? 'formerAgent' : 'agent'];
+      ? parts[company_id ? 'owner' : 'newOwner']
+      : parts[disabled ? 'formerAgent' : 'agent'];
   return <Screens />;
 }
 
@@ -47,8 +46,6 @@ export function Root(): ReactElement | null {
       <SignedIn />
     </WorkspaceProvider>
   ) : (
-    <Stage country={null}>
-      <Navigator screens={guestScreens} />
-    </Stage>
+    <Guest />
   );
 }

@@ -1,4 +1,4 @@
-// A new screen is a line here, and its component in guestScreens, staffScreens, Agent or Owner.
+// A new screen is a line here, and its component in Owner, Agent or staffScreens.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,

@@ -1,0 +1,28 @@
+import type { ComponentType, ReactElement } from 'react';
+import { AdminSignInScreen } from '../account/AdminSignInScreen';
+import { AgentSignInScreen } from '../account/AgentSignInScreen';
+import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../account/ResetPasswordScreen';
+import { ServerAddressScreen } from '../account/ServerAddressScreen';
+import { SignUpScreen } from '../account/SignUpScreen';
+import { VerifyScreen } from '../account/VerifyScreen';
+import type { ScreenProps, Screens } from './routes';
+
+const STEPS = {
+  AdminSignIn: AdminSignInScreen,
+  AgentSignIn: AgentSignInScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
+  ServerAddress: ServerAddressScreen,
+  SignUp: SignUpScreen,
+  Verify: VerifyScreen,
+} satisfies Screens;
+
+export type SignInStep = keyof typeof STEPS;
+
+export type StepProps = Pick<ScreenProps<SignInStep>, 'route'>;
+
+export default function SignIn(props: StepProps): ReactElement {
+  const Step = STEPS[props.route.name] as ComponentType<object>;
+  return <Step {...props} />;
+}
