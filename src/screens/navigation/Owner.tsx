@@ -3,6 +3,7 @@ import { ReceiveCashScreen } from '../cash/ReceiveCashScreen';
 import { ReviewsScreen } from '../cash/ReviewsScreen';
 import { CompanyProfileScreen } from '../company/CompanyProfileScreen';
 import { AdjustmentScreen } from '../customers/AdjustmentScreen';
+import { CloseAccountScreen } from '../customers/CloseAccountScreen';
 import { CustomerFormScreen } from '../customers/CustomerFormScreen';
 import { CustomersScreen } from '../customers/CustomersScreen';
 import { RemindScreen } from '../dues/RemindScreen';
@@ -35,6 +36,7 @@ const screens: Screens = {
   Customers: CustomersScreen,
   Remind: RemindScreen,
   CustomerForm: CustomerFormScreen,
+  CloseAccount: CloseAccountScreen,
   Adjustment: AdjustmentScreen,
   ReceiveCash: ReceiveCashScreen,
   Report: ReportScreen,
