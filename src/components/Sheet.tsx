@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogFocus } from '../lib/device/DialogFocus';
 import { colors, size, space } from '../lib/theme';
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ export function Sheet({
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Portal>
       <Modal
@@ -26,7 +28,7 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.place}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[styles.sheet, { paddingBottom: bottom }]}
       >
         <DialogFocus onClose={onClose} />
         <View style={styles.top}>
@@ -43,7 +45,8 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  place: { justifyContent: 'flex-end' },
+  // Paper would leave the backdrop showing under the home bar.
+  place: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     alignSelf: 'center',
     width: '100%',
