@@ -10,10 +10,11 @@ import { keysUnder, type Stores } from '../lib/storage';
 import { createClient, type Input } from './client';
 import { refusalOf, type Failure } from './failure';
 import { NO_SETTINGS, readSettings, writeSettings, type Session, type Settings } from './settings';
-import { readUnder } from './sync/disk';
+import { readUnder, succeeds } from './sync/disk';
 import { isUnsent, readEntry } from './sync/entry';
-import { isPayment } from './sync/writes';
+import { RecordedPayments } from './sync/recordedPayments';
 import { Workspace } from './sync/workspace';
+import { isPayment } from './sync/writes';
 
 const REFRESH_EVERY_MS = 60_000;
 
@@ -131,9 +132,22 @@ export class Device {
   private refresh(): void {
     const { session, workspace } = this.state.getState();
     if (session?.disabled) {
-      workspace?.sender.wake();
+      workspace?.send().then(() => this.resume(session, workspace));
     } else if (session?.company_id) {
       workspace?.refresh();
+    }
+  }
+
+  /** Carries on if the agent has been switched back on. */
+  private async resume(session: Session, workspace: Workspace): Promise<void> {
+    if (
+      (await succeeds(workspace.client('GET /company', {}))) &&
+      this.state.getState().session === session
+    ) {
+      // Release 1.0.0 did not tell a deactivated agent's sign-in its company.
+      await (session.company_id
+        ? this.updateSession({ disabled: false })
+        : this.endSession(session.token, true));
     }
   }
 
@@ -164,6 +178,7 @@ export class Device {
         userId: session.user_id,
         role: session.role,
         name: session.name,
+        companyId: session.company_id,
         token: session.token,
         stores: this.stores,
         address: () => this.address,
@@ -174,26 +189,32 @@ export class Device {
     this.refresh();
   }
 
-  /** A deactivated agent gets in only if they have payments to hand in. */
+  /** A deactivated agent gets in only if this phone may have payments of theirs to hand in. */
   private async disabledSession(thrown: unknown): Promise<Session> {
     const refusal = refusalOf(thrown) as DisabledSignIn | null;
+    if (refusal?.code !== 'ACCOUNT_DISABLED') {
+      throw thrown;
+    }
+    const { token, user_id, role, name, company_id, company_code, agent_id } = refusal;
+    const session = {
+      token,
+      user_id,
+      role,
+      name,
+      company_id,
+      company_code,
+      agent_id,
+      disabled: true,
+    };
+    const hasEntries = (await keysUnder(this.stores.outbox, `${user_id}/`)).length > 0;
+    const client = createClient({ address: () => this.address, token });
     if (
-      refusal?.code !== 'ACCOUNT_DISABLED' ||
-      (await keysUnder(this.stores.outbox, `${refusal.user_id}/`)).length === 0
+      !hasEntries &&
+      (await new RecordedPayments(this.stores.payments, user_id).missing(client)).length === 0
     ) {
       throw thrown;
     }
-    const { token, user_id } = refusal;
-    return {
-      token,
-      user_id,
-      role: 'agent',
-      name: '',
-      company_id: null,
-      company_code: null,
-      agent_id: null,
-      disabled: true,
-    };
+    return session;
   }
 
   private hear(token: string, failure: Failure | null): void {

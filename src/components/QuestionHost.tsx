@@ -61,8 +61,12 @@ function QuestionDialog({
 }
 
 export function QuestionHost(): ReactElement | null {
-  const { open } = useQuestion();
-  return open && <QuestionDialog key={open.title} {...open} />;
+  const { open, answered } = useQuestion();
+  if (open) {
+    return <QuestionDialog key={open.title} {...open} />;
+  }
+  // The second half of a double tap on an answer would land on what the dialog covered.
+  return answered > 0 ? <TapShield key={answered} /> : null;
 }
 
 const styles = StyleSheet.create({

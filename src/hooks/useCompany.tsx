@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -9,6 +10,7 @@ import {
 import { companyQuery } from '../api/setUp';
 import type { Change, Marked } from '../api/sync/changes';
 import { withRecordChanges } from '../api/sync/overlay/records';
+import { deviceLocale, knowsZone } from '../lib/device/locale';
 import { dayIn, type Day } from '../lib/domain/calendar';
 import type { Company } from '../lib/domain/types/company';
 import { TimeZoneContext } from '../lib/format';
@@ -29,12 +31,18 @@ export function useCompanyRead(): Loaded<Marked<Company>> {
 }
 
 export function CompanyProvider({
-  company,
+  company: stored,
   children,
 }: {
   company: Marked<Company>;
   children: ReactNode;
 }): ReactElement {
+  // An old phone may lack the company's zone, and is most likely in the same one.
+  const company = useMemo(
+    () =>
+      knowsZone(stored.time_zone) ? stored : { ...stored, time_zone: deviceLocale().timeZone },
+    [stored],
+  );
   const timeZone = company.time_zone;
   const [today, setToday] = useState(() => dayIn(timeZone, Date.now()));
   useEffect(() => {

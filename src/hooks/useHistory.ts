@@ -2,27 +2,55 @@ import { useCallback } from 'react';
 import { pagedQuery } from '../api/query';
 import type { Change } from '../api/sync/changes';
 import { withHistoryChanges, type HistoryRow } from '../api/sync/overlay/history';
-import type { Customer } from '../lib/domain/types/customers';
-import type { HistoryEntry } from '../lib/domain/types/ledger';
+import { isMoney, timelineOf, type TimelineRow } from '../api/sync/overlay/timeline';
+import type { Customer, TimelineEntry } from '../lib/domain/types/customers';
 import type { LoadedList } from '../lib/loading';
 import { usePagedRead } from './useRead';
-import { useSession } from './WorkspaceProvider';
+import { useWriter } from './useWriter';
 
 export { voidOf, type HistoryRow, type Voidable } from '../api/sync/overlay/history';
 
-const NO_HISTORY: HistoryEntry[] = [];
+export { isMoney, type NoteRow, type TimelineRow } from '../api/sync/overlay/timeline';
 
-export function useHistory(customer: Customer): LoadedList<HistoryRow> & { lacksLines: boolean } {
-  const { name, agent_id: agentId } = useSession();
+const NO_HISTORY: TimelineEntry[] = [];
+
+/** `data` has only the money. */
+export interface History extends LoadedList<HistoryRow> {
+  timeline: readonly TimelineRow[] | undefined;
+  lacksLines: boolean;
+}
+
+export function useHistory(customer: Customer): History {
+  const writer = useWriter();
   const overlay = useCallback(
-    (rows: readonly HistoryEntry[], changes: readonly Change[]) =>
-      withHistoryChanges(rows, changes, customer, { name, agentId }),
-    [customer, name, agentId],
+    (loaded: readonly TimelineEntry[], changes: readonly Change[]) => {
+      const { rows, lacksLines } = withHistoryChanges(
+        loaded.filter(isMoney),
+        changes,
+        customer,
+        writer,
+      );
+      return {
+        rows,
+        lacksLines,
+        timeline: timelineOf(loaded, rows, { changes, customerId: customer.id, name: writer.name }),
+      };
+    },
+    [customer, writer],
   );
-  const { data, ...list } = usePagedRead(
-    pagedQuery('GET /customers/:id/history', { id: customer.id }),
+  const query = pagedQuery('GET /customers/:id/history', {
+    id: customer.id,
+    query: { events: 'true' },
+  });
+  const { data, ...list } = usePagedRead<TimelineEntry, ReturnType<typeof overlay>>(
+    query,
     overlay,
     NO_HISTORY,
   );
-  return { ...list, data: data?.rows, lacksLines: data?.lacksLines ?? false };
+  return {
+    ...list,
+    data: data?.rows,
+    timeline: data?.timeline,
+    lacksLines: data?.lacksLines ?? false,
+  };
 }

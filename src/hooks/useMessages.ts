@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isPayment } from '../api/sync/writes';
 import { countryOf } from '../lib/country';
 import { sendSms, sendWhatsApp, shareText } from '../lib/device/sharing';
 import type { Customer } from '../lib/domain/types/customers';
@@ -8,26 +9,25 @@ import {
   reminderText,
   whatsAppNumber,
   type Channels,
-  type Receipt,
+  type ReceiptPayment,
 } from '../lib/messages';
-import { showToast } from '../lib/toast';
-import { useCompany } from './useCompany';
+import { openApp } from '../lib/otherApps';
+import { useCompany, useToday } from './useCompany';
+import { useWorkspace } from './WorkspaceProvider';
 
 /** The ways to send a customer a receipt or a reminder through the phone's own apps. */
 export function useMessages(): {
-  receipt(receipt: Receipt): Channels;
+  receiptText(payment: ReceiptPayment): string;
+  receipt(payment: ReceiptPayment): Channels;
   reminder(customer: Customer): Channels;
 } {
   const { t } = useTranslation();
   const company = useCompany();
+  const workspace = useWorkspace();
+  const today = useToday();
   const wording = { t, format: useFormat(), company };
 
-  const attempt = (send: () => Promise<unknown>) => () => {
-    send().then(
-      result => result === 'copied' && showToast({ message: t('receipt.copied') }),
-      () => showToast({ message: t('receipt.cannotOpen') }),
-    );
-  };
+  const attempt = (send: () => Promise<unknown>) => () => openApp(send);
   const channels = (phone: string, text: () => string): Channels => {
     const number = whatsAppNumber(phone, countryOf(company));
     return {
@@ -36,8 +36,22 @@ export function useMessages(): {
       share: attempt(() => shareText(text())),
     };
   };
+  // Every receipt is made here, from the figures of the moment at which it is sent.
+  const textOf = (payment: ReceiptPayment): string => {
+    const customer = workspace.customers().find(payment.customer_id);
+    const isInReview = workspace.outbox.entries.some(
+      ({ write, refusal, review }) =>
+        write.id === payment.id && isPayment(write) && refusal && review?.state !== 'accepted',
+    );
+    return receiptText(
+      { payment, isInReview, due: customer ? { balance: customer.balance, on: today } : null },
+      wording,
+    );
+  };
   return {
-    receipt: receipt => channels(receipt.customer.phone, () => receiptText(receipt, wording)),
+    receiptText: textOf,
+    receipt: payment =>
+      channels(workspace.customers().find(payment.customer_id)?.phone ?? '', () => textOf(payment)),
     reminder: customer => channels(customer.phone, () => reminderText(customer, wording)),
   };
 }

@@ -7,12 +7,16 @@ import { failureText } from '../api/failureText';
 import { showToast } from '../lib/toast';
 import { useWorkspace } from './WorkspaceProvider';
 
-export function toastFailure(failure: Failure, retry: () => void): void {
+export function toastFailure(
+  failure: Failure,
+  retry: () => void,
+  message = failureText(failure),
+): void {
   const action = { label: i18next.t('common.retry'), onPress: retry };
   // The toast lies where the keyboard is.
   Keyboard.dismiss();
   showToast({
-    message: failureText(failure),
+    message,
     action: failure.kind === 'refused' ? undefined : action,
   });
 }

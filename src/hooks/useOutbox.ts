@@ -1,14 +1,19 @@
 import { refusalText } from '../api/failureText';
 import { blockerOf, canDiscard } from '../api/sync/dependencies';
 import { isCorrectable, isUnsent, type OutboxEntry } from '../api/sync/entry';
+import type { Twin } from '../api/sync/twins';
 import { isPayment, kindOf, moneyOf } from '../api/sync/writes';
 import type { WriteKind } from '../api/sync/writes/kind';
 import { hundredths, type Money } from '../lib/domain/money';
+import { useKnownCustomers } from './useCustomers';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
 
+export type { Twin };
+
 export interface OutboxCounts {
+  /** Also a refused payment that is not yet in review. */
   waiting: number;
-  /** Refused, damaged or decided: someone should look. */
+  /** Refused, damaged or rejected: someone should look. */
   needsAttention: number;
   inReview: number;
   /** What only this device holds. */
@@ -22,6 +27,8 @@ export interface OutboxItem extends OutboxEntry, Pick<WriteKind<never>, 'title' 
   waitsFor: string | null;
   canRetry: boolean;
   canDiscard: boolean;
+  /** The record that a refused new one duplicates. */
+  twin: Twin | undefined;
 }
 
 /** Why the server refused an entry. A payment's conflict names no field, but is about its customer. */
@@ -32,14 +39,23 @@ export function refusalReason({ write, refusal }: OutboxEntry): string | null {
 
 export function useOutboxCounts(): OutboxCounts {
   const { entries, damaged } = useSyncState();
-  const waiting = entries.filter(({ refusal }) => !refusal).length;
-  const inReview = entries.filter(({ review }) => review?.state === 'open').length;
+  const count = (holds: (entry: OutboxEntry) => unknown): number => entries.filter(holds).length;
   return {
-    waiting,
-    inReview,
-    needsAttention: entries.length - waiting - inReview + damaged.length,
-    unsent: entries.filter(isUnsent).length + damaged.length,
+    waiting: count(entry => isUnsent(entry) && !isCorrectable(entry)),
+    inReview: count(({ review }) => review?.state === 'open'),
+    needsAttention:
+      count(entry => isCorrectable(entry) || entry.review?.state === 'rejected') + damaged.length,
+    unsent: count(isUnsent) + damaged.length,
   };
+}
+
+/** Where a payment stands that the server has refused. Null for any other. */
+export function useRefusal(paymentId: string): 'open' | 'rejected' | null {
+  const entry = useSyncState().entries.find(
+    ({ write, refusal }) => refusal && write.id === paymentId,
+  );
+  const state = entry?.review?.state ?? 'open';
+  return entry && state !== 'accepted' ? state : null;
 }
 
 export function useOutbox(): {
@@ -47,9 +63,12 @@ export function useOutbox(): {
   damaged: readonly string[];
   retry(key: string): void;
   discard(key: string): void;
+  replaceWithTwin(key: string, twin: Twin): void;
 } {
   const workspace = useWorkspace();
   const { entries, damaged } = useSyncState();
+  // A duplicate's twin may arrive with the next download.
+  useKnownCustomers();
   const items = entries.map(entry => {
     const { write, refusal } = entry;
     const effect = moneyOf(write);
@@ -62,6 +81,7 @@ export function useOutbox(): {
       waitsFor: blockerOf(entry, entries)?.label ?? null,
       canRetry: isCorrectable(entry) && refusal?.code !== 'PASSWORD_NEEDED',
       canDiscard: canDiscard(entry, entries),
+      twin: workspace.twinOf(entry),
     };
   });
   return {
@@ -69,5 +89,6 @@ export function useOutbox(): {
     damaged,
     retry: key => workspace.retry(key),
     discard: key => workspace.discard(key),
+    replaceWithTwin: (key, twin) => workspace.replaceWithTwin(key, twin),
   };
 }

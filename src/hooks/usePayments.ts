@@ -1,56 +1,96 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { pagedQuery, wholeListQuery } from '../api/query';
 import type { Change } from '../api/sync/changes';
-import { withPaymentChanges, type PaymentRow } from '../api/sync/overlay/payments';
-import { dayIn, type Day } from '../lib/domain/calendar';
-import { fold } from '../lib/domain/search';
-import type { Payment } from '../lib/domain/types/ledger';
+import { collectedIn, withPaymentChanges, type PaymentRow } from '../api/sync/overlay/payments';
+import { effectOf } from '../api/sync/writes';
+import type { Day } from '../lib/domain/calendar';
+import { negate, shiftAmount, sum, type Amount } from '../lib/domain/money';
+import type { PaymentQuery } from '../lib/domain/routes/payments';
+import type { Payment, PaymentPage } from '../lib/domain/types/ledger';
 import type { LoadedList } from '../lib/loading';
+import { paymentMatcher } from '../lib/paymentFilter';
 import { useCompany, useToday } from './useCompany';
 import { usePagedRead, useRead } from './useRead';
-import { useSession } from './WorkspaceProvider';
+import { useWriter } from './useWriter';
+import { useWorkspace } from './WorkspaceProvider';
 
-export type { PaymentRow };
+export { collectedIn, type PaymentRow };
 
 const NO_PAYMENTS: Payment[] = [];
 
-function usePaymentOverlay(
-  belongs: (row: PaymentRow) => boolean,
-): (rows: readonly Payment[], changes: readonly Change[]) => PaymentRow[] {
-  const { name, agent_id: agentId } = useSession();
-  return useCallback(
-    (rows, changes) => withPaymentChanges(rows, changes, { name, agentId }, belongs),
-    [name, agentId, belongs],
+/** The filter must be stable. */
+function useMatcher(filter: PaymentQuery): ReturnType<typeof paymentMatcher> {
+  const workspace = useWorkspace();
+  const timeZone = useCompany().time_zone;
+  return useMemo(
+    () => paymentMatcher(filter, { timeZone, customer: id => workspace.customers().find(id) }),
+    [filter, timeZone, workspace],
   );
 }
 
 /** What one collector took on a day. A null agent is the office. */
-export function useDayPayments(day: Day, agentId: string | null): LoadedList<PaymentRow> {
-  const timeZone = useCompany().time_zone;
-  const ownAgentId = useSession().agent_id;
-  const belongs = useCallback(
-    (row: PaymentRow) => row.agent_id === agentId && dayIn(timeZone, row.paid_at) === day,
-    [agentId, day, timeZone],
+export function useDayPayments(date: Day, agentId: string | null): LoadedList<PaymentRow> {
+  const query = useMemo(
+    (): PaymentQuery => (agentId ? { date, agent_id: agentId } : { date, office: 'true' }),
+    [date, agentId],
+  );
+  const belongs = useMatcher(query);
+  const writer = useWriter();
+  const overlay = useCallback(
+    (rows: readonly Payment[], changes: readonly Change[]) =>
+      withPaymentChanges(rows, changes, writer, belongs),
+    [writer, belongs],
   );
   // Only the user's own today is known without a read: it is what this device has saved.
-  const isOwnToday = useToday() === day && ownAgentId === agentId;
+  const isOwnToday = useToday() === date && writer.agentId === agentId;
   return useRead(
-    wholeListQuery('GET /payments', {
-      query: agentId ? { date: day, agent_id: agentId } : { date: day, office: 'true' },
-    }),
-    usePaymentOverlay(belongs),
+    wholeListQuery('GET /payments', { query }),
+    overlay,
     isOwnToday ? NO_PAYMENTS : undefined,
   );
 }
 
-export function useReceipts(q: string): LoadedList<PaymentRow> {
-  const belongs = useCallback(
-    (row: PaymentRow) => fold(`${row.receipt_number} ${row.customer_name}`).includes(fold(q)),
-    [q],
+/** `collected` is the sum of all that match, where the filter has a month or a day. The filter must be stable. */
+export function useReceipts(query: PaymentQuery): LoadedList<PaymentRow> & { collected?: Amount } {
+  const belongs = useMatcher(query);
+  const writer = useWriter();
+  const overlay = useCallback(
+    (loaded: readonly Payment[], changes: readonly Change[], first?: object) => {
+      const rows = withPaymentChanges(loaded, changes, writer, belongs);
+      // A void may be of a payment on a page that is not loaded.
+      const moved = changes.flatMap(({ write }) => {
+        const { cash, by, customerId } = effectOf(write) ?? {};
+        if (!cash || !by || !customerId) {
+          return [];
+        }
+        const { agentId = writer.agentId, paidAt } = cash;
+        const payment = rows.find(({ id }) => id === write.id) ?? {
+          id: write.id,
+          customer_id: customerId,
+          agent_id: agentId,
+          paid_at: paidAt,
+          note: '',
+        };
+        return belongs(payment) ? negate(by) : [];
+      });
+      const read = (first as PaymentPage | undefined)?.collected;
+      return {
+        rows,
+        added: rows.length - loaded.length,
+        collected: read ? shiftAmount(read, sum(moved)) : undefined,
+      };
+    },
+    [writer, belongs],
   );
-  return usePagedRead(
-    pagedQuery('GET /payments', { query: { q: q || undefined } }),
-    usePaymentOverlay(belongs),
+  const { data, total, ...list } = usePagedRead(
+    pagedQuery('GET /payments', { query }),
+    overlay,
     NO_PAYMENTS,
   );
+  return {
+    ...list,
+    data: data?.rows,
+    collected: data?.collected,
+    total: total === undefined ? undefined : total + (data?.added ?? 0),
+  };
 }

@@ -102,7 +102,7 @@ export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> 
 /** For lists whose rows are matched by id, so that a change that a later page already holds does no harm. */
 export function usePagedRead<Read, Shown>(
   query: PagedQuery<Read>,
-  overlay: Overlay<readonly Read[], Shown>,
+  overlay: (items: readonly Read[], changes: readonly Change[], firstPage?: Page<Read>) => Shown,
   whenUnread?: readonly Read[],
 ): Omit<LoadedList<Read>, 'data'> & { data: Shown | undefined } {
   const { pages, ...list } = usePages(query);
@@ -110,7 +110,7 @@ export function usePagedRead<Read, Shown>(
   const unread = list.failed ? whenUnread : undefined;
   const data = useMemo(() => {
     const items = pages?.flatMap(page => page.data.items) ?? unread;
-    return items && overlay(items, changesBeyond(pages?.[0]?.holds ?? [], sync));
+    return items && overlay(items, changesBeyond(pages?.[0]?.holds ?? [], sync), pages?.[0]?.data);
   }, [pages, unread, overlay, sync]);
   return { ...list, data };
 }

@@ -6,7 +6,6 @@ import { withRecordChanges, type Records } from '../api/sync/overlay/records';
 import type { Agent, Area, Package } from '../lib/domain/types/records';
 import type { LoadedList } from '../lib/loading';
 import { useFreshCustomers, useKnownCustomers } from './useCustomers';
-import { useOnlineCall } from './useOnlineCall';
 import { useRead } from './useRead';
 
 export type { Marked };
@@ -48,16 +47,4 @@ export function useCustomerCount(
       .forEach(row => counts.set(row[field], (counts.get(row[field]) ?? 0) + 1));
     return record => (known.whole ? (counts.get(record.id) ?? 0) : record.customer_count);
   }, [known, field]);
-}
-
-export function useAgentAccess(id: string): {
-  setPassword(password: string, onDone: () => void): void;
-  signOutPhones(onDone: () => void): void;
-} {
-  const { call } = useOnlineCall();
-  return {
-    setPassword: (password, onDone) =>
-      call(client => client('PATCH /agents/:id', { id, body: { password } }), onDone),
-    signOutPhones: onDone => call(client => client('POST /agents/:id/sign-out', { id }), onDone),
-  };
 }

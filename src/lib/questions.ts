@@ -13,14 +13,17 @@ interface OpenQuestion extends Question {
   answer(text: string | null): void;
 }
 
-export const useQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
+export const useQuestion = create<{ open: OpenQuestion | null; answered: number }>(() => ({
+  open: null,
+  answered: 0,
+}));
 
 /** Resolves to what was typed, or to null if the user backs out. */
 export function askForText(question: Question): Promise<string | null> {
   dismissQuestion();
   return new Promise(resolve => {
     const answer = (text: string | null): void => {
-      useQuestion.setState({ open: null });
+      useQuestion.setState(({ answered }) => ({ open: null, answered: answered + 1 }));
       resolve(text);
     };
     useQuestion.setState({ open: { ...question, answer } });

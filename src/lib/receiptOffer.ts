@@ -1,9 +1,11 @@
 import { create } from 'zustand';
-import type { Receipt } from './messages';
+import type { ReceiptPayment } from './messages';
 
 /** The payment just saved, whose receipt the screen behind the form offers. */
-export const useReceiptOffer = create<{ receipt: Receipt | null }>(() => ({ receipt: null }));
+export const useReceiptOffer = create<{ receipt: ReceiptPayment | null }>(() => ({
+  receipt: null,
+}));
 
-export function offerReceipt(receipt: Receipt | null): void {
+export function offerReceipt(receipt: ReceiptPayment | null): void {
   useReceiptOffer.setState({ receipt });
 }

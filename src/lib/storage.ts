@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { openDurableStore } from './device/durableStore';
 
 export type Store = ReturnType<typeof createAsyncStorage>;
 
@@ -7,13 +8,16 @@ export interface Stores {
   settings: Store;
   cache: Store;
   outbox: Store;
+  /** Payments that the server has acknowledged. */
+  payments: Store;
 }
 
 export function openStores(): Stores {
   return {
     settings: createAsyncStorage('settings'),
     cache: createAsyncStorage('cache'),
-    outbox: createAsyncStorage('outbox'),
+    outbox: openDurableStore('outbox'),
+    payments: openDurableStore('payments'),
   };
 }
 

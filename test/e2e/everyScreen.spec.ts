@@ -80,7 +80,8 @@ async function visitAsGuest(user: Person, look, server) {
   await look('verify', t('account.resend'));
   await page.keyboard.type(await codeFor(server, 'new@example.com'), { delay: 20 });
   await user.tap(t('account.verify'));
-  await user.fill({ [t('company.name')]: 'Demo Net', [t('company.currency')]: 'INR' });
+  await user.fill({ [t('company.name')]: 'Demo Net' });
+  await user.findAndChoose(t('company.currency'), 'INR');
   await look('register');
   await user.tap(t('company.register'));
   await look('empty-home', t('home.start'));

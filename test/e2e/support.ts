@@ -55,6 +55,13 @@ export class Person {
     }
   }
 
+  /** For a select with more options than it shows at once. */
+  async findAndChoose(label: string, option: string) {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.control(this.t('common.search'), 'searchbox').fill(option);
+    await this.tap(option, 'radio');
+  }
+
   async signInAsAdmin(url: string, email: string) {
     await this.signIn(url, 'welcome.admin', { [this.t('account.email')]: email });
   }

@@ -42,7 +42,10 @@ export async function companyWithEverything(server: TestServer) {
   const { admin, agent, email, ravi, area, basic } = company;
   const customer = await company.addCustomer({ old_balance: '1000', portal_password: 'secret' });
   const meena = await company.addAgent();
-  const { run_id } = await company.bill('2026-03');
+  const {
+    run_id,
+    items: [bill],
+  } = await company.bill('2026-03');
   const payment = await agent.post('/payments', paymentOf(customer, '100'));
   const reason = 'A reason';
   const review = await agent.post('/payment-reviews', paymentOf(customer, '9000', { reason }));
@@ -89,6 +92,7 @@ export async function companyWithEverything(server: TestServer) {
 
   const cases: Record<RouteName, Partial<RouteCase>> = {
     'GET /health': {},
+    'GET /auth/admin/signup': {},
     'POST /auth/admin/signup': { body: { ...credentials, email: `new.${email}` } },
     'POST /auth/admin/verify': { body: { ...credentials, code: '000000' } },
     'POST /auth/admin/login': { body: credentials },
@@ -125,6 +129,20 @@ export async function companyWithEverything(server: TestServer) {
     'POST /customers/:id/close': { id: customer.id, body: { reason, write_off: false } },
     'POST /customers/:id/reopen': { id: customer.id, body: { box_number: 'R1' } },
     'GET /backups': {},
+    'POST /agents/:id/password': { id: meena.id, body: { password: PASSWORD } },
+    'POST /bills': {
+      body: { id: randomUUID(), customer_id: customer.id, period: '2026-02', amount: '150' },
+    },
+    'POST /bills/:id/cancel': { id: bill.id, body: { reason } },
+    'GET /bills/preview/customers': {
+      query: { ...page, q: 'asha', period: '2026-04', group: 'new' },
+    },
+    'GET /bill-runs/cancel-preview': { query: { period: '2026-03', run_id } },
+    'POST /bill-runs/cancel': { body: { period: '2026-03', reason } },
+    'POST /bill-runs/finish': { body: {} },
+    'POST /payment-reviews/accept-recovered': { body: {} },
+    'GET /double-payments': { query: page },
+    'POST /double-payments/:id/keep': { id: payment.id, body: {} },
     'GET /customers/:id/portal-password': { id: customer.id },
     'GET /bills/preview': { query: { period: '2026-04' } },
     'POST /bills/generate': { body: { period: '2026-04' } },
@@ -180,6 +198,8 @@ export async function companyWithEverything(server: TestServer) {
         visited_at: server.now,
       }),
     },
+    'GET /bills/totals': { query: { period: '2026-03', area_id: area.id, agent_id: ravi.id } },
+    'POST /outbox/check': { body: { payment_ids: [payment.id], user_ids: [ravi.auth_user_id] } },
     'POST /outbox/release': { body: { keys: [randomUUID()] } },
     'POST /auth/password': { body: { current_password: PASSWORD, password: PASSWORD } },
     // Last, because it ends the token.

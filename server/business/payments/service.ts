@@ -10,6 +10,7 @@ import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { shiftCashHeld } from '../ledger/cashHeld';
 import { balanceOf, lockLedger, reverseEntry, voidingBy } from '../ledger/entries';
+import { noteDoublePayment } from './doubles';
 import {
   claimOf,
   isHeldInReview,
@@ -80,6 +81,7 @@ export function recordPayment(
       bill_run_key: terms.unpaid_run_key,
       created_at: now,
     });
+    await noteDoublePayment(tx, ledger, { amount: claim.amount, seenBalance: input.seen_balance });
     return answer(true);
   });
 }

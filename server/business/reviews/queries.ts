@@ -7,8 +7,18 @@ import { newestFirst, pageOf, type PageRequest } from '../../plumbing/db/paging'
 import { found } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import { balance } from '../ledger/scoping';
+import { loadPayments } from '../payments/queries';
 
-function reviewsWhere(
+const customerId = sql<string>`coalesce(v.assigned_customer_id, v.customer_id)`;
+
+/** Of `payment_reviews as v` and its `customers as c`. A payment that came through review was typed by nobody. */
+export const twinKey = sql<number | null>`(
+  select min(t.key) from payments as t
+  where t.customer_key = c.key and t.amount = v.amount and t.voided = 0 and t.created_at > v.paid_at
+    and not exists (select 1 from payment_reviews as o where o.company_key = t.company_key and o.id = t.id)
+)`;
+
+async function reviewsWhere(
   db: Db,
   scope: Scope,
   condition: RawBuilder<SqlBool>,
@@ -23,7 +33,7 @@ function reviewsWhere(
     .leftJoin('customers as c', join =>
       join
         .onRef('c.company_key', '=', 'v.company_key')
-        .onRef('c.id', '=', 'v.customer_id')
+        .on('c.id', '=', customerId)
         .on(sql.lit(!isAgent)),
     )
     .leftJoin('subscriptions as s', join =>
@@ -33,7 +43,8 @@ function reviewsWhere(
       'v.id',
       'v.claimed_id',
       'v.state',
-      'v.customer_id',
+      'v.claimed_name',
+      'v.claimed_box',
       'v.amount',
       'v.method',
       'v.note',
@@ -49,20 +60,34 @@ function reviewsWhere(
       'a.id as agent_id',
       'u.name as collector_name',
       balance.as('balance'),
+      (isAgent ? sql<string>`v.customer_id` : customerId).as('customer_id'),
+      sql<number | null>`case when v.state = 'open' then ${twinKey} end`.as('twin_key'),
     ])
     .where('v.company_key', '=', scope.companyKey)
     .$if(isAgent, own => own.where('v.collector_key', '=', scope.userKey))
     .where(condition);
-  return pageOf(query, {
-    order: newestFirst('v'),
-    request,
-    present: ({ claimed_id, balance: owed, ...row }) => ({
+  const page = await pageOf(query, { order: newestFirst('v'), request, present: row => row });
+  const items: PaymentReview[] = [];
+  for (const {
+    claimed_id,
+    claimed_name,
+    claimed_box,
+    balance: owed,
+    twin_key,
+    ...row
+  } of page.items) {
+    const [twin = null] = twin_key === null ? [] : await loadPayments(db, scope, [twin_key]);
+    items.push({
       ...row,
       id: isAgent ? claimed_id : row.id,
       amount: toAmount(row.amount),
+      customer_name: row.customer_name ?? (isAgent ? null : claimed_name),
+      box_number: row.box_number ?? (isAgent ? null : claimed_box),
       customer_balance: row.customer_name === null ? null : toAmount(owed),
-    }),
-  });
+      twin,
+    });
+  }
+  return { ...page, items };
 }
 
 export function listReviews(

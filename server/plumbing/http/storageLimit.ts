@@ -21,6 +21,8 @@ const USES_RESERVE: readonly string[] = [
   'POST /payment-reviews',
   'POST /payment-reviews/:id/accept',
   'POST /payment-reviews/:id/reject',
+  'POST /payment-reviews/accept-recovered',
+  'POST /double-payments/:id/keep',
   'POST /handovers',
   'POST /handovers/:id/void',
 ] satisfies RouteName[];

@@ -3,9 +3,9 @@ import { keysUnder, type Store } from '../../lib/storage';
 // Before Android 12, SQLite takes at most 999 values in one statement.
 const KEYS_AT_ONCE = 500;
 
-function batches(keys: readonly string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / KEYS_AT_ONCE) }, (_, at) =>
-    keys.slice(at * KEYS_AT_ONCE, (at + 1) * KEYS_AT_ONCE),
+export function batches(keys: readonly string[], size = KEYS_AT_ONCE): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / size) }, (_, at) =>
+    keys.slice(at * size, (at + 1) * size),
   );
 }
 

@@ -1,7 +1,7 @@
 import { number, object, string } from 'yup';
 import type { Instant } from '../../lib/domain/calendar';
 import { instant } from '../../lib/domain/fields';
-import type { ReviewState } from '../../lib/domain/types/cash';
+import type { RECOVERED, ReviewState } from '../../lib/domain/types/cash';
 import type { ErrorCode } from '../../lib/domain/types/http';
 import { customersOf, effectOf, isPayment, type Write } from './writes';
 
@@ -14,10 +14,12 @@ export interface Draft {
   write: Write;
   /** The customer's or record's name, for the sync list. */
   label: string;
+  /** A payment's box, for its receipt and its review when the customer is gone. */
+  box?: string;
 }
 
 export interface Refusal {
-  code: ErrorCode | 'PASSWORD_NEEDED';
+  code: ErrorCode | 'PASSWORD_NEEDED' | typeof RECOVERED;
   field?: string;
 }
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../lib/domain/queue';
+import type { Payment } from '../../lib/domain/types/ledger';
 import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
 import type { CacheStore } from './cacheStore';
@@ -14,7 +15,8 @@ import {
   type OutboxEntry,
   type SentWrite,
 } from './entry';
-import { secretOf, withoutSecret } from './writes';
+import type { RecordedPayments } from './recordedPayments';
+import { isPayment, secretOf, withoutSecret } from './writes';
 
 const SENT = 'sent/';
 
@@ -37,11 +39,14 @@ export class Outbox {
   private readonly prefix: string;
   /** Entries whose latest progress a full disk refused. */
   private readonly unstored = new Map<string, OutboxEntry>();
+  /** Sent payments that a full disk would not keep. Their entries stay on it. */
+  private readonly unkept = new Set<string>();
   private signedOut = false;
 
   constructor(
     private readonly store: Store,
     private readonly cacheStore: CacheStore,
+    private readonly recorded: RecordedPayments,
     userId: string,
     private readonly onStored: () => void,
   ) {
@@ -92,7 +97,7 @@ export class Outbox {
   }
 
   /** Resolves once the write is on the disk. Saving a refused entry again corrects it in its place. */
-  save(draft: Draft): Promise<void> {
+  save(draft: Draft & Pick<OutboxEntry, 'refusal'>): Promise<void> {
     return this.inTurn(async () => {
       const earlier = this.find(draft.key);
       if ((earlier && !isCorrectable(earlier)) || this.sent.some(({ key }) => key === draft.key)) {
@@ -126,13 +131,22 @@ export class Outbox {
   }
 
   /** Turns an entry into a sent write in one step, so that no screen counts it twice or not at all. */
-  settle({ key, write, label, savedAt }: OutboxEntry, record: object | null): Promise<void> {
+  settle(entry: OutboxEntry, record: object | null): Promise<void> {
     return this.inTurn(async () => {
+      const { key, write, label, box, savedAt } = entry;
       const order = (this.sent[this.sent.length - 1]?.order ?? 0) + 1;
-      const sent: SentWrite = { key, write: withoutSecret(write), label, savedAt, order, record };
+      const sent: SentWrite = {
+        key,
+        write: withoutSecret(write),
+        label,
+        box,
+        savedAt,
+        order,
+        record,
+      };
       this.unstored.delete(key);
       // Until the disk has it as sent, the entry stays there, or a restart would show the old due.
-      if (await this.cacheStore.write({ [SENT + key]: sent })) {
+      if ((await this.keepPayment(sent)) && (await this.cacheStore.write({ [SENT + key]: sent }))) {
         await this.erase([key]);
       }
       this.state.setState({ entries: this.without(key), sent: [...this.sent, sent] });
@@ -157,7 +171,14 @@ export class Outbox {
 
   /** True once these sent writes can never be taken for waiting ones again, even after a restart. */
   confirmSent(keys: readonly string[]): Promise<boolean> {
-    return this.inTurn(async () => (await this.cacheStore.write()) && this.erase(keys));
+    return this.inTurn(async () => {
+      for (const sent of this.sent.filter(({ key }) => this.unkept.has(key))) {
+        if (await this.keepPayment(sent)) {
+          await this.cacheStore.write({ [SENT + sent.key]: sent });
+        }
+      }
+      return this.unkept.size === 0 && (await this.cacheStore.write()) && this.erase(keys);
+    });
   }
 
   /** The disk goes first: a later read will not list what is forgotten here. */
@@ -178,7 +199,7 @@ export class Outbox {
     this.signedOut = true;
     await succeeds(this.load());
     await this.inTurn(async () => {
-      await this.erase(this.sent.map(({ key }) => key));
+      await this.erase(this.sent.map(({ key }) => key).filter(key => !this.unkept.has(key)));
       for (const entry of this.entries.filter(({ write }) => withoutSecret(write) !== write)) {
         await this.note(withPasswordBlanked(entry));
         this.show(withPasswordBlanked(entry));
@@ -189,6 +210,14 @@ export class Outbox {
   /** Resolves when the disk writes under way have ended. */
   idle(): Promise<void> {
     return this.inTurn(async () => undefined);
+  }
+
+  private async keepPayment(sent: SentWrite): Promise<boolean> {
+    const isKept =
+      !isPayment(sent.write) ||
+      (await this.recorded.keep(sent, (sent.record as Payment).created_at));
+    this.unkept[isKept ? 'delete' : 'add'](sent.key);
+    return isKept;
   }
 
   private without(key: string): OutboxEntry[] {

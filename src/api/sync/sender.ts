@@ -3,8 +3,9 @@ import type { ErrorBody, ErrorCode } from '../../lib/domain/types/http';
 import type { Client } from '../client';
 import { failureOf, type Failure } from '../failure';
 import { dependentsOf, waitsFor } from './dependencies';
-import type { OutboxEntry } from './entry';
+import { isUnsent, type OutboxEntry } from './entry';
 import type { Outbox } from './outbox';
+import { followReviews } from './reviews';
 import { sendWrite, isPayment } from './writes';
 
 const INLINE_CODES: readonly ErrorCode[] = ['INVALID', 'DUPLICATE', 'OVER_LIMIT'];
@@ -89,7 +90,7 @@ export class Sender {
         held.push(outbox.find(key) ?? entry);
       }
     }
-    await this.handInRefused();
+    await this.followReviews();
   }
 
   private async send(entry: OutboxEntry): Promise<Step> {
@@ -152,38 +153,15 @@ export class Sender {
     this.forms.forEach(form => form(failure));
   }
 
-  /** Puts refused payments on the administrator's list, and asks after those that are on it. */
-  private async handInRefused(): Promise<void> {
+  private async followReviews(): Promise<void> {
     const { outbox, client } = this.parts;
-    for (const entry of outbox.entries) {
-      const { key, write, refusal, review } = entry;
-      if (!refusal || !isPayment(write) || (review && review.state !== 'open')) {
-        continue;
-      }
-      try {
-        const answer = await client('POST /payment-reviews', {
-          body: { ...write.body, id: write.id, reason: refusal.code },
-          expectedId: write.id,
-        });
-        if (answer.state !== review?.state) {
-          const voids = dependentsOf(entry, outbox.entries);
-          // A payment that is rejected leaves nothing to void. One that is accepted lets its void go.
-          if (answer.state === 'rejected') {
-            await Promise.all(voids.map(voiding => outbox.withdraw(voiding.key)));
-          }
-          this.wanted ||= voids.length > 0;
-          await outbox.update(key, {
-            review: { state: answer.state, reason: answer.decision_reason },
-          });
-          this.pass.progressed.push(entry);
-        }
-      } catch (thrown) {
-        const { kind } = failureOf(thrown);
-        this.pass.delayed ||= !review;
-        if (kind === 'unreachable') {
-          return;
-        }
-      }
-    }
+    const news = await followReviews(outbox, client);
+    this.pass.progressed.push(...news);
+    this.wanted ||= news.some(({ write }) =>
+      outbox.entries.some(later => !later.refusal && later.write.id === write.id),
+    );
+    this.pass.delayed ||= outbox.entries.some(
+      entry => entry.refusal && isPayment(entry.write) && isUnsent(entry),
+    );
   }
 }

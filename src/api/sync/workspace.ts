@@ -2,6 +2,7 @@ import { joinTabs, type Tabs } from '../../lib/device/tabs';
 import { MAX_PAGE } from '../../lib/domain/limits';
 import { toMoney } from '../../lib/domain/money';
 import type { Role } from '../../lib/domain/types/accounts';
+import { RECOVERED } from '../../lib/domain/types/cash';
 import type { Payment, Summary } from '../../lib/domain/types/ledger';
 import { newId } from '../../lib/ids';
 import type { Stores } from '../../lib/storage';
@@ -13,15 +14,20 @@ import { Cache } from './cache';
 import { CacheStore } from './cacheStore';
 import { changesBeyond, type SyncState } from './changes';
 import { correct } from './corrections';
+import { dependentsOf } from './dependencies';
 import { succeeds } from './disk';
 import { isCorrectable, type Draft, type OutboxEntry } from './entry';
 import { knownCustomers, type KnownCustomers } from './knownCustomers';
+import { takeOverLostAgents } from './lostAgents';
 import { Outbox } from './outbox';
 import { withRecordChanges, type Records } from './overlay/records';
 import { Reader, type Read } from './reader';
+import { RecordedPayments } from './recordedPayments';
 import { Round, type RoundState } from './round';
 import { Sender } from './sender';
-import { isPayment, type Write } from './writes';
+import { naming, twinOf, type Twin } from './twins';
+import { customersOf, isPayment, type Write } from './writes';
+import type { Lookups } from './writes/kind';
 
 const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
 
@@ -32,6 +38,7 @@ export interface WorkspaceOptions extends Omit<ClientOptions, 'signal'> {
   userId: string;
   role: Role;
   name: string;
+  companyId: string | null;
   stores: Stores;
 }
 
@@ -44,6 +51,9 @@ export class Workspace {
   readonly sender: Sender;
   private readonly cacheStore: CacheStore;
   private readonly reader: Reader;
+  private readonly recorded: RecordedPayments;
+  /** Null once it has run. */
+  private takeOverLostAgents: (() => Promise<boolean>) | null;
   private readonly tabs: Tabs;
   private readonly user: { role: Role; name: string };
   private readonly released = new Set<string>();
@@ -51,13 +61,20 @@ export class Workspace {
   private readonly staleListeners = new Set<(what: Staleness) => void>();
   private opened?: { round: RoundState; sync: SyncState; known: KnownCustomers };
 
-  constructor({ userId, role, name, stores, ...connection }: WorkspaceOptions) {
+  constructor({ userId, role, name, companyId, stores, ...connection }: WorkspaceOptions) {
     const { signal } = this.life;
     this.user = { role, name };
     this.client = createClient({ ...connection, signal });
     this.tabs = joinTabs(`outbox/${userId}`, () => this.followOtherTab());
     this.cacheStore = new CacheStore(stores.cache, userId);
-    this.outbox = new Outbox(stores.outbox, this.cacheStore, userId, () => this.tabs.announce());
+    this.recorded = new RecordedPayments(stores.payments, userId);
+    this.takeOverLostAgents = async () =>
+      role === 'agent' &&
+      companyId !== null &&
+      takeOverLostAgents(stores, this.client, { userId, companyId });
+    this.outbox = new Outbox(stores.outbox, this.cacheStore, this.recorded, userId, () =>
+      this.tabs.announce(),
+    );
     this.reader = new Reader(this.client, this.outbox);
     this.cache = new Cache(this.cacheStore, this.reader);
     this.round = new Round(this.cacheStore, this.reader);
@@ -110,9 +127,48 @@ export class Workspace {
     await this.sender.wake();
   }
 
+  twinOf(entry: OutboxEntry): Twin | undefined {
+    return (
+      entry.refusal &&
+      twinOf(entry, {
+        ...this.lookups(this.outbox.state.getState()),
+        customers: this.customers().rows,
+      })
+    );
+  }
+
+  /** Drops a refused new record and its edits. What else waited for it goes to its twin. */
+  async replaceWithTwin(key: string, twin: Twin): Promise<void> {
+    const { outbox } = this;
+    const refused = outbox.find(key);
+    if (!refused) {
+      return;
+    }
+    const { id } = refused.write;
+    for (const { key: later, write, label } of dependentsOf(refused, outbox.entries)) {
+      await (write.id === id
+        ? outbox.withdraw(later)
+        : outbox.update(later, {
+            write: naming(write, id, twin.id),
+            label: customersOf(write).includes(id) ? twin.name : label,
+          }));
+    }
+    await outbox.withdraw(key);
+    await this.sender.wake();
+  }
+
+  /** Sends what waits, and hands in what the server has lost since it was sent. */
+  async send(): Promise<void> {
+    await this.sender.wake();
+    // Neither a poor line nor a full disk may keep the screens from their reads. The next refresh tries again.
+    if (await this.tabs.exclusively(() => this.recover()).catch(() => false)) {
+      await this.sender.wake();
+    }
+  }
+
   /** Sends first, so that what is read next includes this device's writes. */
   async refresh(): Promise<void> {
-    await this.sender.wake();
+    await this.send();
     await this.reread();
   }
 
@@ -120,7 +176,14 @@ export class Workspace {
   async reread(): Promise<void> {
     this.markStale('everything');
     try {
+      const accepted = this.outbox.entries.filter(({ review }) => review?.state === 'accepted');
       await this.round.refresh();
+      // Only now, so that their customers never look unpaid in between.
+      for (const entry of accepted) {
+        if (await this.recorded.keep(entry, new Date().toISOString())) {
+          await this.outbox.withdraw(entry.key);
+        }
+      }
       await this.tidy();
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
@@ -170,6 +233,22 @@ export class Workspace {
     await this.outbox.signOut();
   }
 
+  /** True if there is now more to send. */
+  private async recover(): Promise<boolean> {
+    const hasTakenOver = await this.takeOverLostAgents?.();
+    this.takeOverLostAgents = null;
+    const lost = await this.recorded.missing(this.client);
+    await (lost.length > 0 && this.outbox.load());
+    for (const draft of lost) {
+      if (
+        !this.outbox.entries.some(({ write }) => isPayment(write) && write.id === draft.write.id)
+      ) {
+        await this.outbox.save({ ...draft, key: newId(), refusal: { code: RECOVERED } });
+      }
+    }
+    return Boolean(hasTakenOver) || lost.length > 0;
+  }
+
   /** Tells the server which keys it need not name any more, and forgets the writes that every read holds. */
   private async tidy(): Promise<void> {
     const { outbox, cache, round, reader, released } = this;
@@ -196,7 +275,7 @@ export class Workspace {
     return this.customersWith({ ...this.outbox.state.getState(), entries: [] });
   }
 
-  private customersWith(sync: SyncState): KnownCustomers {
+  private lookups(sync: SyncState): Lookups {
     const listed = <R extends keyof Records>(
       resource: R,
       query: Query<Records[R][]>,
@@ -204,11 +283,14 @@ export class Workspace {
       const { data, holds } = this.cache.get(query) ?? { data: [], holds: [] };
       return withRecordChanges(resource, data, changesBeyond(holds, sync));
     };
-    const lookups = {
+    return {
       areas: listed('areas', areasQuery),
       packages: listed('packages', packagesQuery),
     };
-    return knownCustomers(this.user, this.round.state.getState(), sync, lookups);
+  }
+
+  private customersWith(sync: SyncState): KnownCustomers {
+    return knownCustomers(this.user, this.round.state.getState(), sync, this.lookups(sync));
   }
 
   /** A plain payment's answer tells all that changed about its customer, which saves a download at each door. */

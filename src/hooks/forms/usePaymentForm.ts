@@ -1,24 +1,35 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayIn } from '../../lib/domain/calendar';
-import { paymentLimit } from '../../lib/domain/ledger';
-import { isAboveZero, negate, shiftAmount, toMoney, type Money } from '../../lib/domain/money';
+import type { CustomerRow } from '../../api/sync/overlay/customers';
+import { paymentRowOf } from '../../api/sync/overlay/payments';
+import { dayIn, startOfDay, type Day } from '../../lib/domain/calendar';
+import { monthsAheadFor, paymentLimit } from '../../lib/domain/ledger';
+import { isAboveZero, toMoney, type Money } from '../../lib/domain/money';
 import { paymentSchema } from '../../lib/domain/routes/payments';
 import type { Customer } from '../../lib/domain/types/customers';
 import type { PaymentMethod } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import type { FormControl } from '../../lib/formControl';
 import { newId } from '../../lib/ids';
-import type { Receipt } from '../../lib/messages';
-import { ask } from '../../lib/questions';
+import type { ReceiptPayment } from '../../lib/messages';
+import { ask, type Question } from '../../lib/questions';
 import { offerReceipt } from '../../lib/receiptOffer';
 import { typedAmount } from '../../lib/validation';
 import { useCompany, useToday } from '../useCompany';
-import { useIsAdmin, useSession } from '../WorkspaceProvider';
+import { useWriter } from '../useWriter';
+import { useIsAdmin } from '../WorkspaceProvider';
 import { useWhileEditing } from './useWhileEditing';
 import { useWriteForm } from './useWriteForm';
 
-export interface PaymentValues {
+const HALF_A_DAY_MS = 12 * 3600_000;
+
+/** When the money was taken and by whom, for a paper receipt. A blank agent is the office. */
+export interface Origin {
+  day: Day;
+  agent_id: string;
+}
+
+export interface PaymentValues extends Origin {
   amount: string;
   method: PaymentMethod;
   note: string;
@@ -30,84 +41,120 @@ export interface PaymentForm extends FormControl<PaymentValues> {
   limit: Money;
 }
 
-function valuesFor(balance: string): PaymentValues {
-  return { amount: isAboveZero(balance) ? balance : '', method: 'cash', note: '' };
-}
-
-function limitOf({ balance, monthly_price }: Customer): Money {
-  return paymentLimit(toMoney(balance), toMoney(monthly_price));
-}
-
-export function usePaymentForm(customer: Customer, onDone: () => void): PaymentForm {
+export function usePaymentForm(
+  customer: CustomerRow,
+  kept: Origin | undefined,
+  onDone: (origin: Origin) => void,
+): PaymentForm {
   const { t } = useTranslation();
   const format = useFormat();
   const company = useCompany();
   const today = useToday();
   const isAdmin = useIsAdmin();
-  const { name } = useSession();
+  const writer = useWriter();
   const [id] = useState(newId);
-  const receipt = useRef<Receipt | null>(null);
+  const [openedOn] = useState(today);
+  const receipt = useRef<ReceiptPayment | null>(null);
+  // The due that the amount was chosen by.
+  const seenBalance = useRef(customer.balance);
 
-  const form = useWriteForm({
+  const { day = openedOn, agent_id = '' } = kept ?? {};
+  const valuesFor = (balance: string): PaymentValues => ({
+    amount: isAboveZero(balance) ? balance : '',
+    method: 'cash',
+    note: '',
+    day,
+    agent_id,
+  });
+  const limitOf = (one: Customer): Money =>
+    paymentLimit(toMoney(one.balance), toMoney(one.monthly_price), monthsAheadFor(one, company));
+  // A form left open over midnight still means now.
+  const isBackdated = (values: Origin): boolean => values.day < openedOn;
+
+  function doubtAbout(values: PaymentValues): Question | null {
+    const { name, last_paid_at: last, in_review } = customer;
+    const confirmLabel = t('payment.againConfirm');
+    if (isAboveZero(in_review)) {
+      return {
+        title: t('payment.inReviewTitle'),
+        message: t('payment.inReviewMessage', { name, amount: format.money(in_review) }),
+        confirmLabel,
+      };
+    }
+    if (customer.sync === 'open') {
+      return {
+        title: t('payment.inReviewTitle'),
+        message: t('payment.ownReviewMessage', { name }),
+        confirmLabel,
+      };
+    }
+    if (
+      last === null ||
+      dayIn(company.time_zone, last) !== (isBackdated(values) ? values.day : today)
+    ) {
+      return null;
+    }
+    return isBackdated(values)
+      ? {
+          title: t('payment.sameDayTitle'),
+          message: t('payment.sameDayMessage', { name, day: format.day(values.day) }),
+          confirmLabel,
+        }
+      : {
+          title: t('payment.againTitle'),
+          message: t('payment.againMessage', { name, time: format.time(last) }),
+          confirmLabel,
+        };
+  }
+
+  const form: FormControl<PaymentValues> = useWriteForm({
     entryKey: id,
     initialValues: valuesFor(customer.balance),
     schema: paymentSchema,
-    toBody: ({ amount, method, note }) => ({
+    toBody: values => ({
       customer_id: customer.id,
-      amount: typedAmount(amount),
-      method,
-      note,
+      amount: typedAmount(values.amount),
+      method: values.method,
+      note: values.note,
+      agent_id: values.agent_id || undefined,
+      seen_balance: seenBalance.current,
+      // A paper receipt has no time of day, and noon is within the day in any case.
+      paid_at: new Date(
+        isBackdated(values)
+          ? Date.parse(startOfDay(company.time_zone, values.day)) + HALF_A_DAY_MS
+          : Date.now(),
+      ).toISOString(),
     }),
-    check: ({ amount }) =>
-      toMoney(amount) > limitOf(customer)
-        ? { amount: t('payment.overLimit', { limit: format.money(limitOf(customer)) }) }
-        : {},
-    prepare: async () => {
-      const last = customer.last_paid_at;
-      return (
-        last === null ||
-        dayIn(company.time_zone, last) !== today ||
-        ask({
-          title: t('payment.againTitle'),
-          message: t('payment.againMessage', { name: customer.name, time: format.time(last) }),
-          confirmLabel: t('payment.againConfirm'),
-        })
-      );
+    check: ({ amount }, values) => ({
+      ...(toMoney(amount) > limitOf(customer) && {
+        amount: t('payment.overLimit', { limit: format.money(limitOf(customer)) }),
+      }),
+      ...(values.day > today && { day: t('payment.futureDay') }),
+    }),
+    prepare: async values => {
+      const question = doubtAbout(values);
+      return question === null || ask(question);
     },
     toDraft: body => {
-      const paidAt = new Date().toISOString();
-      const { amount, method } = body;
-      const balanceLeft = shiftAmount(customer.balance, negate(toMoney(amount)));
-      const collector = isAdmin ? t('cash.office') : name;
-      receipt.current = {
-        id,
-        customer,
-        amount,
-        method,
-        paidAt,
-        collector,
-        balanceLeft,
-        voided: false,
-      };
-      return {
-        label: customer.name,
-        write: { resource: 'payments', action: 'create', id, body: { ...body, paid_at: paidAt } },
-      };
+      const write = { resource: 'payments', action: 'create', id, body } as const;
+      const names = { label: customer.name, box: customer.box_number };
+      receipt.current = paymentRowOf(write, names, writer);
+      return { ...names, write };
     },
     onStored: stored => offerReceipt(stored ? receipt.current : null),
-    onDone,
+    onDone: () => onDone({ day: form.formik.values.day, agent_id: form.formik.values.agent_id }),
   });
 
   const before = useWhileEditing(form.phase, customer);
-  const { dirty, resetForm } = form.formik;
   // At a desk the amount follows a newer due. At a door it must not change under the thumb.
-  const untouched = useRef(true);
-  untouched.current = isAdmin && !dirty && form.formik.submitCount === 0;
-  useEffect(() => {
-    if (untouched.current) {
-      resetForm({ values: valuesFor(before.balance) });
+  const follow = useRef<() => void>(null);
+  follow.current = () => {
+    if (isAdmin && !form.formik.dirty && form.formik.submitCount === 0) {
+      seenBalance.current = before.balance;
+      form.formik.resetForm({ values: valuesFor(before.balance) });
     }
-  }, [before.balance, resetForm]);
+  };
+  useEffect(() => follow.current?.(), [before.balance]);
 
   return { ...form, customer: before, limit: limitOf(before) };
 }

@@ -19,7 +19,7 @@ interface RecordFormOptions<R extends RecordResource, Stored, Values> {
   toValues(record: Stored | undefined): Values;
   toInput(values: Values): WriteOf<`${R}.update`>['body'];
   prepare?(values: Values): Promise<boolean>;
-  onDone(): void;
+  onDone(id: string): void;
 }
 
 /** Only what the user changed is sent, so that an edit made elsewhere meanwhile survives. */
@@ -62,7 +62,7 @@ export function useRecordForm<
     schema: isNew ? schemas.create : schemas.change,
     toBody: toInput,
     prepare,
-    onDone,
+    onDone: () => onDone(id),
     toDraft: input => {
       const label = (input as { name?: string }).name ?? '';
       if (isNew) {

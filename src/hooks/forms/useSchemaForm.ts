@@ -20,7 +20,7 @@ export interface FormRules<Values, Body> {
   schema: Schema;
   toBody(values: Values): Body;
   /** Problems that only this screen can know, such as a customer's limit. */
-  check?(body: Body): FormikErrors<Values>;
+  check?(body: Body, values: Values): FormikErrors<Values>;
   onDone?(): void;
 }
 
@@ -49,7 +49,7 @@ export function useSchemaForm<Values extends FormikValues, Body>(
 
   function validate(values: Values): FormikErrors<Values> {
     const problems = problemsIn(schema, toBody(values)) as FormikErrors<Values>;
-    return Object.keys(problems).length > 0 ? problems : (check?.(toBody(values)) ?? {});
+    return Object.keys(problems).length > 0 ? problems : (check?.(toBody(values), values) ?? {});
   }
 
   async function onSubmit(values: Values): Promise<void> {

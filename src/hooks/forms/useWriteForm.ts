@@ -2,6 +2,7 @@ import type { FormikValues } from 'formik';
 import i18next from 'i18next';
 import { useEffect, useRef } from 'react';
 import type { Failure } from '../../api/failure';
+import { failureText } from '../../api/failureText';
 import { blockerOf } from '../../api/sync/dependencies';
 import { moneyOf } from '../../api/sync/writes';
 import type { Draft } from '../../api/sync/entry';
@@ -59,7 +60,8 @@ export function useWriteForm<Values extends FormikValues, Body>(
       form.fail(failure);
     } else if (form.phase === 'waiting') {
       form.setPhase('delayed');
-      toastFailure(failure, retry);
+      const cause = failure.kind === 'busy' ? `${failureText(failure)} ` : '';
+      toastFailure(failure, retry, cause + i18next.t('sync.safe'));
     }
   };
   const listener = useRef(hear);

@@ -1,6 +1,6 @@
 /** How the browser tabs that share one outbox keep out of each other's way. */
 export interface Tabs {
-  exclusively(job: () => Promise<void>): Promise<void>;
+  exclusively<T>(job: () => Promise<T>): Promise<T>;
   announce(): void;
   close(): void;
 }

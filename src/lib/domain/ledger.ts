@@ -38,7 +38,7 @@ export function billStanding(totalDue: Money, since: Money): BillStanding {
 }
 
 /** The most that a customer may pay now. */
-export function paymentLimit(balance: Money, monthlyPrice: Money, monthsAhead = 1): Money {
+export function paymentLimit(balance: Money, monthlyPrice: Money, monthsAhead: number): Money {
   return positivePart(add(balance, hundredths(monthsAhead * monthlyPrice)));
 }
 

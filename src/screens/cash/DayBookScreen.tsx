@@ -9,60 +9,58 @@ import { Row } from '../../components/Row';
 import { DayStepper } from '../../components/Stepper';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
-import { useDayPayments } from '../../hooks/usePayments';
+import { collectedIn, useDayPayments } from '../../hooks/usePayments';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
-import { isAboveZero, sum, toMoney } from '../../lib/domain/money';
+import { isAboveZero } from '../../lib/domain/money';
 import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import type { ScreenProps } from '../navigation/routes';
 import { PaymentLine } from '../payments/PaymentLine';
+import { useOpenPayment } from '../payments/useOpenPayment';
 import { Screen } from '../shell/Screen';
 
 export function DayBookScreen({ navigation, route }: ScreenProps<'DayBook'>): ReactElement {
   const { agentId } = route.params;
   const { t } = useTranslation();
+  const { open, sheet } = useOpenPayment();
   const format = useFormat();
   const isAdmin = useIsAdmin();
   const today = useToday();
   const [day, setDay] = useState(today);
   const payments = useDayPayments(day, agentId);
   const collector = useCollections().data?.find(({ agent_id }) => agent_id === agentId);
-  const standing = payments.data?.filter(({ state }) => state === 'successful');
+  const taken = payments.data;
 
   const header = (
     <>
       {agentId && collector && (
-        <>
-          <Board
-            lead={{
-              label: t(isAdmin ? 'cash.heldLabel' : 'cash.toHandOver'),
-              value: format.money(collector.cash_held),
-              note: isAboveZero(collector.in_review)
-                ? t('cash.inReview', { amount: format.money(collector.in_review) })
-                : null,
-            }}
-          />
-          <Row
-            icon="hand-coin-outline"
-            title={t('cash.handovers')}
-            onPress={() => navigation.navigate('Handovers', { agentId })}
-          />
-        </>
+        <Board
+          lead={{
+            label: t(isAdmin ? 'cash.heldLabel' : 'cash.toHandOver'),
+            value: format.money(collector.cash_held),
+            note: isAboveZero(collector.in_review)
+              ? t('cash.inReview', { amount: format.money(collector.in_review) })
+              : null,
+          }}
+        />
+      )}
+      {agentId && (
+        <Row
+          icon="hand-coin-outline"
+          title={t('cash.handovers')}
+          onPress={() => navigation.navigate('Handovers', { agentId })}
+        />
       )}
       <Toolbar>
         <DayStepper value={day} last={today} onChange={setDay} />
-        {standing && (
+        {taken && (
           <Block tight>
             {PAYMENT_METHODS.map(method => (
               <Fact
                 key={method}
                 label={t(`method.${method}`)}
                 value={format.money(
-                  sum(
-                    standing
-                      .filter(payment => payment.method === method)
-                      .map(({ amount }) => toMoney(amount)),
-                  ),
+                  collectedIn(taken.filter(payment => payment.method === method)),
                 )}
               />
             ))}
@@ -91,9 +89,10 @@ export function DayBookScreen({ navigation, route }: ScreenProps<'DayBook'>): Re
       <List
         list={payments}
         header={header}
-        renderRow={payment => <PaymentLine inDay payment={payment} />}
+        renderRow={payment => <PaymentLine inDay payment={payment} onPress={open} />}
         empty={{ icon: 'book-open-outline', text: t('cash.emptyDay') }}
       />
+      {sheet}
     </Screen>
   );
 }

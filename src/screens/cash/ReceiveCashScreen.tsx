@@ -4,6 +4,7 @@ import { Fact } from '../../components/Fact';
 import { TextField } from '../../components/inputs/fields';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
 import { useCollections, useHandoverForm } from '../../hooks/useCash';
 import { isAboveZero, negate, subtract, toMoney, type Money } from '../../lib/domain/money';
 import { parseTypedMoney } from '../../lib/domain/typedMoney';
@@ -26,17 +27,28 @@ function HandoverForm({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, cash_held, in_review } = collector;
-  const form = useHandoverForm(agentId, async ({ amount }) => {
+  const { name, in_review } = collector;
+  const form = useHandoverForm(agentId, async ({ amount, expected }) => {
     const message = t('cash.received', { amount: format.money(amount), name });
     // A retry answers with what the first try saved, even if the amount was changed since.
-    if (toMoney(amount) === parseTypedMoney(form.formik.values.amount)) {
-      showToast({ message });
-    } else {
+    if (toMoney(amount) !== parseTypedMoney(form.formik.values.amount)) {
       await ask({ title: message, message: t('cash.savedEarlier') });
+    } else if (expected !== cash_held) {
+      const left = subtract(toMoney(expected), toMoney(amount));
+      const figures = {
+        name,
+        shown: format.money(cash_held),
+        expected: format.money(expected),
+        left: format.money(left),
+      };
+      await ask({ title: message, message: t('cash.changedMeanwhile', figures) });
+    } else {
+      showToast({ message });
     }
     onDone();
   });
+  // As the button had it when it was pressed.
+  const cash_held = useWhileEditing(form.phase, collector.cash_held);
   const counted = parseTypedMoney(form.formik.values.amount);
   const labelFor = (amount: Money): string => {
     const left = subtract(toMoney(cash_held), amount);

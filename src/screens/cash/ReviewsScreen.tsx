@@ -4,98 +4,98 @@ import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
-import { reviewReason, useReviewDecisions, useReviews } from '../../hooks/useReviews';
-import { REVIEW_STATES, type PaymentReview, type ReviewState } from '../../lib/domain/types/cash';
-import { joinFacts, useFormat } from '../../lib/format';
+import { useReviewDecisions, useReviews } from '../../hooks/useReviews';
+import {
+  RECOVERED,
+  REVIEW_STATES,
+  type PaymentReview,
+  type ReviewState,
+} from '../../lib/domain/types/cash';
+import type { Customer } from '../../lib/domain/types/customers';
+import { useFormat } from '../../lib/format';
 import { ask } from '../../lib/questions';
-import type { ScreenProps } from '../navigation/routes';
+import { showToast } from '../../lib/toast';
+import { CustomerSearch } from '../customers/CustomerSearch';
 import { askReason } from '../shell/askReason';
 import { Screen } from '../shell/Screen';
+import { ReviewLine } from './ReviewLine';
 
-export function ReviewsScreen({ navigation }: ScreenProps<'Reviews'>): ReactElement {
+export function ReviewsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [state, setState] = useState<ReviewState>('open');
+  const [unplaced, setUnplaced] = useState<PaymentReview | null>(null);
+  const reviews = useReviews(state);
   const decisions = useReviewDecisions();
 
-  const renderRow = (review: PaymentReview): ReactElement => {
-    const { id, customer_name, customer_balance } = review;
-    const named = {
-      amount: format.money(review.amount),
-      name: customer_name ?? t('review.unknownCustomer'),
-    };
-    const accept = async (): Promise<void> => {
-      if (
-        await ask({
-          title: t('review.acceptTitle', named),
-          message: t('review.acceptEffect'),
-          confirmLabel: t('review.acceptConfirm'),
-        })
-      ) {
-        decisions.accept(id);
-      }
-    };
-    const reject = async (): Promise<void> => {
-      const reason = await askReason({
-        title: t('review.rejectTitle', named),
-        message: t('review.rejectEffect'),
-        confirmLabel: t('review.rejectConfirm'),
-      });
-      if (reason !== null) {
-        decisions.reject(id, reason);
-      }
-    };
-    return (
-      <Row
-        title={named.name}
-        figure={named.amount}
-        details={[
-          joinFacts(
-            review.box_number,
-            customer_balance && format.balance(customer_balance, 'payment.due'),
-          ),
-          joinFacts(
-            review.agent_id ? review.collector_name : t('cash.office'),
-            t(`method.${review.method}`),
-            format.dayAndTime(review.paid_at),
-          ),
-          review.note,
-          t('review.refusedBecause', { reason: reviewReason(review) }),
-          review.decision_reason && t('review.decision', { reason: review.decision_reason }),
-        ]}
-        states={[review.state !== 'open' && review.state]}
-        onPress={
-          customer_name
-            ? () => navigation.navigate('History', { id: review.customer_id })
-            : undefined
-        }
-      >
-        {review.state === 'open' && (
-          <>
-            <Button
-              grows
-              icon="close"
-              label={t('review.reject')}
-              disabled={decisions.busy}
-              onPress={reject}
-            />
-            {customer_name && (
-              <Button
-                grows
-                icon="check"
-                label={t('review.accept')}
-                disabled={decisions.busy}
-                onPress={accept}
-              />
-            )}
-          </>
-        )}
-      </Row>
-    );
+  const named = (
+    review: PaymentReview,
+    name = review.customer_name,
+  ): { amount: string; name: string } => ({
+    amount: format.money(review.amount),
+    name: name ?? t('review.unknownCustomer'),
+  });
+  const accept = async (review: PaymentReview, customer?: Customer): Promise<void> => {
+    const title = t('review.acceptTitle', named(review, customer?.name));
+    const message = t(review.twin ? 'review.acceptTwin' : 'review.acceptEffect');
+    if (await ask({ title, message, confirmLabel: t('review.acceptConfirm') })) {
+      setUnplaced(null);
+      decisions.accept(review.id, customer?.id);
+    }
   };
+  const reject = async (review: PaymentReview): Promise<void> => {
+    const reason = await askReason({
+      title: t('review.rejectTitle', named(review)),
+      message: t('review.rejectEffect'),
+      confirmLabel: t('review.rejectConfirm'),
+    });
+    if (reason !== null) {
+      decisions.reject(review.id, reason);
+    }
+  };
+  const acceptAll = async (): Promise<void> => {
+    if (
+      await ask({
+        title: t('review.acceptAllTitle'),
+        message: t('review.acceptAllEffect'),
+        confirmLabel: t('review.acceptAll'),
+      })
+    ) {
+      decisions.acceptRecovered(count =>
+        showToast({ message: t('review.acceptedAll', { count }) }),
+      );
+    }
+  };
+
+  if (unplaced) {
+    return (
+      <Screen
+        title={t('review.whose', named(unplaced))}
+        footer={<Button label={t('common.cancel')} onPress={() => setUnplaced(null)} />}
+      >
+        <CustomerSearch onChoose={customer => accept(unplaced, customer)} />
+      </Screen>
+    );
+  }
+  const hasRecovered =
+    state === 'open' &&
+    reviews.data?.some(
+      review => review.reason === RECOVERED && !review.twin && review.customer_balance !== null,
+    );
   return (
-    <Screen title={t('review.title')}>
+    <Screen
+      title={t('review.title')}
+      footer={
+        hasRecovered && (
+          <Button
+            kind="main"
+            label={t('review.acceptAll')}
+            busy={decisions.busy}
+            onPress={acceptAll}
+          />
+        )
+      }
+    >
       <Toolbar>
         <Choices
           label={t('review.title')}
@@ -105,9 +105,17 @@ export function ReviewsScreen({ navigation }: ScreenProps<'Reviews'>): ReactElem
         />
       </Toolbar>
       <List
-        list={useReviews(state)}
+        list={reviews}
         resetOn={state}
-        renderRow={renderRow}
+        renderRow={review => (
+          <ReviewLine
+            review={review}
+            busy={decisions.busy}
+            onAccept={() => accept(review)}
+            onReject={() => reject(review)}
+            onChooseCustomer={() => setUnplaced(review)}
+          />
+        )}
         empty={{ icon: 'check-all', text: t('review.empty') }}
       />
     </Screen>

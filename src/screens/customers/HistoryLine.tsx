@@ -3,20 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import type { HistoryRow } from '../../hooks/useHistory';
-import { SIDE_OF } from '../../lib/domain/ledger';
+import { entryTitle, signedAmountText } from '../../lib/entryText';
 import { joinFacts, useFormat, type Format } from '../../lib/format';
 import { undoneText } from '../../lib/undoneText';
 
-function titleOf(entry: HistoryRow, t: TFunction, format: Format): string {
-  switch (entry.kind) {
-    case 'bill':
-      return t('history.bill', { month: format.month(entry.period) });
-    case 'payment':
-      return t('history.payment', { method: t(`method.${entry.method}`) });
-    default:
-      return t(`history.${entry.kind}`);
-  }
-}
+// Most phones' clocks are out by a little, which is not worth a line.
+const CLOCK_SLACK_MS = 60_000;
 
 /** Who recorded or changed the entry, and why. */
 function trailOf(entry: HistoryRow, t: TFunction, format: Format): (string | null)[] {
@@ -30,7 +22,15 @@ function trailOf(entry: HistoryRow, t: TFunction, format: Format): (string | nul
       }),
     );
   }
+  const payment = entry.kind === 'payment' ? entry : null;
+  const claimed = payment?.claimed_paid_at;
   return [
+    payment && payment.collector_name !== payment.recorded_by_name
+      ? t('receipt.collector', { name: payment.collector_name })
+      : null,
+    claimed && Math.abs(Date.parse(claimed) - Date.parse(payment.paid_at)) > CLOCK_SLACK_MS
+      ? t('history.claimed', { when: format.dayAndTime(claimed) })
+      : null,
     t('history.recordedBy', { name: entry.recorded_by_name }),
     entry.kind === 'payment'
       ? joinFacts(t('receipt.number', { number: entry.receipt_number }), entry.note)
@@ -51,12 +51,11 @@ export function HistoryLine({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCredit = SIDE_OF[entry.kind] === 'credits';
   const undone = entry.kind === 'bill' ? 'cancelled' : 'voided';
   return (
     <Row
-      title={titleOf(entry, t, format)}
-      figure={`${isCredit ? '\u2212' : '+'}\u00a0${format.money(entry.amount)}`}
+      title={entryTitle(entry, t, format)}
+      figure={signedAmountText(entry, format)}
       struck={entry.voided}
       underFigure={format.balance(entry.running_balance, 'history.balance')}
       details={[

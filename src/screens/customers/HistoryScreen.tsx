@@ -6,7 +6,14 @@ import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { SendButtons } from '../../components/SendButtons';
 import { VoidButton } from '../../components/VoidButton';
-import { useHistory, voidOf, type HistoryRow, type Voidable } from '../../hooks/useHistory';
+import {
+  isMoney,
+  useHistory,
+  voidOf,
+  type HistoryRow,
+  type TimelineRow,
+  type Voidable,
+} from '../../hooks/useHistory';
 import { useMessages } from '../../hooks/useMessages';
 import { useWrite } from '../../hooks/useWrite';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
@@ -16,6 +23,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { askReason } from '../shell/askReason';
 import { Screen } from '../shell/Screen';
 import { HistoryLine } from './HistoryLine';
+import { HistoryNote } from './HistoryNote';
 import { WithCustomer } from './WithCustomer';
 
 function EntryControls({
@@ -32,7 +40,7 @@ function EntryControls({
   const write = useWrite();
   const messages = useMessages();
   const isAdmin = useIsAdmin();
-  const { id, amount, voided } = entry;
+  const { amount, voided } = entry;
   const named = { amount: format.money(amount), name: customer.name };
 
   const voidEntry = async (): Promise<void> => {
@@ -48,17 +56,15 @@ function EntryControls({
       await write(voidOf(entry, reason, { customerId: customer.id, rows }), customer.name);
     }
   };
-  const receipt = entry.kind === 'payment' && {
-    id,
-    customer,
-    amount,
-    voided,
-    method: entry.method,
-    paidAt: entry.paid_at,
-    collector: entry.agent_id ? entry.recorded_by_name : t('cash.office'),
-    // A voided receipt says what is owed now, since it sends the customer back to that.
-    balanceLeft: voided ? customer.balance : entry.running_balance,
-  };
+  const receipt =
+    entry.kind === 'payment' &&
+    ({
+      ...entry,
+      customer_id: customer.id,
+      customer_name: customer.name,
+      box_number: customer.box_number,
+      state: voided ? 'voided' : 'successful',
+    } as const);
   return (
     <>
       {receipt && <SendButtons what="receipt" iconsOnly channels={messages.receipt(receipt)} />}
@@ -72,13 +78,16 @@ function History({ customer }: { customer: Customer }): ReactElement {
   const format = useFormat();
   const isAdmin = useIsAdmin();
   const history = useHistory(customer);
-  const renderRow = (entry: HistoryRow): ReactElement => (
-    <HistoryLine whole entry={entry}>
-      {(entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
-        <EntryControls entry={entry} customer={customer} rows={history.data ?? []} />
-      )}
-    </HistoryLine>
-  );
+  const renderRow = (entry: TimelineRow): ReactElement =>
+    !isMoney(entry) ? (
+      <HistoryNote note={entry} />
+    ) : (
+      <HistoryLine whole entry={entry}>
+        {(entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
+          <EntryControls entry={entry} customer={customer} rows={history.data ?? []} />
+        )}
+      </HistoryLine>
+    );
   return (
     <Screen title={t('history.title')}>
       <Board
@@ -88,7 +97,7 @@ function History({ customer }: { customer: Customer }): ReactElement {
         }}
       />
       <List
-        list={history}
+        list={{ ...history, data: history.timeline }}
         header={
           history.lacksLines ? (
             <Block>

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useBackupWarning } from '../../hooks/useBackups';
 import { useBillPreview } from '../../hooks/useBillRuns';
 import { useCompany, useToday } from '../../hooks/useCompany';
-import { useReviews } from '../../hooks/useReviews';
+import { useDoublePayments, useReviews } from '../../hooks/useReviews';
 import { periodOf } from '../../lib/domain/calendar';
 import { useFormat } from '../../lib/format';
 import { ask } from '../../lib/questions';
@@ -36,6 +36,7 @@ export function Alerts(): ReactElement {
   const isBillingDue = Number(today.slice(8)) >= useCompany().billing_day;
   const unbilled = useBillPreview(periodOf(today)).data?.new_count ?? 0;
   const toReview = useReviews('open').total ?? 0;
+  const paidTwice = useDoublePayments().total ?? 0;
   const backups = useBackupWarning();
   return (
     <>
@@ -54,6 +55,12 @@ export function Alerts(): ReactElement {
         <Alert
           text={t('home.toReview', { count: toReview })}
           onPress={() => navigation.navigate('Reviews')}
+        />
+      )}
+      {paidTwice > 0 && (
+        <Alert
+          text={t('twice.alert', { count: paidTwice })}
+          onPress={() => navigation.navigate('PaidTwice')}
         />
       )}
       {backups && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PaidTwiceScreen } from '../cash/PaidTwiceScreen';
 import { ReceiveCashScreen } from '../cash/ReceiveCashScreen';
 import { ReviewsScreen } from '../cash/ReviewsScreen';
 import { CompanyProfileScreen } from '../company/CompanyProfileScreen';
@@ -41,6 +42,7 @@ const screens: Screens = {
   ReceiveCash: ReceiveCashScreen,
   Report: ReportScreen,
   Reviews: ReviewsScreen,
+  PaidTwice: PaidTwiceScreen,
   Import: ImportScreen,
   Export: ExportScreen,
   ...staffScreens,

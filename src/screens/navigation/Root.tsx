@@ -4,6 +4,7 @@ import { Message } from '../../components/Message';
 import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
 import { useSession, WorkspaceProvider } from '../../hooks/WorkspaceProvider';
 import { Stage } from '../shell/Stage';
+import { CrashBoundary } from './CrashBoundary';
 import { Guest } from './Guest';
 import { parts } from './parts';
 
@@ -16,7 +17,7 @@ function SignedIn(): ReactElement {
   return <Screens />;
 }
 
-export function Root(): ReactElement | null {
+function Phases(): ReactElement | null {
   const { t } = useTranslation();
   const device = useDevice();
   const phase = useDeviceState(state => state.phase);
@@ -43,9 +44,20 @@ export function Root(): ReactElement | null {
   }
   return signedIn ? (
     <WorkspaceProvider key={signedIn.session.token} signedIn={signedIn}>
-      <SignedIn />
+      <CrashBoundary>
+        <SignedIn />
+      </CrashBoundary>
     </WorkspaceProvider>
   ) : (
     <Guest />
+  );
+}
+
+/** The outer boundary also catches what the inner one's sync list may throw. */
+export function Root(): ReactElement {
+  return (
+    <CrashBoundary>
+      <Phases />
+    </CrashBoundary>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
@@ -9,13 +8,14 @@ import { joinFacts, useFormat } from '../../lib/format';
 export function PaymentLine({
   payment,
   inDay,
+  onPress,
 }: {
   payment: PaymentRow;
   inDay?: boolean;
+  onPress?(payment: PaymentRow): void;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const { paid_at, agent_id, state } = payment;
   return (
     <Row
@@ -33,9 +33,10 @@ export function PaymentLine({
             format.dayAndTime(paid_at),
             agent_id ? payment.collector_name : t('cash.office'),
           ),
+        payment.note,
       ]}
       states={[state === 'voided' && state, payment.sync]}
-      onPress={() => navigation.navigate('History', { id: payment.customer_id })}
+      onPress={onPress && (() => onPress(payment))}
     />
   );
 }

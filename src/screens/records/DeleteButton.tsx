@@ -31,7 +31,7 @@ export function DeleteButton({
         message: effect,
         confirmLabel: t('common.delete'),
       })) &&
-      (await write({ resource: `${kind}s`, action: 'delete', id }, name))
+      (await write({ resource: `${kind}s`, action: 'delete', id }, name, { waits: true }))
     ) {
       onDeleted();
     }

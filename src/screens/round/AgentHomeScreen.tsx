@@ -46,6 +46,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
   const device = useDevice();
   const today = useToday();
   const period = periodOf(today);
+  const agentId = useSession().agent_id ?? undefined;
   const summary = useSummary(period).data;
   const areas = namedOptions(useAreas().data);
   const sort = useDeviceState(state => state.roundOrder) ?? 'address';
@@ -96,7 +97,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
           {
             label: t('round.thisMonth', { payments: summary?.payment_count ?? 0 }),
             value: summary ? format.money(summary.collected) : '…',
-            onPress: () => navigation.navigate('Receipts', { period }),
+            onPress: () => navigation.navigate('Receipts', { period, agent_id: agentId }),
           },
           { label: t('round.toCollect'), value: summary ? format.money(summary.pending) : '…' },
         ]}

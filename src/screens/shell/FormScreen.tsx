@@ -20,6 +20,8 @@ interface Props<Values> {
   submitLabel: string;
   /** For sign-in forms, where leaving loses nothing worth a question. */
   leavesFreely?: boolean;
+  /** A second way to save, above the main one. */
+  otherSubmit?: { label: string; onPress(): void };
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function FormScreen<Values extends FormikValues>({
   form,
   submitLabel,
   leavesFreely,
+  otherSubmit,
   actions,
   children,
 }: Props<Values>): ReactElement {
@@ -52,23 +55,26 @@ export function FormScreen<Values extends FormikValues>({
     }
   });
 
+  const done = { label: t('common.done'), onPress: finish };
   const footer = (
     <Footer>
       {problem && <Notice tone="bad" text={problem} />}
-      {hasErrors && Object.keys(formik.values).length > 4 && (
+      {hasErrors && Object.keys(formik.values).length > 5 && (
         <Notice tone="bad" text={t('form.checkFields')} />
       )}
       {isQueued && (
         <Notice tone="waiting" icon="cloud-upload-outline" text={t('state.waiting')}>
-          <Button label={t('common.done')} onPress={finish} />
+          <Button
+            {...(phase === 'delayed' ? { label: t('form.sendNow'), onPress: submit } : done)}
+          />
         </Notice>
       )}
-      <Button
-        kind="main"
-        label={phase === 'delayed' ? t('form.sendNow') : submitLabel}
-        busy={phase !== 'editing' && phase !== 'delayed'}
-        onPress={submit}
-      />
+      {otherSubmit && phase === 'editing' && <Button {...otherSubmit} />}
+      {phase === 'delayed' ? (
+        <Button kind="main" {...done} />
+      ) : (
+        <Button kind="main" label={submitLabel} busy={phase !== 'editing'} onPress={submit} />
+      )}
     </Footer>
   );
   return (

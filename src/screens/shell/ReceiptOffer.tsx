@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SendButtons } from '../../components/SendButtons';
 import { Text } from '../../components/Text';
-import { useKnownCustomers } from '../../hooks/useCustomers';
 import { useMessages } from '../../hooks/useMessages';
+import { useRefusal } from '../../hooks/useOutbox';
 import { useFormat } from '../../lib/format';
-import type { Receipt } from '../../lib/messages';
+import type { ReceiptPayment } from '../../lib/messages';
 import { offerReceipt, useReceiptOffer } from '../../lib/receiptOffer';
 import { space, tones } from '../../lib/theme';
 
@@ -16,28 +16,41 @@ function withdrawOnLeaving(): () => void {
   return () => offerReceipt(null);
 }
 
-function Offer({ receipt }: { receipt: Receipt }): ReactElement {
+const LOOKS = {
+  saved: { tone: tones.good, title: 'receipt.saved' },
+  open: { tone: tones.waiting, title: 'receipt.savedForReview' },
+  rejected: { tone: tones.bad, title: 'receipt.rejected' },
+} as const;
+
+function Offer({ payment }: { payment: ReceiptPayment }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const messages = useMessages();
-  // The server's answer may know of a bill or a payment that the phone did not.
-  const balanceLeft = useKnownCustomers().find(receipt.customer.id)?.balance ?? receipt.balanceLeft;
+  const state = useRefusal(payment.id) ?? 'saved';
+  const { tone, title } = LOOKS[state];
   return (
-    <View aria-live="polite" style={styles.offer}>
-      <View style={styles.texts}>
-        <Text variant="label" color={tones.good.ink}>
-          {t('receipt.saved', { amount: format.money(receipt.amount) })}
-        </Text>
-        <Text variant="detail" color={tones.good.ink}>
-          {t('receipt.offer')}
-        </Text>
+    <View
+      aria-live="polite"
+      style={[styles.offer, { borderColor: tone.ink, backgroundColor: tone.tint }]}
+    >
+      <View style={styles.top}>
+        <View style={styles.texts}>
+          <Text variant="label" color={tone.ink}>
+            {t(title, { amount: format.money(payment.amount) })}
+          </Text>
+          <Text variant="detail" color={tone.ink} numberOfLines={2}>
+            {state === 'rejected'
+              ? payment.customer_name
+              : t('receipt.offer', { name: payment.customer_name })}
+          </Text>
+        </View>
+        <IconButton icon="close" label={t('receipt.decline')} onPress={() => offerReceipt(null)} />
       </View>
-      <SendButtons
-        what="receipt"
-        iconsOnly
-        channels={messages.receipt({ ...receipt, balanceLeft })}
-      />
-      <IconButton icon="close" label={t('receipt.decline')} onPress={() => offerReceipt(null)} />
+      {state !== 'rejected' && (
+        <View style={styles.buttons}>
+          <SendButtons what="receipt" channels={messages.receipt(payment)} />
+        </View>
+      )}
     </View>
   );
 }
@@ -47,18 +60,18 @@ export function ReceiptOffer(): ReactElement | null {
   const { receipt } = useReceiptOffer();
   const isFocused = useIsFocused();
   useFocusEffect(withdrawOnLeaving);
-  return receipt && isFocused ? <Offer receipt={receipt} /> : null;
+  return receipt && isFocused ? <Offer payment={receipt} /> : null;
 }
 
 const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.l,
-    paddingVertical: space.xs,
-    borderTopWidth: 2,
-    borderColor: tones.good.ink,
-    backgroundColor: tones.good.tint,
-  },
+  offer: { borderTopWidth: 2 },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
   texts: { flex: 1 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    paddingBottom: space.s,
+  },
 });

@@ -39,17 +39,23 @@ export function SyncButton(): ReactElement | null {
       onPress: openList,
     },
   ] as const;
-  const first = shown.find(({ count }) => count > 0);
+  const [first, second] = shown.filter(({ count }) => count > 0);
   if (!first) {
     return null;
   }
+  // What only this phone holds is never hidden behind another count.
+  const plates = second?.text === 'sync.countWaiting' ? [first, second] : [first];
   return (
     <TouchableRipple role="button" onPress={() => first.onPress()} style={styles.button}>
-      <View style={[styles.plate, { backgroundColor: first.tone.tint }]}>
-        <Icon name={first.icon} size={16} color={first.tone.ink} />
-        <Text variant="label" color={first.tone.ink} style={styles.text}>
-          {t(first.text, { count: first.count })}
-        </Text>
+      <View style={styles.plates}>
+        {plates.map(({ text, count, icon, tone }) => (
+          <View key={text} style={[styles.plate, { backgroundColor: tone.tint }]}>
+            <Icon name={icon} size={16} color={tone.ink} />
+            <Text variant="label" color={tone.ink} style={styles.text}>
+              {t(text, { count })}
+            </Text>
+          </View>
+        ))}
       </View>
     </TouchableRipple>
   );
@@ -62,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: space.xs,
   },
+  plates: { gap: 2, paddingVertical: 2 },
   plate: {
     flexDirection: 'row',
     alignItems: 'center',

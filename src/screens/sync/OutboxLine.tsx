@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
-import type { OutboxItem } from '../../hooks/useOutbox';
+import type { OutboxItem, Twin } from '../../hooks/useOutbox';
 import { joinFacts, useFormat } from '../../lib/format';
 import { ask } from '../../lib/questions';
 
@@ -11,16 +11,19 @@ interface Props {
   item: OutboxItem;
   onRetry(key: string): void;
   onDiscard(key: string): void;
+  onUseTwin(key: string, twin: Twin): void;
 }
 
-export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
+export function OutboxLine({ item, onRetry, onDiscard, onUseTwin }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { navigate } = useNavigation();
-  const { key, label, write, amount, reason, review, waitsFor, correctedIn } = item;
+  const { navigate, getState } = useNavigation();
+  const { key, label, write, amount, reason, review, waitsFor, correctedIn, twin } = item;
 
+  // After a crash the list stands alone, without the forms.
   const correct =
     correctedIn &&
+    getState()?.routeNames.includes(correctedIn) &&
     ((): void =>
       correctedIn === 'CompanyProfile'
         ? navigate(correctedIn)
@@ -37,13 +40,25 @@ export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
       onDiscard(key);
     }
   };
+  const takeTwin = async (other: Twin): Promise<void> => {
+    const names = { name: other.name, typed: label };
+    if (
+      await ask({
+        title: t('sync.twinTitle', names),
+        message: t('sync.twinEffect', names),
+        confirmLabel: t(`sync.useTwin.${other.kind}`),
+      })
+    ) {
+      onUseTwin(key, other);
+    }
+  };
   return (
     <Row
       title={label}
       figure={amount === null ? undefined : format.money(amount)}
       details={[
         joinFacts(t(item.title), format.dayAndTime(item.savedAt)),
-        reason,
+        twin ? t(`sync.twin.${twin.kind}`, { name: twin.name }) : reason,
         waitsFor && t('sync.waitsFor', { name: waitsFor }),
         review && t(`sync.review.${review.state}`, { reason: review.reason }),
       ]}
@@ -52,6 +67,7 @@ export function OutboxLine({ item, onRetry, onDiscard }: Props): ReactElement {
       {(correct || item.canRetry || item.canDiscard) && (
         <>
           {correct && <Button icon="pencil" label={t('sync.correct')} onPress={correct} />}
+          {twin && <Button label={t(`sync.useTwin.${twin.kind}`)} onPress={() => takeTwin(twin)} />}
           {item.canRetry && <Button label={t('common.retry')} onPress={() => onRetry(key)} />}
           {item.canDiscard && (
             <Button

@@ -2,33 +2,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
+import { TapShield } from '../../components/TapShield';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useRefresh } from '../../hooks/useRead';
 import { OutboxLine } from './OutboxLine';
 
 export function OutboxList({ header }: { header?: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { items, damaged, retry, discard } = useOutbox();
+  const { items, damaged, retry, discard, replaceWithTwin } = useOutbox();
   const rows = [
     ...items.map(item => ({ id: item.key, item })),
     ...damaged.map((text, at) => ({ id: `damaged ${at}`, text })),
   ];
   return (
-    <List
-      list={{ data: rows, failed: false, refresh: useRefresh() }}
-      header={header}
-      empty={{ icon: 'cloud-check-outline', text: t('sync.empty') }}
-      renderRow={row =>
-        'item' in row ? (
-          <OutboxLine item={row.item} onRetry={retry} onDiscard={discard} />
-        ) : (
-          <Row
-            title={t('sync.damaged')}
-            details={[t('sync.damagedHint'), row.text]}
-            states={['refused']}
-          />
-        )
-      }
-    />
+    <>
+      <List
+        list={{ data: rows, failed: false, refresh: useRefresh() }}
+        header={header}
+        empty={{ icon: 'cloud-check-outline', text: t('sync.empty') }}
+        renderRow={row =>
+          'item' in row ? (
+            <OutboxLine
+              item={row.item}
+              onRetry={retry}
+              onDiscard={discard}
+              onUseTwin={replaceWithTwin}
+            />
+          ) : (
+            <Row
+              title={t('sync.damaged')}
+              details={[t('sync.damagedHint'), row.text]}
+              states={['refused']}
+            />
+          )
+        }
+      />
+      {/* When a row goes, the next one's button lies under the finger. */}
+      <TapShield key={rows.length} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 // What waits behind a refused entry, and what correcting it does.
 import { randomUUID } from 'node:crypto';
+import { areasQuery, packagesQuery } from '../../../src/api/setUp';
 import { paymentDraft } from './phone';
 import { worldForEachTest } from './world';
 
@@ -66,8 +67,61 @@ test.each([
     await reconnect();
     await company.admin.post(`/payment-reviews/${write.id}/${verb}`, body);
     await phone.sync();
-    expect(phone.entries.map(entry => entry.write.action)).toEqual(['create']);
+    expect(phone.entries.map(entry => entry.write.action)).toEqual(
+      verb === 'accept' ? [] : ['create'],
+    );
     expect((await company.admin.all('/payments')).map(({ state }) => state)).toEqual(states);
     expect(phone.due(asha)).toBe('350.00');
   },
 );
+
+test('a new customer with a taken box gives way to the existing one, who gets the payment', async () => {
+  const { phone, company, asha } = world;
+  const id = randomUUID();
+  const body = company.customerBody({ name: 'A. Rao', box_number: asha.box_number });
+  const key = await phone.write({ resource: 'customers', action: 'create', id, body });
+  await edit(id, { name: 'Mrs Rao' });
+  await phone.pay({ id, name: 'A. Rao' }, '350');
+  await reconnect();
+  const twin = phone.workspace.twinOf(phone.entries[0]);
+  expect(twin).toEqual({ kind: 'customer', id: asha.id, name: 'Asha Rao' });
+
+  await phone.workspace.replaceWithTwin(key, twin);
+  expect(phone.entries).toEqual([]);
+  expect(await company.admin.all('/customers')).toMatchObject([
+    { name: 'Asha Rao', balance: '0.00' },
+  ]);
+});
+
+test('a new area and package with taken names give way to the existing ones', async () => {
+  const { phone, company } = world;
+  const { cache } = phone.workspace;
+  const [area_id, package_id, id] = [randomUUID(), randomUUID(), randomUUID()];
+  await phone.write({
+    resource: 'areas',
+    action: 'create',
+    id: area_id,
+    body: { name: 'north block', agent_id: company.ravi.id },
+  });
+  await phone.write({
+    resource: 'packages',
+    action: 'create',
+    id: package_id,
+    body: { name: 'BASIC', monthly_price: '1' },
+  });
+  await phone.write({
+    resource: 'customers',
+    action: 'create',
+    id,
+    body: company.customerBody({ area_id, package_id }),
+  });
+  await reconnect();
+  await Promise.all([cache.read(areasQuery), cache.read(packagesQuery)]);
+  for (const entry of phone.entries.filter(({ refusal }) => refusal)) {
+    await phone.workspace.replaceWithTwin(entry.key, phone.workspace.twinOf(entry));
+  }
+  expect(await company.admin.get(`/customers/${id}`)).toMatchObject({
+    area_id: company.area.id,
+    package_id: company.basic.id,
+  });
+});

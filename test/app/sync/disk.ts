@@ -1,12 +1,13 @@
 const MOST_KEYS_AT_ONCE = 999;
 const never = () => new Promise(() => undefined);
 
-/** A phone's three stores. Unlike the shared stand-in, it can lose power between any two calls. */
+/** A phone's stores. Unlike the shared stand-in, it can lose power between any two calls. */
 export class Disk {
   readonly stores = {
     settings: new Map<string, string>(),
     cache: new Map<string, string>(),
     outbox: new Map<string, string>(),
+    payments: new Map<string, string>(),
   };
   /** The stores that refuse writes. */
   full: string[] = [];

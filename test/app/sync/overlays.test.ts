@@ -24,7 +24,7 @@ function useScreens() {
   const history = useHistory(known.find(asha.id));
   const countOf = useBillCounts(THIS_MONTH);
   return {
-    customers: known.rows,
+    customers: known.inOrder('name'),
     history: history.data,
     lacksLines: history.lacksLines,
     bills: useBills({ period: THIS_MONTH }).data,

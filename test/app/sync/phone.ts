@@ -18,13 +18,18 @@ export function until(store, holds: (state: any) => unknown): Promise<void> {
   });
 }
 
-export function paymentDraft(customer: { id: string; name: string }, amount: string, fields = {}) {
+export function paymentDraft(
+  customer: { id: string; name: string; box_number?: string },
+  amount: string,
+  fields = {},
+) {
   const id = randomUUID();
   const paid_at = new Date().toISOString();
   const body = { customer_id: customer.id, amount, method: 'cash', paid_at, ...fields };
   return {
     key: id,
     label: customer.name,
+    box: customer.box_number,
     write: { resource: 'payments', action: 'create', id, body },
   } as any;
 }

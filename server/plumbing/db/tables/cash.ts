@@ -10,10 +10,17 @@ export interface PaymentReviewsTable extends CompanyRecord {
   collector_key: number;
   /** As handed in: the company may have no such customer. */
   customer_id: string;
+  claimed_name: string | null;
+  claimed_box: string | null;
+  /** The customer that the administrator put it on instead. */
+  assigned_customer_id: string | null;
   amount: Money;
   method: PaymentMethod;
   note: string;
   paid_at: Instant;
+  claimed_paid_at: Instant | null;
+  /** Who typed it, where that is not the collector. */
+  recorded_by_name: string | null;
   reason: string;
   state: ReviewState;
   decided_at: Instant | null;
@@ -30,5 +37,7 @@ interface HandoversTable extends CompanyRecord, Voidable {
 
 export interface CashTables {
   payment_reviews: PaymentReviewsTable;
+  /** Has its payment's key, until the administrator keeps it. */
+  double_payments: { key: number; company_key: number; earlier_key: number };
   handovers: HandoversTable;
 }

@@ -1,4 +1,4 @@
-import { billStanding, receiptNumber, signed } from '../../../lib/domain/ledger';
+import { billStanding, signed } from '../../../lib/domain/ledger';
 import {
   add,
   negate,
@@ -14,16 +14,12 @@ import {
 import type { Customer } from '../../../lib/domain/types/customers';
 import type { AdjustmentKind, HistoryEntry } from '../../../lib/domain/types/ledger';
 import { markOf, type Change, type Marked } from '../changes';
-import { customersOf, is, isPayment, type Write } from '../writes';
+import { customersOf, effectOf, is, isPayment, type Write } from '../writes';
+import { paymentRowOf, type Writer } from './payments';
 
 export type HistoryRow = Marked<HistoryEntry>;
 
 export type Voidable = Extract<HistoryRow, { kind: 'payment' | AdjustmentKind }>;
-
-export interface Writer {
-  name: string;
-  agentId: string | null;
-}
 
 function signedAmount({ kind, amount, voided }: HistoryEntry): Money {
   return voided ? ZERO : signed(kind, toMoney(amount));
@@ -44,23 +40,25 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
     sync: markOf(change),
   };
   if (isPayment(write)) {
-    const { amount, method, note, paid_at } = write.body;
-    return {
-      ...line,
-      amount: normalAmount(amount),
-      kind: 'payment',
-      method,
-      note: note ?? '',
-      paid_at,
-      agent_id: writer.agentId,
-      receipt_number: receiptNumber(write.id),
-    };
+    const { amount, method, note, paid_at, agent_id, collector_name, receipt_number } =
+      paymentRowOf(write, change, writer);
+    const taken = { amount, method, note, paid_at, agent_id, collector_name, receipt_number };
+    return { ...line, ...taken, kind: 'payment', claimed_paid_at: null };
   }
   if (is(write, 'adjustments.create')) {
     const { amount, kind, reason } = write.body;
     return { ...line, amount: normalAmount(amount), kind, reason };
   }
-  return null;
+  const writeOff = is(write, 'customers.close') && effectOf(write);
+  return writeOff
+    ? {
+        ...line,
+        id: change.key,
+        amount: toAmount(negate(writeOff.by)),
+        kind: 'discount',
+        reason: write.body.reason,
+      }
+    : null;
 }
 
 function editedRow(row: HistoryRow, change: Change, writer: Writer): HistoryRow {

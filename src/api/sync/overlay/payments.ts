@@ -1,58 +1,68 @@
 import { receiptNumber } from '../../../lib/domain/ledger';
-import { normalAmount } from '../../../lib/domain/money';
+import { normalAmount, sum, toMoney, type Money } from '../../../lib/domain/money';
 import type { Payment } from '../../../lib/domain/types/ledger';
+import type { ReceiptPayment } from '../../../lib/messages';
 import { markOf, type Change, type Marked } from '../changes';
-import { isPayment } from '../writes';
-import type { Writer } from './history';
+import type { Draft } from '../entry';
+import { is, isPayment, type WriteOf } from '../writes';
 
-export type PaymentRow = Marked<
-  Pick<
-    Payment,
-    | 'id'
-    | 'customer_id'
-    | 'customer_name'
-    | 'amount'
-    | 'method'
-    | 'state'
-    | 'receipt_number'
-    | 'paid_at'
-    | 'agent_id'
-    | 'collector_name'
-  >
->;
+export type PaymentRow = Marked<ReceiptPayment & Pick<Payment, 'receipt_number'>>;
 
-/** Adds this device's payments that `belongs` in the list, newest first, and marks its voids. */
+/** The signed-in user, and the agents whom they may name as collector. */
+export interface Writer {
+  name: string;
+  agentId: string | null;
+  agentName(id: string): string | undefined;
+}
+
+/** A payment of this device's, as the server will list it. */
+export function paymentRowOf(
+  { id, body }: WriteOf<'payments.create'>,
+  { label, box = '' }: Pick<Draft, 'label' | 'box'>,
+  writer: Writer,
+): PaymentRow {
+  const { customer_id, method, paid_at, agent_id } = body;
+  return {
+    id,
+    customer_id,
+    customer_name: label,
+    box_number: box,
+    amount: normalAmount(body.amount),
+    method,
+    note: body.note?.trim() ?? '',
+    state: 'successful',
+    receipt_number: receiptNumber(id),
+    paid_at,
+    agent_id: agent_id ?? writer.agentId,
+    collector_name: agent_id ? (writer.agentName(agent_id) ?? '') : writer.name,
+  };
+}
+
+/** Puts this device's payments that `belongs` in the list at its top, and marks its voids. */
 export function withPaymentChanges(
   loaded: readonly PaymentRow[],
   changes: readonly Change[],
   writer: Writer,
   belongs: (row: PaymentRow) => boolean,
 ): PaymentRow[] {
-  const rows = new Map(loaded.map(row => [row.id, row]));
+  // By id, since a later page may hold what the first one lacks.
+  const listed = new Set(loaded.map(({ id }) => id));
+  let rows = [...loaded];
   for (const change of changes) {
-    const { write, label } = change;
-    const current = rows.get(write.id);
-    if (isPayment(write) && !current) {
-      const { customer_id, amount, method, paid_at } = write.body;
-      const row: PaymentRow = {
-        id: write.id,
-        customer_id,
-        customer_name: label,
-        amount: normalAmount(amount),
-        method,
-        state: 'successful',
-        receipt_number: receiptNumber(write.id),
-        paid_at,
-        agent_id: writer.agentId,
-        collector_name: writer.name,
-        sync: markOf(change),
-      };
-      if (belongs(row)) {
-        rows.set(row.id, row);
-      }
-    } else if (write.action === 'void' && current) {
-      rows.set(write.id, { ...current, state: 'voided', sync: markOf(change) });
+    const { write } = change;
+    const sync = markOf(change);
+    const added = isPayment(write) && !listed.has(write.id) && paymentRowOf(write, change, writer);
+    if (added && belongs(added)) {
+      rows.unshift({ ...added, sync });
+    } else if (is(write, 'payments.void')) {
+      rows = rows.map(row => (row.id === write.id ? { ...row, state: 'voided', sync } : row));
     }
   }
-  return [...rows.values()].sort((a, b) => Date.parse(b.paid_at) - Date.parse(a.paid_at));
+  return rows;
+}
+
+export function collectedIn(rows: readonly PaymentRow[]): Money {
+  return sum(
+    rows.filter(({ state }) => state === 'successful').map(({ amount }) => toMoney(amount)),
+  );
 }

@@ -23,6 +23,7 @@ const UNSENT: { [R in keyof Records]: Partial<Records[R]> } = {
     customer_count: 0,
     area_count: 0,
     cash_held: '0.00',
+    in_review: '0.00',
   },
   areas: { customer_count: 0 },
 };

@@ -39,10 +39,10 @@ export const MONEY_WRITES = {
     ...MONEY,
     title: 'sync.kind.payment',
     customers: ({ body }) => [body.customer_id],
-    references: ({ body }) => [body.customer_id],
+    references: ({ body }) => [body.customer_id, body.agent_id],
     effect: ({ body }) => ({
       ...added({ ...body, kind: 'payment' }),
-      cash: { agentId: undefined, method: body.method, paidAt: body.paid_at, count: 1 },
+      cash: { agentId: body.agent_id, method: body.method, paidAt: body.paid_at, count: 1 },
     }),
   }),
   'payments.void': kind<'POST /payments/:id/void', { undoes: UndonePayment }>(

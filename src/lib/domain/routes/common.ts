@@ -1,5 +1,5 @@
 // The parts that several routes' bodies and queries share. Validate with `strict: true`.
-import { array, object, string, type Schema } from 'yup';
+import { array, object, string, type AnyObject, type ArraySchema } from 'yup';
 import * as field from '../fields';
 import { MAX_PAGE } from '../limits';
 
@@ -10,9 +10,14 @@ export const reason = field.filled(field.longText).defined(REQUIRED);
 export const newPassword = field.newPassword.defined(REQUIRED);
 export const positiveAmount = field.positiveAmount.defined(REQUIRED);
 
-export function idList(most: number): Schema<string[]> {
+export function idList(most: number): ArraySchema<string[], AnyObject> {
   const problem = 'idList';
-  return array(reference).typeError(problem).min(1, problem).max(most, problem).required(REQUIRED);
+  return array(reference)
+    .typeError(problem)
+    .min(1, problem)
+    .max(most, problem)
+    .defined(REQUIRED)
+    .nonNullable(REQUIRED);
 }
 
 export const reasonSchema = object({ reason });

@@ -8,9 +8,9 @@ import {
   type Customer,
   type CustomerPage,
   type RoundPage,
+  type TimelineEntry,
 } from '../types/customers';
 import type { Page } from '../types/http';
-import type { HistoryEntry } from '../types/ledger';
 import { VISIT_OUTCOMES, type Visit } from '../types/visits';
 import { idList, pageQuery, reason, reference, REQUIRED, searchQuery } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
@@ -139,7 +139,7 @@ export const CUSTOMER_ROUTES = {
   'GET /customers/:id/history': {
     audience: STAFF,
     query: pageQuery.shape({ events: yesOrNo }),
-    answer: json<Page<HistoryEntry>>('items'),
+    answer: json<Page<TimelineEntry>>('items'),
   },
   'GET /round': {
     audience: STAFF,

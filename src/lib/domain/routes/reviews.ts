@@ -1,12 +1,18 @@
-import { type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import * as field from '../fields';
-import { REVIEW_STATES, type PaymentReview } from '../types/cash';
+import { REVIEW_STATES, type DoublePayment, type PaymentReview } from '../types/cash';
 import type { Page } from '../types/http';
 import { pageQuery, reason, reasonSchema, reference } from './common';
 import { paymentSchema } from './payments';
-import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
+import { ADMINISTRATOR, created, json, NO_CONTENT, STAFF, type RouteTable } from './route';
 
-export const reviewSchema = paymentSchema.shape({ id: reference, reason });
+export const reviewSchema = paymentSchema.shape({
+  id: reference,
+  reason,
+  // As the phone knew the customer, in case the company no longer has them.
+  customer_name: field.text,
+  box_number: field.text,
+});
 
 export type ReviewInput = InferType<typeof reviewSchema>;
 
@@ -23,11 +29,23 @@ export const REVIEW_ROUTES = {
   },
   'POST /payment-reviews/:id/accept': {
     audience: ADMINISTRATOR,
+    body: object({ customer_id: field.id }),
     answer: json<PaymentReview>('id'),
+  },
+  'POST /payment-reviews/accept-recovered': {
+    audience: ADMINISTRATOR,
+    answer: json<{ accepted: number }>('accepted'),
+    slow: true,
   },
   'POST /payment-reviews/:id/reject': {
     audience: ADMINISTRATOR,
     body: reasonSchema,
     answer: json<PaymentReview>('id'),
   },
+  'GET /double-payments': {
+    audience: ADMINISTRATOR,
+    query: pageQuery,
+    answer: json<Page<DoublePayment>>('items'),
+  },
+  'POST /double-payments/:id/keep': { audience: ADMINISTRATOR, answer: NO_CONTENT },
 } as const satisfies RouteTable;

@@ -199,11 +199,11 @@ export type HistoryEntry =
       method: PaymentMethod;
       /** The collector's agent id, or null for the office. */
       agent_id: string | null;
-      collector_name?: string;
+      collector_name: string;
       note: string;
       receipt_number: string;
       paid_at: Instant;
-      claimed_paid_at?: Instant | null;
+      claimed_paid_at: Instant | null;
     })
   | (RecordedLine & { kind: AdjustmentKind; reason: string })
   | (HistoryLine & { kind: 'opening'; edits: OpeningEdit[] });

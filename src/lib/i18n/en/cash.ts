@@ -26,6 +26,8 @@ export const cash = {
     savedEarlier:
       'An earlier try had already saved this amount. If it is wrong, void it under Hand-overs and receive the cash again.',
     received: 'Received {{amount}} from {{name}}',
+    changedMeanwhile:
+      'Payments or voids arrived meanwhile, so {{expected}} was expected and not {{shown}}. That carries {{left}} forward with {{name}}.',
   },
   review: {
     title: 'Payments to review',
@@ -43,5 +45,25 @@ export const cash = {
     rejectTitle: 'Reject {{amount}} from {{name}}?',
     rejectEffect: 'No balance changes, and the collector sees your reason. The decision is final.',
     rejectConfirm: 'Reject payment',
+    notInBooks: 'Not among your customers',
+    twin: 'Possibly entered again as receipt {{number}}: {{facts}}',
+    acceptTwin:
+      'A payment of the same amount has been recorded since. If it is this one, reject this, or it counts twice. The decision is final.',
+    chooseCustomer: 'Put on a customer',
+    whose: 'Who paid {{amount}} as {{name}}?',
+    acceptAll: 'Accept all recovered',
+    acceptAllTitle: 'Accept the recovered payments?',
+    acceptAllEffect:
+      'First reject any that you had voided. Those that may have been entered again, and those without a customer, stay for you to decide.',
+    acceptedAll_one: 'Accepted {{count, number}} payment.',
+    acceptedAll_other: 'Accepted {{count, number}} payments.',
+  },
+  twice: {
+    title: 'Possibly paid twice',
+    alert_one: 'Possibly paid twice: {{count, number}} customer',
+    alert_other: 'Possibly paid twice: {{count, number}} customers',
+    hint: 'Each second payment was taken without knowing of the first. Void one if it was entered twice or the money goes back. Otherwise keep both, as an advance.',
+    keep: 'Keep both',
+    empty: 'Nobody seems to have paid twice.',
   },
 };

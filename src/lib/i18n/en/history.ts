@@ -27,6 +27,17 @@ export const history = {
       rises: '{{name}} will owe {{amount}} more. The entry stays in History, marked.',
       falls: '{{name}} will owe {{amount}} less. The entry stays in History, marked.',
     },
+    claimed: 'The device said {{when}}, which was corrected',
+    closed: 'Account closed',
+    reopened: 'Account reopened',
+    fromTo: 'From {{from}} to {{to}}',
+    changed: {
+      box: 'Box changed',
+      package: 'Package changed',
+      price: 'Price changed',
+      area: 'Area changed',
+      agent: 'Agent changed',
+    },
   },
   adjustment: {
     charge: 'Add a charge',

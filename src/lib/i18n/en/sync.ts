@@ -38,5 +38,23 @@ export const sync = {
     damagedHint: 'It cannot be sent, and is kept. Show this text to the administrator.',
     needsHttps:
       'This address has no HTTPS, so the app cannot be installed or opened without a network. Ask for an https:// address.',
+    safe: 'Safe on this device. It goes by itself once the server answers.',
+    twin: {
+      customer: '{{name}} has this box already.',
+      area: 'The area {{name}} exists already.',
+      package: 'The package {{name}} exists already.',
+    },
+    useTwin: {
+      customer: 'Use the existing customer',
+      area: 'Use the existing area',
+      package: 'Use the existing package',
+    },
+    twinTitle: 'Use {{name}}?',
+    twinEffect:
+      'What you typed for {{typed}} is dropped. Payments and all else that waited for it go to {{name}}.',
+    crashed:
+      'This screen could not be shown. Nothing is lost, and what you saved is still being sent.',
+    crashTitle: 'Something went wrong',
+    reopen: 'Open the app again',
   },
 };

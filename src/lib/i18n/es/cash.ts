@@ -26,6 +26,8 @@ export const cash = {
     savedEarlier:
       'Un intento anterior ya había guardado este importe. Si no es correcto, anúlelo en Entregas y reciba el efectivo otra vez.',
     received: 'Se recibieron {{amount}} de {{name}}',
+    changedMeanwhile:
+      'Mientras tanto llegaron pagos o anulaciones, así que se esperaba {{expected}} y no {{shown}}. Queda {{left}} pendiente con {{name}}.',
   },
   review: {
     title: 'Pagos por revisar',
@@ -43,5 +45,25 @@ export const cash = {
     rejectTitle: '¿Rechazar {{amount}} de {{name}}?',
     rejectEffect: 'Ningún saldo cambia y el cobrador ve su motivo. La decisión es definitiva.',
     rejectConfirm: 'Rechazar pago',
+    notInBooks: 'No está entre sus clientes',
+    twin: 'Quizá se registró de nuevo como recibo {{number}}: {{facts}}',
+    acceptTwin:
+      'Después se registró un pago del mismo importe. Si es este mismo, rechácelo o contará dos veces. La decisión es definitiva.',
+    chooseCustomer: 'Asignar a un cliente',
+    whose: '¿Quién pagó {{amount}} como {{name}}?',
+    acceptAll: 'Aceptar los recuperados',
+    acceptAllTitle: '¿Aceptar los pagos recuperados?',
+    acceptAllEffect:
+      'Rechace antes los que había anulado. Los que quizá se registraron de nuevo y los que no tienen cliente quedan para que usted decida.',
+    acceptedAll_one: 'Se aceptó {{count, number}} pago.',
+    acceptedAll_other: 'Se aceptaron {{count, number}} pagos.',
+  },
+  twice: {
+    title: 'Posible pago doble',
+    alert_one: 'Posible pago doble: {{count, number}} cliente',
+    alert_other: 'Posible pago doble: {{count, number}} clientes',
+    hint: 'Cada segundo pago se cobró sin saber del primero. Anule uno si se registró dos veces o si se devuelve el dinero. Si no, conserve ambos como anticipo.',
+    keep: 'Conservar ambos',
+    empty: 'Nadie parece haber pagado dos veces.',
   },
 };

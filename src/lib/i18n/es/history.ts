@@ -27,6 +27,17 @@ export const history = {
       rises: '{{name}} deberá {{amount}} más. El movimiento queda marcado en el historial.',
       falls: '{{name}} deberá {{amount}} menos. El movimiento queda marcado en el historial.',
     },
+    claimed: 'El dispositivo indicó {{when}}, y se corrigió',
+    closed: 'Cuenta cerrada',
+    reopened: 'Cuenta reabierta',
+    fromTo: 'De {{from}} a {{to}}',
+    changed: {
+      box: 'Cambio de decodificador',
+      package: 'Cambio de plan',
+      price: 'Cambio de precio',
+      area: 'Cambio de zona',
+      agent: 'Cambio de cobrador',
+    },
   },
   adjustment: {
     charge: 'Agregar un cargo',

@@ -38,5 +38,23 @@ export const sync = {
     damagedHint: 'No se puede enviar y se conserva. Muestre este texto al administrador.',
     needsHttps:
       'Esta dirección no tiene HTTPS, así que la app no se puede instalar ni abrir sin red. Pida una dirección https://.',
+    safe: 'Está a salvo en este dispositivo. Se enviará solo cuando el servidor responda.',
+    twin: {
+      customer: '{{name}} ya tiene este decodificador.',
+      area: 'La zona {{name}} ya existe.',
+      package: 'El plan {{name}} ya existe.',
+    },
+    useTwin: {
+      customer: 'Usar el cliente existente',
+      area: 'Usar la zona existente',
+      package: 'Usar el plan existente',
+    },
+    twinTitle: '¿Usar {{name}}?',
+    twinEffect:
+      'Se descarta lo que escribió para {{typed}}. Los pagos y todo lo que esperaba pasan a {{name}}.',
+    crashed:
+      'No se pudo mostrar esta pantalla. No se perdió nada, y lo guardado se sigue enviando.',
+    crashTitle: 'Algo salió mal',
+    reopen: 'Abrir la app de nuevo',
   },
 };

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Selectable } from 'kysely';
 import type { ReviewInput } from '../../../src/lib/domain/routes/reviews';
 import type { PaymentReview } from '../../../src/lib/domain/types/cash';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
-import type { PaymentReviewsTable } from '../../plumbing/db/tables/cash';
-import { found, referenced, HttpError } from '../../plumbing/httpError';
+import { countRows } from '../../plumbing/db/paging';
+import { found, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { lockLedger } from '../ledger/entries';
@@ -14,14 +13,14 @@ import {
   claimOf,
   isHeldInReview,
   isSamePayment,
-  postPayment,
+  namedCollector,
   storedPayment,
-  termsOf,
 } from '../payments/posting';
 import { findPayment } from '../payments/queries';
 import { loadReview } from './queries';
 
-type Review = Selectable<PaymentReviewsTable>;
+// More than a phone collects in days. It keeps the rest until some are decided.
+const MOST_OPEN_REVIEWS = 1000;
 
 /** A payment that reached the ledger after all needs no decision. */
 function alreadyAccepted(scope: Scope, payment: Payment, reason: string): PaymentReview {
@@ -45,10 +44,23 @@ function alreadyAccepted(scope: Scope, payment: Payment, reason: string): Paymen
     created_at,
     decided_at: created_at,
     decision_reason: null,
+    twin: null,
   };
 }
 
-/** Never refuses: whatever was wrong with the payment, somebody is holding the money. */
+async function requireRoom(tx: Db, collector_key: number): Promise<void> {
+  const open = tx
+    .selectFrom('payment_reviews')
+    .where(where => where.and({ collector_key, state: 'open' }));
+  if ((await countRows(open)) >= MOST_OPEN_REVIEWS) {
+    throw new HttpError(
+      'RATE_LIMITED',
+      `${MOST_OPEN_REVIEWS} of your payments wait for the administrator. Send this one again once some are decided.`,
+    );
+  }
+}
+
+/** Refuses nothing for good: whatever was wrong with the payment, somebody is holding the money. */
 export function handIn(
   { database, clock }: Services,
   scope: Scope,
@@ -58,7 +70,7 @@ export function handIn(
   const reason = input.reason.trim();
   return database.write(async tx => {
     const now = clock();
-    const claim = claimOf(scope, input, now);
+    const claim = claimOf(scope, input, now, await namedCollector(tx, scope, input));
     // Under this lock the same payment cannot be recorded and handed in at once.
     const ledger = await lockLedger(tx, scope, customer_id);
     const answer = async (key: number, isNew: boolean): Promise<Saved<PaymentReview>> => ({
@@ -71,7 +83,7 @@ export function handIn(
       .select('key')
       .where(where =>
         where.and({
-          collector_key: scope.userKey,
+          collector_key: claim.collector_key,
           claimed_id: claim.id,
           customer_id,
           amount: claim.amount,
@@ -86,6 +98,7 @@ export function handIn(
       const payment = found(await findPayment(tx, scope, claim.id), 'payment');
       return { record: alreadyAccepted(scope, payment, reason), isNew: false };
     }
+    await requireRoom(tx, claim.collector_key);
     const id = (await isHeldInReview(tx, scope, claim.id)) ? randomUUID() : claim.id;
     const { key } = await tx
       .insertInto('payment_reviews')
@@ -95,6 +108,8 @@ export function handIn(
         claimed_id: claim.id,
         company_key: scope.companyKey,
         customer_id,
+        claimed_name: input.customer_name ?? null,
+        claimed_box: input.box_number ?? null,
         reason,
         state: 'open',
         created_at: now,
@@ -102,59 +117,5 @@ export function handIn(
       .returning('key')
       .executeTakeFirstOrThrow();
     return answer(key, true);
-  });
-}
-
-async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string): Promise<void> {
-  const { collector_key, amount, method, note, paid_at } = review;
-  const ledger = referenced(await lockLedger(tx, scope, review.customer_id), 'customer');
-  // If a different payment has the id, this money still needs a line of its own.
-  const id = (await storedPayment(tx, scope, review.id)) ? randomUUID() : review.id;
-  const { unpaid_run_key } = await termsOf(tx, ledger);
-  await postPayment(tx, ledger, {
-    id,
-    collector_key,
-    amount,
-    method,
-    note,
-    paid_at,
-    bill_run_key: unpaid_run_key,
-    created_at: now,
-  });
-}
-
-export function decideReview(
-  { database, clock }: Services,
-  scope: Scope,
-  id: string,
-  decision: { state: 'accepted' | 'rejected'; reason?: string },
-): Promise<PaymentReview> {
-  return database.write(async tx => {
-    const now = clock();
-    const row = await tx
-      .selectFrom('payment_reviews')
-      .selectAll()
-      .where('company_key', '=', scope.companyKey)
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    const review = found(row, 'review');
-    if (review.state === 'open') {
-      if (decision.state === 'accepted') {
-        await recordReviewed(tx, scope, review, now);
-      }
-      await tx
-        .updateTable('payment_reviews')
-        .set({
-          state: decision.state,
-          decided_at: now,
-          decision_reason: decision.reason?.trim() ?? null,
-        })
-        .where('key', '=', review.key)
-        .execute();
-    } else if (review.state !== decision.state) {
-      throw new HttpError('CONFLICT', `This payment was already ${review.state}.`);
-    }
-    return loadReview(tx, scope, review.key);
   });
 }

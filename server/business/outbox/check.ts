@@ -1,0 +1,43 @@
+import type { Instant } from '../../../src/lib/domain/calendar';
+import type { OutboxCheck } from '../../../src/lib/domain/routes/outbox';
+import type { Db } from '../../plumbing/db/database';
+import type { Scope } from '../../plumbing/scope';
+
+function without(ids: string[], rows: { id: string }[]): string[] {
+  const known = new Set(rows.map(row => row.id));
+  return ids.filter(id => !known.has(id.toLowerCase()));
+}
+
+/** What the books lack of all that a phone was told they hold, as they do after a restore. */
+export async function checkOutbox(
+  db: Db,
+  { companyKey }: Scope,
+  { payment_ids = [], user_ids = [] }: { payment_ids?: string[]; user_ids?: string[] },
+  now: Instant,
+): Promise<OutboxCheck> {
+  // PostgreSQL takes no empty list.
+  const among = (ids: string[]): string[] => ['', ...ids.map(id => id.toLowerCase())];
+  const having = (table: 'payments' | 'users', ids: string[]): Promise<{ id: string }[]> =>
+    db
+      .selectFrom(table)
+      .select('id')
+      .where('company_key', '=', companyKey)
+      .where('id', 'in', among(ids))
+      .execute();
+  const reviews = await db
+    .selectFrom('payment_reviews')
+    .select(['claimed_id as id', 'state'])
+    .where('company_key', '=', companyKey)
+    .where('claimed_id', 'in', among(payment_ids))
+    .execute();
+  const decided = new Set(reviews.filter(({ state }) => state !== 'open').map(({ id }) => id));
+  return {
+    missing_payments: without(payment_ids, [
+      ...(await having('payments', payment_ids)),
+      ...reviews,
+    ]),
+    open_payments: reviews.map(({ id }) => id).filter(id => !decided.has(id)),
+    missing_users: without(user_ids, await having('users', user_ids)),
+    checked_at: now,
+  };
+}

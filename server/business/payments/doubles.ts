@@ -1,0 +1,80 @@
+// Payments that may be the same due paid twice, to two collectors who did not know of each other.
+import { sql, type SqlBool } from 'kysely';
+import { toMoney, type Amount, type Money } from '../../../src/lib/domain/money';
+import type { DoublePayment } from '../../../src/lib/domain/types/cash';
+import type { Page } from '../../../src/lib/domain/types/http';
+import type { Payment } from '../../../src/lib/domain/types/ledger';
+import type { Db } from '../../plumbing/db/database';
+import { newestFirst, pageOf, type PageRequest } from '../../plumbing/db/paging';
+import { found } from '../../plumbing/httpError';
+import type { Scope } from '../../plumbing/scope';
+import { balanceOf, type Ledger } from '../ledger/entries';
+import { loadPayments } from './queries';
+
+/** For a payment just posted, with the ledger as it stood before. It asks nothing in the usual case. */
+export async function noteDoublePayment(
+  tx: Db,
+  before: Ledger,
+  { amount, seenBalance }: { amount: Money; seenBalance: Amount | number | undefined },
+): Promise<void> {
+  const owed = balanceOf(before);
+  if (seenBalance === undefined || owed >= amount || owed >= toMoney(seenBalance)) {
+    return;
+  }
+  const { company_key, customer_key, last_run_key } = before;
+  const [payment, earlier] = await tx
+    .selectFrom('payments')
+    .select('key')
+    .where(where => where.and({ customer_key, voided: 0 }))
+    // A payment from before the latest bill was for another due.
+    .where(
+      sql<SqlBool>`seq > coalesce((select seq from bills where run_key = ${last_run_key ?? 0} and customer_key = ${customer_key}), 0)`,
+    )
+    .orderBy('seq', 'desc')
+    .limit(2)
+    .execute();
+  if (payment && earlier) {
+    await tx
+      .insertInto('double_payments')
+      .values({ key: payment.key, company_key, earlier_key: earlier.key })
+      .execute();
+  }
+}
+
+/** Voiding either payment settles it too. */
+export async function listDoublePayments(
+  db: Db,
+  scope: Scope,
+  request: PageRequest,
+): Promise<Page<DoublePayment>> {
+  const open = db
+    .selectFrom('double_payments as d')
+    .innerJoin('payments as p', 'p.key', 'd.key')
+    .innerJoin('payments as e', 'e.key', 'd.earlier_key')
+    .select(['d.key', 'd.earlier_key', 'p.id', 'e.id as earlier_id'])
+    .where(where => where.and({ 'd.company_key': scope.companyKey, 'p.voided': 0, 'e.voided': 0 }));
+  const page = await pageOf(open, { order: newestFirst('d'), request, present: row => row });
+  const payments = await loadPayments(
+    db,
+    scope,
+    page.items.flatMap(row => [row.key, row.earlier_key]),
+  );
+  const withId = (id: string): Payment => payments.find(payment => payment.id === id) as Payment;
+  return {
+    ...page,
+    items: page.items.map(({ id, earlier_id }) => ({
+      id,
+      payment: withId(id),
+      earlier: withId(earlier_id),
+    })),
+  };
+}
+
+export async function keepDoublePayment(tx: Db, scope: Scope, id: string): Promise<void> {
+  const payment = await tx
+    .selectFrom('payments')
+    .select('key')
+    .where(where => where.and({ company_key: scope.companyKey, id }))
+    .executeTakeFirst();
+  await tx.deleteFrom('double_payments').where('key', '=', found(payment, 'payment').key).execute();
+}

@@ -1,0 +1,116 @@
+import { addDays, type Instant } from '../../lib/domain/calendar';
+import { MAX_PAGE } from '../../lib/domain/limits';
+import { createQueue } from '../../lib/domain/queue';
+import { keysUnder, parseStored, type Store } from '../../lib/storage';
+import type { Client } from '../client';
+import { batches, removeKeys, succeeds } from './disk';
+import type { Draft } from './entry';
+
+const KEPT_DAYS = 35;
+// A restore drops the latest payments first. Several are asked after, since a lost reply puts one out of order.
+const LATEST_CHECKED = 20;
+
+/** A stored key says all that a check needs, so that no value is read until one is missing. */
+interface Kept {
+  key: string;
+  order: number;
+  day: string;
+  id: string;
+}
+
+/** One user's payments that the server has acknowledged, in case it is put back to an earlier time. */
+export class RecordedPayments {
+  private readonly inTurn = createQueue();
+  private readonly prefix: string;
+  private readonly checkedKey: string;
+  private latest?: number;
+
+  constructor(
+    private readonly store: Store,
+    userId: string,
+  ) {
+    this.prefix = `${userId}/paid/`;
+    this.checkedKey = checkedKeyOf(userId);
+  }
+
+  /** True once it is on the disk. `recordedAt` is by the server's clock. */
+  keep({ key, write, label, box }: Draft, recordedAt: Instant): Promise<boolean> {
+    return succeeds(
+      this.inTurn(async () => {
+        const latest = this.latest ?? (await this.list()).pop()?.order ?? 0;
+        // The clock keeps browser tabs in one order, and the count survives a clock that goes back.
+        this.latest = Math.max(latest + 1, Date.now());
+        const name = [this.latest, recordedAt.slice(0, 10), write.id].join('/');
+        await this.store.setItem(this.prefix + name, JSON.stringify({ key, write, label, box }));
+      }),
+    );
+  }
+
+  /** Those that the server lacks, oldest first. */
+  async missing(client: Client): Promise<Draft[]> {
+    const kept = await this.list();
+    const checked = Number((await this.store.getMany([this.checkedKey]))[this.checkedKey]);
+    const known = kept.filter(({ order }) => order <= checked).length;
+    const latest = await ask(client, kept.slice(Math.max(0, known - LATEST_CHECKED)));
+    if (latest.missing.length === 0) {
+      await this.moveOn(kept, checked, latest.checkedAt);
+      return [];
+    }
+    const drafts: Draft[] = [];
+    for (const batch of batches((await ask(client, kept)).missing.map(({ key }) => key))) {
+      const texts = await this.store.getMany(batch);
+      drafts.push(...batch.flatMap(key => parseStored<Draft>(texts[key]) ?? []));
+    }
+    return drafts;
+  }
+
+  private async moveOn(
+    kept: Kept[],
+    checked: number,
+    serverTime: Instant | undefined,
+  ): Promise<void> {
+    const newest = kept[kept.length - 1];
+    if (!newest || !serverTime) {
+      return;
+    }
+    // Both clocks must agree that a payment is old.
+    const [today = ''] = [serverTime, new Date().toISOString()].sort();
+    const oldest = addDays(today.slice(0, 10), -KEPT_DAYS);
+    await removeKeys(
+      this.store,
+      kept.filter(({ day }) => day < oldest).map(({ key }) => key),
+    );
+    if (newest.order !== checked) {
+      await succeeds(this.store.setItem(this.checkedKey, String(newest.order)));
+    }
+  }
+
+  private async list(): Promise<Kept[]> {
+    const kept = (await keysUnder(this.store, this.prefix)).map(key => {
+      const [order, day = '', id = ''] = key.slice(this.prefix.length).split('/');
+      return { key, order: Number(order), day, id };
+    });
+    return kept.sort((a, b) => a.order - b.order);
+  }
+}
+
+export function checkedKeyOf(userId: string): string {
+  return `${userId}/checked`;
+}
+
+async function ask(
+  client: Client,
+  kept: Kept[],
+): Promise<{ missing: Kept[]; checkedAt?: Instant }> {
+  const missing = new Set<string>();
+  let checkedAt: Instant | undefined;
+  for (const payment_ids of batches(
+    kept.map(({ id }) => id),
+    MAX_PAGE,
+  )) {
+    const answer = await client('POST /outbox/check', { body: { payment_ids } });
+    answer.missing_payments.forEach(id => missing.add(id));
+    checkedAt = answer.checked_at;
+  }
+  return { missing: kept.filter(({ id }) => missing.has(id)), checkedAt };
+}

@@ -1,0 +1,51 @@
+// A new record that was refused as a duplicate, and the one that is there already.
+import { uniqueKey } from '../../lib/domain/search';
+import type { Customer } from '../../lib/domain/types/customers';
+import type { OutboxEntry } from './entry';
+import { is, type Write } from './writes';
+import type { Lookups } from './writes/kind';
+
+export interface Twin {
+  id: string;
+  name: string;
+  kind: 'customer' | 'area' | 'package';
+}
+
+export function twinOf(
+  { write, refusal }: OutboxEntry,
+  known: Lookups & { customers: readonly Customer[] },
+): Twin | undefined {
+  function find<T extends Omit<Twin, 'kind'>>(
+    kind: Twin['kind'],
+    records: readonly T[],
+    textOf: (record: T) => string,
+    text: string,
+  ): Twin | undefined {
+    const twin = records.find(
+      record => record.id !== write.id && uniqueKey(textOf(record)) === uniqueKey(text),
+    );
+    return twin && { id: twin.id, name: twin.name, kind };
+  }
+  if (refusal?.code !== 'DUPLICATE') {
+    return undefined;
+  }
+  if (is(write, 'customers.create')) {
+    return find(
+      'customer',
+      known.customers.filter(({ closed_at }) => !closed_at),
+      each => each.box_number,
+      write.body.box_number,
+    );
+  }
+  if (is(write, 'areas.create')) {
+    return find('area', known.areas, each => each.name, write.body.name);
+  }
+  return is(write, 'packages.create')
+    ? find('package', known.packages, each => each.name, write.body.name)
+    : undefined;
+}
+
+/** The write as it would be had it named the twin all along. An id is unique wherever it stands. */
+export function naming(write: Write, from: string, to: string): Write {
+  return JSON.parse(JSON.stringify(write).split(from).join(to)) as Write;
+}

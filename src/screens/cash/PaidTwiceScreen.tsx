@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Block, Heading } from '../../components/layout';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { TapShield } from '../../components/TapShield';
+import { Text } from '../../components/Text';
+import { VoidButton } from '../../components/VoidButton';
+import { useDoubleDecisions, useDoublePayments } from '../../hooks/useReviews';
+import type { DoublePayment } from '../../lib/domain/types/cash';
+import type { Payment } from '../../lib/domain/types/ledger';
+import { joinFacts, useFormat } from '../../lib/format';
+import { askReason } from '../shell/askReason';
+import { Screen } from '../shell/Screen';
+import { paymentFacts } from './paymentFacts';
+
+export function PaidTwiceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const doubles = useDoublePayments();
+  const { busy, keep, voidOne } = useDoubleDecisions();
+
+  const voidIt = async ({ id, amount, customer_name: name }: Payment): Promise<void> => {
+    const named = { amount: format.money(amount), name };
+    const question = {
+      title: t('history.voidTitle.payment', named),
+      message: t('history.voidEffect.rises', named),
+      confirmLabel: t('history.void'),
+    };
+    const reason = await askReason(question, { optional: true });
+    if (reason !== null) {
+      voidOne(id, reason);
+    }
+  };
+  const renderRow = ({ id, earlier, payment }: DoublePayment): ReactElement => (
+    <View>
+      <Heading>
+        {joinFacts(
+          payment.customer_name,
+          payment.box_number,
+          format.balance(payment.customer_balance ?? '0', 'payment.due'),
+        )}
+      </Heading>
+      {[earlier, payment].map(each => (
+        <Row
+          key={each.id}
+          title={each.receipt_number}
+          figure={format.money(each.amount)}
+          details={[paymentFacts(each, t, format), each.note]}
+        >
+          <VoidButton amount={each.amount} onPress={() => voidIt(each)} />
+        </Row>
+      ))}
+      <Block>
+        <Button icon="check" label={t('twice.keep')} disabled={busy} onPress={() => keep(id)} />
+      </Block>
+    </View>
+  );
+  return (
+    <Screen title={t('twice.title')}>
+      <List
+        list={doubles}
+        header={
+          <Block>
+            <Text variant="detail">{t('twice.hint')}</Text>
+          </Block>
+        }
+        renderRow={renderRow}
+        empty={{ icon: 'check-all', text: t('twice.empty') }}
+      />
+      <TapShield key={doubles.total} />
+    </Screen>
+  );
+}

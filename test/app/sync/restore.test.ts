@@ -1,0 +1,183 @@
+// The server goes back to an earlier time, and the phones put right what it has lost.
+import fs from 'node:fs';
+import { openCompany, paymentOf } from '../../support/company';
+import { openLink } from '../../support/flakyLink';
+import { runCommand } from '../../support/serverProcess';
+import { Phone } from './phone';
+import { openReviews, worldForEachTest } from './world';
+
+const world = worldForEachTest();
+
+async function whileStopped(work: (dataDir: string) => unknown) {
+  jest.useRealTimers();
+  await world.server.stop();
+  await work(world.server.dataDir);
+  await world.server.start();
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
+/** Each takes a copy now, and gives the way back to it. */
+const ROLLBACKS = {
+  'a disk snapshot': async () => {
+    const copy = `${world.server.dataDir}-${Math.random()}`;
+    await whileStopped(dataDir => fs.cpSync(dataDir, copy, { recursive: true }));
+    return () =>
+      whileStopped(dataDir => {
+        fs.rmSync(dataDir, { recursive: true });
+        fs.renameSync(copy, dataDir);
+      });
+  },
+  'the restore command': async () => {
+    const [file, settings] = [
+      `${world.server.dataDir}-${Math.random()}.sqlite`,
+      { DATA_DIR: world.server.dataDir },
+    ];
+    expect((await runCommand(['backup', file], settings)).code).toBe(0);
+    return () =>
+      whileStopped(async () =>
+        expect((await runCommand(['restore', file, '--replace'], settings)).code).toBe(0),
+      );
+  },
+};
+
+async function ownerOf({ admin, email }) {
+  const { token } = await admin.post('/auth/admin/login', { email, password: 'correct horse' });
+  return Object.assign(admin, { token });
+}
+
+const cashHeld = async ({ admin }) => (await admin.all('/agents')).map(agent => agent.cash_held);
+
+test.each(Object.entries(ROLLBACKS))(
+  'after %s, three phones hand in 200 payments',
+  async (_, copy) => {
+    const { server } = world;
+    const company = await openCompany(server);
+    const link = await openLink(server);
+    const rounds = [];
+    for (let count = 0; count < 3; count++) {
+      const agent = await company.addAgent({ name: `Agent ${count}` });
+      const customer = await company.addCustomer({ agent_id: agent.id, old_balance: '90000' });
+      const phone = await new Phone(link.url).launch();
+      await phone.signIn(agent);
+      await phone.pay(customer, '5');
+      rounds.push({ agent, customer, phone });
+    }
+    const rollBack = await copy();
+    for (let count = 0; count < 200; count++) {
+      const { phone, customer } = rounds[count % 3];
+      await phone.pay(customer, String(10 + (count % 7)));
+    }
+    await Promise.all(rounds.map(({ phone }) => phone.sync()));
+    await rounds[0].phone.device.signOut();
+    const before = await cashHeld(company);
+
+    await rollBack();
+    await ownerOf(company);
+    expect(await company.admin.all('/payments')).toHaveLength(3);
+    for (const { phone, agent } of rounds) {
+      await phone.sync();
+      await (phone.workspace || phone.signIn(agent));
+      await phone.sync();
+    }
+    const reviews = await openReviews(company);
+    expect(reviews.map(({ reason, twin }) => [reason, twin])).toEqual(
+      Array(200).fill(['RECOVERED', null]),
+    );
+    expect(await company.admin.post('/payment-reviews/accept-recovered')).toEqual({
+      accepted: 200,
+    });
+    expect(await cashHeld(company)).toEqual(before);
+
+    for (const { phone, customer } of rounds) {
+      await phone.sync();
+      await phone.sync();
+      expect(phone.entries).toEqual([]);
+      expect(phone.due(customer)).toBe(await company.balanceOf(customer));
+      phone.kill();
+    }
+    expect(await company.admin.all('/payments')).toHaveLength(203);
+    await link.close();
+  },
+);
+
+test('a loss is noticed behind payments that were taken after the rollback', async () => {
+  const { phone, company, asha } = world;
+  await phone.signIn(company.ravi);
+  const rollBack = await ROLLBACKS['a disk snapshot']();
+  const lost = await phone.pay(asha, '100');
+  await phone.sync();
+  await rollBack();
+  for (let count = 0; count < 25; count++) {
+    await phone.pay(asha, '1');
+  }
+  await phone.restart();
+  await phone.sync();
+  await phone.sync();
+  expect(await openReviews(company)).toMatchObject([{ id: lost }]);
+});
+
+test('one that was typed again, and one whose customer is gone, wait for the owner', async () => {
+  const { phone, company, asha } = world;
+  const { admin } = company;
+  await phone.signIn(company.ravi);
+  const rollBack = await ROLLBACKS['a disk snapshot']();
+  const bilal = await company.addCustomer({ name: 'Bilal Khan', box_number: 'B-77' });
+  await phone.sync();
+  const retyped = await phone.pay(asha, '350');
+  const unplaced = await phone.pay(bilal, '120');
+  await rollBack();
+  const twin = await admin.post('/payments', paymentOf(asha, '350'));
+  await phone.sync();
+
+  expect(await admin.post('/payment-reviews/accept-recovered')).toEqual({ accepted: 0 });
+  expect(await openReviews(company)).toMatchObject([
+    { id: unplaced, customer_name: 'Bilal Khan', box_number: 'B-77', customer_balance: null },
+    { id: retyped, twin: { id: twin.id } },
+  ]);
+  const again = await company.addCustomer({ name: 'Bilal K.', old_balance: '120' });
+  await admin.post(`/payment-reviews/${unplaced}/accept`, { customer_id: again.id });
+  await admin.post(`/payment-reviews/${retyped}/reject`, { reason: 'Typed again' });
+  await phone.sync();
+  await phone.sync();
+  expect(await company.balanceOf(again)).toBe('0.00');
+  expect(phone.entries).toMatchObject([{ write: { id: retyped }, review: { state: 'rejected' } }]);
+  expect(await openReviews(company)).toEqual([]);
+});
+
+test('an agent whose account was lost too hands everything in under their new one', async () => {
+  const { phone, link, company, asha } = world;
+  const rollBack = await ROLLBACKS['a disk snapshot']();
+  const takeOver = async () => {
+    const agent = await company.addAgent({ name: 'Meena K.' });
+    await company.admin.patch(`/customers/${asha.id}`, { agent_id: agent.id });
+    await phone.signIn(agent);
+    return agent;
+  };
+  await takeOver();
+  const recorded = await phone.pay(asha, '100');
+  link.set('refuse');
+  const waiting = await phone.pay(asha, '50');
+  await rollBack();
+  link.set('pass');
+  await phone.sync();
+
+  const meena = await takeOver();
+  await phone.sync();
+  expect(await openReviews(company)).toMatchObject([{ id: recorded, agent_id: meena.id }]);
+  expect(await company.admin.all('/payments')).toMatchObject([{ id: waiting, agent_id: meena.id }]);
+});
+
+test('a payment is kept until both clocks say that 35 days have passed', async () => {
+  const { phone, company, asha } = world;
+  await phone.signIn(company.ravi);
+  await phone.pay(asha, '1');
+  const { payments } = phone.disk.stores;
+  const [[key, text]] = [...payments].filter(([name]) => name.includes('/paid/'));
+  const daysAgo = days => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);
+  const aged = [35, 36].map(days => key.replace(/\d{4}-\d\d-\d\d/, daysAgo(days)));
+  aged.forEach(name => payments.set(name, text));
+  await phone.sync();
+  expect([key, ...aged].map(name => payments.has(name))).toEqual([true, true, false]);
+});
