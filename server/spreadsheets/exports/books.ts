@@ -1,8 +1,12 @@
+import { inScope } from '../../business/ledger/scoping';
 import type { Db } from '../../plumbing/db/database';
+import { countRows } from '../../plumbing/db/paging';
 import type { Scope } from '../../plumbing/scope';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import { WorkbookWriter } from '../workbooks/writer';
+import { balancesAt } from './balances';
 import { writeCustomers } from './customerSheet';
+import { writeChanges, writeVisits } from './eventSheets';
 import { extractOf, type DayRange } from './extract';
 import {
   requireRoomForLedger,
@@ -11,18 +15,34 @@ import {
   writeHandovers,
   writePayments,
 } from './ledgerSheets';
-import { MonthlyTotals, writeSummary } from './summarySheet';
+import { MonthlyTotals } from './monthlyTotals';
+import type { Books } from './sheetParts';
+import { writeSummary } from './summarySheet';
+
+const SHEETS = [
+  writeCustomers,
+  writeBills,
+  writePayments,
+  writeAdjustments,
+  writeHandovers,
+  writeChanges,
+  writeVisits,
+  writeSummary,
+];
 
 /** `db` is a snapshot, so that the sheets agree however many payments arrive meanwhile. */
 export async function booksWorkbook(db: Db, scope: Scope, range: DayRange): Promise<Buffer> {
   const extract = extractOf(db, scope, range);
   await requireRoomForLedger(extract);
-  const workbook = new WorkbookWriter(Object.values(SHEET_NAMES));
-  const totals = new MonthlyTotals();
-  const customers = await writeCustomers(workbook, extract, totals);
-  for (const write of [writeBills, writePayments, writeAdjustments, writeHandovers]) {
-    await write({ ...extract, workbook, customers, totals });
+  const count = await countRows(db.selectFrom('subscriptions as s').where(inScope(scope)));
+  const books: Books = {
+    ...extract,
+    workbook: new WorkbookWriter(Object.values(SHEET_NAMES)),
+    labels: new Map(),
+    totals: new MonthlyTotals(count, await balancesAt(extract, extract.start)),
+  };
+  for (const write of SHEETS) {
+    await write(books);
   }
-  await writeSummary(workbook, extract, totals);
-  return workbook.finish();
+  return books.workbook.finish();
 }

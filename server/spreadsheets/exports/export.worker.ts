@@ -1,7 +1,13 @@
 import { serveJob, untilAbandoned } from '../jobs/serveJob';
 import { booksWorkbook } from './books';
-import type { DayRange } from './extract';
+import { listWorkbook } from './customerList';
+import type { ExportTask } from './handlers';
 
-void serveJob<DayRange, Uint8Array>((database, job) =>
-  database.snapshot(db => booksWorkbook(untilAbandoned(db, job), job.scope, job.input)),
+void serveJob<ExportTask, Uint8Array>((database, job) =>
+  database.snapshot(snapshot => {
+    const [db, { scope, input }] = [untilAbandoned(snapshot, job), job];
+    return 'range' in input
+      ? booksWorkbook(db, scope, input.range)
+      : listWorkbook(db, scope, input.filter);
+  }),
 );

@@ -1,9 +1,16 @@
 import type { EXPORT_ROUTES } from '../../../src/lib/domain/routes/exports';
+import type { CustomerFilter } from '../../../src/lib/domain/types/customers';
 import type { Handlers } from '../../plumbing/http/handlers';
 import { invalid } from '../../plumbing/httpError';
-import { withPlace } from '../jobs/places';
+import { withPlace, type JobCall } from '../jobs/places';
 import { runJob } from '../jobs/runJob';
 import type { DayRange } from './extract';
+
+export type ExportTask = { range: DayRange } | { filter: CustomerFilter };
+
+function inWorker(call: JobCall, task: ExportTask): Promise<Uint8Array> {
+  return withPlace(call, 0, gone => runJob('export', call, task, gone));
+}
 
 export const exportHandlers: Handlers<typeof EXPORT_ROUTES> = {
   'GET /export': async call => {
@@ -11,9 +18,10 @@ export const exportHandlers: Handlers<typeof EXPORT_ROUTES> = {
     if (to < from) {
       throw invalid('to', 'The last day cannot be before the first.');
     }
-    const bytes = await withPlace(call, 0, gone =>
-      runJob<DayRange, Uint8Array>('export', call, { from, to }, gone),
-    );
-    return { name: `books-${from}-to-${to}`, bytes };
+    return { name: `books-${from}-to-${to}`, bytes: await inWorker(call, { range: { from, to } }) };
   },
+  'GET /customers/export': async call => ({
+    name: 'customers',
+    bytes: await inWorker(call, { filter: call.query }),
+  }),
 };

@@ -1,23 +1,18 @@
-import { sql, type InferResult, type RawBuilder, type SqlBool } from 'kysely';
-import { periodOf, type Instant } from '../../../src/lib/domain/calendar';
+import { sql, type InferResult, type SqlBool } from 'kysely';
+import { periodOf } from '../../../src/lib/domain/calendar';
 import { receiptNumber } from '../../../src/lib/domain/ledger';
 import type { Money } from '../../../src/lib/domain/money';
 import type { AdjustmentKind, PaymentMethod, Voiding } from '../../../src/lib/domain/types/ledger';
-import type { Run } from '../../business/bills/steps';
+import type { Run } from '../../business/bills/runRows';
+import * as bill from '../../business/ledger/billFigures';
+import { recordedBy } from '../../business/ledger/paymentFigures';
 import { rowCount } from '../../plumbing/db/expressions';
 import type { Flag } from '../../plumbing/db/tables/common';
 import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
-import { requireRoom, type Value, type WorkbookWriter } from '../workbooks/writer';
-import type { CustomerLabels } from './customerSheet';
+import { requireRoom, type Value } from '../workbooks/writer';
 import { eachRow, PAGE, type Extract } from './extract';
-import type { MonthlyTotals } from './summarySheet';
-
-export interface Books extends Extract {
-  workbook: WorkbookWriter;
-  customers: CustomerLabels;
-  totals: MonthlyTotals;
-}
+import { inRange, LABEL_COLUMNS, labelCells, type Books } from './sheetParts';
 
 interface Entry extends Voiding {
   amount: Money;
@@ -31,7 +26,10 @@ const METHODS: Record<PaymentMethod, string> = {
 };
 const KINDS: Record<AdjustmentKind, string> = { charge: 'Charge', discount: 'Discount' };
 const ENTRY = ['amount', 'voided', 'voided_at', 'voided_by_name', 'void_reason'] as const;
-const CUSTOMER_COLUMNS = [textColumn('Customer', 28), textColumn('Box number'), textColumn('Area')];
+const IS_REPLACED = sql<SqlBool>`case when b.cancelled = 1 then exists (
+  select 1 from bills where customer_key = b.customer_key and cancelled = 0
+    and run_key in (select key from bill_runs where company_key = r.company_key and period = r.period)
+) end`;
 const AMOUNT_COLUMNS = [
   moneyColumn('Amount'),
   textColumn('Voided', 12),
@@ -47,16 +45,7 @@ function amountCells({ shown }: Extract, entry: Entry, mark = 'Voided'): Value[]
   const when = entry.voided_at && shown(entry.voided_at);
   return entry.voided
     ? [null, mark, amount, when, entry.voided_by_name, entry.void_reason]
-    : [amount];
-}
-
-function customerCells({ customers }: Books, key: number): Value[] {
-  return customers.get(key) ?? [null, null, null];
-}
-
-function inRange({ scope, start, end }: Extract, table: string, time: string): RawBuilder<SqlBool> {
-  const at = sql.ref<Instant>(`${table}.${time}`);
-  return sql`${sql.ref(`${table}.company_key`)} = ${scope.companyKey} and ${at} >= ${start.at} and ${at} < ${end.at}`;
+    : [amount, null, null, null, null, null];
 }
 
 function runsInRange({ db, scope, start, end }: Extract): Promise<Run[]> {
@@ -86,33 +75,38 @@ export async function writeBills(books: Books): Promise<void> {
   const sheet = books.workbook.sheet(SHEET_NAMES.bills, [
     textColumn('Month', 10),
     dateColumn('Billed on'),
-    ...CUSTOMER_COLUMNS,
+    ...LABEL_COLUMNS,
     ...AMOUNT_COLUMNS,
+    textColumn('Kind', 12),
+    textColumn('Billed by'),
   ]);
   for (const run of await runsInRange(books)) {
-    const billedOn = books.shown(run.created_at);
-    const voiding = {
-      voided_at: run.cancelled_at,
-      voided_by_name: run.cancelled_by_name,
-      void_reason: run.cancel_reason,
-    };
     const bills = books.db
-      .selectFrom('bills')
-      .select(['customer_key', 'amount', 'cancelled'])
+      .selectFrom('bills as b')
+      .innerJoin('bill_runs as r', 'r.key', 'b.run_key')
+      .select(['customer_key', 'amount', 'cancelled as voided', IS_REPLACED.as('replaced')])
+      .select([bill.billedAt.as('billed_at'), bill.billedBy.as('billed_by')])
+      .select([
+        bill.cancelledAt.as('voided_at'),
+        bill.cancelledBy.as('voided_by_name'),
+        bill.cancelReason.as('void_reason'),
+      ])
       .where('run_key', '=', run.key)
       .orderBy('customer_key')
       .limit(PAGE);
     await eachRow<InferResult<typeof bills>[number]>(
       last => bills.where('customer_key', '>', last?.customer_key ?? 0).execute(),
-      ({ customer_key, amount, cancelled }) => {
-        if (!cancelled) {
-          books.totals.add(run.period, 'billed', amount);
+      row => {
+        if (!row.voided) {
+          books.totals.add(run.period, 'bill', row.customer_key, row.amount);
         }
         sheet.addRow([
           run.period,
-          billedOn,
-          ...customerCells(books, customer_key),
-          ...amountCells(books, { amount, voided: cancelled, ...voiding }, 'Cancelled'),
+          books.shown(row.billed_at),
+          ...labelCells(books, row.customer_key),
+          ...amountCells(books, row, row.replaced ? 'Replaced' : 'Cancelled'),
+          run.singles ? 'Single' : 'Run',
+          row.billed_by,
         ]);
       },
     );
@@ -124,11 +118,14 @@ export async function writePayments(books: Books): Promise<void> {
   const sheet = books.workbook.sheet(SHEET_NAMES.payments, [
     dateColumn('Paid on'),
     textColumn('Receipt', 14),
-    ...CUSTOMER_COLUMNS,
+    ...LABEL_COLUMNS,
     textColumn('Collected by'),
     textColumn('Method', 14),
     textColumn('Note'),
     ...AMOUNT_COLUMNS,
+    textColumn('Recorded by'),
+    dateColumn('Recorded on'),
+    dateColumn('Time on the phone'),
   ]);
   const payments = books.db
     .selectFrom('payments as p')
@@ -143,6 +140,7 @@ export async function writePayments(books: Books): Promise<void> {
       'note',
       ...ENTRY,
     ])
+    .select([recordedBy.as('recorder'), 'p.created_at', 'claimed_paid_at'])
     .where('p.company_key', '=', books.scope.companyKey)
     .where('paid_at', '<', books.end.at)
     .orderBy('paid_at')
@@ -158,16 +156,25 @@ export async function writePayments(books: Books): Promise<void> {
     payment => {
       const paidOn = books.shown(payment.paid_at);
       if (!payment.voided) {
-        books.totals.add(periodOf(paidOn.day), payment.method, payment.amount);
+        books.totals.add(
+          periodOf(paidOn.day),
+          'payment',
+          payment.customer_key,
+          payment.amount,
+          payment.method,
+        );
       }
       sheet.addRow([
         paidOn,
         receiptNumber(payment.id),
-        ...customerCells(books, payment.customer_key),
+        ...labelCells(books, payment.customer_key),
         payment.collector,
         METHODS[payment.method],
         payment.note,
         ...amountCells(books, payment),
+        payment.recorder,
+        books.shown(payment.created_at),
+        payment.claimed_paid_at && books.shown(payment.claimed_paid_at),
       ]);
     },
   );
@@ -177,7 +184,7 @@ export async function writePayments(books: Books): Promise<void> {
 export async function writeAdjustments(books: Books): Promise<void> {
   const sheet = books.workbook.sheet(SHEET_NAMES.adjustments, [
     dateColumn('Recorded on'),
-    ...CUSTOMER_COLUMNS,
+    ...LABEL_COLUMNS,
     textColumn('Kind', 12),
     textColumn('Reason', 36),
     textColumn('Recorded by'),
@@ -195,11 +202,16 @@ export async function writeAdjustments(books: Books): Promise<void> {
       const { kind, reason, recorded_by_name } = adjustment;
       const recordedOn = books.shown(adjustment.created_at);
       if (!adjustment.voided) {
-        books.totals.add(periodOf(recordedOn.day), kind, adjustment.amount);
+        books.totals.add(
+          periodOf(recordedOn.day),
+          kind,
+          adjustment.customer_key,
+          adjustment.amount,
+        );
       }
       sheet.addRow([
         recordedOn,
-        ...customerCells(books, adjustment.customer_key),
+        ...labelCells(books, adjustment.customer_key),
         KINDS[kind],
         reason,
         recorded_by_name,

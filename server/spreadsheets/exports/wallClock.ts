@@ -23,7 +23,8 @@ export function wallClock(timeZone: string): (at: Instant) => WallTime {
     offsets.set(dayNumber, offset);
     return offset;
   };
-  return at => {
+  let last: [Instant, WallTime] | undefined;
+  const read = (at: Instant): WallTime => {
     const time = Date.parse(at);
     const dayNumber = Math.floor(time / DAY_MS);
     const clocksChange = offsetOn(dayNumber) !== offsetOn(dayNumber + 1);
@@ -33,4 +34,6 @@ export function wallClock(timeZone: string): (at: Instant) => WallTime {
       minutes: shown.getUTCHours() * 60 + shown.getUTCMinutes(),
     };
   };
+  // All the bills of a run have one time.
+  return at => (last = last?.[0] === at ? last : [at, read(at)])[1];
 }

@@ -5,9 +5,9 @@ export function textColumn(heading: string, width = 22): ColumnLayout {
 }
 
 export function moneyColumn(heading: string): ColumnLayout {
-  return { heading, width: Math.max(16, heading.length + 2), style: 'money' };
+  return { heading, width: Math.max(15, heading.length + 2), style: 'money' };
 }
 
-export function dateColumn(heading: string): ColumnLayout {
-  return { heading, width: 18, style: 'day' };
+export function dateColumn(heading: string, width = 18): ColumnLayout {
+  return { heading, width, style: 'day' };
 }

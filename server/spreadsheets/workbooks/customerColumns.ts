@@ -15,4 +15,14 @@ export const CUSTOMER_COLUMNS = [
   textColumn('Status', 14),
   textColumn('ID number'),
   textColumn('Username'),
+  moneyColumn('Own price'),
+  dateColumn('Closed on'),
+  textColumn('Notes', 36),
 ];
+
+// Release 1.0.0 wrote only these.
+const FIRST_COLUMNS = CUSTOMER_COLUMNS.slice(0, 13);
+
+export function isOwnExport(headings: readonly unknown[]): boolean {
+  return FIRST_COLUMNS.every(({ heading }, column) => heading === headings[column]);
+}

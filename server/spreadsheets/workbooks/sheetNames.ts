@@ -5,4 +5,6 @@ export const SHEET_NAMES = {
   payments: 'Payments',
   adjustments: 'Adjustments',
   handovers: 'Hand-overs',
+  changes: 'Changes',
+  visits: 'Visits',
 } as const;

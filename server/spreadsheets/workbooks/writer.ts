@@ -24,12 +24,13 @@ export function requireRoom(rowsBelowHeadings: number): void {
   }
 }
 
-function cellXml(address: string, value: Value, isBold: boolean): string {
+function cellXml(address: string, value: Value, isBold: boolean, isOverFigures: boolean): string {
   if (value === null || value === '') {
     return '';
   }
   if (typeof value === 'string') {
-    return `<c r="${address}" s="${isBold ? STYLE.boldText : STYLE.text}" t="inlineStr"><is>${xmlText(value)}</is></c>`;
+    const bold = isOverFigures ? STYLE.figureHeading : STYLE.boldText;
+    return `<c r="${address}" s="${isBold ? bold : STYLE.text}" t="inlineStr"><is>${xmlText(value)}</is></c>`;
   }
   if (typeof value === 'number') {
     return `<c r="${address}"><v>${value}</v></c>`;
@@ -48,7 +49,7 @@ export class SheetWriter {
 
   constructor(
     private readonly part: ZipDeflate,
-    columns: readonly ColumnLayout[],
+    private readonly columns: readonly ColumnLayout[],
   ) {
     this.xml = sheetStart(columns);
     this.addRow(
@@ -62,7 +63,8 @@ export class SheetWriter {
     const row = ++this.rowCount;
     let cells = '';
     values.forEach((value, column) => {
-      cells += cellXml((this.letters[column] ??= columnLetters(column)) + row, value, isBold);
+      const address = (this.letters[column] ??= columnLetters(column)) + row;
+      cells += cellXml(address, value, isBold, row === 1 && this.columns[column]?.style !== 'text');
     });
     this.xml += `<row r="${row}">${cells}</row>`;
     if (this.xml.length > FLUSH_AT) {

@@ -17,6 +17,7 @@ export const STYLE = {
   time: 4,
   boldText: 5,
   boldMoney: 6,
+  figureHeading: 7,
 } as const;
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
@@ -46,25 +47,28 @@ export function sheetStart(columns: readonly ColumnLayout[]): string {
   );
   const frozenHeadings =
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>';
-  return `${DECLARATION}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">${frozenHeadings}</sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
+  return `${DECLARATION}<worksheet xmlns="${MAIN}"><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><sheetViews><sheetView workbookViewId="0">${frozenHeadings}</sheetView></sheetViews><cols>${widths.join('')}</cols><sheetData>`;
 }
 
+/** A printed sheet is one page wide, and as many long as it needs. */
 export function sheetEnd(): string {
-  return '</sheetData></worksheet>';
+  return '</sheetData><pageSetup orientation="landscape" fitToWidth="1" fitToHeight="0"/></worksheet>';
 }
 
 function styles(): string {
-  const style = (format: number, font = 0): string =>
-    `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1"/>`;
+  const style = (format: number, font = 0, side = 'general', indent = 0): string =>
+    `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment horizontal="${side}" indent="${indent}"/></xf>`;
   const font = '<sz val="11"/><name val="Calibri"/>';
+  // Text is indented, so that it does not run into the figure on its left.
   const cellStyles = [
     style(0),
-    style(TEXT),
+    style(TEXT, 0, 'left', 1),
     style(MONEY),
     style(DAY),
     style(TIME),
-    style(TEXT, 1),
+    style(TEXT, 1, 'left', 1),
     style(MONEY, 1),
+    style(TEXT, 1, 'right'),
   ];
   return [
     `<styleSheet xmlns="${MAIN}">`,

@@ -15,8 +15,10 @@ interface Line {
   cents: number;
   live: boolean;
   undo?: string;
+  billId?: string;
 }
 
+const REASON = { reason: 'Test' };
 const DEBITS = ['Old balances brought in', 'Billed', 'Charges'];
 const METHODS = { cash: 'Cash', transfer: 'Bank transfer', other: 'Other' };
 const COLUMNS = [...DEBITS, 'Discounts', ...Object.values(METHODS)];
@@ -33,6 +35,9 @@ const step = fc.record({
     'discount',
     'void',
     'cancel',
+    'single',
+    'cancelOne',
+    'close',
   ),
   // Whole and half hours land on midnight in both zones.
   waitMinutes: fc.nat(400).map(halfHours => halfHours * 30),
@@ -54,17 +59,42 @@ async function play(company: TestCompany, steps: any[]) {
     const amount = (cents / 100).toFixed(2);
     const customer = customers[pick % customers.length];
     const line = { box: customer?.box_number, day: dayOf(server().now), cents, live: true };
+    const billed = { ...line, day: `${period}-01`, column: 'Billed' };
     if (action === 'customer' || !customer) {
-      customers.push(await company.addCustomer({ old_balance: amount }));
+      const own_price = pick % 3 === 0 ? String(pick * 10) : null;
+      customers.push(await company.addCustomer({ old_balance: amount, own_price }));
       lines.push({ ...line, box: customers.at(-1).box_number, column: DEBITS[0] });
     } else if (action === 'bill') {
       const { run_id, items } = await company.bill(period);
       const undo = `/bill-runs/${run_id}/cancel`;
       runs.push(...(run_id ? [undo] : []));
-      for (const bill of items) {
-        const box = customers.find(each => each.id === bill.customer_id).box_number;
-        lines.push({ box, day: `${period}-01`, column: 'Billed', cents: 35_000, live: true, undo });
+      for (const { id, customer_id } of items) {
+        const { box_number: box, own_price } = customers.find(each => each.id === customer_id);
+        lines.push({ ...billed, box, cents: toMoney(own_price ?? '350'), undo, billId: id });
       }
+    } else if (action === 'single') {
+      const { status, body } = await admin.send('POST', '/bills', {
+        customer_id: customer.id,
+        period,
+        amount,
+      });
+      lines.push(...(status === 201 ? [{ ...billed, billId: body.id }] : []));
+    } else if (action === 'cancelOne') {
+      const bills = lines.filter(each => each.billId && each.live);
+      const wrong = bills[pick % bills.length];
+      if (
+        wrong &&
+        (await admin.send('POST', `/bills/${wrong.billId}/cancel`, REASON)).status === 200
+      ) {
+        wrong.live = false;
+      }
+    } else if (action === 'close') {
+      const due = owed(lines.filter(each => each.live && each.box === line.box));
+      await admin.post(`/customers/${customer.id}/close`, { ...REASON, write_off: true });
+      lines.push(
+        ...(due > 0 && !customer.isClosed ? [{ ...line, column: 'Discounts', cents: due }] : []),
+      );
+      customer.isClosed = true;
     } else if (action === 'pay') {
       const paid_at = new Date(Date.parse(server().now) - pick * 12 * 3_600_000).toISOString();
       const { status, body } = await admin.send(
@@ -95,8 +125,7 @@ async function play(company: TestCompany, steps: any[]) {
     } else {
       const voidable = lines.filter(each => each.undo?.endsWith('/void'));
       const undo = action === 'cancel' ? runs.pop() : voidable[pick % voidable.length]?.undo;
-      if (undo) {
-        await admin.post(undo, { reason: 'Test' });
+      if (undo && (await admin.send('POST', undo, REASON)).status === 200) {
         lines.filter(each => each.undo === undo).forEach(each => (each.live = false));
       }
     }
@@ -141,6 +170,12 @@ test('Summary and Customers tie out with the ledger, for any history and any dat
           );
           expect(centsOf(row.Collected)).toBe(centsOf(row.Cash + row['Bank transfer'] + row.Other));
           expect(centsOf(row.Opening)).toBe(owed(lines.filter(line => line.day < first)));
+          const balances = [...new Set(lines.map(line => line.box))].map(box =>
+            owed(lines.filter(line => line.box === box && line.day <= last)),
+          );
+          expect([row['Closing dues'], row['Closing advances']].map(centsOf)).toEqual(
+            [1, -1].map(sign => balances.reduce((sum, each) => sum + Math.max(0, sign * each), 0)),
+          );
           expect(centsOf(row.Closing)).toBe(owed(lines.filter(line => line.day <= last)));
         });
         const listed = (sheet: string) =>
@@ -153,10 +188,14 @@ test('Summary and Customers tie out with the ledger, for any history and any dat
         const exported = new Map(
           records('Customers').map(row => [row['Box number'], centsOf(row.Balance)]),
         );
-        for (const { box_number, balance } of await company.admin.all('/customers')) {
+        for (const { box_number, balance } of [
+          ...(await company.admin.all('/customers')),
+          ...(await company.admin.all('/customers?closed=true')),
+        ]) {
           const own = lines.filter(line => line.box === box_number);
           expect(toMoney(balance)).toBe(owed(own));
-          expect(exported.get(box_number)).toBe(owed(own.filter(line => line.day <= to)));
+          const byThen = own.filter(line => line.day <= to);
+          expect(exported.get(box_number)).toBe(byThen.length > 0 ? owed(byThen) : undefined);
         }
       },
     ),

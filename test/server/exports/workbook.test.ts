@@ -44,6 +44,8 @@ test('money is numeric, dates are dates, and all that was typed is text', async 
     'Payments',
     'Adjustments',
     'Hand-overs',
+    'Changes',
+    'Visits',
   ]);
   expect(records('Customers')).toMatchObject([
     {
@@ -167,7 +169,9 @@ test('the whole workbook imports into an empty company with the same customers a
     address: 'Calle 4\nCasa 2',
     id_number: '0012',
     portal_username: 'ram',
+    notes: 'Dog\nRing twice',
   });
+  await old.addCustomer({ name: 'Temple', own_price: '0' });
   await old.addCustomer({ name: '=1+1', box_number: '8939010102358478435', old_balance: '1.20' });
   await old.addCustomer({ name: 'Gone', old_balance: '99999999.99', status: 'disconnected' });
   await old.bill('2026-03');
@@ -183,7 +187,7 @@ test('the whole workbook imports into an empty company with the same customers a
   });
   expect(answer).toMatchObject({
     sheet: 'Customers',
-    imported: 3,
+    imported: 4,
     problems: [],
     advance_total: '349.99',
   });
@@ -199,6 +203,8 @@ test('the whole workbook imports into an empty company with the same customers a
     'balance',
     'registration_date',
     'status',
+    'own_price',
+    'notes',
   ];
   const [before, after] = await Promise.all(
     [old, fresh].map(async ({ admin }) =>
@@ -239,6 +245,85 @@ test('sheets longer than one query agree with each other while payments arrive',
   ]);
   expect(cents('Customers', 'Balance')).toBe(Math.round(march.Closing * 100));
   expect(cents('Customers', 'Balance')).toBe(count * 34_900 - cents('Payments', 'Amount'));
+});
+
+test('the exceptions show: own prices, closing, single bills, paper receipts, changes and visits', async () => {
+  const { admin, agent, ravi, addCustomer, bill } = await openCompany(server());
+  const left = await addCustomer({ name: 'Left', box_number: 'B1', old_balance: '40' });
+  await admin.post(`/customers/${left.id}/close`, { reason: 'Moved away' });
+  const asha = await addCustomer({ box_number: 'B1', notes: '=Dog' });
+  const [wrong] = (await bill('2026-03')).items;
+  await admin.post(`/bills/${wrong.id}/cancel`, { reason: 'Half a month' });
+  await admin.post('/bills', { customer_id: asha.id, period: '2026-03', amount: '175' });
+  await admin.patch(`/customers/${asha.id}`, { own_price: '300' });
+  await admin.post(
+    '/payments',
+    paymentOf(asha, '200', { agent_id: ravi.id, paid_at: '2026-03-10T06:00:00Z' }),
+  );
+  await agent.post('/visits', {
+    customer_id: asha.id,
+    outcome: 'promised',
+    promised_on: '2026-03-20',
+  });
+
+  const { records } = await download(admin, MARCH);
+  expect(records('Customers')).toMatchObject([
+    { Name: 'Asha Rao', 'Monthly price': 300, 'Own price': 300, Notes: '=Dog', Balance: -25 },
+    { Name: 'Left', Status: 'Closed', 'Closed on': new Date('2026-03-15'), 'Own price': null },
+  ]);
+  expect(records('Bills')).toMatchObject([
+    { Kind: 'Run', Voided: 'Replaced', 'Voided amount': 350, 'Void reason': 'Half a month' },
+    { Kind: 'Single', Amount: 175, Voided: null },
+  ]);
+  const [{ recorded_by_name }] = await admin.all('/payments');
+  expect(recorded_by_name).not.toBe('Ravi A.');
+  expect(records('Payments')).toMatchObject([
+    { 'Collected by': 'Ravi A.', 'Recorded by': recorded_by_name },
+  ]);
+  expect(records('Changes')).toMatchObject([
+    { Customer: 'Left', What: 'Status', To: 'disconnected' },
+    { Customer: 'Left', What: 'Account', To: 'closed', Reason: 'Moved away' },
+    { Customer: 'Asha Rao', What: 'Monthly price', From: 350, To: 300 },
+  ]);
+  expect(records('Visits')).toMatchObject([
+    { Outcome: 'Promised', 'Promised for': new Date('2026-03-20'), 'Visited by': 'Ravi A.' },
+  ]);
+  expect(records('Summary')[0]).toMatchObject({
+    Billed: 175,
+    Closing: 15,
+    'Closing dues': Number((await admin.get('/summary')).pending),
+    'Closing advances': 25,
+  });
+});
+
+test('a sheet prints one page wide, and a heading stands on the side of its figures', async () => {
+  const { admin } = await openCompany(server());
+  const parts = unzipSync((await download(admin, MARCH)).bytes);
+  const [summary, styles] = ['worksheets/sheet1', 'styles'].map(name =>
+    strFromU8(parts[`xl/${name}.xml`]),
+  );
+  expect(summary).toMatch(/fitToPage="1".*fitToWidth="1" fitToHeight="0"/);
+  const sides = [...styles.matchAll(/horizontal="(\w+)"/g)].map(([, side]) => side);
+  const sideOf = (cell: string) => sides[Number(summary.match(`r="${cell}" s="(\\d+)"`)[1])];
+  expect(['A1', 'B1', 'D1'].map(sideOf)).toEqual(['left', 'right', 'right']);
+});
+
+test('a list of customers is saved whole, in its order', async () => {
+  const [{ admin, agent, addCustomer }, other] = [
+    await openCompany(server()),
+    await openCompany(server()),
+  ];
+  await other.addCustomer({ old_balance: '5' });
+  const payer = await addCustomer({ name: 'Asha', old_balance: '800' });
+  await addCustomer({ name: 'Bala', old_balance: '2000' });
+  await addCustomer({ name: 'Chitra', old_balance: '10' });
+  await agent.post('/payments', paymentOf(payer, '100'));
+  const { records } = await download(admin, '/customers/export?sort=due&min_months=2&limit=1');
+  expect(records('Customers')).toMatchObject([
+    { Name: 'Bala', Balance: 2000, 'Last paid on': null },
+    { Name: 'Asha', Balance: 700, 'Last paid on': new Date('2026-03-15') },
+  ]);
+  expect(await agent.outcome('GET', '/customers/export')).toBe('403 FORBIDDEN');
 });
 
 test('times follow the clocks on the day that they change', () => {

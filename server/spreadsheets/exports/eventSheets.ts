@@ -1,0 +1,87 @@
+// What happened to customers that moved no money.
+import type { InferResult } from 'kysely';
+import { hundredths } from '../../../src/lib/domain/money';
+import type { EventField } from '../../../src/lib/domain/types/customers';
+import type { VisitOutcome } from '../../../src/lib/domain/types/visits';
+import { dateColumn, textColumn } from '../workbooks/columns';
+import { SHEET_NAMES } from '../workbooks/sheetNames';
+import type { Value } from '../workbooks/writer';
+import { eachRow, PAGE } from './extract';
+import { inRange, LABEL_COLUMNS, labelCells, type Books } from './sheetParts';
+
+const FIELDS: Record<EventField, string> = {
+  status: 'Status',
+  box: 'Box number',
+  package: 'Package',
+  price: 'Monthly price',
+  area: 'Area',
+  agent: 'Agent',
+  account: 'Account',
+};
+const OUTCOMES: Record<VisitOutcome, string> = {
+  locked: 'Locked',
+  promised: 'Promised',
+  refused: 'Refused',
+  other: 'Note',
+};
+
+export async function writeChanges(books: Books): Promise<void> {
+  const sheet = books.workbook.sheet(SHEET_NAMES.changes, [
+    dateColumn('Changed on'),
+    ...LABEL_COLUMNS,
+    ...['What', 'From', 'To', 'Reason', 'Changed by'].map(heading => textColumn(heading)),
+  ]);
+  const events = books.db
+    .selectFrom('customer_events as e')
+    .selectAll()
+    .where(inRange(books, 'e', 'created_at'))
+    .orderBy('key')
+    .limit(PAGE);
+  await eachRow<InferResult<typeof events>[number]>(
+    last => events.where('key', '>', last?.key ?? 0).execute(),
+    event => {
+      const valueOf = (text: string | null): Value =>
+        text && event.field === 'price' ? { money: hundredths(Number(text)) } : text;
+      sheet.addRow([
+        books.shown(event.created_at),
+        ...labelCells(books, event.customer_key),
+        FIELDS[event.field],
+        valueOf(event.from_value),
+        valueOf(event.to_value),
+        event.reason,
+        event.recorded_by_name,
+      ]);
+    },
+  );
+  sheet.end();
+}
+
+export async function writeVisits(books: Books): Promise<void> {
+  const sheet = books.workbook.sheet(SHEET_NAMES.visits, [
+    dateColumn('Visited on'),
+    ...LABEL_COLUMNS,
+    textColumn('Outcome', 12),
+    dateColumn('Promised for'),
+    textColumn('Note', 36),
+    textColumn('Visited by'),
+  ]);
+  const visits = books.db
+    .selectFrom('visits as v')
+    .selectAll()
+    .where(inRange(books, 'v', 'visited_at'))
+    .orderBy('key')
+    .limit(PAGE);
+  await eachRow<InferResult<typeof visits>[number]>(
+    last => visits.where('key', '>', last?.key ?? 0).execute(),
+    visit =>
+      sheet.addRow([
+        books.shown(visit.visited_at),
+        ...labelCells(books, visit.customer_key),
+        OUTCOMES[visit.outcome],
+        visit.promised_on && { day: visit.promised_on },
+        visit.note,
+        visit.recorded_by_name,
+      ]),
+  );
+  sheet.end();
+}
