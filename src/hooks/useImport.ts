@@ -11,13 +11,16 @@ import { useWorkspace } from './WorkspaceProvider';
 
 export type ImportStep = 'columns' | 'questions' | 'preview' | 'done';
 
+/** The server only offers to keep own prices. The app asks, so that nobody misses it. */
+export type Question = ImportQuestion | 'own_prices';
+
 export interface ImportJob {
   file: PickedFile;
   step: ImportStep;
   options: ImportOptions;
   answer: ImportAnswer;
   /** Every question asked so far, so that an answered one can still be changed. */
-  asked: ImportQuestion[];
+  asked: Question[];
 }
 
 export interface Importer {
@@ -29,18 +32,27 @@ export interface Importer {
   choose(options: ImportOptions): void;
   /** Reads the file again with these options, staying on the columns. */
   reread(options: ImportOptions): void;
+  /** Shows the preview again with these options changed. */
+  revise(options: ImportOptions): void;
   next(): void;
   back(): void;
   saveProblemRows(): void;
 }
 
-const COLUMN_QUESTIONS: ImportQuestion[] = ['sheet', 'columns'];
+const COLUMN_QUESTIONS: Question[] = ['sheet', 'columns'];
 
 function uploadOf(file: PickedFile, options: ImportOptions): FormData {
   const form = new FormData();
   form.append('options', JSON.stringify(options));
   form.append('file', file.part as Blob);
   return form;
+}
+
+function questionsIn(answer: ImportAnswer, options: ImportOptions): Question[] {
+  const hasOffer = answer.problems.some(problem => problem.cause === 'otherPrice');
+  return hasOffer && options.own_prices === undefined
+    ? [...answer.questions, 'own_prices']
+    : answer.questions;
 }
 
 function stepAfter(answer: ImportAnswer, options: ImportOptions): ImportStep {
@@ -50,7 +62,7 @@ function stepAfter(answer: ImportAnswer, options: ImportOptions): ImportStep {
   if (answer.questions.some(question => COLUMN_QUESTIONS.includes(question))) {
     return 'columns';
   }
-  return answer.questions.length > 0 ? 'questions' : 'preview';
+  return questionsIn(answer, options).length > 0 ? 'questions' : 'preview';
 }
 
 /** The server keeps nothing between steps, so each one sends the file with the answers so far. */
@@ -66,7 +78,7 @@ export function useImport(): Importer {
   async function send(
     file: PickedFile,
     options: ImportOptions,
-    asked: ImportQuestion[],
+    asked: Question[],
     step?: ImportStep,
   ): Promise<void> {
     if (sending.current) {
@@ -82,7 +94,9 @@ export function useImport(): Importer {
         body: uploadOf(file, options),
         onUploadProgress: sent => setProgress(sent.progress ?? 0),
       });
-      const open = answer.questions.filter(question => !COLUMN_QUESTIONS.includes(question));
+      const open = questionsIn(answer, options).filter(
+        question => !COLUMN_QUESTIONS.includes(question),
+      );
       if (
         !step &&
         job?.step === stepAfter(answer, options) &&
@@ -123,6 +137,12 @@ export function useImport(): Importer {
     }
   }
 
+  function next({ file, options, step, asked }: ImportJob): void {
+    // Going on accepts the meanings of the sections as they were shown.
+    const shown = step === 'questions' && asked.includes('sections') ? { sections: {} } : {};
+    void send(file, { ...shown, ...options, commit: step === 'preview' }, asked);
+  }
+
   function back(current: ImportJob): ImportJob | null {
     if (current.step === 'columns' || current.step === 'done') {
       return null;
@@ -141,8 +161,8 @@ export function useImport(): Importer {
     choose: options =>
       setJob(current => current && { ...current, options: { ...current.options, ...options } }),
     reread: options => job && send(job.file, options, [], 'columns'),
-    next: () =>
-      job && send(job.file, { ...job.options, commit: job.step === 'preview' }, job.asked),
+    revise: options => job && send(job.file, { ...job.options, ...options }, job.asked, 'preview'),
+    next: () => job && next(job),
     back: () => {
       setProblem(null);
       setJob(job && back(job));

@@ -39,8 +39,8 @@ test('a typed register goes in, and its export moves to another company', async 
   await openImport(owner, 'test/fixtures/registers/typed-by-hand.csv');
   await expect(owner.control('Box number: STB No')).toBeVisible();
   await expect(owner.text(/^Asha Rao · राम प्रसाद/)).toBeVisible();
-  await answerAndPreview(owner, /^Yes/);
-  await expect(owner.text('3 ready, 5 to fix, 0 already here; dues 1,23,806.00')).toBeVisible();
+  await answerAndPreview(owner, /^Yes/, 'List them to fix');
+  await expect(owner.text('3 ready, 4 to fix, 0 already here; dues 1,23,806.00')).toBeVisible();
   await expect(owner.text('Row 9 · Box number')).toBeVisible();
   const rowsToFix = await download(owner, 'Save the rows to fix');
   await owner.tap('Import 3 customers');

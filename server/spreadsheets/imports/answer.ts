@@ -1,83 +1,121 @@
 import { causeText, MAX_LISTED_PROBLEMS, ROW_CAUSES } from '../../../src/lib/domain/importProblems';
-import {
-  negate,
-  positivePart,
-  sum,
-  toAmount,
-  ZERO,
-  type Amount,
-  type Money,
-} from '../../../src/lib/domain/money';
-import {
-  IMPORT_FIELDS,
-  type ImportAnswer,
-  type ImportColumns,
-  type ImportOptions,
-  type ImportProblem,
-  type ImportSample,
-} from '../../../src/lib/domain/types/imports';
-import { cellText } from './files/sheet';
+import { MAX_LONG_TEXT } from '../../../src/lib/domain/limits';
+import { negate, positivePart, sum, toAmount, type Money } from '../../../src/lib/domain/money';
+import { IMPORT_FIELDS } from '../../../src/lib/domain/types/imports';
+import type * as api from '../../../src/lib/domain/types/imports';
+import { cellText, isFilled, type Row } from './files/sheet';
 import type { Plan, ReadyRow, RowToFix } from './plan';
 import { openQuestions } from './questions';
+import { orZero } from './register/amounts';
+import { balanceOf } from './register/balances';
 import { shortened } from './register/cellProblem';
 import type { Reading } from './register/readRegister';
-import type { Table } from './register/table';
+import type { ReadRow } from './register/rowReader';
 
 const SAMPLE_ROWS = 5;
 const SAMPLE_VALUES = 3;
 const ROWS_TO_SAMPLE = 500;
 
-function amountOrNull(money: Money | null | undefined): Amount | null {
+function amountOrNull(money: Money | null | undefined): string | null {
   return typeof money === 'number' ? toAmount(money) : null;
 }
 
-function headingSamples({ headings, rows }: Table): string[][] {
-  const first = rows.slice(0, ROWS_TO_SAMPLE);
-  return headings.map((_, column) => {
-    const values = new Set(first.map(row => cellText(row.cells[column])).filter(Boolean));
-    return [...values].slice(0, SAMPLE_VALUES).map(shortened);
-  });
+export function headingsByField({ table, columns }: Reading): api.ImportColumns {
+  const entries = IMPORT_FIELDS.map(field => [field, table.headings[columns[field]] ?? null]);
+  return Object.fromEntries(entries) as api.ImportColumns;
 }
 
-function sampleOf({ number, entry, area, package: planned }: ReadyRow): ImportSample {
-  const { name, phone, address, box_number, registration_date, status, portal_username } = entry;
-  return {
-    row: number,
-    name,
-    phone,
-    address,
-    id_number: entry.id_number || null,
-    box_number,
-    area: area?.name ?? null,
-    package: planned?.name ?? null,
-    monthly_price: amountOrNull(planned?.price),
-    balance: amountOrNull(entry.old_balance),
-    registration_date,
-    status,
-    portal_username,
-  };
-}
-
-export function problemOf({ row, field, problem: { cause, values } }: RowToFix): ImportProblem {
+export function problemOf({ row, fault: [field, { cause, values }] }: RowToFix): api.ImportProblem {
   return { row: row.number, field, message: causeText(ROW_CAUSES[cause], values), cause, values };
 }
 
-export function previewOf(reading: Reading, plan: Plan, options: ImportOptions): ImportAnswer {
-  const { table, columns } = reading;
-  const balances = plan.ready.map(row => row.entry.old_balance ?? ZERO);
+function sampleOf(ready: ReadyRow, { notes }: Reading): api.ImportSample {
+  const { old_balance, ...entry } = ready.entry;
+  return {
+    ...entry,
+    row: ready.row.number,
+    id_number: entry.id_number || null,
+    area: ready.area?.name ?? null,
+    package: ready.package?.name ?? null,
+    monthly_price: amountOrNull(ready.ownPrice ?? ready.package?.price),
+    balance: amountOrNull(old_balance),
+    notes: notes.of(ready),
+  };
+}
+
+/** The file's own figure is added up from its rows, apart from the plan that it checks. */
+function tieOut(reading: Reading, plan: Plan): Pick<api.ImportAnswer, 'tally' | 'sheet_total'> {
+  const { table, columns, amounts, passedOver } = reading;
+  const amountOf = (row: Row): Money => orZero(balanceOf(row, columns, amounts));
+  const isTotal = (row: Row): boolean => passedOver.get(row) === 'total';
+  const duesOf = (rows: Row[]): Money => sum(rows.filter(row => !isTotal(row)).map(amountOf));
+  const tallyOf = (rows: Row[]): api.Tally => ({ rows: rows.length, dues: toAmount(duesOf(rows)) });
+  const partOf = (part: ReadRow[]): api.Tally => tallyOf(part.map(({ row }) => row));
+  const totals = table.rows
+    .filter(row => isTotal(row) && isFilled(row.cells[columns.old_balance]))
+    .map(amountOf);
+  // A grand total stands first or last. Without one, the groups' totals add up to the whole.
+  const dues = duesOf(table.rows);
+  const [nearest] = [...totals.slice(0, 1), ...totals.slice(-1), sum(totals)].sort(
+    (left, right) => Math.abs(left - dues) - Math.abs(right - dues),
+  );
+  return {
+    tally: {
+      file: tallyOf(table.rows),
+      ready: partOf(plan.ready),
+      here: partOf(plan.here),
+      to_fix: partOf(plan.toFix),
+      passed_over: tallyOf([...passedOver.keys()]),
+    },
+    sheet_total: amountOrNull(totals.length > 0 ? nearest : null),
+  };
+}
+
+export function previewOf(reading: Reading, plan: Plan): api.ImportAnswer {
+  const { table, columns, doubts, passedOver, notes } = reading;
+  const balances = plan.ready.map(row => orZero(row.entry.old_balance));
+  const textOf = ({ cells }: Row): string =>
+    shortened(cellText(cells[columns.name] || cells.find(isFilled)));
+  const exampleOf = ([first, ...others]: Row[]): api.RowsExample | null =>
+    first ? { row: first.number, value: textOf(first), count: others.length + 1 } : null;
+  const sizeOf = ({ entry }: ReadyRow): number => Math.abs(orZero(entry.old_balance));
+  const firstRows = table.rows.slice(0, ROWS_TO_SAMPLE).filter(row => !passedOver.has(row));
+  const otherPrices = [
+    ...plan.ready.filter(each => each.ownPrice !== null),
+    ...plan.toFix.filter(each => each.fault[1].cause === 'otherPrice'),
+  ];
   return {
     sheets: reading.sheets,
     sheet: reading.sheet,
     headings: table.headings,
-    heading_samples: headingSamples(table),
-    columns: Object.fromEntries(
-      IMPORT_FIELDS.map(field => [field, table.headings[columns[field] ?? -1] ?? null]),
-    ) as ImportColumns,
+    heading_samples: table.headings.map((_, column) => {
+      const values = new Set(firstRows.map(row => shortened(cellText(row.cells[column]))));
+      return [...values].filter(Boolean).slice(0, SAMPLE_VALUES);
+    }),
+    columns: headingsByField(reading),
     open_columns: reading.openColumns,
-    questions: openQuestions(reading, plan, options),
-    examples: { date_order: reading.dateOrder.example, decimal_mark: reading.decimalMark.example },
+    candidates: reading.candidates,
+    other_columns: notes.columns,
+    sections: [...reading.sections.values()].slice(0, MAX_LISTED_PROBLEMS),
+    remembered: table.remembered !== null,
+    questions: openQuestions(reading, plan),
+    examples: {
+      date_order: reading.dates.example,
+      decimal_mark: reading.amounts.example,
+      fill_areas: exampleOf(doubts.fill_areas),
+      keep_hidden: exampleOf(doubts.keep_hidden),
+      keep_struck: exampleOf(doubts.keep_struck),
+      own_prices: exampleOf(otherPrices.map(({ row }) => row)),
+    },
+    first_period: reading.firstPeriod,
+    ...tieOut(reading, plan),
+    passed_over: table.rows
+      .filter(row => passedOver.has(row))
+      .slice(0, MAX_LISTED_PROBLEMS)
+      .map(row => ({ row: row.number, why: passedOver.get(row) ?? 'total', text: textOf(row) })),
+    notes_cut: plan.ready.filter(row => notes.of(row).length === MAX_LONG_TEXT).length,
     ready: plan.ready.length,
-    skipped: plan.skipped,
+    skipped: plan.here.length,
     problems: plan.toFix.slice(0, MAX_LISTED_PROBLEMS).map(problemOf),
     problem_count: plan.toFix.length,
     due_total: toAmount(sum(balances.map(positivePart))),
@@ -86,7 +124,13 @@ export function previewOf(reading: Reading, plan: Plan, options: ImportOptions):
     new_packages: plan.packages
       .filter(planned => planned.isNew)
       .map(({ name, price }) => ({ name, monthly_price: amountOrNull(price) })),
-    sample: plan.ready.slice(0, SAMPLE_ROWS).map(sampleOf),
+    sample: plan.ready.slice(0, SAMPLE_ROWS).map(row => sampleOf(row, reading)),
+    largest: plan.ready
+      .filter(sizeOf)
+      .sort((left, right) => sizeOf(right) - sizeOf(left))
+      .slice(0, SAMPLE_ROWS)
+      .map(row => sampleOf(row, reading)),
     imported: 0,
+    import_id: null,
   };
 }

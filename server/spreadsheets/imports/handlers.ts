@@ -5,6 +5,7 @@ import { isOutOfMemory, runJob } from '../jobs/runJob';
 import { FileError } from './files/fileError';
 import type { ImportTask } from './service';
 import { templateWorkbook } from './template';
+import { describeImport, listImports, undoImport } from './undo';
 import { declaredBytes, uploadOf } from './upload';
 
 function inWorker<Result>(call: JobCall, wanted: ImportTask['wanted']): Promise<Result> {
@@ -26,4 +27,7 @@ export const importHandlers: Handlers<typeof IMPORT_ROUTES> = {
     name: 'customers-template',
     bytes: templateWorkbook(),
   }),
+  'GET /imports': ({ db, scope, query }) => listImports(db, scope, query),
+  'GET /imports/:id': ({ db, scope, id }) => describeImport(db, scope, id),
+  'POST /imports/:id/undo': ({ services, scope, id }) => undoImport(services, scope, id),
 };

@@ -1,46 +1,41 @@
-import type { Money } from '../../../src/lib/domain/money';
+import { uniqueKey } from '../../../src/lib/domain/search';
+import { inScope } from '../../business/ledger/scoping';
 import type { Db } from '../../plumbing/db/database';
 import type { Scope } from '../../plumbing/scope';
-import type { Holdings } from './plan';
-
-export interface StoredHoldings extends Holdings {
-  areas: Map<string, { name: string; key: number; agent_key: number }>;
-  packages: Map<string, { name: string; key: number; price: Money }>;
-}
+import { accountKey, type Holdings } from './plan';
+import type { ReadRow } from './register/rowReader';
 
 const BOXES_PER_QUERY = 5000;
 
-function byUniqueName<T extends { unique_name: string | null }>(rows: T[]): Map<string, T> {
-  return new Map(rows.map(row => [row.unique_name ?? '', row]));
-}
-
 /** Only the file's own boxes are looked up, so a small import costs little in a large company. */
-export async function holdingsOf(
-  db: Db,
-  scope: Scope,
-  boxKeys: readonly string[],
-): Promise<StoredHoldings> {
-  const boxes = new Set<string>();
+export async function holdingsOf(db: Db, scope: Scope, rows: ReadRow[]): Promise<Holdings> {
   const customers = db
-    .selectFrom('customers')
-    .select('unique_box')
-    .where('company_key', '=', scope.companyKey);
-  for (let start = 0; start < boxKeys.length; start += BOXES_PER_QUERY) {
-    const held = await customers
-      .where('unique_box', 'in', boxKeys.slice(start, start + BOXES_PER_QUERY))
-      .execute();
-    held.forEach(row => boxes.add(row.unique_box));
+    .selectFrom('customers as c')
+    .innerJoin('subscriptions as s', 's.customer_key', 'c.key')
+    .select(['name', 'box_number', 'unique_box'])
+    .where('c.company_key', '=', scope.companyKey);
+  const held = await customers.where(inScope(scope)).where('closed_at', 'is not', null).execute();
+  const boxes = rows.map(row => uniqueKey(row.entry.box_number));
+  while (boxes.length > 0) {
+    held.push(
+      ...(await customers.where('unique_box', 'in', boxes.splice(-BOXES_PER_QUERY)).execute()),
+    );
   }
-  const live = { company_key: scope.companyKey, archived: 0 } as const;
   const areas = await db
     .selectFrom('areas')
-    .select(['unique_name', 'name', 'key', 'agent_key'])
-    .where(where => where.and(live))
+    .selectAll()
+    .where('company_key', '=', scope.companyKey)
     .execute();
   const packages = await db
     .selectFrom('packages')
-    .select(['unique_name', 'name', 'key', 'monthly_price as price'])
-    .where(where => where.and(live))
+    .selectAll()
+    .where('company_key', '=', scope.companyKey)
     .execute();
-  return { boxes, areas: byUniqueName(areas), packages: byUniqueName(packages) };
+  return {
+    boxes: new Map(held.map(row => [row.unique_box, row.name])),
+    accounts: new Set(held.map(accountKey)),
+    // A deleted one has no unique name.
+    areas: new Map(areas.map(row => [row.unique_name, row])),
+    packages: new Map(packages.map(row => [row.unique_name, row])),
+  };
 }

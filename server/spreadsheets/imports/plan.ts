@@ -1,23 +1,28 @@
 // What an import would do to a company. Pure, so that the preview and the commit cannot disagree.
-import { toAmount, toMoney, type Money } from '../../../src/lib/domain/money';
+import { parseAmount, toAmount, type Money } from '../../../src/lib/domain/money';
 import { uniqueKey } from '../../../src/lib/domain/search';
-import type { ImportOptions } from '../../../src/lib/domain/types/imports';
-import type { Row } from './files/sheet';
-import { problemWith } from './register/cellProblem';
-import type { Reading, ReadRow } from './register/readRegister';
-import type { Entry, RowProblem } from './register/rowReader';
+import { CellProblem } from './register/cellProblem';
+import { NONE } from './register/columns';
+import { onceEach } from './register/convention';
+import type { Reading } from './register/readRegister';
+import type { Entry, ReadRow, RowProblem } from './register/rowReader';
 
 /** What the company has already, by `uniqueKey`. */
 export interface Holdings {
-  boxes: ReadonlySet<string>;
-  areas: ReadonlyMap<string, { name: string }>;
-  packages: ReadonlyMap<string, { name: string; price: Money }>;
+  /** The name of each box's customer. */
+  boxes: ReadonlyMap<string, string>;
+  /** Each `accountKey`. A closed account's box is free, but its dues must not come in again. */
+  accounts: ReadonlySet<string>;
+  areas: ReadonlyMap<string | null, { name: string }>;
+  packages: ReadonlyMap<string | null, { name: string; monthly_price: Money }>;
 }
 
 export interface PlannedArea {
   key: string;
   name: string;
   isNew: boolean;
+  /** For a new one, once it is chosen. */
+  agentId?: string;
 }
 
 export interface PlannedPackage extends PlannedArea {
@@ -26,148 +31,109 @@ export interface PlannedPackage extends PlannedArea {
 }
 
 /** `area` and `package` are null while an open question decides them. */
-export interface ReadyRow {
-  number: number;
-  entry: Entry;
-  boxKey: string;
+export interface ReadyRow extends ReadRow {
   area: PlannedArea | null;
   package: PlannedPackage | null;
+  ownPrice: Money | null;
 }
 
-export interface RowToFix extends RowProblem {
-  row: Row;
-}
+export type RowToFix = ReadRow & { fault: RowProblem };
 
 export interface Plan {
   ready: ReadyRow[];
   toFix: RowToFix[];
-  skipped: number;
+  here: ReadRow[];
   /** Those that a ready row uses. */
   areas: PlannedArea[];
   packages: PlannedPackage[];
 }
 
-/** A name-keyed option, to be looked up as names are compared. */
-export function byUniqueKey<T>(byName: Record<string, T> = {}): Map<string, T> {
-  return new Map(Object.entries(byName).map(([name, value]) => [uniqueKey(name), value]));
+export function accountKey(customer: { name: string; box_number: string }): string {
+  return `${uniqueKey(customer.box_number)}\n${uniqueKey(customer.name)}`;
 }
 
-function commonest(counts: Map<Money, number> | undefined): Money | undefined {
-  return [...(counts ?? [])].sort(([, left], [, right]) => right - left)[0]?.[0];
+function byUniqueKey<T>(values: Record<string, T> = {}): Map<string, T> {
+  return new Map(Object.entries(values).map(([name, value]) => [uniqueKey(name), value]));
 }
 
-class Planner {
-  private readonly areas = new Map<string, PlannedArea>();
-  private readonly packages = new Map<string, PlannedPackage>();
-  private readonly rowOfBox = new Map<string, number>();
-  private readonly priceCounts = new Map<string, Map<Money, number>>();
-  private readonly givenPrices: Map<string, string>;
+/** A new package costs what most of its paying rows say, so that one odd row does not fail the others. */
+function usualPrice(prices: Money[]): Money | undefined {
+  const counts = new Map<Money, number>();
+  prices.forEach(price => counts.set(price, price && (counts.get(price) ?? 0) + 1));
+  return [...counts].sort(([, left], [, right]) => right - left)[0]?.[0];
+}
 
-  constructor(
-    private readonly holdings: Holdings,
-    private readonly options: ImportOptions,
-    private readonly hasPackageColumn: boolean,
-  ) {
-    this.givenPrices = byUniqueKey(options.package_prices);
-  }
+/** One for all the spellings of a name, as its first row has it. */
+function byName<T>(make: (key: string, name: string) => T): (name?: string) => T | null {
+  const made = new Map<string, T>();
+  return onceEach((name = '') => {
+    const key = uniqueKey(name);
+    return key ? (made.set(key, made.get(key) ?? make(key, name.trim())).get(key) as T) : null;
+  });
+}
 
-  plan(rows: readonly ReadRow[]): Plan {
-    const fresh = rows.filter(({ boxKey }) => boxKey === null || !this.holdings.boxes.has(boxKey));
-    this.countPrices(fresh);
-    const ready: ReadyRow[] = [];
-    const toFix: RowToFix[] = [];
-    for (const { row, result } of fresh) {
-      const placed = 'problem' in result ? result : this.place(row.number, result);
-      if ('problem' in placed) {
-        toFix.push({ ...placed, row });
-      } else {
-        ready.push(placed);
-      }
-    }
-    return {
-      ready,
-      toFix,
-      skipped: rows.length - fresh.length,
-      areas: [...this.areas.values()],
-      packages: [...new Set(ready.flatMap(row => row.package ?? []))],
-    };
-  }
-
-  /** A new package costs what most of its rows say, so that one odd first row does not fail all the others. */
-  private countPrices(rows: readonly ReadRow[]): void {
-    const counted = new Set<string | null>();
-    for (const { boxKey, result } of rows) {
-      if (
-        !('problem' in result) &&
-        typeof result.monthly_price === 'number' &&
-        !counted.has(boxKey)
-      ) {
-        counted.add(boxKey);
-        const key = uniqueKey(this.packageName(result));
-        const counts = this.priceCounts.get(key) ?? new Map<Money, number>();
-        this.priceCounts.set(
-          key,
-          counts.set(result.monthly_price, (counts.get(result.monthly_price) ?? 0) + 1),
-        );
-      }
-    }
-  }
-
-  private place(number: number, entry: Entry): ReadyRow | RowProblem {
-    const boxKey = uniqueKey(entry.box_number);
-    const earlier = this.rowOfBox.get(boxKey);
-    if (earlier !== undefined) {
-      return {
-        field: 'box_number',
-        problem: problemWith('repeatedBox', entry.box_number, { row: String(earlier) }),
-      };
-    }
-    const planned = this.packageOf(entry);
-    const price = entry.monthly_price;
-    if (planned && planned.price !== null && typeof price === 'number' && price !== planned.price) {
-      const values = { price: toAmount(planned.price), package: planned.name };
-      return {
-        field: 'monthly_price',
-        problem: problemWith('otherPrice', toAmount(price), values),
-      };
-    }
-    this.rowOfBox.set(boxKey, number);
-    return { number, entry, boxKey, area: this.areaOf(entry), package: planned };
-  }
-
-  private packageName({ package: name, monthly_price: price }: Entry): string {
-    if (!this.hasPackageColumn && price !== undefined) {
+export function planImport({ rows, columns, options }: Reading, holdings: Holdings): Plan {
+  const packageName = ({ package: name, monthly_price: price }: Entry): string | undefined => {
+    if (columns.package === NONE && price !== undefined) {
       return price === null ? '' : `Plan ${toAmount(price)}`;
     }
-    return name || (this.options.default_package?.trim() ?? '');
-  }
-
-  private packageOf(entry: Entry): PlannedPackage | null {
-    const name = this.packageName(entry);
-    const key = uniqueKey(name);
-    if (name !== '' && !this.packages.has(key)) {
-      const held = this.holdings.packages.get(key);
-      const given = this.givenPrices.get(key);
-      const price =
-        held?.price ??
-        commonest(this.priceCounts.get(key)) ??
-        (given === undefined ? null : toMoney(given));
-      this.packages.set(key, { key, name: held?.name ?? name, isNew: !held, price });
+    return name || options.default_package;
+  };
+  const pricesOf = byName<Money[]>(() => []);
+  for (const { entry, fault } of rows) {
+    if (!fault && typeof entry.monthly_price === 'number') {
+      pricesOf(packageName(entry))?.push(entry.monthly_price);
     }
-    return this.packages.get(key) ?? null;
   }
+  const [prices, agents] = [byUniqueKey(options.package_prices), byUniqueKey(options.area_agents)];
+  const packageOf = byName((key, name): PlannedPackage => {
+    const [held, given] = [holdings.packages.get(key), prices.get(key)];
+    const price =
+      held?.monthly_price ?? usualPrice(pricesOf(name) ?? []) ?? parseAmount(given ?? '');
+    return { key, name: held?.name ?? name, isNew: !held, price };
+  });
+  const areaOf = byName((key, name): PlannedArea => {
+    const [held, agentId] = [holdings.areas.get(key), agents.get(key) ?? options.agent_id];
+    return { key, name: held?.name ?? name, isNew: !held, agentId: agentId?.toLowerCase() };
+  });
 
-  private areaOf(entry: Entry): PlannedArea | null {
-    const name = entry.area || (this.options.default_area?.trim() ?? '');
-    const key = uniqueKey(name);
-    if (name !== '' && !this.areas.has(key)) {
-      const held = this.holdings.areas.get(key);
-      this.areas.set(key, { key, name: held?.name ?? name, isNew: !held });
+  // Rows are judged against the file first, so the same ones are to fix before a commit and after it.
+  const isHere = (entry: Entry): boolean =>
+    holdings.accounts.size > 0 && holdings.accounts.has(accountKey(entry));
+  const rowOfBox = new Map<string, string>();
+  const judged = rows.map(({ row, entry, fault, spilled }): ReadyRow => {
+    const [box, price] = [uniqueKey(entry.box_number), entry.monthly_price ?? null];
+    const [planned, earlier] = [packageOf(packageName(entry)), rowOfBox.get(box)];
+    const usual = planned?.price ?? price;
+    const ownPrice = price === usual ? null : price;
+    const name = holdings.boxes.get(box);
+    const isClosed = isHere(entry) && uniqueKey(name ?? '') !== uniqueKey(entry.name);
+    if (earlier && !isClosed) {
+      fault ??= ['box_number', new CellProblem('repeatedBox', entry.box_number, { row: earlier })];
+    } else if (ownPrice !== null && !options.own_prices) {
+      const values = { price: toAmount(usual as Money), package: planned?.name ?? '' };
+      fault ??= ['monthly_price', new CellProblem('otherPrice', toAmount(ownPrice), values)];
+    } else if (name && !isHere(entry)) {
+      fault ??= ['box_number', new CellProblem('takenBox', entry.box_number, { name })];
+    } else if (!fault && !isClosed) {
+      rowOfBox.set(box, String(row.number));
     }
-    return this.areas.get(key) ?? null;
-  }
-}
+    const area = areaOf(entry.area || options.default_area);
+    return { row, entry, fault, spilled, area, package: planned, ownPrice };
+  });
 
-export function planImport(reading: Reading, holdings: Holdings, options: ImportOptions): Plan {
-  return new Planner(holdings, options, reading.columns.package !== undefined).plan(reading.rows);
+  const [ready, toFix, here] = [[] as ReadyRow[], [] as RowToFix[], [] as ReadRow[]];
+  for (const each of judged) {
+    const { entry, fault } = each;
+    if (isHere(entry) && !(fault && rowOfBox.has(uniqueKey(entry.box_number)))) {
+      here.push(each);
+    } else if (fault) {
+      toFix.push({ ...each, fault });
+    } else {
+      ready.push(each);
+    }
+  }
+  const areas = [...new Set(ready.flatMap(each => each.area ?? []))];
+  const packages = [...new Set(ready.flatMap(each => each.package ?? []))];
+  return { ready, toFix, here, areas, packages };
 }

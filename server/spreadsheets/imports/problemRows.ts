@@ -1,49 +1,65 @@
+import { uniqueKey } from '../../../src/lib/domain/search';
+import type { ImportOptions } from '../../../src/lib/domain/types/imports';
 import { textColumn } from '../workbooks/columns';
 import { WorkbookWriter, type Value } from '../workbooks/writer';
-import { problemOf } from './answer';
-import { cellText, type Cell } from './files/sheet';
-import type { Plan } from './plan';
-import { problemHeading } from './register/problemHeading';
+import { headingsByField, problemOf } from './answer';
+import { cellText, ownCell } from './files/sheet';
+import type { Plan, RowToFix } from './plan';
+import { hasBalances } from './register/columns';
 import type { Reading } from './register/readRegister';
+import { FIX_UP_HEADING } from './register/table';
 
 const SHEET = 'To fix';
 const STILL_SLIPPED = 'Delete this cell when the row is fixed';
 
-/** Amounts that were numbers stay numbers, since as text they would depend on the decimal mark. */
-function valueOf(cell: Cell | undefined, isAmount: boolean): Value {
+function valueOf({ row, fault }: RowToFix, column: number, { columns }: Reading): Value {
+  const isBalance = column === columns.old_balance || column === columns.advance;
+  const cell = isBalance ? ownCell(row, column) : row.cells[column];
+  if (fault[1].cause === 'struckOut' && column === columns[fault[0]]) {
+    return `${cellText(cell)} (struck out)`;
+  }
   if (typeof cell === 'object' && cell.kind === 'date') {
     return { day: cell.day };
   }
-  return isAmount && typeof cell === 'number' ? cell : cellText(cell);
+  // As text, an amount would depend on the decimal mark.
+  return typeof cell === 'number' && (isBalance || column === columns.monthly_price)
+    ? cell
+    : cellText(cell);
 }
 
 /** The rows to fix as they were written, each with its problem, in a workbook that imports like the original. */
-export function problemRowsWorkbook(reading: Reading, plan: Plan): Buffer {
-  const { table, columns, dateOrder, decimalMark } = reading;
-  const conventions = {
-    date_order: dateOrder.choice ?? undefined,
-    decimal_mark: decimalMark.choice ?? undefined,
+export function problemRowsWorkbook(reading: Reading, { toFix }: Plan): Buffer {
+  const { table, options, columns } = reading;
+  const areas = new Set(toFix.map(({ entry }) => uniqueKey(entry.area)));
+  const agents = Object.entries(options.area_agents ?? {});
+  // A few rows are too few to show how the original wrote dates and amounts, and could show the opposite.
+  const answers: ImportOptions = {
+    ...options,
+    ...{ commit: undefined, sheet: undefined, sections: undefined },
+    columns: headingsByField(reading),
+    area_agents: Object.fromEntries(
+      agents.filter(([area]) => areas.has('') || areas.has(uniqueKey(area))),
+    ),
+    date_order: reading.dates.choice,
+    decimal_mark: reading.amounts.choice,
+    first_period: hasBalances(columns) ? options.first_period : reading.firstPeriod,
   };
   const workbook = new WorkbookWriter([SHEET]);
   const sheet = workbook.sheet(SHEET, [
     ...table.headings.map(heading => textColumn(heading)),
-    textColumn(problemHeading(conventions), 100),
+    textColumn(FIX_UP_HEADING + JSON.stringify(answers), 100),
   ]);
-  for (const toFix of plan.toFix) {
-    const { row } = toFix;
-    const cells = table.headings.map((_, column) => {
-      const isBalance = reading.balanceColumns.includes(column);
-      return isBalance && row.merged?.includes(column)
-        ? null
-        : valueOf(row.cells[column], isBalance || column === columns.monthly_price);
-    });
+  for (const each of toFix) {
+    const { row } = each;
     // Cells that slipped past the headings go after the problem, where they keep the row from importing.
     const beyond = row.cells
-      .slice(cells.length + (table.remembered ? 1 : 0))
+      .slice(table.headings.length + (table.remembered ? 1 : 0))
       .map(cell => cellText(cell) || '-');
-    const held = beyond.length > 0 ? beyond : [STILL_SLIPPED];
-    const slipped = table.slips.has(row) ? held : [];
-    sheet.addRow([...cells, `Row ${row.number}: ${problemOf(toFix).message}`, ...slipped]);
+    sheet.addRow([
+      ...table.headings.map((_, column) => valueOf(each, column, reading)),
+      `Row ${row.number}: ${problemOf(each).message}`,
+      ...(table.slips.has(row) ? (beyond.length > 0 ? beyond : [STILL_SLIPPED]) : []),
+    ]);
   }
   sheet.end();
   return workbook.finish();

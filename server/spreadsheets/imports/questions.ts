@@ -1,13 +1,17 @@
-import type { ImportOptions, ImportQuestion } from '../../../src/lib/domain/types/imports';
-import { byUniqueKey, type Plan, type PlannedArea } from './plan';
+import type { ImportQuestion } from '../../../src/lib/domain/types/imports';
+import type { Plan } from './plan';
+import { hasBalances, NONE } from './register/columns';
 import type { Reading } from './register/readRegister';
 
 /** Why a commit is refused while the question is open. */
 export const UNANSWERED: Record<ImportQuestion, string> = {
   sheet: 'Several sheets list customers. Choose one.',
-  columns:
-    'Choose the columns of the name and the box number, and of the balance if there are several.',
-  date_order: 'Say whether the dates have the day or the month first.',
+  columns: 'Give a heading, or null, for each field in "open_columns".',
+  sections: 'Say what the headings between the rows mean.',
+  fill_areas: 'Say whether a blank area repeats the one above.',
+  keep_hidden: 'Say whether the hidden rows are customers.',
+  keep_struck: 'Say whether the struck-out rows are customers.',
+  date_order: 'Say whether the dates have the day, the month or the year first.',
   decimal_mark: 'Say whether the amounts use a decimal point or a decimal comma.',
   default_area: 'Choose an area for the rows that have none.',
   default_package: 'Choose a package for the rows that have none.',
@@ -16,35 +20,32 @@ export const UNANSWERED: Record<ImportQuestion, string> = {
   first_period: 'Say whether the balances already include this month’s bill.',
 };
 
-export function agentChooser(options: ImportOptions): (area: PlannedArea) => string | undefined {
-  const agents = byUniqueKey(options.area_agents);
-  return area => agents.get(area.key)?.toLowerCase() ?? options.agent_id;
-}
-
 export function openQuestions(
   reading: Reading,
-  plan: Plan,
-  options: ImportOptions,
+  { ready, toFix, areas, packages }: Plan,
 ): ImportQuestion[] {
-  const { ready, areas, packages } = plan;
-  const agentOf = agentChooser(options);
+  const { options, columns, doubts } = reading;
+  const ask = (question: ImportQuestion, matters: unknown): boolean =>
+    options[question] === undefined && Boolean(matters);
   // Prices that wait for the decimal mark will come from the file, and may name packages too.
-  const waiting = ready.filter(row => row.entry.monthly_price === null);
-  const soonPriced = new Set(waiting.map(row => row.package));
-  const isNamedByPrice = reading.columns.package === undefined;
+  const soonPriced = new Set(
+    ready.filter(row => row.entry.monthly_price === null).map(row => row.package),
+  );
+  const isSoonNamed = columns.package === NONE && soonPriced.size > 0;
   const open: Record<ImportQuestion, boolean> = {
     sheet: reading.isSheetOpen,
     columns: reading.openColumns.length > 0,
-    date_order: ready.length > 0 && reading.dateOrder.isOpen,
-    decimal_mark: ready.length > 0 && reading.decimalMark.isOpen,
-    default_area: ready.some(row => !row.area),
-    default_package: ready.some(
-      row => !row.package && !(isNamedByPrice && row.entry.monthly_price === null),
-    ),
+    sections: ask('sections', reading.sections.size),
+    fill_areas: ask('fill_areas', doubts.fill_areas.length),
+    keep_hidden: ask('keep_hidden', doubts.keep_hidden.length),
+    keep_struck: ask('keep_struck', doubts.keep_struck.length),
+    date_order: ask('date_order', ready.length && reading.dates.example),
+    decimal_mark: ask('decimal_mark', ready.length && reading.amounts.example),
+    default_area: !ask('fill_areas', doubts.fill_areas.length) && ready.some(row => !row.area),
+    default_package: !isSoonNamed && ready.some(row => !row.package),
     package_prices: packages.some(planned => planned.price === null && !soonPriced.has(planned)),
-    agent_id: areas.some(area => area.isNew && agentOf(area) === undefined),
-    first_period:
-      options.first_period === undefined && ready.some(row => row.entry.old_balance !== 0),
+    agent_id: areas.some(area => area.isNew && !area.agentId),
+    first_period: ask('first_period', ready.length + toFix.length && hasBalances(columns)),
   };
   return (Object.keys(open) as ImportQuestion[]).filter(question => open[question]);
 }

@@ -1,91 +1,185 @@
+// An import is saved in short steps, since payments wait for SQLite's one writer. Customers without
+// subscriptions are seen by nobody, and the last step gives them all theirs at once.
 import { randomUUID } from 'node:crypto';
-import { dayIn, periodOf, type Instant } from '../../../src/lib/domain/calendar';
-import { negate, positivePart, toAmount } from '../../../src/lib/domain/money';
-import type { ImportOptions } from '../../../src/lib/domain/types/imports';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { Period } from '../../../src/lib/domain/calendar';
+import { sum, toAmount, type Money } from '../../../src/lib/domain/money';
 import { insertArea } from '../../business/areas/service';
-import { insertCustomers, type NewCustomer } from '../../business/customers/rows';
+import { detailColumns } from '../../business/customers/rows';
 import { insertPackage } from '../../business/packages/service';
-import type { Db } from '../../plumbing/db/database';
-import { invalid } from '../../plumbing/httpError';
+import { writeRecords } from '../../plumbing/db/companyLock';
+import type { Database, Db } from '../../plumbing/db/database';
+import { claimRoom } from '../../plumbing/db/storageUse';
+import { flag } from '../../plumbing/db/tables/common';
+import { HttpError, invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import type { StoredHoldings } from './holdings';
-import type { Plan, PlannedArea, PlannedPackage } from './plan';
-import { agentChooser } from './questions';
-
-const ADVANCE_REASON = 'Advance brought in';
+import { holdingsOf } from './holdings';
+import type { Plan, ReadyRow } from './plan';
+import { orZero } from './register/amounts';
+import type { Notes } from './register/notes';
+import type { Reading } from './register/readRegister';
+import { dropImport, unfinishedImports, type Import, type Made } from './undo';
 
 // More means that the wrong column was chosen, and each one takes its own queries under the lock.
 const MAX_NEW_NAMES = 5000;
+// Keeps a statement within both databases' limits on parameters.
+const ROWS_PER_STEP = 1500;
+const BYTES_PER_RECORD = 400;
+// Longer than a waiting writer's interval between tries.
+const PAUSE_MS = 10;
+// An import that takes longer has lost its process.
+const PATIENCE_MS = 60_000;
 
-interface Saving {
-  plan: Plan;
-  holdings: StoredHoldings;
-  options: ImportOptions;
-  now: Instant;
+export interface Saving {
+  database: Database;
+  scope: Scope;
+  record: Import;
 }
 
-function settled<T>(value: T | null | undefined): T {
-  if (value === null || value === undefined) {
-    throw new Error('An import was saved while a question was open.');
-  }
-  return value;
+function changedMeanwhile(): HttpError {
+  return new HttpError(
+    'CONFLICT',
+    'The customers changed meanwhile. Nothing was saved. Try again.',
+  );
 }
 
-/** The caller holds the company's lock, and made the plan under it. */
-export async function savePlan(
-  tx: Db,
+/** Waits for an import that another server process is saving, so that this one skips its customers. */
+export async function beginImport(
+  database: Database,
   scope: Scope,
-  { plan, holdings, options, now }: Saving,
+  about: Pick<Import, 'file_name' | 'created_at'>,
+): Promise<Saving> {
+  const [id, company_key] = [randomUUID(), scope.companyKey];
+  const row = {
+    ...about,
+    id,
+    company_key,
+    created_by_name: scope.userName,
+    state: 'saving',
+  } as const;
+  for (const deadline = performance.now() + PATIENCE_MS; ; await sleep(10 * PAUSE_MS)) {
+    const record = await writeRecords(database, scope, async tx => {
+      const [other] = await unfinishedImports(tx).where('company_key', '=', company_key).execute();
+      return other ?? tx.insertInto('imports').values(row).returningAll().executeTakeFirstOrThrow();
+    });
+    if (record.id === id) {
+      return { database, scope, record };
+    }
+    if (performance.now() > deadline) {
+      await dropImport(database, record);
+    }
+  }
+}
+
+function step({ database, scope, record }: Saving, work: (tx: Db) => Promise<void>): Promise<void> {
+  return writeRecords(database, scope, async tx => {
+    await unfinishedImports(tx)
+      .where(where => where.and({ id: record.id, state: 'saving' }))
+      .executeTakeFirstOrThrow(changedMeanwhile);
+    await work(tx);
+  });
+}
+
+function stage(saving: Saving, notes: Notes, rows: ReadyRow[], ids: string[]): Promise<void> {
+  const { key: import_key, company_key, created_at } = saving.record;
+  const common = { company_key, created_at, status_changed_at: created_at };
+  const customers = rows.map((row, at) => {
+    const details = detailColumns({ notes: notes.of(row), ...row.entry });
+    return { id: ids[at] as string, ...common, ...details };
+  });
+  return step(saving, async tx => {
+    const inserted = await tx
+      .insertInto('customers')
+      .values(customers)
+      .onConflict(conflict => conflict.doNothing())
+      .returning(['id', 'key'])
+      .execute();
+    if (inserted.length < rows.length) {
+      throw changedMeanwhile();
+    }
+    const keys = new Map(inserted.map(row => [row.id, row.key]));
+    const terms = rows.map(({ entry, area, package: planned, ownPrice }, at) => ({
+      import_key,
+      customer_key: keys.get(ids[at] as string) as number,
+      area: area?.key as string,
+      package: planned?.key as string,
+      connected: flag(entry.status === 'connected'),
+      own_price: ownPrice,
+      balance: orZero(entry.old_balance),
+      advance_id: orZero(entry.old_balance) < 0 ? randomUUID() : null,
+      registration_date: entry.registration_date as string,
+    }));
+    await tx.insertInto('import_rows').values(terms).execute();
+  });
+}
+
+async function publish(
+  tx: Db,
+  { scope, record }: Saving,
+  plan: Plan,
+  first: Period,
 ): Promise<void> {
-  if ([...plan.areas, ...plan.packages].filter(planned => planned.isNew).length > MAX_NEW_NAMES) {
-    throw invalid(
-      'columns',
-      `One import can create at most ${MAX_NEW_NAMES} areas and packages. Check their columns.`,
-    );
+  const { key, created_at: now } = record;
+  const held = await holdingsOf(tx, scope, []);
+  const isStale = (table: 'areas' | 'packages'): boolean =>
+    plan[table].some(each => each.isNew === held[table].has(each.key));
+  if (isStale('areas') || isStale('packages')) {
+    throw changedMeanwhile();
   }
-  const agentOf = agentChooser(options);
-  const areas = new Map<PlannedArea | null, { key: number; agent_key: number }>();
-  for (const area of plan.areas) {
-    const held = holdings.areas.get(area.key);
-    areas.set(
-      area,
-      held ??
-        (await insertArea(tx, scope, { name: area.name, agent_id: settled(agentOf(area)) }, now)),
-    );
+  const made: Made = [];
+  for (const { name, agentId: agent_id = '' } of plan.areas.filter(area => area.isNew)) {
+    made.push(['area', (await insertArea(tx, scope, { name, agent_id }, now)).key]);
   }
-  const packageKeys = new Map<PlannedPackage | null, number>();
-  for (const planned of plan.packages) {
-    const input = { name: planned.name, monthly_price: toAmount(settled(planned.price)) };
-    packageKeys.set(
-      planned,
-      holdings.packages.get(planned.key)?.key ?? (await insertPackage(tx, scope, input, now)),
-    );
+  for (const { name, price } of plan.packages.filter(planned => planned.isNew)) {
+    const monthly_price = toAmount(price as Money);
+    made.push(['package', await insertPackage(tx, scope, { name, monthly_price }, now)]);
   }
-  const first_period = options.first_period ?? periodOf(dayIn(scope.timeZone, now));
+  const company = sql.lit(scope.companyKey);
+  const area = sql`from areas where company_key = ${company} and unique_name = area`;
+  await sql`
+    insert into subscriptions (company_key, customer_key, area_key, agent_key, package_key, connected,
+      own_price, old_balance, credits, last_seq, registration_date, first_period)
+    select ${company}, customer_key, (select key ${area}), (select agent_key ${area}),
+      (select key from packages where company_key = ${company} and unique_name = package),
+      connected, own_price, case when balance > 0 then balance else 0 end,
+      case when balance < 0 then -balance else 0 end, case when balance < 0 then 1 else 0 end,
+      registration_date, ${first}
+    from import_rows where import_key = ${key}`.execute(tx);
+  await sql`
+    insert into adjustments (company_key, id, customer_key, seq, kind, amount, reason, recorded_by_name, created_at)
+    select ${company}, advance_id, customer_key, 1, 'discount', -balance, 'Advance brought in', ${scope.userName}, ${now}
+    from import_rows where import_key = ${key} and balance < 0`.execute(tx);
+  const dues = sum(plan.ready.map(row => orZero(row.entry.old_balance)));
+  const saved = {
+    state: 'saved',
+    imported: plan.ready.length,
+    dues,
+    made: JSON.stringify(made),
+  } as const;
+  await tx.updateTable('imports').set(saved).where('key', '=', key).execute();
+}
+
+/** No question may be open. */
+export async function savePlan(saving: Saving, reading: Reading, plan: Plan): Promise<void> {
+  const { notes, firstPeriod } = reading;
+  const newNames = [...plan.areas, ...plan.packages].filter(each => each.isNew).length;
+  if (newNames > MAX_NEW_NAMES) {
+    const limit = `One import can create at most ${MAX_NEW_NAMES} areas and packages.`;
+    throw invalid('columns', `${limit} Check their columns.`);
+  }
+  let bytes = (newNames + plan.ready.length) * BYTES_PER_RECORD;
+  for (const row of saving.scope.storage ? plan.ready : []) {
+    const stored = detailColumns({ notes: notes.of(row), ...row.entry });
+    bytes += 2 * Buffer.byteLength(Object.values(stored).join(''));
+  }
+  await step(saving, tx => claimRoom(tx, saving.scope, bytes));
   // Ids in rising order fill their index from one end, which is much faster than at random.
   const ids = plan.ready.map(() => randomUUID()).sort();
-  const customers = plan.ready.map((row, index): NewCustomer => {
-    const { name, phone, address, id_number, box_number, portal_username, status } = row.entry;
-    const balance = settled(row.entry.old_balance);
-    const area = settled(areas.get(row.area));
-    return {
-      id: settled(ids[index]),
-      name,
-      phone,
-      address,
-      id_number,
-      box_number,
-      portal_username,
-      status,
-      area_key: area.key,
-      agent_key: area.agent_key,
-      package_key: settled(packageKeys.get(row.package)),
-      registration_date: settled(row.entry.registration_date),
-      first_period,
-      old_balance: positivePart(balance),
-      opening_discount:
-        balance < 0 ? { amount: negate(balance), reason: ADVANCE_REASON } : undefined,
-    };
-  });
-  await insertCustomers(tx, scope, customers, now);
+  for (let start = 0; start < ids.length; start += ROWS_PER_STEP) {
+    const end = start + ROWS_PER_STEP;
+    await stage(saving, notes, plan.ready.slice(start, end), ids.slice(start, end));
+    await sleep(PAUSE_MS);
+  }
+  await step(saving, tx => publish(tx, saving, plan, firstPeriod));
 }

@@ -1,11 +1,13 @@
 import type { FastifyMultipartBaseOptions, Multipart } from '@fastify/multipart';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { cleanText } from '../../../src/lib/domain/cleanText';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../../src/lib/domain/importProblems';
 import type { ImportOptions } from '../../../src/lib/domain/types/imports';
 import { invalid, HttpError } from '../../plumbing/httpError';
 import { MAX_UPLOAD_BYTES } from '../jobs/places';
 import { overLimit } from './files/fileError';
-import { importOptions } from './options';
+import { shortened } from './register/cellProblem';
+import { importOptions } from './register/options';
 
 const MAX_OPTIONS_BYTES = MAX_UPLOAD_BYTES - MAX_IMPORT_BYTES;
 
@@ -17,6 +19,7 @@ export const UPLOAD_LIMITS: FastifyMultipartBaseOptions['limits'] = {
 
 export interface Upload {
   file: Uint8Array;
+  file_name: string;
   options: ImportOptions;
 }
 
@@ -37,6 +40,7 @@ async function contentsOf(parts: AsyncIterable<Multipart>): Promise<Map<string, 
   try {
     for await (const part of parts) {
       contents.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+      contents.set(`${part.fieldname} name`, part.type === 'file' && part.filename);
     }
   } catch (error) {
     throw (error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE'
@@ -69,5 +73,6 @@ export async function uploadOf(request: FastifyRequest): Promise<Upload> {
   if (!Buffer.isBuffer(file)) {
     throw invalid('file', 'Choose a file.');
   }
-  return { file, options: importOptions(jsonOf(contents.get('options') ?? {})) };
+  const file_name = shortened(cleanText(String(contents.get('file name') || '')));
+  return { file, file_name, options: importOptions(jsonOf(contents.get('options') ?? {})) };
 }

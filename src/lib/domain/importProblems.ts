@@ -7,7 +7,7 @@ export const MAX_LISTED_PROBLEMS = 1000;
 export const ROW_CAUSES = {
   noName: 'The name is missing.',
   noBox: 'The box number is missing.',
-  totalRow: 'This looks like a total, not a customer. It is left out.',
+  twoBoxes: '"{{value}}" looks like two boxes. Give each box a row of its own.',
   extraCells:
     'This row has more cells than there are headings. Move its values under the right headings, or put quotes around a value with a comma.',
   missingCells:
@@ -20,14 +20,14 @@ export const ROW_CAUSES = {
   becameDate:
     'The spreadsheet turned this into the date {{value}}. Format the column as text and type it again.',
   repeatedBox: 'Box {{value}} is also in row {{row}}.',
+  takenBox: 'Box {{value}} already belongs to {{name}}.',
   tooLong: 'Use at most {{limit}} characters.',
   notText: 'The cell holds characters that are not text. Type it again.',
-  phone: '"{{value}}" is not one phone number of 7 to 15 digits.',
+  struckOut: 'The amount {{value}} is struck out. Type the right one.',
   amount: '"{{value}}" is not an amount. Type it like 1200 or 1200.50.',
   amountSign:
     '"{{value}}" could be a due or an advance. Type 500 for a due, or -500 for an advance.',
-  unclearAdvance:
-    'It is unclear what is owed beside the advance "{{value}}". Put the final amount under the due or the advance, without a sign, and empty the other. If this column is a deposit, delete it.',
+  unclearAdvance: 'The advance "{{value}}" has a sign, so it could be a due. Type it without one.',
   amountMark: '"{{value}}" does not fit the decimal mark of this file, which is "{{mark}}".',
   amountDecimals: '{{value}} has more than two decimals. Round it.',
   amountTooLarge: '{{value}} is above the largest amount, 99,999,999.99.',
@@ -35,7 +35,7 @@ export const ROW_CAUSES = {
   otherPrice: 'The price {{value}} differs from {{price}}, the price of {{package}}.',
   date: '"{{value}}" is not a real date. Type it like 2026-03-25.',
   dateAhead: '"{{value}}" reads as {{day}}, more than a year ahead. Type it like 2026-03-25.',
-  dateOrder: '"{{value}}" has day and month the other way round from the rest of this file.',
+  dateOrder: '"{{value}}" has its day, month and year in another order than the rest of this file.',
   status: '"{{value}}" is not a status. Type connected or disconnected.',
 } as const;
 
@@ -51,7 +51,7 @@ export const FILE_CAUSES = {
     'This kind of spreadsheet cannot be read. Open it and save it as "Excel Workbook (.xlsx)".',
   notUtf8:
     'The text is not UTF-8. In Excel, choose Save As and "CSV UTF-8" or "Excel Workbook (.xlsx)".',
-  damaged: 'The file is damaged. Save or download it again.',
+  damaged: 'The file is damaged or cut off. Save or download it again.',
   openQuote: 'A quote in row {{row}} is out of place or never closed. Remove it.',
   secondList: 'Row {{row}} starts a second list with other headings. Move it to a file of its own.',
   sideBySide: 'The file has two lists side by side. Move the second one below the first.',

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Choices, type Option } from '../../components/Choices';
+import { Labelled } from '../../components/inputs/Labelled';
 import { Select } from '../../components/inputs/Select';
 import { Text } from '../../components/Text';
 import type { Importer, ImportJob } from '../../hooks/useImport';
 import { IMPORT_FIELDS, type ImportField } from '../../lib/domain/types/imports';
-import { joinFacts } from '../../lib/format';
+import { joinFacts, useFormat } from '../../lib/format';
 
 const NEEDED: ImportField[] = ['name', 'box_number'];
+const DOUBTED = ['old_balance', 'advance', 'status'] as const;
 
 export function ImportColumns({
   job: { answer, options },
@@ -16,6 +19,7 @@ export function ImportColumns({
   importer: Importer;
 }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const columns = { ...answer.columns, ...options.columns };
   const headings = answer.headings.map((heading, at) => ({
     value: heading,
@@ -38,9 +42,34 @@ export function ImportColumns({
       columns: { ...options.columns, ...(former && { [former]: null }), [field]: heading },
     });
   };
+  const samplesOf = (heading: string | null): string | undefined =>
+    headings.find(({ value }) => value === heading)?.detail;
+  const valueOf = (field: ImportField): string | null | undefined =>
+    isOpen(field) ? undefined : columns[field];
+  const candidatesOf = (field: ImportField): Option<string | null>[] =>
+    answer.candidates
+      .filter(candidate => candidate.field === field)
+      .map(({ heading, total }) => ({
+        value: heading,
+        label: heading,
+        detail:
+          total === null
+            ? samplesOf(heading)
+            : t('import.columnTotal', { total: format.money(total) }),
+      }));
+
+  const leftOut =
+    options.left_out ??
+    answer.other_columns.filter(each => !each.in_notes).map(each => each.heading);
+  const hasValues = [
+    ...answer.other_columns.map(each => each.heading),
+    ...Object.values(answer.columns),
+  ];
+  const others = answer.headings.filter(
+    heading => hasValues.includes(heading) && !Object.values(columns).includes(heading),
+  );
   return (
     <>
-      <Text>{t('import.columnsIntro')}</Text>
       {answer.sheets.length > 1 && (
         <Select
           label={t('import.sheet')}
@@ -50,16 +79,48 @@ export function ImportColumns({
           onChange={sheet => importer.reread({ sheet })}
         />
       )}
+      {DOUBTED.filter(field => candidatesOf(field).length > 0).map(field => (
+        <Labelled key={field} label={t(`import.which.${field}`)}>
+          <Choices
+            label={t(`import.which.${field}`)}
+            options={[...candidatesOf(field), { value: null, label: t('import.noneOfThese') }]}
+            value={valueOf(field)}
+            onChange={heading => choose(field, heading)}
+          />
+        </Labelled>
+      ))}
+      <Text>{t(answer.remembered ? 'import.remembered' : 'import.columnsIntro')}</Text>
       {IMPORT_FIELDS.map(field => (
         <Select<string | null>
           key={field}
           label={t(`import.field.${field}`)}
           options={[{ value: null, label: t('import.noColumn') }, ...headings]}
-          value={isOpen(field) ? undefined : columns[field]}
-          hint={headings.find(({ value }) => value === columns[field])?.detail}
+          value={valueOf(field)}
+          hint={samplesOf(columns[field])}
           error={errorOf(field)}
           onChange={heading => choose(field, heading)}
         />
+      ))}
+      {others.length > 0 && <Text>{t('import.othersIntro')}</Text>}
+      {others.map(heading => (
+        <Labelled key={heading} label={heading} hint={samplesOf(heading)}>
+          <Choices
+            label={heading}
+            options={[
+              { value: false, label: t('import.inNotes') },
+              { value: true, label: t('import.leaveOut') },
+            ]}
+            value={leftOut.includes(heading)}
+            onChange={isOut =>
+              importer.choose({
+                left_out: [
+                  ...leftOut.filter(each => each !== heading),
+                  ...(isOut ? [heading] : []),
+                ],
+              })
+            }
+          />
+        </Labelled>
       ))}
     </>
   );

@@ -8,15 +8,40 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Importer, ImportJob } from '../../hooks/useImport';
 import { toMoney } from '../../lib/domain/money';
-import type { ImportAnswer } from '../../lib/domain/types/imports';
+import type { ImportAnswer, ImportSample } from '../../lib/domain/types/imports';
 import { joinFacts, useFormat } from '../../lib/format';
+import { FirstMonth } from './FirstMonth';
+import { ImportTally } from './ImportTally';
 
-const PROBLEMS_AT_A_TIME = 50;
+const ROWS_AT_A_TIME = 50;
+const SAMPLES = 3;
+
+/** `total` counts also the rows that the server did not send. */
+function FirstRows({ total, children }: { total: number; children: ReactElement[] }): ReactElement {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  return (
+    <>
+      {children.slice(0, limit)}
+      {limit < total && (
+        <Block>
+          {limit < children.length ? (
+            <Button
+              kind="link"
+              label={t('import.more')}
+              onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
+            />
+          ) : (
+            <Text variant="detail">{t('import.andMore', { count: total - children.length })}</Text>
+          )}
+        </Block>
+      )}
+    </>
+  );
+}
 
 function Problems({ answer, onSave }: { answer: ImportAnswer; onSave(): void }): ReactElement {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(PROBLEMS_AT_A_TIME);
-  const shown = answer.problems.slice(0, limit);
   return (
     <>
       <Heading>{t('import.toFix', { count: answer.problem_count })}</Heading>
@@ -24,26 +49,41 @@ function Problems({ answer, onSave }: { answer: ImportAnswer; onSave(): void }):
         <Text variant="detail">{t('import.fixHint')}</Text>
         <Button icon="content-save-outline" label={t('import.saveProblems')} onPress={onSave} />
       </Block>
-      {shown.map(({ row, field, cause, values, message }) => (
+      <FirstRows total={answer.problem_count}>
+        {answer.problems.map(({ row, field, cause, values, message }) => (
+          <Row
+            key={row}
+            title={joinFacts(t('import.row', { row }), t(`import.field.${field}`))}
+            details={[t(`rowCauses.${cause}`, { replace: values, defaultValue: message })]}
+          />
+        ))}
+      </FirstRows>
+    </>
+  );
+}
+
+function Samples({ title, rows }: { title: string; rows: ImportSample[] }): ReactElement {
+  const format = useFormat();
+  return (
+    <>
+      {rows.length > 0 && <Heading>{title}</Heading>}
+      {rows.slice(0, SAMPLES).map(row => (
         <Row
-          key={`${row} ${field}`}
-          title={joinFacts(t('import.row', { row }), t(`import.field.${field}`))}
-          details={[t(`rowCauses.${cause}`, { replace: values, defaultValue: message })]}
+          key={row.row}
+          title={row.name}
+          figure={row.balance === null ? undefined : format.balance(row.balance)}
+          details={[
+            joinFacts(row.box_number, row.phone, row.area),
+            joinFacts(
+              row.package,
+              row.monthly_price && format.money(row.monthly_price),
+              row.registration_date && format.day(row.registration_date),
+            ),
+            joinFacts(...row.notes.split('\n')),
+          ]}
+          states={[row.status === 'disconnected' && row.status]}
         />
       ))}
-      {shown.length < answer.problem_count && (
-        <Block>
-          {shown.length < answer.problems.length ? (
-            <Button
-              kind="link"
-              label={t('import.moreProblems')}
-              onPress={() => setLimit(limit + PROBLEMS_AT_A_TIME)}
-            />
-          ) : (
-            <Text variant="detail">{t('import.restInFile')}</Text>
-          )}
-        </Block>
-      )}
     </>
   );
 }
@@ -66,11 +106,10 @@ export function ImportPreview({
       <>
         <Block>
           <Notice tone="good" text={t('import.imported', { count: answer.imported })} />
-          <Fact
-            label={t('import.alreadyHere')}
-            value={answer.skipped > 0 ? format.count(answer.skipped) : null}
-          />
+          <Fact label={t('import.firstMonth')} value={format.month(answer.first_period)} />
+          <Text variant="detail">{t('import.undoHint')}</Text>
         </Block>
+        <ImportTally answer={answer} />
         {problems}
       </>
     );
@@ -98,25 +137,28 @@ export function ImportPreview({
           label={t('import.newPackages')}
           value={answer.new_packages.length > 0 ? format.count(answer.new_packages.length) : null}
         />
-      </Block>
-      {answer.sample.length > 0 && <Heading>{t('import.sample')}</Heading>}
-      {answer.sample.slice(0, 3).map(row => (
-        <Row
-          key={row.row}
-          title={row.name}
-          figure={row.balance === null ? undefined : format.balance(row.balance)}
-          details={[
-            joinFacts(row.box_number, row.phone, row.area),
-            joinFacts(
-              row.package,
-              row.monthly_price && format.money(row.monthly_price),
-              row.registration_date && format.day(row.registration_date),
-            ),
-          ]}
-          states={[row.status === 'disconnected' && row.status]}
+        <FirstMonth
+          value={answer.first_period}
+          onChange={first_period => importer.revise({ first_period })}
         />
-      ))}
+        {answer.notes_cut > 0 && (
+          <Notice tone="waiting" text={t('import.notesCut', { count: answer.notes_cut })} />
+        )}
+      </Block>
+      <ImportTally answer={answer} />
+      <Samples title={t('import.largest')} rows={answer.largest} />
+      <Samples title={t('import.sample')} rows={answer.sample} />
       {problems}
+      {answer.passed_over.length > 0 && <Heading>{t('import.passedOver')}</Heading>}
+      <FirstRows total={answer.tally.passed_over.rows}>
+        {answer.passed_over.map(({ row, why, text }) => (
+          <Row
+            key={row}
+            title={joinFacts(t('import.row', { row }), text)}
+            details={[t(`import.why.${why}`)]}
+          />
+        ))}
+      </FirstRows>
     </>
   );
 }

@@ -2,15 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices, type Option } from '../../components/Choices';
 import { Labelled } from '../../components/inputs/Labelled';
+import { Select } from '../../components/inputs/Select';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useCompany';
-import type { Importer, ImportJob } from '../../hooks/useImport';
+import type { Importer, ImportJob, Question } from '../../hooks/useImport';
 import { addMonths, periodOf } from '../../lib/domain/calendar';
 import { amount } from '../../lib/domain/fields';
-import { DATE_ORDERS } from '../../lib/domain/types/imports';
+import { DATE_ORDERS, SECTION_KINDS } from '../../lib/domain/types/imports';
 import { useFormat } from '../../lib/format';
 import { problemsIn, typedAmount } from '../../lib/validation';
+import { FirstMonth } from './FirstMonth';
 import { ImportAgents } from './ImportAgents';
 
 interface Props {
@@ -48,7 +50,28 @@ function PackagePrices({ job: { answer, options }, importer }: Props): ReactElem
   );
 }
 
-/** Asks only what the file leaves open. Nothing is preselected, because a wrong guess misreads money. */
+function Sections({ job: { answer, options }, importer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const kinds = SECTION_KINDS.map(value => ({ value, label: t(`import.section.${value}`) }));
+  const chosen = new Map(Object.entries(options.sections ?? {}));
+  return (
+    <>
+      {answer.sections
+        .filter(({ text }, at, all) => all.findIndex(other => other.text === text) === at)
+        .map(({ row, text, kind }) => (
+          <Select
+            key={text}
+            label={t('import.sectionRow', { row, text })}
+            options={kinds}
+            value={chosen.get(text) ?? kind}
+            onChange={next => importer.choose({ sections: { ...options.sections, [text]: next } })}
+          />
+        ))}
+    </>
+  );
+}
+
+/** Asks only what the file leaves open. Nothing about money is preselected, because a guess could misread it. */
 export function ImportQuestions({ job, importer }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -56,13 +79,13 @@ export function ImportQuestions({ job, importer }: Props): ReactElement {
   const { asked, options, answer } = job;
 
   const choice = (
-    question: 'date_order' | 'decimal_mark' | 'first_period',
+    question: Question,
     label: string,
-    choices: Option[],
+    choices: Option<unknown>[],
   ): ReactElement | false =>
     asked.includes(question) && (
       <Labelled label={label}>
-        <Choices
+        <Choices<unknown>
           label={label}
           options={choices}
           value={options[question]}
@@ -70,6 +93,19 @@ export function ImportQuestions({ job, importer }: Props): ReactElement {
         />
       </Labelled>
     );
+  const aboutRows = (
+    question: 'fill_areas' | 'keep_hidden' | 'keep_struck' | 'own_prices',
+  ): ReactElement | false | null => {
+    const example = answer.examples[question];
+    return (
+      example &&
+      choice(question, t(`import.${question}.ask`, { ...example }), [
+        { value: true, label: t(`import.${question}.yes`) },
+        { value: false, label: t(`import.${question}.no`) },
+      ])
+    );
+  };
+  const mayBeYearFirst = !/\d{4}/.test(answer.examples.date_order?.value ?? '');
   const name = (question: 'default_area' | 'default_package'): ReactElement | false =>
     asked.includes(question) && (
       <TextBox
@@ -83,10 +119,18 @@ export function ImportQuestions({ job, importer }: Props): ReactElement {
   return (
     <>
       <Text>{t('import.questionsIntro')}</Text>
+      {asked.includes('sections') && <Sections job={job} importer={importer} />}
+      {aboutRows('fill_areas')}
+      {aboutRows('keep_hidden')}
+      {aboutRows('keep_struck')}
+      {aboutRows('own_prices')}
       {choice(
         'date_order',
         t('import.dateOrder', { ...answer.examples.date_order }),
-        DATE_ORDERS.map(value => ({ value, label: t(`import.${value}`) })),
+        DATE_ORDERS.filter(order => order !== 'year_first' || mayBeYearFirst).map(value => ({
+          value,
+          label: t(`import.${value}`),
+        })),
       )}
       {choice('decimal_mark', t('import.decimalMark', { ...answer.examples.decimal_mark }), [
         { value: '.', label: t('import.point'), detail: '1,200.50' },
@@ -104,6 +148,12 @@ export function ImportQuestions({ job, importer }: Props): ReactElement {
           detail: t('import.billFrom', { month: format.month(thisMonth) }),
         },
       ])}
+      {asked.includes('first_period') && (
+        <FirstMonth
+          value={options.first_period}
+          onChange={first_period => importer.choose({ first_period })}
+        />
+      )}
       {name('default_area')}
       {name('default_package')}
       {asked.includes('agent_id') && <ImportAgents job={job} importer={importer} />}

@@ -19,6 +19,7 @@ import { Screen } from '../shell/Screen';
 import { ImportColumns } from './ImportColumns';
 import { ImportPreview } from './ImportPreview';
 import { ImportQuestions } from './ImportQuestions';
+import { PastImports } from './PastImports';
 
 function Intro(): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ function Intro(): ReactElement {
         <Text variant="detail">{t('import.templateHint')}</Text>
         <Button icon="download" label={t('import.template')} busy={busy} onPress={saveTemplate} />
       </Block>
+      <PastImports />
     </>
   );
 }

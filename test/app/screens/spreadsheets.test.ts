@@ -1,11 +1,13 @@
 import { errorCodes, pick } from '@react-native-documents/picker';
 import { strFromU8, unzipSync } from 'fflate';
+import moment from 'moment';
 import Share from 'react-native-share';
-import { lastDayOf } from '../../../src/lib/domain/calendar';
+import { addMonths, lastDayOf } from '../../../src/lib/domain/calendar';
 import { NEXT_MONTH, openBusiness, THIS_MONTH, type Business } from '../../support/app/business';
 import { handleFilesAsAndroid, offerRegister, sharedFile } from '../../support/app/files';
 import { isInView, see } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
+import { paymentOf } from '../../support/company';
 import {
   choose,
   control,
@@ -41,9 +43,10 @@ describe('import', () => {
     await tap('Continue');
     await see('Answer everything above to go on.');
     await choose('Agent for the new areas', 'Ravi A.');
-    await tap(/^Yes/, 'Continue');
+    await tap(/^Yes/, 'List them to fix', 'Continue');
 
-    await see(/^3 ready, 5 to fix, 0 already here/);
+    await see(/^3 ready, 4 to fix, 0 already here/);
+    await see('The sheet’s total agrees with ours.');
     await see('Row 9 · Box number');
     pressAndroidBack();
     await control(/^Yes/, { checked: true });
@@ -61,6 +64,34 @@ describe('import', () => {
     expect(await business.admin.all('/customers?q=N70000000002')).toMatchObject([
       { name: 'राम प्रसाद', balance: '350.00', first_period: NEXT_MONTH },
     ]);
+  });
+
+  test('asks which column is the balance, bills from a chosen month, and is undone', async () => {
+    offerRegister('hard/deposit-beside-amount.xlsx');
+    await tap('More', 'Import customers', 'Choose a file', 'Amt, Total 1,250.00', 'Continue');
+    await see('Answer everything above to go on.');
+    await choose('Advance', 'Not in the file');
+    await tap('Leave out', 'Continue');
+    await tap(/^No,/, 'Keep as own prices', 'Continue');
+    await choose('Agent for the new areas', 'Ravi A.');
+    await tap('Continue');
+    await see('5 ready, 0 to fix, 0 already here; dues 1,250.00');
+    const lastMonth = addMonths(THIS_MONTH, -1);
+    await choose('First month to bill', moment(lastMonth).format('MMMM YYYY'));
+    await control(`First month to bill: ${moment(lastMonth).format('MMMM YYYY')}`);
+    await tap('Import 5 customers');
+    await see('Imported 5 customers.');
+    const [first] = await business.admin.all('/customers?q=STBADV1000');
+    expect(first).toMatchObject({ first_period: lastMonth, own_price: '250.00', notes: '' });
+
+    await business.admin.post('/payments', paymentOf(first, '10'));
+    pressAndroidBack();
+    await tap('Import customers', /^5 customers/);
+    await see('1 customer has a payment or a bill, and stays:');
+    await tap('Undo this import', 'Remove');
+    await see('Removed 4 customers.');
+    await see(/^Undone /);
+    expect(await business.admin.all('/customers?q=STBADV')).toMatchObject([{ name: 'Asha Test' }]);
   });
 
   test('says nothing when the picker is closed, and why when it fails or the file is too large', async () => {

@@ -7,7 +7,7 @@ import { readRegister } from '../../../server/spreadsheets/imports/register/read
 
 export const TODAY = '2026-10-15';
 const SETTLED = {
-  agent_id: 'any',
+  agent_id: '00000000-0000-4000-8000-000000000001',
   first_period: '2026-10',
   default_area: 'Town',
   default_package: 'Basic',
@@ -24,6 +24,11 @@ export function csv(...rows: (string | number)[][]) {
     .join('\r\n');
 }
 
+export function manyCustomers(count: number) {
+  const rows = Array.from({ length: count }, (_, at) => `Customer ${at},B${at},Hill Top,HD,499`);
+  return ['Name,Box,Area,Plan,Rent', ...rows].join('\n');
+}
+
 /** Reads a file for an empty company, with every question answered that is not about the file itself. */
 export async function plan(file: string | Buffer, given: object = {}) {
   const options = { ...SETTLED, ...given };
@@ -31,12 +36,13 @@ export async function plan(file: string | Buffer, given: object = {}) {
     today: TODAY,
     timeZone: 'Asia/Kolkata',
   });
-  const planned = planImport(
-    reading,
-    { boxes: new Set(), areas: new Map(), packages: new Map() },
-    options,
-  );
-  return { reading, planned, answer: previewOf(reading, planned, options) };
+  const planned = planImport(reading, {
+    boxes: new Map(),
+    accounts: new Set(),
+    areas: new Map(),
+    packages: new Map(),
+  });
+  return { reading, planned, answer: previewOf(reading, planned) };
 }
 
 export async function preview(file: string | Buffer, options: object = {}) {
@@ -50,12 +56,14 @@ export function causes(answer: { problems: { row: number; field: string; cause: 
 /** Raw XML stands for a cell that a string or a number cannot: `{ xml: 't="e"><v>#REF!</v>' }`. */
 type TestCell = string | number | null | { xml: string };
 
-export const STYLES = { date: 1, padded: 2, rupees: 3, dateAndTime: 4 };
+export const STYLES = { date: 1, padded: 2, rupees: 3, dateAndTime: 4, whole: 5, struck: 6 };
 const STYLE_SHEET = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="00000000"/>
   <numFmt numFmtId="165" formatCode="[$₹-4009]\\ #,##0.00&quot; Dr&quot;;[Red]\\-0"/>
   <numFmt numFmtId="166" formatCode="[$-409]d\\-mmm\\-yy h:mm:ss.000;@"/></numFmts>
+  <fonts><font><strike val="0"/></font><font><strike/></font></fonts>
   <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
-  <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="165"/><xf numFmtId="166"/></cellXfs></styleSheet>`;
+  <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/><xf numFmtId="165"/><xf numFmtId="166"/>
+  <xf numFmtId="3"/><xf fontId="1"/></cellXfs></styleSheet>`;
 
 export function styled(style: keyof typeof STYLES, value: number) {
   return { xml: `s="${STYLES[style]}"><v>${value}</v>` };

@@ -1,5 +1,6 @@
 import readWorkbook from 'read-excel-file/node';
 import type { Client } from '../../support/client';
+import { csv } from './files';
 
 export function formOf(file: string | Buffer, options: object = {}) {
   const form = new FormData();
@@ -10,6 +11,14 @@ export function formOf(file: string | Buffer, options: object = {}) {
 
 export function importFile(admin: Client, file: string | Buffer, options?: object) {
   return admin.post('/customers/import', formOf(file, options));
+}
+
+/** The rows to fix, changed by `fix` and saved as CSV. */
+export async function fixedUp(admin: Client, form: FormData, fix: (row: any[]) => void) {
+  const { sheets } = await download(admin, '/customers/import/problems', form);
+  const [headings, ...rows] = sheets['To fix'].map(row => row.map(cell => cell ?? ''));
+  rows.forEach(fix);
+  return csv(headings, ...rows);
 }
 
 /** A downloaded workbook, with its sheets as an unrelated library reads them. */

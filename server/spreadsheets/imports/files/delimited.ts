@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { FileError } from './fileError';
 import {
   checkRowNumber,
-  cleanText,
+  cleanLines,
   loadedSheet,
   RowCollector,
   TOP_ROWS,
@@ -74,7 +74,7 @@ export function readDelimited(content: string, headings: HeadingTests): Sheet {
       for (const cells of data) {
         collector.add({
           number: ++number,
-          cells: cells.map(cell => cleanText(cell.replace(LEFTOVER_QUOTES, '$1'))),
+          cells: cells.map(cell => cleanLines(cell.replace(LEFTOVER_QUOTES, '$1'))),
         });
       }
     },

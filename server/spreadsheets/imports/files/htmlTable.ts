@@ -1,13 +1,11 @@
 import { Parser } from 'htmlparser2';
 import { FileError } from './fileError';
-import { fieldValue, isSetApart, isUnseen } from './htmlElements';
 import {
   checkedLength,
-  cleanText,
+  cleanLines,
   isFilled,
   loadedSheet,
   putCell,
-  putMergedCell,
   RowCollector,
   TOP_ROWS,
   type HeadingTests,
@@ -20,31 +18,32 @@ const SLICE = 64 * 1024;
 // Leaves room for a logo written into the page.
 const MAX_BETWEEN_TAGS = 2 * 1024 * 1024;
 const LIST_WIDTH = 3;
+const UNSEEN = /^(script|style|template)$/;
+const HIDING =
+  /display\s*:\s*none|visibility\s*:\s*hidden|^(hidden|hide|d-none|sr-only|visually-hidden)$/i;
+const STRUCK = /^(s|del|strike)$|line-through/;
+// Their digits must not run into those beside them: 12 before a raised 50 is not 1250.
+const SET_APART = /^(br|p|div|li|hr|td|th|tr|option|input|sup|sub)$/;
+const TYPED_FIELD = /^(text|number|tel|date|email)?$/i;
 
-interface OpenCell {
-  text: string;
-  column: number;
-  rowSpan: number;
-  isBanner: boolean;
-}
+type Attributes = Record<string, string | undefined>;
 
-function spanOf(attribute: string | undefined): number {
-  return Math.max(1, Number.parseInt(attribute ?? '', 10) || 1);
+/** An open element. `isInner` marks a table that is only a cell's value, and all within it. */
+type Element = Record<'isApart' | 'isUnseen' | 'isStruck' | 'isInner' | 'isInTable', boolean>;
+
+function spanOf(attribute = ''): number {
+  return Math.max(1, Number.parseInt(attribute, 10) || 1);
 }
 
 /** Stacks the rows of every table, as a spreadsheet does when it opens the page. */
 class TableReader {
   readonly collector = new RowCollector();
+  readonly open: Element[] = [];
   sinceTag = 0;
   private row: Row | null = null;
-  private cell: OpenCell | null = null;
+  private cell: { text: string; column: number; rows: number; isStruck?: boolean } | null = null;
   private rowCount = 0;
   private column = 0;
-  /** For each open element, whether it is set apart from the text around it. */
-  private readonly open: boolean[] = [];
-  /** The depths at which a hidden element, and a table that is only a cell's value, were opened. */
-  private unseenFrom = Infinity;
-  private innerFrom = Infinity;
   /** The present table's first rows that have not been searched for headings yet. */
   private unsearched: Row[] = [];
   private hasHeadings = false;
@@ -52,91 +51,77 @@ class TableReader {
 
   constructor(private readonly headings: HeadingTests) {}
 
-  get isInRow(): boolean {
-    return this.row !== null;
-  }
-
-  onopentag(tag: string, attributes: Record<string, string>): void {
+  onopentag(tag: string, attributes: Attributes): void {
+    const { hidden, style = '', class: name = '', type = '', value = '' } = attributes;
+    const parent = this.open.at(-1);
+    const isHidden = hidden !== undefined || HIDING.test(style) || HIDING.test(name);
+    const isStruck = STRUCK.test(tag) || STRUCK.test(style);
+    const isInner = parent?.isInner || (tag === 'table' && this.isInListCell());
+    const part = isInner ? '' : tag;
+    const element = {
+      isInner,
+      isInTable: parent?.isInTable || tag === 'table',
+      isApart: isStruck || SET_APART.test(tag),
+      isStruck: isStruck || Boolean(parent?.isStruck),
+      isUnseen: Boolean(
+        this.cell && part !== 'table' && (parent?.isUnseen || isHidden || UNSEEN.test(tag)),
+      ),
+    };
     this.sinceTag = 0;
-    const depth = this.open.push(isSetApart(tag, attributes));
-    if (depth > MAX_DEPTH) {
+    if (this.open.push(element) > MAX_DEPTH) {
       throw new FileError('damaged');
     }
-    if (tag === 'table' && depth < this.innerFrom && this.isInListCell()) {
-      this.innerFrom = depth;
-    }
-    const isStructure = depth < this.innerFrom;
-    if (isStructure && tag === 'table') {
-      this.startTable();
-    } else if (isStructure && tag === 'tr') {
-      this.startRow();
-    } else if (isStructure && (tag === 'td' || tag === 'th')) {
+    if (part === 'table') {
+      this.cell = null;
+      this.rowCount -= this.row?.cells.length === 0 ? 1 : 0;
+      this.endTable();
+    } else if (part === 'tr') {
+      this.startRow(isHidden);
+    } else if (part === 'td' || part === 'th') {
       this.startCell(attributes);
-    } else if (this.cell) {
-      if (isUnseen(tag, attributes)) {
-        this.unseenFrom = Math.min(this.unseenFrom, depth);
-      }
-      this.write(this.open.at(-1) ? '\n' : '');
-      this.write(fieldValue(tag, attributes));
+    } else {
+      this.write(
+        (element.isApart ? '\n' : '') + (tag === 'input' && TYPED_FIELD.test(type) ? value : ''),
+      );
     }
   }
 
   ontext(text: string): void {
-    if (this.cell) {
-      this.write(text.replace(/[ \t\r\n]+/g, ' '));
-    }
+    this.write(this.cell ? text.replace(/[ \t\r\n]+/g, ' ') : '');
   }
 
   onclosetag(tag: string): void {
-    const depth = this.open.length;
-    const isStructure = depth < this.innerFrom;
-    const wasApart = this.open.pop();
-    if (isStructure && (tag === 'td' || tag === 'th')) {
+    const element = this.open.at(-1);
+    const part = element?.isInner ? '' : tag;
+    if (part === 'td' || part === 'th') {
       this.endCell();
-    } else if (isStructure && tag === 'tr') {
+    } else if (part === 'tr') {
       this.endRow();
-    } else if (isStructure && tag === 'table') {
+    } else if (part === 'table') {
       this.endTable();
-    } else if (wasApart) {
+    } else if (element?.isApart) {
       this.write('\n');
     }
-    if (depth === this.unseenFrom) {
-      this.unseenFrom = Infinity;
-    }
-    if (depth === this.innerFrom) {
-      this.innerFrom = Infinity;
-    }
+    this.open.pop();
   }
 
   private write(text: string): void {
-    if (this.cell && text !== '' && this.unseenFrom === Infinity) {
+    const element = this.open.at(-1);
+    if (this.cell && text !== '' && !element?.isUnseen) {
       this.cell.text = checkedLength(this.cell.text + text);
+      this.cell.isStruck ||= element?.isStruck && text.trim() !== '';
     }
   }
 
-  /** A table in a cell of the list is that cell's value. Anywhere else it is page layout. */
+  /** A table in a cell of the list is that cell's value. Anywhere else, as in a banner, it is layout. */
   private isInListCell(): boolean {
-    if (!this.cell || this.cell.isBanner) {
+    const column = this.cell?.column;
+    if (column === undefined || (column === 0 && this.column > 1)) {
       return false;
     }
-    const isPastFirst = this.cell.column > 0;
-    this.hasHeadings ||= this.unsearched
-      .splice(0)
-      .some(
-        ({ cells }) =>
-          (isPastFirst && cells.filter(isFilled).length >= LIST_WIDTH) ||
-          this.headings.isHeader(cells),
-      );
-    return this.hasHeadings;
-  }
-
-  private startTable(): void {
-    this.cell = null;
-    this.unseenFrom = Infinity;
-    if (this.row?.cells.length === 0) {
-      this.rowCount -= 1;
-    }
-    this.endTable();
+    const isList = ({ cells }: Row): boolean =>
+      (column > 0 && cells.filter(isFilled).length >= LIST_WIDTH) || this.headings.isHeader(cells);
+    return (this.hasHeadings ||= this.unsearched.splice(0).some(isList));
   }
 
   private endTable(): void {
@@ -146,14 +131,14 @@ class TableReader {
     this.hasHeadings = false;
   }
 
-  private startRow(): void {
+  private startRow(isHidden: boolean): void {
     this.endRow();
-    const row: Row = { number: ++this.rowCount, cells: [] };
+    const row: Row = { number: ++this.rowCount, cells: [], isHidden };
     for (const [column, { text, lastRow }] of this.hanging) {
       if (lastRow < row.number) {
         this.hanging.delete(column);
       } else {
-        putMergedCell(row, column, text);
+        putCell(row, column, text, 'merged');
       }
     }
     this.row = row;
@@ -171,30 +156,22 @@ class TableReader {
     this.row = null;
   }
 
-  private startCell(attributes: Record<string, string>): void {
+  private startCell({ colspan, rowspan }: Attributes): void {
     this.endCell();
     while (this.hanging.has(this.column)) {
       this.column += 1;
     }
-    const columns = spanOf(attributes.colspan);
-    this.cell = {
-      text: '',
-      column: this.column,
-      rowSpan: spanOf(attributes.rowspan),
-      isBanner: this.column === 0 && columns > 1,
-    };
-    this.column += columns;
+    this.cell = { text: '', column: this.column, rows: spanOf(rowspan) };
+    this.column += spanOf(colspan);
   }
 
   private endCell(): void {
     if (this.cell && this.row) {
-      const { column, rowSpan } = this.cell;
-      const text = cleanText(checkedLength(this.cell.text)).replace(/\s+/g, gap =>
-        gap.includes('\n') ? '\n' : ' ',
-      );
-      putCell(this.row, column, text);
-      if (rowSpan > 1) {
-        this.hanging.set(column, { text, lastRow: this.row.number + rowSpan - 1 });
+      const { column, rows, isStruck } = this.cell;
+      const text = cleanLines(this.cell.text);
+      putCell(this.row, column, text, isStruck ? 'struck' : undefined);
+      if (rows > 1) {
+        this.hanging.set(column, { text, lastRow: this.row.number + rows - 1 });
       }
     }
     this.cell = null;
@@ -212,8 +189,8 @@ export function readHtmlTable(html: string, headings: HeadingTests): Sheet {
     }
     parser.write(html.slice(start, start + SLICE));
   }
-  if (reader.isInRow) {
-    // The download was cut off, perhaps in the middle of a number.
+  if (reader.open.at(-1)?.isInTable) {
+    // The download was cut off, so rows are missing.
     throw new FileError('damaged');
   }
   parser.end();

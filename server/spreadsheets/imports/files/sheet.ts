@@ -1,4 +1,5 @@
 import type { Day } from '../../../../src/lib/domain/calendar';
+import { cleanText } from '../../../../src/lib/domain/cleanText';
 import { MAX_IMPORT_ROWS } from '../../../../src/lib/domain/importProblems';
 import { FileError, overLimit } from './fileError';
 
@@ -11,6 +12,9 @@ export interface Row {
   cells: Cell[];
   /** Columns whose cell is the lower part of a merged one, and repeats its value. */
   merged?: number[];
+  /** Columns whose cell is struck out. */
+  struck?: number[];
+  isHidden?: boolean;
 }
 
 /** Rows without any value are left out. */
@@ -18,9 +22,8 @@ export interface Sheet {
   name: string | null;
   /** Set for delimited text. */
   separator?: string;
-  /** The first `TOP_ROWS` rows, which is cheap even for a large sheet. */
-  top(): Promise<Row[]>;
-  rows(): Promise<Row[]>;
+  /** The first few are cheap even for a large sheet. */
+  rows(most?: number): Promise<Row[]>;
 }
 
 /** Text and web pages are taken apart in the way that yields known headings. */
@@ -31,19 +34,15 @@ export interface HeadingTests {
 
 /** The headings must be among this many rows. */
 export const TOP_ROWS = 50;
-export const MAX_COLUMNS = 1000;
+const MAX_COLUMNS = 1000;
 const MAX_CELLS = 4_000_000;
 const MAX_CELL_CHARACTERS = 100_000;
 const LAST_SPREADSHEET_ROW = 1_048_576;
-// Joiners stay, because they change how Indic letters are drawn.
-// eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u001a\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
-export function cleanText(text: string): string {
-  return text
-    .replace(INVISIBLE, '')
-    .replace(/[\u00a0\u202f]/g, ' ')
-    .trim();
+export function cleanLines(text: string): string {
+  return text.includes('\n')
+    ? text.split('\n').map(cleanText).filter(Boolean).join('\n')
+    : cleanText(text);
 }
 
 export function cellText(cell: Cell | undefined): string {
@@ -62,8 +61,8 @@ export function isFilled(cell: Cell | undefined): boolean {
 }
 
 /** Blank for the lower part of a merged cell: a balance merged over a customer's two boxes is owed once. */
-export function ownCell(row: Row, column: number | undefined): Cell {
-  return column === undefined || row.merged?.includes(column) ? '' : (row.cells[column] ?? '');
+export function ownCell(row: Row, column: number): Cell {
+  return row.merged?.includes(column) ? '' : (row.cells[column] ?? '');
 }
 
 export function checkRowNumber(number: number): void {
@@ -113,24 +112,17 @@ export class RowCollector {
   }
 }
 
-export function putCell(row: Row, column: number, cell: Cell): void {
+export function putCell(row: Row, column: number, cell: Cell, mark?: 'merged' | 'struck'): void {
   checkWidth(column + 1);
   while (row.cells.length < column) {
     row.cells.push('');
   }
   row.cells[column] = cell;
+  if (mark) {
+    (row[mark] ??= []).push(column);
+  }
 }
 
-export function putMergedCell(row: Row, column: number, cell: Cell): void {
-  putCell(row, column, cell);
-  (row.merged ??= []).push(column);
-}
-
-export function loadedSheet(rows: Row[], separator?: string): Sheet {
-  return {
-    name: null,
-    separator,
-    top: async () => rows.slice(0, TOP_ROWS),
-    rows: async () => rows,
-  };
+export function loadedSheet(all: Row[], separator?: string): Sheet {
+  return { name: null, separator, rows: async most => all.slice(0, most) };
 }

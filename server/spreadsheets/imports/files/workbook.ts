@@ -2,9 +2,9 @@
 // would turn a broken balance into 0. So this walks the format itself, on yauzl and saxes.
 import { posix } from 'node:path';
 import { FileError } from './fileError';
-import { readNumberFormats } from './numberFormats';
-import { TOP_ROWS, type Sheet } from './sheet';
-import { WorkbookParts } from './workbookParts';
+import { readStyles } from './styles';
+import type { Sheet } from './sheet';
+import { isTrue, openParts, type WorkbookParts } from './workbookParts';
 import { readSharedStrings, readWorksheet, type Workbook } from './worksheet';
 
 // Parts that only OpenDocument, binary Excel and Numbers files have.
@@ -17,16 +17,17 @@ interface Link {
 }
 
 async function readLinks(parts: WorkbookParts, from: string): Promise<Link[]> {
-  const { dir, base } = posix.parse(from);
   const links: Link[] = [];
-  await parts.read(posix.join(dir, '_rels', `${base}.rels`), {
+  const { dir, base } = posix.parse(from);
+  const list = posix.join(dir, '_rels', `${base}.rels`);
+  if (!parts.has(list)) {
+    return links;
+  }
+  await parts.read(list, {
     open(tag, { Id = '', Type = '', Target = '' }) {
       if (tag === 'Relationship') {
-        links.push({
-          id: Id,
-          type: posix.basename(Type),
-          path: posix.resolve('/', dir, Target).slice(1),
-        });
+        const path = posix.resolve('/', dir, Target).slice(1);
+        links.push({ id: Id, type: posix.basename(Type), path });
       }
     },
   });
@@ -43,39 +44,36 @@ async function orDamaged<T>(reading: Promise<T>): Promise<T> {
 }
 
 async function visibleSheets(file: Buffer): Promise<Sheet[]> {
-  const parts = await WorkbookParts.open(file);
+  const parts = await openParts(file);
   if (OTHER_WORKBOOKS.some(path => parts.has(path))) {
     throw new FileError('otherWorkbook');
   }
-  const packageLinks = parts.has('_rels/.rels') ? await readLinks(parts, '') : [];
+  const packageLinks = await readLinks(parts, '');
   const main = packageLinks.find(link => link.type === 'officeDocument')?.path ?? 'xl/workbook.xml';
-  if (!main.startsWith('xl/') || !parts.has(main)) {
+  const links = await readLinks(parts, main);
+  if (!links.some(link => link.type === 'worksheet')) {
     throw new FileError('notRegister');
   }
-  const links = await readLinks(parts, main);
   const pathOf = (type: string): string | undefined =>
     links.find(link => link.type === type && parts.has(link.path))?.path;
   const [stringsPath, stylesPath] = [pathOf('sharedStrings'), pathOf('styles')];
   const workbook: Workbook = {
     parts,
     sharedStrings: stringsPath ? await readSharedStrings(parts, stringsPath) : [],
-    formats: stylesPath ? await readNumberFormats(parts, stylesPath) : [],
+    styles: stylesPath ? await readStyles(parts, stylesPath) : [],
     countsFrom1904: false,
   };
   const sheets: Sheet[] = [];
   await parts.read(main, {
     open(tag, attributes) {
       if (tag === 'workbookPr') {
-        workbook.countsFrom1904 ||= attributes.date1904 === '1' || attributes.date1904 === 'true';
+        workbook.countsFrom1904 ||= isTrue(attributes.date1904);
       } else if (tag === 'sheet' && (attributes.state ?? 'visible') === 'visible') {
         const id = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
         const path = links.find(link => link.id === id && link.type === 'worksheet')?.path;
         if (path) {
-          sheets.push({
-            name: attributes.name ?? '',
-            top: () => orDamaged(readWorksheet(workbook, path, TOP_ROWS)),
-            rows: () => orDamaged(readWorksheet(workbook, path)),
-          });
+          const rows: Sheet['rows'] = most => orDamaged(readWorksheet(workbook, path, most));
+          sheets.push({ name: attributes.name ?? '', rows });
         }
       }
     },

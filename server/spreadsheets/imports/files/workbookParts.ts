@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
-import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
+import { fromBufferPromise, type Entry } from 'yauzl';
 import { FileError } from './fileError';
 
 const MEGABYTE = 1024 * 1024;
@@ -11,15 +11,17 @@ const MAX_PARTS = 2000;
 const MAX_DEPTH = 64;
 const MAX_BETWEEN_TAGS = MEGABYTE;
 
-export type Attributes = Record<string, string | undefined>;
-
 /** Tags arrive without their namespace prefix. */
-export interface PartReader {
-  open(tag: string, attributes: Attributes): void;
+interface PartReader {
+  open(tag: string, attributes: Record<string, string | undefined>): void;
   text?(text: string): void;
   close?(tag: string): void;
   /** Lets a reader stop before the part ends. */
   hasEnough?(): boolean;
+}
+
+export function isTrue(value: string | undefined): boolean {
+  return value === '1' || value === 'true';
 }
 
 function localName(name: string): string {
@@ -27,38 +29,29 @@ function localName(name: string): string {
 }
 
 /** The XML files inside a workbook, streamed so that none is ever held whole. */
-export class WorkbookParts {
-  private unpacked = 0;
-  private characters = 0;
+export interface WorkbookParts {
+  has(path: string): boolean;
+  read(path: string, reader: PartReader): Promise<void>;
+}
 
-  private constructor(
-    private readonly zip: ZipFile,
-    private readonly entries: Map<string, Entry>,
-  ) {}
-
-  static async open(file: Buffer): Promise<WorkbookParts> {
-    const zip = await fromBufferPromise(file);
-    if (zip.entryCount > MAX_PARTS) {
-      throw new FileError('tooMuchInside');
-    }
-    const entries = new Map<string, Entry>();
-    for await (const entry of zip.eachEntry()) {
-      entries.set(entry.fileName.toLowerCase(), entry);
-    }
-    return new WorkbookParts(zip, entries);
+export async function openParts(file: Buffer): Promise<WorkbookParts> {
+  const zip = await fromBufferPromise(file);
+  if (zip.entryCount > MAX_PARTS) {
+    throw new FileError('tooMuchInside');
   }
-
-  has(path: string): boolean {
-    return this.entries.has(path.toLowerCase());
+  const entries = new Map<string, Entry>();
+  for await (const entry of zip.eachEntry()) {
+    entries.set(entry.fileName.toLowerCase(), entry);
   }
+  let [unpacked, characters] = [0, 0];
 
-  async read(path: string, reader: PartReader): Promise<void> {
-    const entry = this.entries.get(path.toLowerCase());
+  async function read(path: string, reader: PartReader): Promise<void> {
+    const entry = entries.get(path.toLowerCase());
     if (!entry) {
       throw new FileError('damaged');
     }
     // The declared size can be trusted here: yauzl fails a part that turns out larger.
-    if (!reader.hasEnough && this.unpacked + entry.uncompressedSize > MAX_UNPACKED) {
+    if (!reader.hasEnough && unpacked + entry.uncompressedSize > MAX_UNPACKED) {
       throw new FileError('tooMuchInside');
     }
     const parser = new SaxesParser({ position: false, xmlns: false });
@@ -76,7 +69,7 @@ export class WorkbookParts {
       reader.close?.(localName(tag.name));
     });
     const onText = (text: string): void => {
-      this.characters += text.length;
+      characters += text.length;
       reader.text?.(text);
     };
     parser.on('text', onText);
@@ -84,14 +77,10 @@ export class WorkbookParts {
 
     const decoder = new TextDecoder();
     let checksum = 0;
-    for await (const chunk of await this.zip.openReadStreamPromise(entry)) {
+    for await (const chunk of await zip.openReadStreamPromise(entry)) {
       const bytes = chunk as Buffer;
-      this.unpacked += bytes.length;
-      if (
-        this.unpacked > MAX_UNPACKED ||
-        this.characters > MAX_CHARACTERS ||
-        sinceTag > MAX_BETWEEN_TAGS
-      ) {
+      unpacked += bytes.length;
+      if (unpacked > MAX_UNPACKED || characters > MAX_CHARACTERS || sinceTag > MAX_BETWEEN_TAGS) {
         throw new FileError('tooMuchInside');
       }
       sinceTag += bytes.length;
@@ -106,4 +95,5 @@ export class WorkbookParts {
       throw new FileError('damaged');
     }
   }
+  return { has: path => entries.has(path.toLowerCase()), read };
 }

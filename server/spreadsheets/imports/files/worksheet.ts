@@ -1,25 +1,17 @@
 import { FileError } from './fileError';
-import { numberCell, type NumberFormat } from './numberFormats';
-import {
-  checkedLength,
-  cleanText,
-  isFilled,
-  putCell,
-  putMergedCell,
-  RowCollector,
-  type Cell,
-  type Row,
-} from './sheet';
-import type { Attributes, PartReader, WorkbookParts } from './workbookParts';
+import { numberCell, type Style } from './styles';
+import { checkedLength, cleanLines, putCell, RowCollector, type Cell, type Row } from './sheet';
+import { isTrue, type WorkbookParts } from './workbookParts';
 
 export interface Workbook {
   parts: WorkbookParts;
   sharedStrings: string[];
-  formats: NumberFormat[];
+  styles: Style[];
   countsFrom1904: boolean;
 }
 
 const MAX_SHARED_STRINGS = 1_500_000;
+const UNSAVED: Cell = { kind: 'unsaved' };
 const RANGE = /^([A-Z]+)(\d+):[A-Z]+(\d+)$/;
 
 function columnOf(address: string): number {
@@ -30,35 +22,34 @@ function columnOf(address: string): number {
   return column - 1;
 }
 
-/** Joins the pieces of a cell's value, leaving out the pronunciation guides of East Asian text. */
+/** Joins the pieces of a cell's text, leaving out the pronunciation guides of East Asian text. */
 class ValueReader {
-  private value: string | null = null;
-  private inValue = false;
+  private values: { t?: string; v?: string } = {};
+  private tag: 't' | 'v' | null = null;
   private inGuide = false;
 
   open(tag: string): void {
     this.inGuide ||= tag === 'rPh';
-    this.inValue = (tag === 't' || tag === 'v') && !this.inGuide;
-    if (this.inValue) {
-      this.value ??= '';
-    }
+    this.tag = (tag === 't' || tag === 'v') && !this.inGuide ? tag : null;
+    this.text('');
   }
 
   text(text: string): void {
-    if (this.inValue) {
-      this.value = checkedLength(this.value + text);
+    if (this.tag) {
+      this.values[this.tag] = checkedLength((this.values[this.tag] ?? '') + text);
     }
   }
 
   close(tag: string): void {
-    this.inValue = false;
+    this.tag = null;
     this.inGuide &&= tag !== 'rPh';
   }
 
+  /** Some programs write a value beside an inline text. The text is what shows. */
   take(): string | null {
-    const { value } = this;
-    this.value = null;
-    return value;
+    const { t, v } = this.values;
+    this.values = {};
+    return t ?? v ?? null;
   }
 }
 
@@ -68,7 +59,7 @@ function storedText(stored: string): string {
   const text = copy.replace(/_x([\da-f]{4})_/gi, (_, hex: string) =>
     String.fromCharCode(Number.parseInt(hex, 16)),
   );
-  return cleanText(text.replace(/\r\n?/g, '\n'));
+  return cleanLines(text);
 }
 
 export async function readSharedStrings(parts: WorkbookParts, path: string): Promise<string[]> {
@@ -79,102 +70,43 @@ export async function readSharedStrings(parts: WorkbookParts, path: string): Pro
     text: text => value.text(text),
     close(tag) {
       value.close(tag);
-      if (tag === 'si') {
-        if (strings.push(storedText(value.take() ?? '')) > MAX_SHARED_STRINGS) {
-          throw new FileError('tooMuchInside');
-        }
+      if (tag === 'si' && strings.push(storedText(value.take() ?? '')) > MAX_SHARED_STRINGS) {
+        throw new FileError('tooMuchInside');
       }
     },
   });
   return strings;
 }
 
-class WorksheetReader implements PartReader {
-  readonly collector = new RowCollector();
-  hasEnough?: () => boolean;
-  private readonly value = new ValueReader();
-  private row: Row = { number: 0, cells: [] };
-  private rowsByNumber?: Map<number, Row>;
-  private column = -1;
-  private cell: Attributes = {};
-  private isFormula = false;
-
-  constructor(private readonly workbook: Workbook) {}
-
-  open(tag: string, attributes: Attributes): void {
-    if (tag === 'c') {
-      this.cell = attributes;
-      this.column = attributes.r ? columnOf(attributes.r) : this.column + 1;
-      this.isFormula = false;
-    } else if (tag === 'row') {
-      this.row = { number: Number(attributes.r) || this.row.number + 1, cells: [] };
-      this.column = -1;
-    } else if (tag === 'f') {
-      this.isFormula = true;
-    } else if (tag === 'mergeCell') {
-      this.fillDown(attributes.ref ?? '');
-    } else {
-      this.value.open(tag);
-    }
-  }
-
-  text(text: string): void {
-    this.value.text(text);
-  }
-
-  close(tag: string): void {
-    this.value.close(tag);
-    if (tag === 'c') {
-      const cell = this.cellOf(this.value.take());
-      if (isFilled(cell)) {
-        putCell(this.row, this.column, cell);
+function cellOf(stored: string, type: string, style: Style, workbook: Workbook): Cell {
+  switch (type) {
+    case 'n':
+      return numberCell(stored, style, workbook.countsFrom1904);
+    case 's': {
+      const text = workbook.sharedStrings[Number(stored)];
+      if (text === undefined) {
+        throw new FileError('damaged');
       }
-    } else if (tag === 'row') {
-      this.collector.add(this.row);
+      return text;
     }
+    case 'b':
+      return isTrue(stored) ? 'TRUE' : 'FALSE';
+    case 'd':
+      return { kind: 'date', day: stored.slice(0, 10) };
+    default:
+      return storedText(stored);
   }
+}
 
-  private cellOf(stored: string | null): Cell {
-    const { t: type = 'n', s: style = 0 } = this.cell;
-    if (!stored) {
-      const isSavedBlank = stored === '' && type === 'str';
-      return this.isFormula && !isSavedBlank ? { kind: 'unsaved' } : '';
-    }
-    const { formats, countsFrom1904, sharedStrings } = this.workbook;
-    switch (type) {
-      case 'n':
-        return numberCell(stored, formats[Number(style)] ?? null, countsFrom1904);
-      case 's': {
-        const text = sharedStrings[Number(stored)];
-        if (text === undefined) {
-          throw new FileError('damaged');
-        }
-        return text;
-      }
-      case 'b':
-        return stored === '1' || stored === 'true' ? 'TRUE' : 'FALSE';
-      case 'd':
-        return { kind: 'date', day: stored.slice(0, 10) };
-      default:
-        return storedText(stored);
-    }
-  }
-
-  /** An area's name is often typed once and merged down over its customers. */
-  private fillDown(range: string): void {
-    const [, letters = '', first, last] = RANGE.exec(range) ?? [];
-    const column = columnOf(letters);
-    this.rowsByNumber ??= new Map(this.collector.rows.map(row => [row.number, row]));
-    const cell = this.rowsByNumber.get(Number(first))?.cells[column];
-    if (cell === undefined) {
-      return;
-    }
-    this.collector.spend(Math.max(0, Number(last) - Number(first)));
-    for (let number = Number(first) + 1; number <= Number(last); number += 1) {
-      const row = this.rowsByNumber.get(number);
-      if (row) {
-        putMergedCell(row, column, cell);
-      }
+/** An area's name is often typed once and merged down over its customers. */
+function fillDown(range: string, rows: Map<number, Row>, collector: RowCollector): void {
+  const [, letters = '', first, last] = RANGE.exec(range) ?? [];
+  const cell = rows.get(Number(first))?.cells[columnOf(letters)];
+  for (let number = Number(first) + 1; cell !== undefined && number <= Number(last); number += 1) {
+    const row = rows.get(number);
+    collector.spend(1);
+    if (row) {
+      putCell(row, columnOf(letters), cell, 'merged');
     }
   }
 }
@@ -184,10 +116,40 @@ export async function readWorksheet(
   path: string,
   most?: number,
 ): Promise<Row[]> {
-  const reader = new WorksheetReader(workbook);
-  if (most !== undefined) {
-    reader.hasEnough = () => reader.collector.rows.length >= most;
-  }
-  await workbook.parts.read(path, reader);
-  return reader.collector.rows.slice(0, most);
+  const [collector, value] = [new RowCollector(), new ValueReader()];
+  let row: Row = { number: 0, cells: [] };
+  let byNumber: Map<number, Row> | undefined;
+  let [column, type, styleNumber, isFormula] = [-1, 'n', 0, false];
+  await workbook.parts.read(path, {
+    hasEnough: most === undefined ? undefined : () => collector.rows.length >= most,
+    text: text => value.text(text),
+    open(tag, { r, t = 'n', s = '0', hidden, ref = '' }) {
+      isFormula = tag === 'f' || (isFormula && tag !== 'c');
+      if (tag === 'c') {
+        [column, type, styleNumber] = [r ? columnOf(r) : column + 1, t, Number(s)];
+      } else if (tag === 'row') {
+        row = { number: Number(r) || row.number + 1, cells: [], isHidden: isTrue(hidden) };
+        column = -1;
+      } else if (tag === 'mergeCell') {
+        byNumber ??= new Map(collector.rows.map(each => [each.number, each]));
+        fillDown(ref, byNumber, collector);
+      } else {
+        value.open(tag);
+      }
+    },
+    close(tag) {
+      value.close(tag);
+      if (tag === 'c') {
+        const [stored, style] = [value.take(), workbook.styles[styleNumber] ?? {}];
+        const isUnsaved = isFormula && !(stored === '' && type === 'str');
+        const cell = stored ? cellOf(stored, type, style, workbook) : isUnsaved ? UNSAVED : '';
+        if (cell !== '') {
+          putCell(row, column, cell, style.isStruck ? 'struck' : undefined);
+        }
+      } else if (tag === 'row') {
+        collector.add(row);
+      }
+    },
+  });
+  return collector.rows.slice(0, most);
 }

@@ -1,86 +1,42 @@
-import { negate, ZERO, type Money } from '../../../../src/lib/domain/money';
+import { add, negate } from '../../../../src/lib/domain/money';
 import { cellText, ownCell, type Cell, type Row } from '../files/sheet';
-import { sideOf } from './amounts';
-import type { BalanceLayout } from './balanceColumns';
-import { isNothing } from './blanks';
-import { problemWith, type CellProblem } from './cellProblem';
+import { sideOf, type AmountReader, type ReadAmount } from './amounts';
+import { CellProblem } from './cellProblem';
+import type { Columns } from './columns';
+import { isNothing } from './texts';
 
-/** Null while a question is open. */
-type Read = Money | null | CellProblem;
+function withMark(amount: ReadAmount, cell: Cell, mark: Cell): ReadAmount {
+  if (typeof amount !== 'number' || amount === 0 || isNothing(mark)) {
+    return amount;
+  }
+  const text = cellText(mark);
+  const side = sideOf(text.replace(/^[cd]$/i, '$&r'));
+  if (side === 'credit') {
+    return amount < 0 ? amount : negate(amount);
+  }
+  return side && amount > 0 ? amount : new CellProblem('amountSign', `${cellText(cell)} ${text}`);
+}
 
-const LETTER_SIDES: Record<string, 'debit' | 'credit' | undefined> = { d: 'debit', c: 'credit' };
+/** Negative. A minus under "Advance" may repeat the heading, or reverse it. */
+function asAdvance(amount: ReadAmount, cell: Cell): ReadAmount {
+  if (typeof amount !== 'number' || amount === 0) {
+    return amount;
+  }
+  const side = sideOf(cellText(cell).replace(/[^\p{L}\p{M}]/gu, ''));
+  if (side === 'credit') {
+    return amount;
+  }
+  return amount < 0 || side ? new CellProblem('unclearAdvance', cellText(cell)) : negate(amount);
+}
 
 /** Makes one signed balance of a row's balance, Dr/Cr mark and advance. */
-export class BalanceReader {
-  /** Some row has a due beside an advance, so that column may be a deposit, or be counted already. */
-  private readonly isAdvanceUnclear: boolean;
-
-  constructor(
-    customers: readonly Row[],
-    private readonly column: number | undefined,
-    private readonly layout: BalanceLayout,
-    private readonly amountOf: (cell: Cell) => Read,
-  ) {
-    this.isAdvanceUnclear =
-      layout.advance !== undefined &&
-      customers.some(row => {
-        const [balance, advance] = [this.balance(row), this.advance(ownCell(row, layout.advance))];
-        return (
-          typeof balance === 'number' &&
-          typeof advance === 'number' &&
-          balance !== 0 &&
-          advance !== 0 &&
-          balance !== advance
-        );
-      });
+export function balanceOf(row: Row, columns: Columns, amounts: AmountReader): ReadAmount {
+  const [dueCell, advanceCell] = [ownCell(row, columns.old_balance), ownCell(row, columns.advance)];
+  const due = withMark(amounts.read(dueCell), dueCell, ownCell(row, columns.dr_cr));
+  const advance = asAdvance(amounts.read(advanceCell), advanceCell);
+  // A balance of -20 beside an advance of 20 has counted it already.
+  if (typeof due !== 'number' || due === advance) {
+    return due;
   }
-
-  read(row: Row): Read {
-    const balance = this.balance(row);
-    if (this.layout.advance === undefined || typeof balance !== 'number') {
-      return balance;
-    }
-    const cell = ownCell(row, this.layout.advance);
-    const advance = this.advance(cell);
-    if (advance === 0 || advance === balance) {
-      return balance;
-    }
-    return typeof advance === 'number' && this.isAdvanceUnclear
-      ? problemWith('unclearAdvance', cellText(cell))
-      : advance;
-  }
-
-  private amount(cell: Cell): Read {
-    return isNothing(cell) ? ZERO : this.amountOf(cell);
-  }
-
-  /** Negative. A minus under "Advance" may repeat the heading, or reverse it. */
-  private advance(cell: Cell): Read {
-    const amount = this.amount(cell);
-    if (typeof amount !== 'number' || amount === 0) {
-      return amount;
-    }
-    const side = sideOf(cellText(cell).replace(/[^\p{L}\p{M}]/gu, ''));
-    if (side === 'credit') {
-      return amount;
-    }
-    return amount < 0 || side ? problemWith('unclearAdvance', cellText(cell)) : negate(amount);
-  }
-
-  private balance(row: Row): Read {
-    const { isAdvance, side: sideColumn, isSideNamed } = this.layout;
-    const cell = ownCell(row, this.column);
-    const amount = isAdvance ? this.advance(cell) : this.amount(cell);
-    const mark = ownCell(row, sideColumn);
-    if (typeof amount !== 'number' || amount === 0 || isNothing(mark)) {
-      return amount;
-    }
-    const text = cellText(mark);
-    const side = sideOf(text) ?? (isSideNamed ? LETTER_SIDES[text.toLowerCase()] : undefined);
-    if (side === 'credit') {
-      return amount < 0 ? amount : negate(amount);
-    }
-    const isUnclear = side === 'debit' ? amount < 0 : isSideNamed;
-    return isUnclear ? problemWith('amountSign', `${cellText(cell)} ${text}`) : amount;
-  }
+  return typeof advance === 'number' ? add(due, advance) : advance;
 }

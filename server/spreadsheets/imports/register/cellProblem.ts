@@ -2,20 +2,17 @@ import type { CauseValues, RowCause } from '../../../../src/lib/domain/importPro
 
 /** Why a cell cannot be read. It is returned and not thrown, because a file may hold 100,000 of them. */
 export class CellProblem {
+  readonly values: CauseValues;
+
   constructor(
     readonly cause: RowCause,
-    readonly values: CauseValues = {},
-  ) {}
+    value?: string,
+    more?: CauseValues,
+  ) {
+    this.values = { ...(value !== undefined && { value: shortened(value) }), ...more };
+  }
 }
 
-const MAX_SHOWN = 60;
-
-export function shortened(text: string): string {
-  return text.length > MAX_SHOWN
-    ? `${[...text.slice(0, MAX_SHOWN + 1)].slice(0, -1).join('')}…`
-    : text;
-}
-
-export function problemWith(cause: RowCause, value: string, more?: CauseValues): CellProblem {
-  return new CellProblem(cause, { value: shortened(value), ...more });
+export function shortened(text: string, most = 60): string {
+  return text.length > most ? `${text.slice(0, most).replace(/\p{Cs}$/u, '')}…` : text;
 }

@@ -1,43 +1,51 @@
 import type { CellExample } from '../../../../src/lib/domain/types/imports';
+import type { Row } from '../files/sheet';
 
 /** How a file writes dates or amounts. */
 export interface Convention<T> {
-  /** Null while the user must be asked, and when no cell depends on it. */
-  choice: T | null;
-  isOpen: boolean;
+  /** Undefined while the user must be asked, and when no cell depends on it. */
+  choice: T | undefined;
+  /** A cell that the file leaves in doubt. */
   example: CellExample | null;
 }
 
-/** Collects, over the whole file, the cells that fit only one way of writing and those that fit both. */
-export class Evidence<T> {
-  private readonly proofs = new Map<T, { count: number; first: CellExample }>();
-  private doubt: CellExample | null = null;
+export function textCells(rows: readonly Row[], columns: readonly number[]): CellExample[] {
+  return rows.flatMap(({ number, cells }) =>
+    columns.flatMap(column => {
+      const value = cells[column];
+      return typeof value === 'string' && value !== '' ? { row: number, value } : [];
+    }),
+  );
+}
 
-  proves(choice: T, row: number, value: string): void {
-    const proof = this.proofs.get(choice) ?? { count: 0, first: { row, value } };
-    proof.count += 1;
-    this.proofs.set(choice, proof);
+/** Finds the one way that fits every cell. `waysOf` gives none for a cell that says nothing. */
+export function settle<T>(
+  cells: readonly CellExample[],
+  waysOf: (text: string) => readonly T[],
+  given: T | undefined,
+): Convention<T> {
+  const telling = cells.filter(({ value }) => waysOf(value).length > 0);
+  const counts = new Map<T, number>();
+  for (const { value } of telling) {
+    waysOf(value).forEach(way => counts.set(way, (counts.get(way) ?? 0) + 1));
   }
-
-  couldBeEither(row: number, value: string): void {
-    this.doubt ??= { row, value };
+  const [commonest, next] = [...counts].sort(([, left], [, right]) => right - left);
+  if (!commonest || (commonest[1] === telling.length && next?.[1] !== telling.length)) {
+    return { choice: given ?? commonest?.[0], example: null };
   }
+  const example =
+    telling.find(({ value }) => waysOf(value).length > 1) ??
+    telling.find(({ value }) => !waysOf(value).includes(commonest[0]));
+  return { choice: given, example: example ?? null };
+}
 
-  /** The way that every weighed cell proves, if there is one. */
-  undisputed(): { choice: T; count: number } | null {
-    const [only, other] = this.proofs;
-    return only && !other && !this.doubt ? { choice: only[0], count: only[1].count } : null;
-  }
-
-  /** A file that proves both ways decides nothing. */
-  decide(given: T | undefined): Convention<T> {
-    const [rarest, other] = [...this.proofs].sort(
-      ([, left], [, right]) => left.count - right.count,
-    );
-    if (rarest && !other) {
-      return { choice: given ?? rarest[0], isOpen: false, example: null };
+/** A register has few different amounts, dates, areas and statuses, and many rows. */
+export function onceEach<Key, T>(read: (key: Key) => T): (key: Key) => T {
+  const known = new Map<Key, T>();
+  return key => {
+    if (!known.has(key)) {
+      known.set(key, read(key));
     }
-    const example = this.doubt ?? rarest?.[1].first ?? null;
-    return { choice: given ?? null, isOpen: given === undefined && example !== null, example };
-  }
+    return known.get(key) as T;
+  };
 }

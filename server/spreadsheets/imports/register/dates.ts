@@ -1,11 +1,11 @@
 import { dayIn, isDay, isInstant, type Day } from '../../../../src/lib/domain/calendar';
 import { fold } from '../../../../src/lib/domain/search';
-import type { DateOrder } from '../../../../src/lib/domain/types/imports';
+import { DATE_ORDERS, type DateOrder } from '../../../../src/lib/domain/types/imports';
 import { dayOfSerial } from '../../workbooks/serialDay';
-import { cellText, type Cell } from '../files/sheet';
-import { problemWith, type CellProblem } from './cellProblem';
-import type { Evidence } from './convention';
-import { wordList } from './words';
+import { cellText, type Cell, type Row } from '../files/sheet';
+import { CellProblem } from './cellProblem';
+import { onceEach, settle, textCells, type Convention } from './convention';
+import { wordSet } from './words';
 
 const MONTH_NAMES = [
   'january, jan, enero, ene, जनवरी, जन',
@@ -22,127 +22,133 @@ const MONTH_NAMES = [
   'december, dec, diciembre, dic, दिसंबर, दिसम्बर, दिस',
 ];
 const MONTHS = new Map(
-  MONTH_NAMES.flatMap((names, index) => wordList(names).map(name => [name, index + 1] as const)),
+  MONTH_NAMES.flatMap((names, index) =>
+    [...wordSet(names)].map(name => [name, index + 1] as const),
+  ),
 );
-const IGNORED = new Set(
-  wordList(`st, nd, rd, th, of, de, del, o, monday, mon, tuesday, tue, tues, wednesday, wed, thursday, thu, thurs,
+const IGNORED =
+  wordSet(`st, nd, rd, th, of, de, del, o, monday, mon, tuesday, tue, tues, wednesday, wed, thursday, thu, thurs,
     friday, fri, saturday, sat, sunday, sun, lunes, martes, miercoles, jueves, viernes, sabado, domingo,
-    सोमवार, मंगलवार, बुधवार, गुरुवार, शुक्रवार, शनिवार, रविवार`),
-);
+    सोमवार, मंगलवार, बुधवार, गुरुवार, शुक्रवार, शनिवार, रविवार`);
 const TIME =
   /(?:t|,? (?:at )?)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]\.? ?m\.?)? ?(?:z|utc|gmt|ist)? ?(?:[+-]\d\d:?\d\d)?$/;
 const MAX_DATE_TEXT = 60;
 // Outside these years a cell is a slip, a time of day or some other number.
 const FIRST_DAY = '1950-01-01';
 const YEARS_AHEAD = 20;
+const LEAST_SWAPPED = 3;
 
-/** What a cell means in each order. The two are equal when the order does not matter. */
-type Readings = Record<DateOrder, Day | null>;
-
-function either(day: Day | null): Readings {
-  return { day_first: day, month_first: day };
+export interface CompanyDay {
+  today: Day;
+  timeZone: string;
 }
 
-export class DateReader {
-  private readonly lastYear: number;
-  /** A customer is not billed before their date, so a slip in the year must not pass. */
-  private readonly lastDay: Day;
-  // A register has few different dates, and many rows.
-  private readonly cache = new Map<string, Readings>();
+/** What a cell means in each order. They are equal when the order does not matter. */
+type Readings = Partial<Record<DateOrder, Day>>;
 
-  constructor(
-    today: Day,
-    private readonly timeZone: string,
-  ) {
-    this.lastYear = Number(today.slice(0, 4)) + YEARS_AHEAD;
-    this.lastDay = `${Number(today.slice(0, 4)) + 1}${today.slice(4)}`;
+export interface DateReader extends Convention<DateOrder> {
+  /** Null if it depends on the open question. */
+  read(cell: Cell): Day | null | CellProblem;
+}
+
+function readingsOf(text: string, { today, timeZone }: CompanyDay): Readings {
+  const lastYear = Number(today.slice(0, 4)) + YEARS_AHEAD;
+  const believable = (day: Day | null): Day | undefined =>
+    day && isDay(day) && day >= FIRST_DAY && day <= `${lastYear}-12-31` ? day : undefined;
+  const dayOf = (year = '', month = '', day = ''): Day | undefined => {
+    const century = year.length === 2 ? (2000 + Number(year) <= lastYear ? '20' : '19') : '';
+    const number = String(MONTHS.get(month) ?? month).padStart(2, '0');
+    return believable(`${century}${year}-${number}-${day.padStart(2, '0')}`);
+  };
+  const always = (day?: Day): Readings => ({ day_first: day, month_first: day, year_first: day });
+
+  // Programs write a plain date as midnight in UTC. Any other time in UTC is a real moment.
+  if (/(?<!T00:00(:00(\.0+)?)?)Z$/.test(text) && isInstant(text)) {
+    return always(believable(dayIn(timeZone, text)));
   }
-
-  weigh(cell: Cell | undefined, row: number, evidence: Evidence<DateOrder>): void {
-    if (typeof cell !== 'string') {
-      return;
-    }
-    const { day_first, month_first } = this.readings(cell);
-    if (day_first === month_first) {
-      return;
-    }
-    if (day_first && month_first) {
-      evidence.couldBeEither(row, cell);
-    } else {
-      evidence.proves(day_first ? 'day_first' : 'month_first', row, cell);
-    }
+  const date = fold(text).replace(TIME, '');
+  if (/^\d{5}(\.\d+)?$/.test(date)) {
+    return always(believable(dayOfSerial(Number(date))));
   }
+  const spaced = date
+    .replace(/^(\d{4})(0\d|1[0-2])(\d\d)$/, '$1 $2 $3')
+    .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1 $2 $3');
+  const parts = (spaced.match(/\d+|[\p{L}\p{M}]+/gu) ?? []).filter(part => !IGNORED.has(part));
+  const [first = '', second = '', third = ''] = parts.length === 3 ? parts : [];
+  const [day_first, month_first] = [dayOf(third, second, first), dayOf(third, first, second)];
+  const year_first = dayOf(first, second, third);
+  if (first.length === 4 && !MONTHS.has(first)) {
+    return always(year_first);
+  }
+  if (MONTHS.has(first) || MONTHS.has(second)) {
+    return always(MONTHS.has(first) ? month_first : day_first);
+  }
+  if (third.length === 4 && day_first === month_first) {
+    return always(day_first);
+  }
+  return {
+    day_first,
+    month_first,
+    year_first: year_first && year_first <= today ? year_first : undefined,
+  };
+}
 
-  /** Null if it depends on an open question. */
-  read(cell: Cell, order: DateOrder | null): Day | null | CellProblem {
+/**
+ * A spreadsheet set to the other order takes 05/03/2026 as the wrong day, and leaves 25/03/2026 as
+ * text. If the date cells all lie up to the 12th, they are turned back into what was typed.
+ */
+function restoreSwapped(rows: readonly Row[], column: number, proofs: DateOrder[][]): boolean {
+  const [order, other] = new Set(proofs.flat());
+  const dated = rows.filter(row => typeof row.cells[column] === 'object');
+  const days = new Set(dated.map(row => Number(cellText(row.cells[column]).slice(8))));
+  // Some operators connect everyone on the 1st.
+  const isVaried = days.size > 1 && Math.max(...days) <= 12 && dated.length >= LEAST_SWAPPED;
+  const isSwapped = isVaried && !other && proofs.flat().length * 2 >= dated.length;
+  for (const { cells } of isSwapped ? dated : []) {
+    const asTyped = order === 'day_first' ? '$2/$3/$1' : '$3/$2/$1';
+    cells[column] = cellText(cells[column]).replace(/(.*)-(.*)-(.*)/, asTyped);
+  }
+  return isSwapped;
+}
+
+export function dateReader(
+  rows: Row[],
+  column: number,
+  now: CompanyDay,
+  given?: DateOrder,
+): DateReader {
+  // A customer is not billed before their date, so a slip in the year must not pass.
+  const lastDay = `${Number(now.today.slice(0, 4)) + 1}${now.today.slice(4)}`;
+  const readings = onceEach((text: string) => readingsOf(text.slice(0, MAX_DATE_TEXT), now));
+  const typed = textCells(rows, [column]);
+  // Nearly every 23/09/26 has the day first. It takes dashes, or a likelier date, to doubt that.
+  const mayBeYearFirst = typed.some(({ value }) => {
+    const { day_first = '', year_first = '' } = readings(value);
+    const isDoubtful = year_first > day_first || day_first > lastDay || value.includes('-');
+    return year_first && year_first !== day_first && isDoubtful;
+  });
+  const orders = DATE_ORDERS.filter(order => order !== 'year_first' || mayBeYearFirst);
+  const ordersOf = onceEach((text: string): DateOrder[] => {
+    const matters = orders.some(order => readings(text)[order] !== readings(text).day_first);
+    return matters ? orders.filter(order => readings(text)[order]) : [];
+  });
+  const isSwapped = restoreSwapped(
+    rows,
+    column,
+    typed.map(({ value }) => ordersOf(value)),
+  );
+  const doubtful = isSwapped && textCells(rows, [column]).filter(({ value }) => ordersOf(value)[1]);
+  const { choice, example } = settle(doubtful || typed, ordersOf, given);
+  const read = (cell: Cell): Day | null | CellProblem => {
     const text = cellText(cell);
-    const readings = this.readings(text);
-    if (!readings.day_first && !readings.month_first) {
-      return problemWith('date', text);
-    }
-    if (order === null && readings.day_first !== readings.month_first) {
+    const day = readings(text)[choice ?? 'day_first'];
+    if (!choice && ordersOf(text).length > 0) {
       return null;
     }
-    const day = readings[order ?? 'day_first'];
-    if (day === null) {
-      return problemWith('dateOrder', text);
+    if (!day) {
+      return new CellProblem(ordersOf(text).length > 0 ? 'dateOrder' : 'date', text);
     }
-    return day > this.lastDay ? problemWith('dateAhead', text, { day }) : day;
-  }
-
-  private readings(text: string): Readings {
-    const readings = this.cache.get(text) ?? this.parse(text);
-    this.cache.set(text, readings);
-    return readings;
-  }
-
-  private parse(text: string): Readings {
-    if (text.length > MAX_DATE_TEXT) {
-      return either(null);
-    }
-    // Programs write a plain date as midnight in UTC. Any other time in UTC is a real moment.
-    if (/(?<!T00:00(:00(\.0+)?)?)Z$/.test(text) && isInstant(text)) {
-      return either(this.believable(dayIn(this.timeZone, text)));
-    }
-    const date = fold(text).replace(TIME, '');
-    if (/^\d{5}(\.\d+)?$/.test(date)) {
-      return either(this.believable(dayOfSerial(Number(date))));
-    }
-    const spaced = date
-      .replace(/^(\d{4})(0\d|1[0-2])(\d\d)$/, '$1 $2 $3')
-      .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1 $2 $3');
-    const parts = (spaced.match(/\d+|[\p{L}\p{M}]+/gu) ?? []).filter(part => !IGNORED.has(part));
-    const [first = '', second = '', third = ''] = parts;
-    if (parts.length !== 3) {
-      return either(null);
-    }
-    if (/^\d{4}$/.test(first)) {
-      return either(this.dayOf(first, second, third));
-    }
-    if (MONTHS.has(first) || MONTHS.has(second)) {
-      return either(this.dayOf(third, first, second, MONTHS.has(second)));
-    }
-    return {
-      day_first: this.dayOf(third, first, second, true),
-      month_first: this.dayOf(third, first, second),
-    };
-  }
-
-  private dayOf(year: string, left: string, right: string, isDayFirst = false): Day | null {
-    const [month, day] = isDayFirst ? [right, left] : [left, right];
-    const century = 2000 + Number(year) <= this.lastYear ? '20' : '19';
-    const fullYear = year.length === 2 ? century + year : year;
-    return this.believable(
-      `${fullYear}-${String(MONTHS.get(month) ?? month).padStart(2, '0')}-${day.padStart(2, '0')}`,
-    );
-  }
-
-  private believable(day: Day | null): Day | null {
-    return day !== null &&
-      isDay(day) &&
-      day >= FIRST_DAY &&
-      Number(day.slice(0, 4)) <= this.lastYear
-      ? day
-      : null;
-  }
+    return day > lastDay ? new CellProblem('dateAhead', text, { day }) : day;
+  };
+  return { choice, example, read };
 }

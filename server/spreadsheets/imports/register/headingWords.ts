@@ -5,7 +5,7 @@ import type { ImportField } from '../../../../src/lib/domain/types/imports';
  * over a later one, so a file with both "STB No" and "VC No" is keyed by the box.
  * Spaces, punctuation, accents and `FILLER_WORDS` do not count.
  */
-export const HEADINGS: Record<ImportField, string> = {
+export const HEADINGS: Partial<Record<ImportField, string>> = {
   name: `name, full name, names, alias name, party name, account name, account holder, customer, subscriber,
     client, consumer, party, first name, नाम, पूरा नाम, ग्राहक, उपभोक्ता, naam, nombre, nombre completo,
     nombres, nombre y apellido, nombre y apellidos, nombres y apellidos, apellidos y nombres, cliente,
@@ -55,24 +55,9 @@ export const NAME_PARTS = `middle name, segundo nombre, last name, surname, fami
   apellido paterno, ap paterno, paterno, primer apellido, apellido 1, apellido materno, ap materno, materno,
   segundo apellido, apellido 2`;
 
-/** Words in a balance's heading that tell its age and its sign. */
-export const BALANCE_WORDS = {
-  closing: 'closing, final, अंतिम',
-  arrears: 'arrear, arrears, overdue, vencido, atrasado',
-  opening: `opening, op, previous, prev, old, last, past, prior, brought, bf, anterior, inicial, previo, पिछला,
-    पिछली, पिछले, पुराना, पुरानी, पूर्व, प्रारंभिक`,
-  advance: 'advance, advances, adv, excess, अग्रिम, एडवांस, favor, anticipo, adelanto',
-  credit: 'credit, cr, acreedor',
-  debit: `debit, dr, due, dues, deudor, less, after, before, with, without, incl, including, excl, excluding,
-    adjusted, and, or, if, brackets`,
-  neutral: 'amount, amt, bal, paid, payment, total, net, current, a, राशि',
-};
-
 /** A price with one of these words is paid once, or is for the box and not the package. */
 export const ONE_OFF_WORDS = `box, stb, decoder, installation, install, activation, setup, reconnection, remote, late,
   बॉक्स, instalacion, decodificador, deco, caja, equipo, reconexion`;
-export const PRICE_WORDS = `price, cost, rent, rate, fee, fees, charge, charges, amount, precio, costo, कीमत, मूल्य,
-  शुल्क, किराया`;
 export const MONTHLY_WORDS = 'monthly, month, package, pack, plan, mensual, मासिक';
 
 /** Words that name whose column it is, or join other words. */
@@ -82,15 +67,21 @@ export const FILLER_WORDS = `customer, customers, cust, subscriber, client, cons
 /** They follow a kind of number. "Customer No" is an account number, so they never make a name. */
 export const NUMBER_WORDS = 'number, no, nos, num, nbr, नंबर, नम्बर, नं, संख्या, क्रमांक, numero, nro, n';
 
-/** A heading with one of these words is the field, unless a listed heading is, or it also says `UNLESS`. */
-export const TELLING_WORDS: Partial<Record<ImportField, string>> = {
-  phone: 'mobile, phone, मोबाइल, फोन, telefono, celular',
-  address: 'address, पता, direccion',
-  box_number: 'stb, बॉक्स, decodificador',
-  monthly_price: 'rent, price, किराया, शुल्क, precio, mensualidad',
-  old_balance:
+/** A column whose heading ends so holds no amounts. */
+export const LABEL_WORDS = `${NUMBER_WORDS}, id, code, pin, pincode, zip, sl, sr, sno, serial, year, codigo`;
+export const ADVANCE_WORDS = `advance, advances, adv, excess, credit, cr, अग्रिम, एडवांस, favor, anticipo, adelanto`;
+
+/** A heading with one of these words is the first such field, unless it also says `UNLESS`. */
+export const TELLING_WORDS: [ImportField, string][] = [
+  [
+    'old_balance',
     'balance, bal, due, dues, arrear, arrears, outstanding, बकाया, शेष, saldo, deuda, adeudo',
-};
+  ],
+  ['monthly_price', 'rent, price, किराया, शुल्क, precio, mensualidad'],
+  ['phone', 'mobile, phone, मोबाइल, फोन, telefono, celular'],
+  ['address', 'address, पता, direccion'],
+  ['box_number', 'stb, बॉक्स, decodificador'],
+];
 
 export const UNLESS = `date, day, days, months, on, type, model, make, count, status, email, mail, mac, ip, agent,
   wallet, security, deposit, next, तारीख, तिथि, दिनांक, fecha, tipo, modelo`;

@@ -1,8 +1,9 @@
-import { SHEET_NAMES } from '../../workbooks/sheetNames';
+import { invalid } from '../../../plumbing/httpError';
+import { isOwnExport } from '../../workbooks/customerColumns';
 import { FileError } from '../files/fileError';
 import { readSheets } from '../files/readSheets';
-import { isFilled, type Row, type Sheet } from '../files/sheet';
-import { guessColumns, headingScore, namesCustomers } from './headings';
+import { isFilled, TOP_ROWS, type Row, type Sheet } from '../files/sheet';
+import { headingScore, namesCustomers } from './headings';
 import { findHeader, tableOf, type Table } from './table';
 
 export interface Register {
@@ -13,60 +14,36 @@ export interface Register {
   isSheetOpen: boolean;
 }
 
-interface Glance {
-  sheet: Sheet;
-  top: Row[];
-  header: Row | undefined;
-}
-
-// An export repeats names and box numbers on these, beside its one list of customers.
-const LEDGER_SHEETS: (string | null)[] = [
-  SHEET_NAMES.bills,
-  SHEET_NAMES.payments,
-  SHEET_NAMES.adjustments,
-];
-
-function customerLists(glances: Glance[]): Glance[] {
-  const lists = glances.filter(
-    ({ header, top }) =>
-      header && header !== top.at(-1) && namesCustomers(guessColumns(header.cells)),
-  );
-  const withoutLedger = lists.filter(({ sheet }) => !LEDGER_SHEETS.includes(sheet.name));
-  return withoutLedger.length > 0 ? withoutLedger : lists;
-}
-
-function likeliest(glances: Glance[]): Glance | undefined {
-  const merit = ({ header }: Glance): number => (header ? headingScore(header.cells) : -1);
-  return glances.toSorted((left, right) => merit(right) - merit(left))[0];
-}
-
 export async function openRegister(file: Buffer, wantedSheet?: string): Promise<Register> {
-  const glances: Glance[] = [];
-  for (const sheet of await readSheets(file, {
-    score: headingScore,
-    isHeader: cells => namesCustomers(guessColumns(cells)),
-  })) {
-    const top = await sheet.top();
-    if (top.length > 0) {
-      glances.push({ sheet, top, header: findHeader(top) });
-    }
+  const glances: { sheet: Sheet; top: Row[]; header?: Row; score: number }[] = [];
+  for (const sheet of await readSheets(file, { score: headingScore, isHeader: namesCustomers })) {
+    const top = await sheet.rows(TOP_ROWS);
+    const header = findHeader(top);
+    glances.push({ sheet, top, header, score: header ? headingScore(header.cells) : -1 });
   }
-  const lists = customerLists(glances);
   const wanted = glances.find(({ sheet }) => sheet.name === wantedSheet);
-  const chosen = wanted ?? lists[0] ?? likeliest(glances);
-  if (!chosen) {
-    throw new FileError('empty');
+  if (wantedSheet !== undefined && !wanted) {
+    throw invalid('sheet', `The file has no sheet "${wantedSheet}".`);
   }
-  const { sheet, top, header } = chosen;
-  if (!header) {
-    const hasColumns = top.some(row => row.cells.filter(isFilled).length > 1);
-    throw new FileError(hasColumns ? 'noHeadings' : 'notRegister');
+  const lists = glances.filter(
+    ({ header, top }) => header && header !== top.at(-1) && namesCustomers(header.cells),
+  );
+  // An export repeats names and box numbers on its other sheets.
+  const exported = glances.find(({ header }) => isOwnExport(header?.cells ?? []));
+  const chosen =
+    wanted ??
+    exported ??
+    lists[0] ??
+    glances.toSorted((left, right) => right.score - left.score)[0];
+  if (!chosen?.header) {
+    const rows = glances.flatMap(glance => glance.top);
+    const hasColumns = rows.some(row => row.cells.filter(isFilled).length > 1);
+    throw new FileError(rows.length === 0 ? 'empty' : hasColumns ? 'noHeadings' : 'notRegister');
   }
-  const sheets = glances.filter(glance => glance.header).flatMap(glance => glance.sheet.name ?? []);
   return {
-    table: tableOf(await sheet.rows(), header, sheet.separator),
-    sheets,
-    sheet: sheet.name,
-    isSheetOpen: !wanted && lists.length > 1,
+    table: tableOf(await chosen.sheet.rows(), chosen.header, chosen.sheet.separator),
+    sheets: glances.filter(glance => glance.header).flatMap(glance => glance.sheet.name ?? []),
+    sheet: chosen.sheet.name,
+    isSheetOpen: !wanted && !exported && lists.length > 1,
   };
 }

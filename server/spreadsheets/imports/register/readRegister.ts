@@ -1,111 +1,114 @@
-import type { Day } from '../../../../src/lib/domain/calendar';
-import { uniqueKey } from '../../../../src/lib/domain/search';
-import type { DecimalMark } from '../../../../src/lib/domain/typedMoney';
-import {
-  IMPORT_FIELDS,
-  type DateOrder,
-  type ImportField,
-  type ImportOptions,
-} from '../../../../src/lib/domain/types/imports';
-import { invalid } from '../../../plumbing/httpError';
-import type { Row } from '../files/sheet';
-import { guessBalance } from './balanceColumns';
-import type { Convention } from './convention';
-import type { ColumnIndexes } from './headings';
+import { firstDayOf, periodOf, type Period } from '../../../../src/lib/domain/calendar';
+import type { ImportOptions, PassedOver, Section } from '../../../../src/lib/domain/types/imports';
+import { isFilled, type Row } from '../files/sheet';
+import { amountReader } from './amounts';
+import { amountColumns, chooseColumns, columnOf, namedColumns, type ColumnChoice } from './columns';
+import { dateReader, type CompanyDay } from './dates';
+import { NAME_PARTS } from './headingWords';
+import { notesReader, type Notes } from './notes';
 import { openRegister, type Register } from './openRegister';
-import { RowReader, type Entry, type RowProblem } from './rowReader';
+import { isExported, rowReader, type Layout, type ReadRow } from './rowReader';
+import {
+  ADDED_HEADINGS,
+  applySections,
+  findSections,
+  repeatAbove,
+  rowsUnderAnArea,
+} from './sections';
 import type { Table } from './table';
-
-export interface ReadRow {
-  row: Row;
-  /** Null when the row has no sound box number. */
-  boxKey: string | null;
-  result: Entry | RowProblem;
-}
+import { totalRows } from './totals';
+import { wordKey, wordSet } from './words';
 
 /** Everything that the file and the options say, before the company's own records are looked at. */
-export interface Reading extends Register {
-  columns: ColumnIndexes;
-  openColumns: ImportField[];
-  /** The balance's column, and that of advances beside it. */
-  balanceColumns: number[];
-  dateOrder: Convention<DateOrder>;
-  decimalMark: Convention<DecimalMark>;
+export interface Reading extends Register, ColumnChoice, Layout {
+  /** Those given, over those that the file remembers. */
+  options: ImportOptions;
+  firstPeriod: Period;
+  sections: Map<Row, Section>;
+  /** The rows that each of these questions is about. */
+  doubts: Record<'fill_areas' | 'keep_hidden' | 'keep_struck', Row[]>;
+  passedOver: Map<Row, PassedOver['why']>;
   /** Empty while a column is open. */
   rows: ReadRow[];
+  notes: Notes;
 }
 
-export interface CompanyDay {
-  today: Day;
-  timeZone: string;
-}
+const OF_AN_EXPORT: ImportOptions = {
+  columns: { old_balance: 'Balance' },
+  left_out: ['Agent', 'Own price'],
+  own_prices: true,
+};
 
-const REQUIRED: ImportField[] = ['name', 'box_number'];
-
-function columnOf(headings: readonly string[], heading: string): number {
-  const exact = headings.indexOf(heading);
-  const column = exact >= 0 ? exact : headings.map(uniqueKey).indexOf(uniqueKey(heading));
-  if (column < 0) {
-    throw invalid('columns', `The file has no column "${heading}".`);
-  }
-  return column;
-}
-
-/** A heading that the user gave to one field is no longer guessed for another. */
-function chosenColumns(
-  table: Table,
-  given: ImportOptions['columns'] = {},
-): Pick<Reading, 'columns' | 'openColumns'> {
-  const { headings, guesses } = table;
-  const columns: ColumnIndexes = {};
-  for (const field of IMPORT_FIELDS) {
-    const heading = given[field];
-    if (typeof heading === 'string') {
-      columns[field] = columnOf(headings, heading);
-    }
-  }
-  const taken = new Set(Object.values(columns));
-  const openColumns: ImportField[] = [];
-  for (const field of IMPORT_FIELDS) {
-    const guessOf = (): number | 'open' | undefined =>
-      field === 'old_balance' ? guessBalance(table, taken) : guesses[field];
-    const guess = given[field] === undefined ? guessOf() : undefined;
-    if (typeof guess === 'number' && !taken.has(guess)) {
-      columns[field] = guess;
-    }
-    if (guess === 'open' || (REQUIRED.includes(field) && columns[field] === undefined)) {
-      openColumns.push(field);
-    }
-  }
-  return { columns, openColumns };
+/** A remembered column that was deleted or renamed since is asked about again. */
+function withRemembered(table: Table, given: ImportOptions): ImportOptions {
+  const remembered = table.remembered ?? (table.isOwnExport ? OF_AN_EXPORT : {});
+  const chosen = Object.entries(given.columns ?? {}).filter(
+    ([, heading]) => !Object.values(ADDED_HEADINGS).includes(heading ?? ''),
+  );
+  const isLeft = (heading: string): boolean =>
+    columnOf(table.headings, heading) >= 0 && !chosen.flat().includes(heading);
+  const kept = Object.entries(remembered.columns ?? {}).filter(([, each]) => !each || isLeft(each));
+  return { ...remembered, ...given, columns: Object.fromEntries([...kept, ...chosen]) };
 }
 
 export async function readRegister(
   file: Buffer,
-  options: ImportOptions,
-  day: CompanyDay,
+  given: ImportOptions,
+  now: CompanyDay,
 ): Promise<Reading> {
-  const register = await openRegister(file, options.sheet);
-  if (options.sheet !== undefined && options.sheet !== register.sheet) {
-    throw invalid('sheet', `The file has no sheet "${options.sheet}".`);
-  }
-  const { columns, openColumns } = chosenColumns(register.table, options.columns);
-  const { date_order, decimal_mark } = options;
-  const reader = new RowReader(register.table, columns, { ...day, date_order, decimal_mark });
-  const rows = (openColumns.length === 0 ? register.table.rows : []).map(row => {
-    const result = reader.read(row);
-    const box = 'problem' in result ? reader.boxOf(row) : result.box_number;
-    return { row, boxKey: box ? uniqueKey(box) : null, result };
-  });
-  return {
-    ...register,
-    columns,
-    openColumns,
-    balanceColumns: [columns.old_balance, reader.balanceLayout.advance].filter(
-      column => column !== undefined,
-    ),
-    dateOrder: reader.dateOrder,
-    decimalMark: reader.decimalMark,
-    rows,
+  const register = await openRegister(file, given.sheet);
+  const { table } = register;
+  const options = withRemembered(table, given);
+  const passedOver = new Map<Row, PassedOver['why']>();
+  const remaining = (): Row[] => table.rows.filter(row => !passedOver.has(row));
+  const sound = (): Row[] => remaining().filter(row => !table.slips.has(row));
+  const typed = (): Row[] => sound().filter(row => !isExported(table, row));
+  // Rows to fix were gathered from all over their file, so they make no sums, sections or groups.
+  const laidOut = (): Row[] => (table.remembered ? [] : typed());
+
+  const named = namedColumns(table, options.columns ?? {});
+  const summed = amountColumns(table.headings, sound(), named);
+  const amounts = amountReader(sound(), summed, options.decimal_mark);
+  const addable = table.remembered ? [] : [...summed, named.monthly_price];
+  const totals = totalRows(sound(), named, addable, amounts);
+  typed().forEach(row => totals.has(row) && passedOver.set(row, 'total'));
+  const sections = findSections(laidOut(), named, options.sections);
+  sections.forEach(({ kind }, row) => kind !== 'customer' && passedOver.set(row, 'section'));
+  const known = { given: options.columns ?? {}, named, summed, amounts };
+  const choice = chooseColumns(table.headings, sound(), known);
+  const { columns } = choice;
+  const { old_balance, advance, ...repeatable } = columns;
+
+  Object.values(repeatable).forEach(column => repeatAbove(typed(), column));
+  applySections(table, columns, sections);
+  const isStruck = ({ struck }: Row): boolean =>
+    Boolean(struck?.includes(columns.name) || struck?.includes(columns.box_number));
+  const hasBox = ({ cells }: Row): boolean => isFilled(cells[columns.box_number]);
+  const doubts = {
+    fill_areas: rowsUnderAnArea(laidOut().filter(hasBox), columns.area),
+    keep_hidden: remaining().filter(row => row.isHidden && !isStruck(row)),
+    keep_struck: remaining().filter(isStruck),
   };
+  if (options.fill_areas && doubts.fill_areas.length > 0) {
+    repeatAbove(typed(), columns.area, cell => !isFilled(cell));
+  }
+  doubts.keep_hidden.forEach(row => options.keep_hidden || passedOver.set(row, 'hidden'));
+  doubts.keep_struck.forEach(row => options.keep_struck || passedOver.set(row, 'struck'));
+
+  const money = [columns.monthly_price, old_balance, advance];
+  const firstPeriod = options.first_period ?? periodOf(now.today);
+  const nameParts = [...wordSet(NAME_PARTS)].map(part => table.headings.map(wordKey).indexOf(part));
+  const layout: Layout = {
+    table,
+    columns,
+    nameParts: nameParts.filter(column => column >= 0 && !Object.values(columns).includes(column)),
+    amounts: amountReader(sound(), money, given.decimal_mark, options.decimal_mark),
+    dates: dateReader(sound(), columns.registration_date, now, options.date_order),
+    // Nobody is billed for a month before their date.
+    firstDay: firstPeriod < periodOf(now.today) ? firstDayOf(firstPeriod) : now.today,
+  };
+  const rows = choice.openColumns.length > 0 ? [] : remaining().map(rowReader(layout));
+  const notes = notesReader(layout, options.left_out);
+  const found = { firstPeriod, sections, doubts, passedOver, rows, notes };
+  return { ...register, ...choice, ...layout, ...found, options };
 }

@@ -1,19 +1,19 @@
 // In delimited text, one separator too many or too few puts a row's later cells under the wrong headings.
 import { cellText, isFilled, type Cell, type Row } from '../files/sheet';
-import type { ColumnIndexes } from './headings';
+import type { Guesses } from './headings';
 
 export type Slip = 'extraCells' | 'missingCells';
 
 interface Layout {
   header: readonly Cell[];
-  guesses: ColumnIndexes;
+  guesses: Guesses;
   /** Cells from this column on have no place at all. */
   limit: number;
   separator: string | undefined;
 }
 
 const ROWS_TO_LEARN_FROM = 200;
-const NOTES = /^(remarks?|notes?|comments?|notas?|observaci\S+|टिप्पणी)?$/i;
+export const NOTES = /^(remarks?|notes?|comments?|notas?|observaci\S+|टिप्पणी)?$/i;
 const NUMBER = /^[-+]?[\d.,]+$/;
 const FIRST_GROUP = /^\D{0,5}\d{1,3}$/;
 const LATER_GROUP = /^\d{2,3}(\.\d\d?)?(\/-)?$/;
@@ -33,7 +33,7 @@ function commonestLength(rows: readonly Row[]): number {
   return counts.indexOf(Math.max(...counts.filter(Boolean)));
 }
 
-function amountColumns({ monthly_price, old_balance }: ColumnIndexes): number[] {
+function amountColumns({ monthly_price, old_balance }: Guesses): number[] {
   return [monthly_price, old_balance].filter(column => column !== undefined);
 }
 

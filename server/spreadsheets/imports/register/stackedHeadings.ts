@@ -1,6 +1,5 @@
 // Headings in two rows, such as "Balance" over "Opening" and "Closing".
 import { cellText, isFilled, ownCell, type Cell, type Row } from '../files/sheet';
-import { sideOf } from './amounts';
 import { guessColumns, headingScore, looksLikeData } from './headings';
 
 export interface Header {
@@ -9,14 +8,11 @@ export interface Header {
   rows: Row[];
 }
 
-/** An upper heading spans the blank cells on its right. */
-function parentOf(upper: Row, column: number): string {
-  return cellText(upper.cells.slice(0, column + 1).findLast(isFilled));
-}
-
 function joined(upper: Row, lower: Row): Cell[] {
   return Array.from({ length: Math.max(upper.cells.length, lower.cells.length) }, (_, column) => {
-    const [parent, own] = [parentOf(upper, column), cellText(ownCell(lower, column))];
+    // An upper heading spans the blank cells on its right.
+    const parent = cellText(upper.cells.slice(0, column + 1).findLast(isFilled));
+    const own = cellText(ownCell(lower, column));
     if (own === '' || own === parent) {
       return upper.cells[column] ?? '';
     }
@@ -54,21 +50,8 @@ export function headerAround(rows: readonly Row[], found: Row): Header {
   if (below && continues(row, below)) {
     return { cells: joined(row, below), rows: [row, below] };
   }
-  if (above?.number !== row.number - 1) {
-    return { cells: row.cells, rows: [row] };
-  }
-  if (row.merged && continues(above, row)) {
-    return { cells: joined(above, row), rows: [above, row] };
-  }
-  // The row above may be a title, so it only completes headings such as "Dr" and "Cr".
-  const cells = row.cells.map((cell, column) => {
-    const parent = parentOf(above, column);
-    const isPart =
-      isFilled(above.cells[column]) ||
-      (isFilled(above.cells[column - 1]) && sideOf(cellText(row.cells[column - 1])));
-    return isPart && sideOf(cellText(cell)) && 'old_balance' in guessColumns([parent])
-      ? `${parent} ${cellText(cell)}`
-      : cell;
-  });
-  return { cells, rows: [row] };
+  // Without a merged cell, the row above may be a title.
+  return above && row.merged && continues(above, row)
+    ? { cells: joined(above, row), rows: [above, row] }
+    : { cells: row.cells, rows: [row] };
 }

@@ -1,31 +1,31 @@
 import { MAX_IMPORT_ROWS } from '../../../../src/lib/domain/importProblems';
-import { IMPORT_FIELDS } from '../../../../src/lib/domain/types/imports';
+import { IMPORT_FIELDS, type ImportOptions } from '../../../../src/lib/domain/types/imports';
 import { columnLetters } from '../../workbooks/columnLetters';
-import { CUSTOMER_COLUMNS } from '../../workbooks/customerColumns';
+import { isOwnExport } from '../../workbooks/customerColumns';
 import { FileError, overLimit } from '../files/fileError';
 import { cellText, isFilled, type Cell, type Row } from '../files/sheet';
+import { importOptions } from './options';
 import { shortened } from './cellProblem';
 import {
-  columnsNaming,
   guessColumns,
   headingScore,
   looksLikeData,
   namesCustomers,
-  type ColumnIndexes,
+  type Guesses,
 } from './headings';
-import { readProblemHeading, type Conventions } from './problemHeading';
 import { slippedRows, type Slip } from './slips';
 import { headerAround, type Header } from './stackedHeadings';
+
+/** The last heading of a file of rows to fix. Its import's options follow as JSON, which survives saving as CSV. */
+export const FIX_UP_HEADING = 'Problem to fix. Keep this heading, which holds your answers: ';
 
 export interface Table {
   /** Unique and never blank. */
   headings: string[];
-  /** The headings as the file has them. */
-  headerCells: Cell[];
-  guesses: ColumnIndexes;
+  guesses: Guesses;
   rows: Row[];
-  /** Set for a file of problem rows. */
-  remembered: Conventions | null;
+  /** Set for a file of rows to fix. */
+  remembered: ImportOptions | null;
   separator: string | undefined;
   /** Rows whose later cells stand under the wrong headings. */
   slips: ReadonlyMap<Row, Slip>;
@@ -37,6 +37,19 @@ function filledCount(row: Row): number {
   return row.cells.filter(isFilled).length;
 }
 
+function isFixUpHeading(cell: Cell): boolean {
+  return cellText(cell).startsWith('Problem to fix');
+}
+
+/** Empty if the heading was edited, and then every question is asked afresh. */
+function answersIn(heading: string): ImportOptions {
+  try {
+    return importOptions(JSON.parse(heading.slice(FIX_UP_HEADING.length)));
+  } catch {
+    return {};
+  }
+}
+
 /** The row that names the most fields. With unknown headings, the first that is about as wide as the list. */
 export function findHeader(top: readonly Row[]): Row | undefined {
   const scores = top.map(row => headingScore(row.cells));
@@ -46,10 +59,11 @@ export function findHeader(top: readonly Row[]): Row | undefined {
   const isPlausible = firstWide !== undefined && !firstWide.cells.some(looksLikeData);
   // A customer in "Temple Street" with the status "Active" also names two fields.
   const named = top.find((row, index) => {
-    const isSure = namesCustomers(guessColumns(row.cells)) || !row.cells.some(looksLikeData);
+    const isSure = namesCustomers(row.cells) || !row.cells.some(looksLikeData);
     return best > 1 && scores[index] === best && isSure;
   });
-  return named ?? (isPlausible ? firstWide : undefined);
+  const ofFixUp = top.find(row => row.cells.some(isFixUpHeading));
+  return ofFixUp ?? named ?? (isPlausible ? firstWide : undefined);
 }
 
 function uniqueHeadings(cells: readonly Cell[], width: number): string[] {
@@ -67,21 +81,14 @@ function uniqueHeadings(cells: readonly Cell[], width: number): string[] {
 }
 
 /** Printed reports repeat the headings on each page. Other headings start a list that would be misread. */
-function isRepeatedHeader(row: Row, header: Header, guesses: ColumnIndexes): boolean {
-  if (
-    header.rows.some(({ cells }) =>
-      cells.every((cell, column) => cell === (row.cells[column] ?? '')),
-    )
-  ) {
-    return true;
-  }
-  if (row.cells.some(cell => typeof cell !== 'string' || /\p{Nd}\p{Nd}/u.test(cell))) {
-    return false;
+function isRepeatedHeader(row: Row, header: Header, guesses: Guesses): boolean {
+  const isCopyOf = ({ cells }: Row): boolean =>
+    cells.every((cell, column) => cell === (row.cells[column] ?? ''));
+  const hasNumbers = row.cells.some(cell => typeof cell !== 'string' || /\p{Nd}\p{Nd}/u.test(cell));
+  if (header.rows.some(isCopyOf) || hasNumbers || !namesCustomers(row.cells)) {
+    return header.rows.some(isCopyOf);
   }
   const own = guessColumns(row.cells);
-  if (!namesCustomers(own)) {
-    return false;
-  }
   if (IMPORT_FIELDS.some(field => own[field] !== guesses[field])) {
     throw new FileError('secondList', { row: String(row.number) });
   }
@@ -90,12 +97,11 @@ function isRepeatedHeader(row: Row, header: Header, guesses: ColumnIndexes): boo
 
 /** Printed registers fill a page with two lists, whose second half would be lost. */
 function hasListBeside(header: Header, rows: readonly Row[]): boolean {
-  const unnumbered = header.cells.map(cell => cellText(cell).replace(/[ ._]*\(?\d\)?$/, ''));
-  return (['name', 'box_number'] as const).every(field => {
-    const [best, ...others] = columnsNaming(field, unnumbered);
-    return others.some(
-      ({ rank, column }) => rank === best?.rank && rows.some(row => isFilled(row.cells[column])),
-    );
+  const plain = header.cells.map(cell => cellText(cell).replace(/[ ._]*\(?\d\)?$/, ''));
+  const { name = -1, box_number = -1 } = guessColumns(plain);
+  return [name, box_number].every(first => {
+    const twin = first < 0 ? -1 : plain.indexOf(plain[first] ?? '', first + 1);
+    return rows.some(row => isFilled(row.cells[twin]));
   });
 }
 
@@ -116,7 +122,8 @@ export function tableOf(sheetRows: readonly Row[], found: Row, separator?: strin
     throw overLimit('tooManyRows', MAX_IMPORT_ROWS);
   }
   const lastColumn = header.cells.findLastIndex(isFilled);
-  const remembered = readProblemHeading(cellText(header.cells[lastColumn]));
+  const last = cellText(header.cells[lastColumn]);
+  const remembered = isFixUpHeading(last) ? answersIn(last) : null;
   // In a workbook a cell cannot slip, so a column without a heading is just a column.
   const canSlip = separator !== undefined || remembered !== null;
   const usedWidth = rows.reduce(
@@ -127,7 +134,6 @@ export function tableOf(sheetRows: readonly Row[], found: Row, separator?: strin
   const width = canSlip ? Math.min(usedWidth, limit) : usedWidth;
   return {
     headings: uniqueHeadings(header.cells, remembered ? lastColumn : width),
-    headerCells: header.cells,
     guesses,
     rows,
     remembered,
@@ -135,7 +141,6 @@ export function tableOf(sheetRows: readonly Row[], found: Row, separator?: strin
     slips: canSlip
       ? slippedRows(rows, { header: header.cells, guesses, limit, separator })
       : new Map(),
-    isOwnExport:
-      !canSlip && CUSTOMER_COLUMNS.every(({ heading }, column) => heading === header.cells[column]),
+    isOwnExport: !canSlip && isOwnExport(header.cells),
   };
 }

@@ -1,67 +1,80 @@
-// A total row may count the boxes in their column, but has no real box number there.
+// A total has no real box. Two more signs settle it: its sums, its label, its lack of a customer's details.
 import { asciiDigits } from '../../../../src/lib/domain/digits';
-import { cellText, isFilled, type Cell, type Row } from '../files/sheet';
-import type { ColumnIndexes } from './headings';
-import { headingWordsOf, wordList } from './words';
+import { cellText, isFilled, ownCell, type Row } from '../files/sheet';
+import { orZero, type AmountReader } from './amounts';
+import type { Columns } from './columns';
+import { mentions, wordSet } from './words';
 
-const TOTAL_WORDS = `total, totals, subtotal, subtotals, grandtotal, totales, कुल, योग, टोटल, মোট, সর্বমোট,
-  میزان, ٹوٹل, المجموع, மொத்தம், మొత్తం, एकूण`;
-const TOTALS = new Set(wordList(TOTAL_WORDS));
-const MENTIONS_TOTAL = new RegExp(TOTAL_WORDS.split(/,\s*/).join('|'), 'i');
-const SUMMED = new Set(
-  wordList(`g, grand, gran, sub, page, net, general, of, all, no, de, a, amount, amt, due, dues, balance, outstanding,
-    pending, collection, customer, customers, subscribers, connections, box, boxes, stb, stbs, count, records,
-    clientes, abonados, saldo, deuda, cobrar, pagar, राशि, बकाया, ग्राहक, বকেয়া, গ্রাহক, টাকা, کل`),
-);
-const GROUPS = new Set(
-  wordList('for, area, zone, ward, sector, route, block, zona, barrio, colonia, ruta, क्षेत्र, वार्ड'),
+const LABELS = wordSet(
+  'total, totals, subtotal, grandtotal, totales, sum, suma, कुल, योग, टोटल, মোট, میزان',
 );
 const COUNT = /^(?:\p{L}+: ?)?([1-9]\d{0,5})(?:\.00?| [\p{L}\p{M}.]{3,})?$/u;
-const MAX_LABEL = 80;
-const BOXES_TO_SAMPLE = 200;
-const SMALL_COUNT = 1000;
+const DETAILS = ['phone', 'address', 'package', 'registration_date', 'status'] as const;
+// In hundredths. A sheet adds up its unrounded values.
+const ROUNDING = 100;
 
-/** "Total amount" is only ever a total, "Hill Top Total" nearly always, and "Total Gas Station" seldom. */
-function likelihoodOf(cell: Cell | undefined): 'sure' | 'likely' | 'possible' | null {
-  if (typeof cell !== 'string' || cell.length > MAX_LABEL || !MENTIONS_TOTAL.test(cell)) {
-    return null;
-  }
-  const words = headingWordsOf(cell);
-  const at = words.findIndex(word => TOTALS.has(word));
-  if (at < 0) {
-    return null;
-  }
-  if (words.every(word => TOTALS.has(word) || SUMMED.has(word) || /^\d+$/.test(word))) {
-    return 'sure';
-  }
-  return at === words.length - 1 || GROUPS.has(words[at + 1] ?? '') ? 'likely' : 'possible';
-}
+/** A run of rows: how many, and each amount column's sum. */
+type Run = { count: number; sums: number[] };
 
-export function totalRows(rows: readonly Row[], columns: ColumnIndexes): Set<Row> {
-  const boxOf = (row: Row): string => asciiDigits(cellText(row.cells[columns.box_number ?? -1]));
-  const likelihoods = (row: Row): ReturnType<typeof likelihoodOf>[] =>
-    [row.cells.findIndex(isFilled), columns.box_number, columns.name].map(column =>
-      likelihoodOf(row.cells[column ?? -1]),
-    );
-  const boxesLookLikeCounts = rows
-    .slice(0, BOXES_TO_SAMPLE)
-    .some(row => /^[1-9]\d{0,2}$/.test(boxOf(row)) && !likelihoods(row).some(Boolean));
+export function totalRows(
+  rows: readonly Row[],
+  columns: Columns,
+  summed: number[],
+  amounts: AmountReader,
+): Set<Row> {
+  const boxes = rows.map(row => asciiDigits(cellText(ownCell(row, columns.box_number))));
+  const counts = boxes.map(box => Number(COUNT.exec(box)?.[1]));
+  const isUsual = (found: unknown[]): boolean => found.length * 2 > boxes.filter(Boolean).length;
+  const mayCount = (count: number): boolean => count <= Math.max(rows.length, 999);
+  const [boxesAreCounts, boxesHaveDigits] = [
+    counts.filter(mayCount),
+    boxes.filter(box => /\d/.test(box)),
+  ].map(isUsual);
+  const amountsOf = (row: Row): number[] =>
+    summed.map(column => orZero(amounts.read(ownCell(row, column))));
+  const emptyRun = (): Run => ({ count: 0, sums: summed.map(() => 0) });
+  const totals = new Set<Row>();
 
-  const isTotal = (row: Row): boolean => {
-    const found = likelihoods(row);
-    if (!found.some(Boolean)) {
-      return false;
+  /** Totals may stand below their rows or above them. */
+  function search(order: number[]): void {
+    const all = emptyRun();
+    let group = emptyRun();
+    for (const at of order) {
+      const [row, box = '', count = NaN] = [rows[at] as Row, boxes[at], counts[at]];
+      const own = amountsOf(row);
+      const isCount = boxesAreCounts
+        ? count === all.count || count === group.count
+        : mayCount(count);
+      if (
+        isCount ||
+        (!/\d/.test(box) && (boxesHaveDigits || box === '' || mentions(box, LABELS)))
+      ) {
+        const addsUp = [all, group].some(
+          run =>
+            run.count > 1 &&
+            (run.sums.some(
+              (sum, column) => sum !== 0 && Math.abs(sum - (own[column] ?? 0)) < ROUNDING,
+            ) ||
+              (!boxesAreCounts && run.count === count)),
+        );
+        const labels = [row.cells.find(isFilled), row.cells[columns.name], box];
+        const isLabelled = labels.some(cell => mentions(cellText(cell), LABELS));
+        const isBare = !DETAILS.some(field => isFilled(ownCell(row, columns[field])));
+        if ([addsUp, isLabelled, isBare].filter(Boolean).length > 1) {
+          totals.add(row);
+        }
+      }
+      if (totals.has(row)) {
+        group = emptyRun();
+      } else if (box !== '' || own.some(Boolean)) {
+        for (const run of [all, group]) {
+          run.count += 1;
+          own.forEach((amount, column) => (run.sums[column] = (run.sums[column] ?? 0) + amount));
+        }
+      }
     }
-    const box = boxOf(row);
-    const count = Number(COUNT.exec(box)?.[1]);
-    const hasNoNumber = !/\d/.test(box) || found[1] === 'sure';
-    if (found.includes('sure')) {
-      return hasNoNumber || count > 0;
-    }
-    if (found.includes('likely')) {
-      return hasNoNumber || count <= rows.length || (!boxesLookLikeCounts && count < SMALL_COUNT);
-    }
-    return (found[1] !== null && hasNoNumber) || (!boxesLookLikeCounts && count <= rows.length);
-  };
-  return new Set(rows.filter(isTotal));
+  }
+  search([...rows.keys()]);
+  search([...rows.keys()].reverse());
+  return totals;
 }

@@ -1,19 +1,18 @@
 import { fold } from '../../../../src/lib/domain/search';
 
-export function wordsOf(folded: string): string[] {
-  return folded.match(/[\p{L}\p{M}\d]+/gu) ?? [];
+/** Without case, accents and punctuation. Also parts "PrevDue". */
+export function wordsOf(text: string): string[] {
+  return fold(text.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[\p{L}\p{M}\d]+/gu) ?? [];
 }
 
-/** Also parts "PrevDue". */
-export function headingWordsOf(heading: string): string[] {
-  return wordsOf(fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')));
-}
-
-/** Text without its case, accents, spaces and punctuation, to be looked up in a `wordList`. */
 export function wordKey(text: string): string {
-  return wordsOf(fold(text)).join('');
+  return wordsOf(text).join('');
 }
 
-export function wordList(commaSeparated: string): string[] {
-  return commaSeparated.split(',').map(wordKey).filter(Boolean);
+export function wordSet(commaSeparated: string): Set<string> {
+  return new Set(commaSeparated.split(',').map(wordKey));
+}
+
+export function mentions(text: string, words: ReadonlySet<string>): boolean {
+  return wordsOf(text).some(word => words.has(word));
 }

@@ -1,4 +1,6 @@
-import type { ImportAnswer } from '../types/imports';
+import type { Page } from '../types/http';
+import type { ImportAnswer, ImportDetail, PastImport, UndoResult } from '../types/imports';
+import { pageQuery } from './common';
 import { ADMINISTRATOR, json, WORKBOOK, type RouteTable } from './route';
 
 export const IMPORT_ROUTES = {
@@ -15,4 +17,15 @@ export const IMPORT_ROUTES = {
     slow: true,
   },
   'GET /customers/import/template': { audience: ADMINISTRATOR, answer: WORKBOOK },
+  'GET /imports': {
+    audience: ADMINISTRATOR,
+    query: pageQuery,
+    answer: json<Page<PastImport>>('items'),
+  },
+  'GET /imports/:id': { audience: ADMINISTRATOR, answer: json<ImportDetail>('id') },
+  'POST /imports/:id/undo': {
+    audience: ADMINISTRATOR,
+    answer: json<UndoResult>('removed'),
+    slow: true,
+  },
 } as const satisfies RouteTable;

@@ -1,11 +1,12 @@
-import { mixed, object, type MixedSchema, type Schema } from 'yup';
-import * as field from '../../../src/lib/domain/fields';
+import { array, mixed, object, type MixedSchema, type Schema } from 'yup';
+import * as field from '../../../../src/lib/domain/fields';
 import {
   DATE_ORDERS,
   IMPORT_FIELDS,
+  SECTION_KINDS,
   type ImportOptions,
-} from '../../../src/lib/domain/types/imports';
-import { checked } from '../../plumbing/http/input';
+} from '../../../../src/lib/domain/types/imports';
+import { checked } from '../../../plumbing/http/input';
 
 function byName(
   value: Schema,
@@ -32,6 +33,12 @@ const optionsSchema = object({
     `Give a heading or null for any of ${IMPORT_FIELDS.join(', ')}.`,
     name => IMPORT_FIELDS.some(known => known === name),
   ),
+  left_out: array(field.text.defined()).typeError('Give a list of headings.'),
+  sections: byName(field.choice(SECTION_KINDS), `Give each one of ${SECTION_KINDS.join(', ')}.`),
+  fill_areas: field.flag,
+  keep_hidden: field.flag,
+  keep_struck: field.flag,
+  own_prices: field.flag,
   agent_id: field.id,
   area_agents: byName(field.id, "Give an agent's id for each area."),
   default_area: field.text,

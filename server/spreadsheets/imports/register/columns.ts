@@ -1,0 +1,159 @@
+// Which column holds what. Money and statuses are read unasked only where no other column could hold them.
+import { sum, toAmount, type Money } from '../../../../src/lib/domain/money';
+import { uniqueKey } from '../../../../src/lib/domain/search';
+import {
+  IMPORT_FIELDS,
+  type Candidate,
+  type ImportColumns,
+  type ImportField,
+} from '../../../../src/lib/domain/types/imports';
+import { invalid } from '../../../plumbing/httpError';
+import { cellText, isFilled, ownCell, type Row } from '../files/sheet';
+import { isAmount, orZero, sideOf, type AmountReader } from './amounts';
+import { BY_ONE_WORD, guessOf } from './headings';
+import { ADVANCE_WORDS, LABEL_WORDS } from './headingWords';
+import { looksLikeStatus } from './statuses';
+import type { Table } from './table';
+import { mentions, wordSet, wordsOf } from './words';
+
+/** The column that each field is read from, or `NONE`, in which every cell is blank. */
+export type Columns = Record<ImportField, number>;
+export const NONE = -1;
+
+export interface ColumnChoice {
+  columns: Columns;
+  openColumns: ImportField[];
+  candidates: Candidate[];
+}
+
+const [advances, labels] = [wordSet(ADVANCE_WORDS), wordSet(LABEL_WORDS)];
+// "Balance / Advance" and "Due less advance" hold both signs.
+const BOTH_SIGNS =
+  /[&+]|\/(?![fd]\b)|\(\s*-|-ve\b|\b(dr|dues?|less|after|incl\w*|excl\w*|with|net of)\b/i;
+const MARKS_HEADING = /^([dc]r?|debit|credit)\W+([dc]r?|debit|credit)\b|^balance type/i;
+const VALUES_TO_SAMPLE = 300;
+
+export function hasBalances(columns: Columns): boolean {
+  return columns.old_balance !== NONE || columns.advance !== NONE;
+}
+
+export function columnOf(headings: readonly string[], heading: string): number {
+  const exact = headings.indexOf(heading);
+  return exact >= 0 ? exact : headings.map(uniqueKey).indexOf(uniqueKey(heading));
+}
+
+function holdsAdvances(heading = ''): boolean {
+  return mentions(heading, advances) && !BOTH_SIGNS.test(heading);
+}
+
+function valuesOf(rows: readonly Row[], column: number): string[] {
+  const values = new Set<string>();
+  rows.some(
+    ({ cells }) =>
+      isFilled(cells[column]) && values.add(cellText(cells[column])).size >= VALUES_TO_SAMPLE,
+  );
+  return [...values];
+}
+
+/** Those given, and the guesses of all but the balance among the others. */
+export function namedColumns({ headings, guesses }: Table, given: Partial<ImportColumns>): Columns {
+  const taken = Object.values(given).map(heading => (heading ? columnOf(headings, heading) : NONE));
+  const entries = IMPORT_FIELDS.map(field => {
+    const [heading, guess = NONE] = [given[field], guesses[field]];
+    if (heading && columnOf(headings, heading) === NONE) {
+      throw invalid('columns', `The file has no column "${heading}".`);
+    }
+    const isGuessed = heading === undefined && field !== 'old_balance' && !taken.includes(guess);
+    return [field, heading ? columnOf(headings, heading) : isGuessed ? guess : NONE];
+  });
+  const columns = Object.fromEntries(entries) as Columns;
+  return given.advance === undefined && holdsAdvances(given.old_balance ?? '')
+    ? { ...columns, old_balance: NONE, advance: columns.old_balance }
+    : columns;
+}
+
+/** Those that could hold a balance: not serial numbers, codes or another field. */
+export function amountColumns(headings: string[], rows: readonly Row[], named: Columns): number[] {
+  const taken = Object.values({ ...named, old_balance: NONE, advance: NONE });
+  return [...headings.keys()].filter(column => {
+    const guess = guessOf(headings[column]);
+    if (taken.includes(column) || (guess && guess.rank < BY_ONE_WORD)) {
+      return !taken.includes(column) && guess?.field === 'old_balance';
+    }
+    const values = valuesOf(rows, column);
+    const amounts = values.filter(text => isAmount(text) && !/^\D?(\d{8}|0\d)/.test(text));
+    const isSerial =
+      amounts.length > 1 && amounts.every((text, at) => Number(text) === Number(amounts[0]) + at);
+    const isLabel = isSerial || labels.has(wordsOf(headings[column] ?? '').at(-1) ?? '');
+    return (
+      (!isLabel || guess?.field === 'old_balance') &&
+      amounts.length > 0 &&
+      amounts.length * 4 >= values.length
+    );
+  });
+}
+
+/** `rows` are the customers, and `summed` the `amountColumns`. */
+export function chooseColumns(
+  headings: string[],
+  rows: readonly Row[],
+  known: { given: Partial<ImportColumns>; named: Columns; summed: number[]; amounts: AmountReader },
+): ColumnChoice {
+  const { given, named, summed, amounts } = known;
+  const columns = { ...named };
+  const isFree = (column: number): boolean => !Object.values(columns).includes(column);
+  const moneyIn = (column: number): Money[] =>
+    rows.map(row => orZero(amounts.read(ownCell(row, column))));
+  const hasMoney = (column: number): boolean => moneyIn(column).some(Boolean);
+  const isNamed = (column: number): boolean => guessOf(headings[column])?.field === 'old_balance';
+  const holdsStatuses = (column: number): boolean =>
+    valuesOf(rows, column).some(text => looksLikeStatus(text, headings[column] ?? ''));
+  // "Credit" alone may be a way of paying.
+  const holdsMarks = (column: number): boolean => {
+    const marks = valuesOf(rows, column).filter(text => sideOf(text) && !/^credit$/i.test(text));
+    return marks.length > 0 && marks.length * 3 >= valuesOf(rows, column).length;
+  };
+
+  const dues = summed.filter(column => !holdsAdvances(headings[column]));
+  const balances = dues.filter(
+    column => isNamed(column) || hasMoney(column) || !dues.some(isNamed),
+  );
+  const isSettled =
+    balances.some(isNamed) && new Set(balances.map(column => moneyIn(column).join())).size === 1;
+  if (isSettled && given.old_balance === undefined) {
+    columns.old_balance = balances.filter(isFree).find(isNamed) ?? NONE;
+  }
+  if (given.dr_cr === undefined && columns.old_balance !== NONE) {
+    const titled = [...headings.keys()].filter(column =>
+      MARKS_HEADING.test(headings[column] ?? ''),
+    );
+    const beside = [columns.old_balance + 1, columns.old_balance - 1].filter(
+      column => titled.includes(column) || holdsMarks(column),
+    );
+    columns.dr_cr = [...beside, ...titled].find(isFree) ?? NONE;
+  }
+  const doubts: [ImportField, number[]][] = [
+    ['old_balance', isSettled ? [] : balances],
+    ['advance', summed.filter(column => !dues.includes(column) && hasMoney(column))],
+    [
+      'status',
+      [...headings.keys()].filter(
+        column => (isFree(column) || column === named.status) && holdsStatuses(column),
+      ),
+    ],
+  ];
+  const isOpen = ([field, rivals]: (typeof doubts)[number]): boolean =>
+    given[field] === undefined && !rivals.includes(columns[field]) && rivals.some(isFree);
+  const missing = (['name', 'box_number'] as const).filter(field => columns[field] === NONE);
+  return {
+    columns,
+    openColumns: [...missing, ...doubts.filter(isOpen).map(([field]) => field)],
+    candidates: doubts.flatMap(([field, rivals]) =>
+      rivals.map(column => ({
+        field,
+        heading: headings[column] ?? '',
+        total: field === 'status' ? null : toAmount(sum(moneyIn(column))),
+      })),
+    ),
+  };
+}
