@@ -10,6 +10,7 @@ import { closeSchema } from '../../lib/domain/routes/customers';
 import type { Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
 import { newId } from '../../lib/ids';
+import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { WithCustomer } from './WithCustomer';
 
@@ -52,10 +53,7 @@ function CloseForm({ customer, onDone }: { customer: Customer; onDone(): void })
 export function CloseAccountScreen({
   navigation,
   route,
-}: {
-  navigation: { goBack(): void };
-  route: { params: { id: string } };
-}): ReactElement {
+}: ScreenProps<'CloseAccount'>): ReactElement {
   return (
     <WithCustomer holds id={route.params.id}>
       {customer => <CloseForm customer={customer} onDone={navigation.goBack} />}

@@ -17,6 +17,7 @@ interface Props {
 
 function ConnectionRows({ customer }: Props): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const write = useWrite();
   const today = useToday();
   const laterDate = useLaterDate();
@@ -70,6 +71,12 @@ function ConnectionRows({ customer }: Props): ReactElement {
         title={t('customer.reRegister')}
         details={[t('customer.reRegisterEffect')]}
         onPress={() => setPicksDate(true)}
+      />
+      <Row
+        icon="lock-outline"
+        title={t('closing.close')}
+        details={[t('closing.closeEffect')]}
+        onPress={() => navigate('CloseAccount', { id })}
       />
       {picksDate && (
         <DatePicker

@@ -2,7 +2,7 @@ import { openBusiness, type Business } from '../../support/app/business';
 import { eventually, isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { openCustomer } from '../../support/app/steps';
-import { control, field, fill, pickDate, tap } from '../../support/app/touch';
+import { control, field, fill, hasControl, pickDate, tap } from '../../support/app/touch';
 import { fireEvent } from '@testing-library/react-native/pure';
 
 const BOX = 'Set-top box number';
@@ -43,6 +43,37 @@ test("an own price is one tap deeper, and a package's new price says whom it doe
   await tap('Save customer');
   await see('Package', 'Basic · 400.00');
   await expectStored(business.asha, { own_price: null, monthly_price: '400.00' });
+});
+
+test('an account is closed offline with a write-off, and reopened with another box', async () => {
+  await open('Asha Rao');
+  await phone.finishRequests();
+  phone.goOffline();
+  await tap(/^Close the account/);
+  await fill({ Reason: 'Moved away' });
+  await switchOn('Write off 550.00');
+  await tap('Close the account');
+  await see('Amount due', '0.00');
+  await see('Closed', 'Waiting to sync');
+  expect(hasControl(/^Connect/)).toBe(false);
+  phone.reconnect();
+  await expectStored(business.asha, { balance: '0.00', closed_at: expect.any(String) });
+
+  await tap('Back', /^Imran Khan/, 'Edit customer');
+  await fill({ [BOX]: 'BOX-1' });
+  await tap('Save customer');
+  await see(BOX, 'BOX-1');
+  await tap('Back');
+  await fill({ Search: 'asha' });
+  await tap(/^Asha Rao/, 'Reopen the account');
+  await see('Imran Khan has box BOX-1 now. Type another.');
+  await fill({ [BOX]: 'BOX-7' });
+  await tap('Reopen the account');
+  await expectStored(business.asha, {
+    closed_at: null,
+    box_number: 'BOX-7',
+    status: 'disconnected',
+  });
 });
 
 test('the form names who has the box or one like it, and offline asks before saving it', async () => {
