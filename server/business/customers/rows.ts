@@ -1,12 +1,11 @@
-// How customers are stored, for the form's one and an import's thousands alike.
-import { randomUUID } from 'node:crypto';
-import type { Day, Instant, Period } from '../../../src/lib/domain/calendar';
+// How customers are stored.
+import type { Day, Instant } from '../../../src/lib/domain/calendar';
 import {
   storedDetails,
   type CustomerDetails,
   type DetailsInput,
 } from '../../../src/lib/domain/customerDetails';
-import { ZERO, type Money } from '../../../src/lib/domain/money';
+import type { Money } from '../../../src/lib/domain/money';
 import { addressKey, naturalKey, uniqueKey } from '../../../src/lib/domain/search';
 import { searchText } from '../../../src/lib/domain/searchRule';
 import type { CustomerStatus } from '../../../src/lib/domain/types/customers';
@@ -27,11 +26,8 @@ export interface NewCustomer extends DetailsInput {
   registration_date: Day;
   old_balance: Money;
   own_price?: Money | null;
-  first_period?: Period | null;
   /** Already encrypted. */
   portal_password?: string | null;
-  /** Money paid ahead before the customer was added. It opens their ledger. */
-  opening_discount?: { amount: Money; reason: string };
 }
 
 type DetailColumns = CustomerDetails &
@@ -81,29 +77,10 @@ async function insertSome(
     package_key: customer.package_key,
     connected: flag(customer.status === 'connected'),
     registration_date: customer.registration_date,
-    first_period: customer.first_period ?? null,
     old_balance: customer.old_balance,
     own_price: customer.own_price ?? null,
-    credits: customer.opening_discount?.amount ?? ZERO,
-    last_seq: customer.opening_discount ? 1 : 0,
   }));
   await tx.insertInto('subscriptions').values(subscriptions).execute();
-
-  const discount = {
-    company_key,
-    kind: 'discount' as const,
-    seq: 1,
-    recorded_by_name: scope.userName,
-    created_at: now,
-  };
-  const discounts = customers.flatMap(({ id, opening_discount }) =>
-    opening_discount
-      ? [{ id: randomUUID(), customer_key: keyOf(id), ...discount, ...opening_discount }]
-      : [],
-  );
-  if (discounts.length > 0) {
-    await tx.insertInto('adjustments').values(discounts).execute();
-  }
 }
 
 /** The caller holds the company's lock, and has checked the boxes and the keys. */
