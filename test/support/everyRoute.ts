@@ -26,13 +26,10 @@ export function requestOf({ route, id, query, body }: RouteCase): [string, strin
   return [method, path.replace(':id', id) + (query ? `?${new URLSearchParams(query)}` : ''), body];
 }
 
-function register(agentId: string) {
+function register(box: string, options: object) {
   const form = new FormData();
-  form.set(
-    'options',
-    JSON.stringify({ agent_id: agentId, default_area: 'Imported', default_package: 'Basic' }),
-  );
-  form.set('file', new Blob(['Name,Box number\nBilal,B1\n']), 'register.csv');
+  form.set('options', JSON.stringify({ default_package: 'Basic', ...options }));
+  form.set('file', new Blob([`Name,Box number\nBilal,${box}\n`]), 'register.csv');
   return form;
 }
 
@@ -53,6 +50,11 @@ export async function companyWithEverything(server: TestServer) {
   const handover = await admin.post('/handovers', counted);
   const charge = { customer_id: customer.id, kind: 'charge', amount: '20', reason };
   const adjustment = await admin.post('/adjustments', charge);
+  const { import_id } = await admin.post(
+    '/customers/import',
+    register('B2', { commit: true, default_area: area.name }),
+  );
+  const newArea = { agent_id: ravi.id, default_area: 'Imported' };
 
   const page = { limit: '10', cursor: '' };
   const filters = { ...page, q: 'asha', area_id: area.id, agent_id: ravi.id };
@@ -155,8 +157,13 @@ export async function companyWithEverything(server: TestServer) {
     'POST /handovers/:id/void': { id: handover.id, body: { reason } },
     'POST /adjustments': { body: withId(charge) },
     'POST /adjustments/:id/void': { id: adjustment.id, body: { reason } },
-    'POST /customers/import': { body: register(ravi.id) },
-    'POST /customers/import/problems': { body: register(ravi.id) },
+    'POST /customers/import': { body: register('B1', newArea) },
+    'POST /customers/import/problems': { body: register('B1', newArea) },
+    'GET /customers/export': { query: { sort: 'due', state: 'pending', q: 'asha' } },
+    'GET /imports': { query: page },
+    'GET /imports/:id': { id: import_id },
+    'POST /imports/:id/undo': { id: import_id, body: {} },
+    'GET /report': { query: { period: '2026-03' } },
     'GET /customers/import/template': {},
     'GET /export': { query: { from: '2026-01-01', to: '2026-12-31' } },
     'GET /company': {},

@@ -2,6 +2,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { isUuid } from '../../../src/lib/domain/fields';
+import { WORKBOOK_TYPE } from '../../../src/lib/domain/routes/exports';
 import { HELD_WRITES_HEADER, WRITE_KEY_HEADER } from '../../../src/lib/domain/routes/outbox';
 import { methodAndPath, type Route, type Standing } from '../../../src/lib/domain/routes/route';
 import type { Saved } from '../db/createOnce';
@@ -42,7 +43,7 @@ const REPLIES: Record<
   workbook: (reply, result) => {
     const { name, bytes } = result as Workbook;
     return reply
-      .type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet')
+      .type(WORKBOOK_TYPE)
       .header('content-disposition', `attachment; filename="${name}.xlsx"`)
       .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
   },

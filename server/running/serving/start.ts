@@ -9,6 +9,7 @@ import { migrate } from '../../plumbing/migrations/migrate';
 import { systemClock, type Clock, type Log, type Services } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
 import { dependingOn } from '../../plumbing/startupError';
+import { dropUnfinishedImports } from '../../spreadsheets/imports/undo';
 import { backUpBeforeUpgrade } from '../backups/backUp';
 import { shareData } from '../data/dataFolder';
 import { loadSecretKey } from '../data/secretKey';
@@ -83,6 +84,9 @@ export async function startServer(
   await finishInterruptedRuns(services).catch((error: Error) => {
     services.health.hear(error);
     services.log(`A bill run that was cut short could not be finished: ${error.message}`);
+  });
+  await dropUnfinishedImports(services.database).catch((error: Error) => {
+    services.log(`An import that was cut short could not be cleared away: ${error.message}`);
   });
   await logFault(services);
   const stopNoting = await noteBooks(services);
