@@ -1,36 +1,26 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Board } from '../../components/Board';
-import { Choices } from '../../components/Choices';
-import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
-import { Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
-import { SearchBar } from '../../components/SearchBar';
-import { useDevice, useDeviceState } from '../../hooks/DeviceProvider';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
 import { useRound } from '../../hooks/useCustomerList';
 import { useDayPayments } from '../../hooks/usePayments';
-import { useAreas, usePackages } from '../../hooks/useRecords';
+import { usePackages } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';
 import { useSession } from '../../hooks/WorkspaceProvider';
 import { periodOf } from '../../lib/domain/calendar';
-import type { Customer, CustomerFilter } from '../../lib/domain/types/customers';
+import type { Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
-import { colors, space } from '../../lib/theme';
+import { colors } from '../../lib/theme';
 import type { ScreenProps } from '../navigation/routes';
-import { namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
 import { DuePromises } from './DuePromises';
-import { OrderButton } from './OrderButton';
 import { RoundRow } from './RoundRow';
+import { RoundToolbar } from './RoundToolbar';
+import { useRoundChoice } from './useRoundChoice';
 import { VisitSheet } from './VisitSheet';
-
-const ORDERS = ['address', 'added', 'due'] as const;
-
-type Tab = 'pending' | 'promised' | 'paid' | 'all';
 
 /** Reads what other screens will need at a door with no signal. */
 function ReadAhead(): null {
@@ -43,26 +33,12 @@ function ReadAhead(): null {
 export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const device = useDevice();
-  const today = useToday();
-  const period = periodOf(today);
-  const agentId = useSession().agent_id ?? undefined;
+  const { name, agent_id: agentId } = useSession();
+  const period = periodOf(useToday());
   const summary = useSummary(period).data;
-  const areas = namedOptions(useAreas().data);
-  const sort = useDeviceState(state => state.roundOrder) ?? 'address';
-  const [query, setQuery] = useState('');
-  const [areaId, setAreaId] = useState<string>();
-  const [tab, setTab] = useState<Tab>('pending');
+  const choice = useRoundChoice();
+  const { filter, tab, setTab } = choice;
   const [visited, setVisited] = useState<Customer | null>(null);
-  const filter = useMemo((): CustomerFilter => {
-    // A search looks through the whole round, so that a paid customer is never "not found".
-    if (query) {
-      return { sort, q: query };
-    }
-    return tab === 'promised'
-      ? { sort, promised_by: today }
-      : { sort, area_id: areaId, state: tab === 'all' ? undefined : tab };
-  }, [sort, query, tab, areaId, today]);
   const customers = useRound(filter);
   const open = useCallback(
     (screen: 'Customer' | 'RecordPayment', id: string) => navigation.navigate(screen, { id }),
@@ -77,7 +53,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
   };
   return (
     <Screen
-      title={useSession().name}
+      title={name}
       actions={
         <IconButton
           icon="menu"
@@ -102,35 +78,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
           { label: t('round.toCollect'), value: summary ? format.money(summary.pending) : '…' },
         ]}
       />
-      <Toolbar>
-        <View style={styles.line}>
-          <SearchBar hint={t('round.searchHint')} onSearch={setQuery} />
-          {areas.length > 1 && 'area_id' in filter && (
-            <FilterChip label={t('area.one')} options={areas} value={areaId} onChange={setAreaId} />
-          )}
-        </View>
-        {!query && (
-          <View style={styles.line}>
-            <View style={styles.tabs}>
-              <Choices<Tab>
-                label={t('customer.payment')}
-                value={tab}
-                onChange={setTab}
-                options={[
-                  { value: 'pending', label: t('round.toCollect') },
-                  { value: 'paid', label: t('state.paid') },
-                  { value: 'all', label: t('common.all') },
-                ]}
-              />
-            </View>
-            <OrderButton
-              orders={ORDERS}
-              value={sort}
-              onChange={roundOrder => device.remember({ roundOrder })}
-            />
-          </View>
-        )}
-      </Toolbar>
+      <RoundToolbar choice={choice} />
       <List
         list={customers}
         resetOn={filter}
@@ -149,8 +97,3 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.s },
-  tabs: { flex: 1 },
-});
