@@ -7,7 +7,14 @@ import { statementOf } from './statement';
 const dayOf = (at: string) => dayIn('Asia/Kolkata', at);
 
 const line = (kind: string, amount: number, at: string, more = {}) =>
-  ({ kind, amount: String(amount), created_at: at, paid_at: at, voided: false, ...more }) as HistoryEntry;
+  ({
+    kind,
+    amount: String(amount),
+    created_at: at,
+    paid_at: at,
+    voided: false,
+    ...more,
+  }) as HistoryEntry;
 
 test('a payment counts on the company’s day on which it was paid, and a voided one not at all', () => {
   const history = [
@@ -39,7 +46,10 @@ test('each statement starts where the one before it ends, and the last ends on t
       );
       const due = entries
         .filter(({ voided }) => !voided)
-        .reduce((all, { kind, amount }) => all + amount * (SIDE_OF[kind] === 'debits' ? 100 : -100), 0);
+        .reduce(
+          (all, { kind, amount }) => all + amount * (SIDE_OF[kind] === 'debits' ? 100 : -100),
+          0,
+        );
       const cut = addDays('2026-01-01', days);
       const first = statementOf(history, { from: '2026-01-01', to: cut }, dayOf);
       const second = statementOf(history, { from: addDays(cut, 1), to: '2026-02-01' }, dayOf);

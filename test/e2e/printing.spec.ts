@@ -11,10 +11,15 @@ async function pagesPrinted(page: Page) {
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
 
-test('the list and a statement print whole, by the button and by the browser’s command', async ({ page, server }) => {
+test('the list and a statement print whole, by the button and by the browser’s command', async ({
+  page,
+  server,
+}) => {
   const company = await openCompany(server);
   await Promise.all(
-    Array.from({ length: CUSTOMERS }, (_, n) => company.addCustomer({ name: `राजेश त्रिपाठी ${n + 1}`, box_number: `BOX-${n + 1}` })),
+    Array.from({ length: CUSTOMERS }, (_, n) =>
+      company.addCustomer({ name: `राजेश त्रिपाठी ${n + 1}`, box_number: `BOX-${n + 1}` }),
+    ),
   );
   await company.bill(thisMonth());
   const owner = new Person(page, 'hi');

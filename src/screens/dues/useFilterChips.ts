@@ -4,7 +4,7 @@ import { useToday } from '../../hooks/useCompany';
 import { useAgents, useAreas, usePackages } from '../../hooks/useRecords';
 import { CUSTOMER_STATUSES, type CustomerFilter } from '../../lib/domain/types/customers';
 import { joinFacts } from '../../lib/format';
-import { namedOptions } from '../records/options';
+import { everyAgentOption, namedOptions } from '../records/options';
 
 const MONTHS = [1, 2, 3, 6, 12];
 
@@ -44,7 +44,7 @@ export function useFilterChips(filter: CustomerFilter): Chip[] {
       }),
     },
     byRecord('area_id', t('area.one'), namedOptions(useAreas().data)),
-    byRecord('agent_id', t('agent.one'), namedOptions(useAgents().data)),
+    byRecord('agent_id', t('agent.one'), everyAgentOption(useAgents().data)),
     byRecord('package_id', t('package.one'), namedOptions(usePackages().data)),
     {
       label: t('customer.status'),

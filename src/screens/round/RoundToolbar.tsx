@@ -17,7 +17,12 @@ function AreaChip({ choice }: { choice: RoundChoice }): ReactElement | null {
   const { t } = useTranslation();
   const areas = namedOptions(useAreas().data);
   return areas.length > 1 ? (
-    <FilterChip label={t('area.one')} options={areas} value={choice.filter.area_id} onChange={choice.setArea} />
+    <FilterChip
+      label={t('area.one')}
+      options={areas}
+      value={choice.filter.area_id}
+      onChange={choice.setArea}
+    />
   ) : null;
 }
 

@@ -27,7 +27,11 @@ async function openList() {
 
 function seeBoxes(...numbers: number[]) {
   return eventually(() =>
-    expect(linesInView().flatMap(line => /^BOX-(\d)/.exec(line)?.[1] ?? []).map(Number)).toEqual(numbers),
+    expect(
+      linesInView()
+        .flatMap(line => /^BOX-(\d)/.exec(line)?.[1] ?? [])
+        .map(Number),
+    ).toEqual(numbers),
   );
 }
 
@@ -39,7 +43,13 @@ describe('the list', () => {
   test('sorts, filters and adds up with no signal', async () => {
     const { admin, addCustomer, imran } = business;
     const sports = await admin.post('/packages', { name: 'Sports', monthly_price: '500' });
-    await addCustomer({ name: 'Devi P.', box_number: 'BOX-4', address: '1 Lake Rd', package_id: sports.id, old_balance: '1500' });
+    await addCustomer({
+      name: 'Devi P.',
+      box_number: 'BOX-4',
+      address: '1 Lake Rd',
+      package_id: sports.id,
+      old_balance: '1500',
+    });
     await admin.post('/payments', paymentOf(imran, '400'));
     await openList();
     phone.goOffline();
@@ -142,7 +152,9 @@ test('Remind is one tap each, marks only those whose message opened, and outlive
   await see('That app could not be opened. Try another way.');
   await tap('SMS', 'Remind Asha Rao');
   await see('Asha Rao', '550.00', /^BOX-1/, 'Done today');
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^sms:9876500001.*550\.00/));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^sms:9876500001.*550\.00/),
+  );
 
   await phone.start();
   await tap('More', 'Customers', ACTIONS, 'Remind');
@@ -156,7 +168,9 @@ describe('a statement', () => {
   test('adds up over more than one page of History, and is shared as text', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await Promise.all(
-      Array.from({ length: 110 }, () => business.admin.post('/payments', paymentOf(business.asha, '1'))),
+      Array.from({ length: 110 }, () =>
+        business.admin.post('/payments', paymentOf(business.asha, '1')),
+      ),
     );
     await phone.startAsAdmin(business);
     await openCustomer('Asha Rao');

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { addDays } from '../../../src/lib/domain/calendar';
 import { openBusiness, TODAY, type Business } from '../../support/app/business';
@@ -66,7 +65,11 @@ test('a note cannot be blank, a promise cannot be for a past day, and the phone 
 
 test('a promise comes up on its day, until it is paid', async () => {
   const promise = ({ id }, days: number) =>
-    business.agent.post('/visits', { customer_id: id, outcome: 'promised', promised_on: addDays(TODAY, days) });
+    business.agent.post('/visits', {
+      customer_id: id,
+      outcome: 'promised',
+      promised_on: addDays(TODAY, days),
+    });
   await promise(business.imran, 0);
   await promise(business.lakshmi, 1);
   await phone.startAsAgent(business.ravi);
@@ -82,8 +85,18 @@ test('a promise comes up on its day, until it is paid', async () => {
 
 test('the round keeps the order that the agent chose, and a paid row keeps its place', async () => {
   const south = await business.admin.post('/areas', { name: 'South', agent_id: business.ravi.id });
-  await business.addCustomer({ box_number: 'BOX-4', address: '1 Lake Rd', area_id: south.id, old_balance: '400' });
-  await business.addCustomer({ box_number: 'BOX-5', name: 'Devi P.', address: '3 Temple St', old_balance: '900' });
+  await business.addCustomer({
+    box_number: 'BOX-4',
+    address: '1 Lake Rd',
+    area_id: south.id,
+    old_balance: '400',
+  });
+  await business.addCustomer({
+    box_number: 'BOX-5',
+    name: 'Devi P.',
+    address: '3 Temple St',
+    old_balance: '900',
+  });
   await phone.startAsAgent(business.ravi);
   await seeBoxes(1, 5, 2, 3, 4);
   await choose('Order', 'Register order');
@@ -100,7 +113,11 @@ test('the round keeps the order that the agent chose, and a paid row keeps its p
 test('a row says that money is in review, and that an account is closed', async () => {
   const { admin, asha, imran } = business;
   const meena = await business.addMeena();
-  await meena.client.post('/reviews', { id: randomUUID(), ...paymentOf(imran, '350'), paid_at: new Date().toISOString() });
+  await meena.client.post('/payment-reviews', {
+    reason: 'NOT_FOUND',
+    ...paymentOf(imran, '350'),
+    paid_at: new Date().toISOString(),
+  });
   await admin.post(`/customers/${asha.id}/close`, { reason: 'Moved away' });
   await phone.startAsAgent(business.ravi);
   await see('Asha Rao', /Temple St/, 'Closed', 'Visit', 'Collect', '550.00');
