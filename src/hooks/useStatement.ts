@@ -16,9 +16,8 @@ export function useStatement(customer: Customer, range: DayRange): Loaded<Custom
     }
   }, [failed, loadMore]);
   const data = useMemo(() => {
-    const lines = history?.filter(row => 'running_balance' in row);
-    return !lacksLines && lines?.some(({ kind }) => kind === 'opening')
-      ? { ...statementOf(lines, range, dayOf), customer }
+    return !lacksLines && history?.some(({ kind }) => kind === 'opening')
+      ? { ...statementOf(history, range, dayOf), customer }
       : undefined;
   }, [history, lacksLines, range, dayOf, customer]);
   return { data, failed, refresh };

@@ -6,7 +6,10 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useWholeList, type CustomerList } from '../../hooks/useCustomerList';
+import { useOnlineCall } from '../../hooks/useOnlineCall';
 import { usePrinting } from '../../hooks/usePrinting';
+import { useToday } from '../../hooks/useCompany';
+import { saving } from '../../hooks/useWorkbooks';
 import { useIsDesk } from '../../lib/desk';
 import type { Customer, CustomerFilter } from '../../lib/domain/types/customers';
 import { collectorSheet } from '../../lib/print/collectorSheet';
@@ -24,9 +27,11 @@ interface Props {
 export function ListActions({ list, filter, chosenBy, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const today = useToday();
   const isDesk = useIsDesk();
   const [open, setOpen] = useState(false);
   const withAll = useWholeList(list, filter);
+  const { busy, call } = useOnlineCall();
   const toSheet = useCallback(
     (customers: readonly Customer[], wording: PrintWording) =>
       collectorSheet(customers, chosenBy, wording),
@@ -41,6 +46,17 @@ export function ListActions({ list, filter, chosenBy, onSelect }: Props): ReactE
       onPress: () => navigate('Remind', filter),
     },
     { icon: 'printer', label: t('print.action'), onPress: () => withAll(print) },
+    {
+      icon: 'file-export-outline',
+      label: t('dues.workbook'),
+      disabled: busy,
+      onPress: () =>
+        call(
+          saving(`customers-${today}.xlsx`, client =>
+            client('GET /customers/export', { query: filter }),
+          ),
+        ),
+    },
   ];
   if (isDesk) {
     return (

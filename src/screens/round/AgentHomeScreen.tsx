@@ -73,7 +73,8 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
           {
             label: t('round.thisMonth', { payments: summary?.payment_count ?? 0 }),
             value: summary ? format.money(summary.collected) : '…',
-            onPress: () => navigation.navigate('Receipts', { period, agent_id: agentId }),
+            onPress: () =>
+              navigation.navigate('Receipts', { period, agent_id: agentId ?? undefined }),
           },
           { label: t('round.toCollect'), value: summary ? format.money(summary.pending) : '…' },
         ]}

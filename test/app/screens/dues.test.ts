@@ -1,4 +1,5 @@
 import { Linking, Share } from 'react-native';
+import readWorkbook from 'read-excel-file/node';
 import { addDays } from '../../../src/lib/domain/calendar';
 import { openBusiness, TODAY, type Business } from '../../support/app/business';
 import { handleFilesAsAndroid, sharedFile } from '../../support/app/files';
@@ -89,6 +90,16 @@ describe('the list', () => {
     expect(type).toBe('text/html');
     expect(String(bytes)).toContain('<td>&#60;i&#62;इमरान&#60;/i&#62; &#38; Co</td>');
     expect(String(bytes)).toMatch(/BOX-1.*BOX-3.*Total due.*1,250\.00/);
+  });
+
+  test('is saved as a workbook of those who match', async () => {
+    await openList();
+    await search('imran');
+    await seeBoxes(2);
+    await tap(ACTIONS, 'Save as a workbook');
+    const rows = JSON.stringify(await readWorkbook((await sharedFile()).bytes));
+    expect(rows).toContain('Imran Khan');
+    expect(rows).not.toContain('Asha Rao');
   });
 });
 

@@ -8,7 +8,7 @@ import {
 import { DeviceEventEmitter } from 'react-native';
 import { eventually, type Line } from './look';
 
-const TAPPABLE = /^(button|tab|radio)$/;
+const TAPPABLE = /^(button|tab|radio|checkbox)$/;
 
 /** Where two have one name, this is the later one, which a dialog's always is. */
 function findControl(name: Line, state: object) {
