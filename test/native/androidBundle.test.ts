@@ -29,7 +29,7 @@ afterEach(async () => {
   expect(phone.network.elsewhere).toEqual([]);
 });
 
-test('an agent records a payment, and another with no signal that outlives the app', async () => {
+test('an agent records a payment, and another with no signal that outlives a power cut', async () => {
   await phone.tap('Agent sign-in');
   await phone.fill({ Username: business.ravi.username, Password: PASSWORD });
   await phone.tap('Sign in', /^Collect .*550.* Asha Rao/, /^Save .*550/);
@@ -38,7 +38,8 @@ test('an agent records a payment, and another with no signal that outlives the a
 
   phone.setConnected(false);
   await phone.tap(/^Collect .*350.* Imran Khan/, /^Save .*350/);
-  await phone.see(/Waiting to sync/);
+  await phone.see(/Waiting to sync|^Saved .*350/);
+  phone.cutPowerTo('outbox');
   phone.start();
   await phone.see('Lakshmi Nair');
   expect(await business.paidAmounts()).toEqual(['550.00']);

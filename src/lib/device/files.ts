@@ -2,9 +2,7 @@ import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { MAX_IMPORT_BYTES } from '../domain/importProblems';
-
-// Android leaves a downloaded file's type blank, and the share sheet then offers few apps.
-const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+import { WORKBOOK_TYPE } from '../domain/routes/exports';
 
 export interface PickedFile {
   name: string;
@@ -53,6 +51,7 @@ export async function saveFile(name: string, file: Blob, type = WORKBOOK_TYPE): 
   });
   await Share.open({
     // With `urls`, Android would offer only the apps that take several files at once.
+    // Android also leaves a downloaded file's type blank.
     url: url.replace(/^data:[^;]*/, `data:${type}`),
     // On Android the library adds the type's ending itself.
     filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,
