@@ -13,7 +13,7 @@ test.each([
 
 test('an advance lowers the payment limit, down to nothing', () => {
   expect(
-    [200, -100, -900].map(balance => paymentLimit(hundredths(balance), hundredths(350))),
+    [200, -100, -900].map(balance => paymentLimit(hundredths(balance), hundredths(350), 1)),
   ).toEqual([550, 250, 0]);
 });
 

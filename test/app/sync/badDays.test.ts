@@ -85,11 +85,11 @@ describe('an agent', () => {
   });
 
   test.each([
-    ['accept', 'accepted', null, '-700.00'],
-    ['reject', 'rejected', 'Paid twice', '-350.00'],
+    ['accept', null, [], '-700.00'],
+    ['reject', 'Paid twice', [{ review: { state: 'rejected', reason: 'Paid twice' } }], '-350.00'],
   ])(
     'is over the limit after an office payment, and sees the %s',
-    async (verb, state, reason, due) => {
+    async (verb, reason, left, due) => {
       const { phone, link, company, asha } = world;
       link.set('refuse');
       const id = await phone.pay(asha, '350');
@@ -104,7 +104,7 @@ describe('an agent', () => {
 
       await company.admin.post(`/payment-reviews/${id}/${verb}`, reason ? { reason } : {});
       await phone.sync();
-      expect(phone.entries).toMatchObject([{ review: { state, reason } }]);
+      expect(phone.entries).toMatchObject(left);
       expect(phone.due(asha)).toBe(due);
       expect(phone.workspace.customers().find(asha.id).sync).toBeUndefined();
       await phone.workspace.discard(id);
