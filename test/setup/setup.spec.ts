@@ -178,6 +178,8 @@ test('through it Chromium installs the app, reopens it offline, and imports 15 M
   await (await choosing).setFiles(register);
   const slowly = { timeout: 120_000 };
   await office.person.control('Continue').click(slowly);
+  await office.person.control(/^Yes/, 'radio').click(slowly);
+  await office.person.tap('Continue');
   await office.person.control(/^Import 64,?000 customers/).click(slowly);
   await expect(office.person.text(/^Imported 64,?000 customers/)).toBeVisible(slowly);
   await office.browser.close();
