@@ -1,4 +1,5 @@
-import { openCompany } from '../support/company';
+import { openCompany, paymentOf } from '../support/company';
+import { faultsOn } from './audit';
 import { expect, Person, test } from './support';
 
 async function openImport(owner: Person, file) {
@@ -103,3 +104,68 @@ test('what a file leaves open is asked, and a wrong file is named as such', asyn
     },
   ]);
 });
+
+const UNTIDY = [
+  'Name,STB No,Plan,Rent,Prev Due,Total Amount,Deposit paid,Father',
+  'GANDHI NAGAR',
+  'Asha Rao,S1001,HD,300,100,400,500,Ram',
+  'Imran Khan,S1002,HD,300,0,300,500,Salim',
+  'Temple,S1003,HD,Free,0,0,,',
+  'DISCONNECTED',
+  'Lakshmi Nair,S1004,HD,300,2400,2700,500,Gopal',
+  'Dev Das,S1005 / S1006,HD,300,0,300,,',
+  'Sum,5,,,2500,3400,,',
+].join('\n');
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 1366, height: 768 },
+]) {
+  test(`an untidy register is asked about, tied out and undone at ${viewport.width}`, async ({
+    page,
+    server,
+  }, info) => {
+    const company = await openCompany(server);
+    const owner = new Person(page);
+    const look = async (name: string, text: string | RegExp) => {
+      await owner.text(text).scrollIntoViewIfNeeded();
+      await page.screenshot({ path: info.outputPath(`${name}.png`), animations: 'disabled' });
+      expect(await faultsOn(page)).toEqual([]);
+    };
+    await page.setViewportSize(viewport);
+    await owner.signInAsAdmin(server.url, company.email);
+    await expect(owner.text('Demo Net')).toBeVisible();
+    await page.goto(`${server.url}/app/import`);
+    await choose(owner, { name: 'book.csv', mimeType: 'text/csv', buffer: Buffer.from(UNTIDY) });
+    await owner.tap('Total Amount, Total 3,700.00', 'radio');
+    await look('candidates', 'Which column holds what each customer owes now?');
+    await owner.tap('Leave out', 'radio');
+    await look('other-columns', 'Father');
+    await owner.tap('Continue');
+    await look('questions', /^Row 2 says only/);
+    await owner.tap('Keep as own prices', 'radio');
+    await owner.tap(/^No,/, 'radio');
+    await owner.tap(/^Agent for the new areas/);
+    await owner.tap('Ravi A.', 'radio');
+    await owner.tap('Continue');
+    await look('tally', /^The sheet’s total differs from ours by 300.00/);
+    await look('passed-over', 'Row 9 · Sum');
+    await owner.tap('Import 4 customers');
+    await look('finished', 'Imported 4 customers.');
+    const [asha, , lakshmi, temple] = await company.admin.all('/customers');
+    expect([asha.notes, lakshmi.status, temple.own_price]).toEqual([
+      'Prev Due: 100\nDeposit paid: 500',
+      'disconnected',
+      '0.00',
+    ]);
+
+    await company.admin.post('/payments', paymentOf(asha, '50'));
+    await page.reload();
+    await owner.tap(/^4 customers/);
+    await look('past', 'Asha Rao');
+    await owner.tap('Undo this import');
+    await owner.tap('Remove');
+    await look('undone', /^Undone /);
+    expect(await company.admin.all('/customers')).toMatchObject([{ name: 'Asha Rao' }]);
+  });
+}

@@ -1,6 +1,7 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isMainThread } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 import { createQueue } from '../../../src/lib/domain/queue';
 import type { Database, Db } from './database';
@@ -60,7 +61,8 @@ export async function openSqlite(file: string): Promise<Database> {
   reader.pragma('query_only = ON');
   // The system's file cache does the rest, and each commit empties the reader's anyway.
   for (const connection of [reader, writer]) {
-    connection.pragma('cache_size = -4096');
+    // An import's step changes more pages than the server ever does.
+    connection.pragma(`cache_size = -${isMainThread || connection === reader ? 4096 : 24_576}`);
   }
 
   const read = kyselyOver(reader);

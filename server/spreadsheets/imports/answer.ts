@@ -53,7 +53,8 @@ function tieOut(reading: Reading, plan: Plan): Pick<api.ImportAnswer, 'tally' | 
   const partOf = (part: ReadRow[]): api.Tally => tallyOf(part.map(({ row }) => row));
   const totals = table.rows
     .filter(row => isTotal(row) && isFilled(row.cells[columns.old_balance]))
-    .map(amountOf);
+    .map(row => balanceOf(row, columns, amounts))
+    .filter(amount => typeof amount === 'number');
   // A grand total stands first or last. Without one, the groups' totals add up to the whole.
   const dues = duesOf(table.rows);
   const [nearest] = [...totals.slice(0, 1), ...totals.slice(-1), sum(totals)].sort(

@@ -9,7 +9,7 @@ import { insertArea } from '../../business/areas/service';
 import { detailColumns } from '../../business/customers/rows';
 import { insertPackage } from '../../business/packages/service';
 import { writeRecords } from '../../plumbing/db/companyLock';
-import type { Database, Db } from '../../plumbing/db/database';
+import type { Database, Db, Work } from '../../plumbing/db/database';
 import { claimRoom } from '../../plumbing/db/storageUse';
 import { flag } from '../../plumbing/db/tables/common';
 import { HttpError, invalid } from '../../plumbing/httpError';
@@ -23,8 +23,10 @@ import { dropImport, unfinishedImports, type Import, type Made } from './undo';
 
 // More means that the wrong column was chosen, and each one takes its own queries under the lock.
 const MAX_NEW_NAMES = 5000;
-// Keeps a statement within both databases' limits on parameters.
-const ROWS_PER_STEP = 1500;
+// Each step rewrites most pages of the indexes, so shorter ones cost much more in all.
+const ROWS_PER_STEP = 6000;
+// Keeps a statement well within both databases' limits on parameters.
+const ROWS_PER_STATEMENT = 500;
 const BYTES_PER_RECORD = 400;
 // Longer than a waiting writer's interval between tries.
 const PAUSE_MS = 10;
@@ -72,23 +74,26 @@ export async function beginImport(
   }
 }
 
-function step({ database, scope, record }: Saving, work: (tx: Db) => Promise<void>): Promise<void> {
+function step({ database, scope, record }: Saving, ...works: Work<void>[]): Promise<void> {
   return writeRecords(database, scope, async tx => {
     await unfinishedImports(tx)
       .where(where => where.and({ id: record.id, state: 'saving' }))
       .executeTakeFirstOrThrow(changedMeanwhile);
-    await work(tx);
+    for (const work of works) {
+      await work(tx);
+    }
   });
 }
 
-function stage(saving: Saving, notes: Notes, rows: ReadyRow[], ids: string[]): Promise<void> {
-  const { key: import_key, company_key, created_at } = saving.record;
+/** Does its computing now, and leaves only the queries for the lock. */
+function staging(record: Import, notes: Notes, rows: ReadyRow[], ids: string[]): Work<void> {
+  const { key: import_key, company_key, created_at } = record;
   const common = { company_key, created_at, status_changed_at: created_at };
   const customers = rows.map((row, at) => {
     const details = detailColumns({ notes: notes.of(row), ...row.entry });
     return { id: ids[at] as string, ...common, ...details };
   });
-  return step(saving, async tx => {
+  return async tx => {
     const inserted = await tx
       .insertInto('customers')
       .values(customers)
@@ -111,7 +116,7 @@ function stage(saving: Saving, notes: Notes, rows: ReadyRow[], ids: string[]): P
       registration_date: entry.registration_date as string,
     }));
     await tx.insertInto('import_rows').values(terms).execute();
-  });
+  };
 }
 
 async function publish(
@@ -176,10 +181,14 @@ export async function savePlan(saving: Saving, reading: Reading, plan: Plan): Pr
   await step(saving, tx => claimRoom(tx, saving.scope, bytes));
   // Ids in rising order fill their index from one end, which is much faster than at random.
   const ids = plan.ready.map(() => randomUUID()).sort();
-  for (let start = 0; start < ids.length; start += ROWS_PER_STEP) {
-    const end = start + ROWS_PER_STEP;
-    await stage(saving, notes, plan.ready.slice(start, end), ids.slice(start, end));
-    await sleep(PAUSE_MS);
+  const works: Work<void>[] = [];
+  for (let start = 0; start < ids.length; start += ROWS_PER_STATEMENT) {
+    const end = start + ROWS_PER_STATEMENT;
+    works.push(staging(saving.record, notes, plan.ready.slice(start, end), ids.slice(start, end)));
+    if (end % ROWS_PER_STEP === 0 || end >= ids.length) {
+      await step(saving, ...works.splice(0));
+      await sleep(PAUSE_MS);
+    }
   }
   await step(saving, tx => publish(tx, saving, plan, firstPeriod));
 }

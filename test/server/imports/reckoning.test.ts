@@ -56,6 +56,14 @@ describe('columns', () => {
     ]);
   });
 
+  test('a plain register raises no doubt', async () => {
+    expect(await preview(fixture('clean.csv'))).toMatchObject({
+      questions: [],
+      candidates: [],
+      other_columns: [],
+    });
+  });
+
   test('other columns go to the notes, unless they are left out or hold passwords', async () => {
     const file = lines('Name,Box,Father,HD,Remarks,Password,Empty', 'A,B1,Ram,Yes,pays late,hush,');
     expect(await preview(file)).toMatchObject({
@@ -95,6 +103,8 @@ describe('totals', () => {
       'under any label': [A, B, C, 'Jod,3,,400'],
       'without a label': [A, B, C, ',,,400'],
       'with its label for a box': [A, B, C, ',Altogether,,400'],
+      'with a count in every column': [A, B, C, 'Jod,3,3,400'],
+      'with a sum for a box': [A, B, C, 'Total,3006,,400'],
       'above its rows': ['Everyone,3,,400', A, B, C],
       'of each group': [A, B, 'North,2,,350', C, 'Subtotal,,,50'],
       'of groups and of all': [A, B, 'North,2,,350', C, 'Subtotal,,,50', 'All,3,,400'],
@@ -118,6 +128,8 @@ describe('totals', () => {
   test('among boxes that are small numbers', async () => {
     const file = lines('Name,Box,Due', 'A,1,250', 'B,2,250', 'C,3,500', 'Jod,3,1000');
     expect(await fieldOf(file, 'name')).toEqual(['A', 'B', 'C']);
+    const none = lines('Name,Box,Due', 'A,1,250', 'B,2,500', 'C,3,250', 'D,4,250');
+    expect((await preview(none)).ready).toBe(4);
   });
 
   test('a customer who owes what the others do together is still one', async () => {
@@ -141,6 +153,25 @@ describe('layout', () => {
     expect(
       await placesOf(lines('Name,Box', 'North', 'A,B1', 'बंद', 'North', 'B,B2', 'South', 'C,B3')),
     ).toEqual(['North connected', 'North disconnected', 'South disconnected']);
+  });
+
+  test("a heading may hold its group's sum", async () => {
+    const file = lines(
+      'Name,Box,Due',
+      'North,,30',
+      'A,B1,10',
+      'B,B2,20',
+      'South,,12',
+      'C,B3,5',
+      'D,B4,7',
+    );
+    expect((await placesOf(file)).join()).toBe(
+      'North connected,North connected,South connected,South connected',
+    );
+    expect(await preview(file)).toMatchObject({
+      sheet_total: '42.00',
+      tally: { file: { dues: '42.00' } },
+    });
   });
 
   test('the owner says what an unknown heading means', async () => {

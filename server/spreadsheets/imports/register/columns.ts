@@ -132,18 +132,17 @@ export function chooseColumns(
     );
     columns.dr_cr = [...beside, ...titled].find(isFree) ?? NONE;
   }
+  const hasStatus =
+    guessOf(headings[named.status])?.field === 'status' && holdsStatuses(named.status);
+  const isLikeStatus = (column: number): boolean =>
+    (isFree(column) || column === named.status) && holdsStatuses(column);
   const doubts: [ImportField, number[]][] = [
     ['old_balance', isSettled ? [] : balances],
     ['advance', summed.filter(column => !dues.includes(column) && hasMoney(column))],
-    [
-      'status',
-      [...headings.keys()].filter(
-        column => (isFree(column) || column === named.status) && holdsStatuses(column),
-      ),
-    ],
+    ['status', hasStatus ? [] : [...headings.keys()].filter(isLikeStatus)],
   ];
   const isOpen = ([field, rivals]: (typeof doubts)[number]): boolean =>
-    given[field] === undefined && !rivals.includes(columns[field]) && rivals.some(isFree);
+    given[field] === undefined && rivals.some(isFree);
   const missing = (['name', 'box_number'] as const).filter(field => columns[field] === NONE);
   return {
     columns,

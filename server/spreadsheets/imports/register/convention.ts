@@ -9,13 +9,17 @@ export interface Convention<T> {
   example: CellExample | null;
 }
 
+/** Each different text of these columns, with its first row. */
 export function textCells(rows: readonly Row[], columns: readonly number[]): CellExample[] {
-  return rows.flatMap(({ number, cells }) =>
-    columns.flatMap(column => {
-      const value = cells[column];
-      return typeof value === 'string' && value !== '' ? { row: number, value } : [];
-    }),
-  );
+  const texts = new Map<string, CellExample>();
+  for (const { number, cells } of rows) {
+    for (const value of columns.map(column => cells[column])) {
+      if (value && typeof value === 'string' && !texts.has(value)) {
+        texts.set(value, { row: number, value });
+      }
+    }
+  }
+  return [...texts.values()];
 }
 
 /** Finds the one way that fits every cell. `waysOf` gives none for a cell that says nothing. */

@@ -100,10 +100,11 @@ function readingsOf(text: string, { today, timeZone }: CompanyDay): Readings {
 function restoreSwapped(rows: readonly Row[], column: number, proofs: DateOrder[][]): boolean {
   const [order, other] = new Set(proofs.flat());
   const dated = rows.filter(row => typeof row.cells[column] === 'object');
-  const days = new Set(dated.map(row => Number(cellText(row.cells[column]).slice(8))));
+  const dates = [...new Set(dated.map(row => cellText(row.cells[column])))];
+  const days = new Set(dates.map(date => Number(date.slice(8))));
   // Some operators connect everyone on the 1st.
-  const isVaried = days.size > 1 && Math.max(...days) <= 12 && dated.length >= LEAST_SWAPPED;
-  const isSwapped = isVaried && !other && proofs.flat().length * 2 >= dated.length;
+  const isVaried = days.size > 1 && Math.max(...days) <= 12 && dates.length >= LEAST_SWAPPED;
+  const isSwapped = isVaried && !other && proofs.flat().length * 2 >= dates.length;
   for (const { cells } of isSwapped ? dated : []) {
     const asTyped = order === 'day_first' ? '$2/$3/$1' : '$3/$2/$1';
     cells[column] = cellText(cells[column]).replace(/(.*)-(.*)-(.*)/, asTyped);

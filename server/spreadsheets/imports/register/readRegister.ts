@@ -71,9 +71,16 @@ export async function readRegister(
   const amounts = amountReader(sound(), summed, options.decimal_mark);
   const addable = table.remembered ? [] : [...summed, named.monthly_price];
   const totals = totalRows(sound(), named, addable, amounts);
-  typed().forEach(row => totals.has(row) && passedOver.set(row, 'total'));
-  const sections = findSections(laidOut(), named, options.sections);
-  sections.forEach(({ kind }, row) => kind !== 'customer' && passedOver.set(row, 'section'));
+  // Several totals that stand above their groups are those groups' headings too.
+  const areHeadings =
+    totals.size > 1 && !totals.has(table.rows.at(-1) as Row) && totals.has(table.rows[0] as Row);
+  const between = laidOut().filter(row => areHeadings || !totals.has(row));
+  const sections = findSections(between, named, totals, options.sections);
+  for (const row of typed()) {
+    if (totals.has(row) || (sections.get(row)?.kind ?? 'customer') !== 'customer') {
+      passedOver.set(row, totals.has(row) ? 'total' : 'section');
+    }
+  }
   const known = { given: options.columns ?? {}, named, summed, amounts };
   const choice = chooseColumns(table.headings, sound(), known);
   const { columns } = choice;

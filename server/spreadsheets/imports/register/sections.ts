@@ -3,6 +3,7 @@ import type { ImportOptions, Section } from '../../../../src/lib/domain/types/im
 import { cellText, isFilled, putCell, type Cell, type Row } from '../files/sheet';
 import { shortened } from './cellProblem';
 import { NONE, type Columns } from './columns';
+import { looksLikeData } from './headings';
 import { statusIn } from './statuses';
 import type { Table } from './table';
 import { isDitto } from './texts';
@@ -11,7 +12,7 @@ import { isDitto } from './texts';
 export const ADDED_HEADINGS = { area: 'Area of its section', status: 'Status of its section' };
 
 /** The text of a row that holds nothing else. "Area:" before it is dropped. */
-function loneText({ cells }: Row, boxColumn: number): string | undefined {
+function loneText(cells: Cell[], boxColumn: number): string | undefined {
   const [first, second, third] = cells.filter(isFilled);
   const isLone =
     typeof first === 'string' && !third && (second === undefined || first.endsWith(':'));
@@ -24,6 +25,7 @@ function loneText({ cells }: Row, boxColumn: number): string | undefined {
 export function findSections(
   rows: readonly Row[],
   columns: Columns,
+  totals: ReadonlySet<Row>,
   given: ImportOptions['sections'],
 ): Map<Row, Section> {
   const chosen = new Map(Object.entries(given ?? {}));
@@ -33,7 +35,8 @@ export function findSections(
   const sections = new Map<Row, Section>();
   let isMarked = !hasAreas;
   rows.slice(0, -1).forEach((row, at) => {
-    const text = loneText(row, columns.box_number);
+    const words = totals.has(row) ? row.cells.filter(cell => !looksLikeData(cell)) : row.cells;
+    const text = loneText(words, totals.has(row) ? NONE : columns.box_number);
     if (text) {
       const isName = isFilled(row.cells[columns.name]);
       const isApart =

@@ -1,4 +1,4 @@
-// A total has no real box. Two more signs settle it: its sums, its label, its lack of a customer's details.
+// Two signs make a total: its sums, its count for a box, its label, its lack of a box and details.
 import { asciiDigits } from '../../../../src/lib/domain/digits';
 import { cellText, isFilled, ownCell, type Row } from '../files/sheet';
 import { orZero, type AmountReader } from './amounts';
@@ -42,25 +42,22 @@ export function totalRows(
     for (const at of order) {
       const [row, box = '', count = NaN] = [rows[at] as Row, boxes[at], counts[at]];
       const own = amountsOf(row);
-      const isCount = boxesAreCounts
-        ? count === all.count || count === group.count
-        : mayCount(count);
-      if (
-        isCount ||
-        (!/\d/.test(box) && (boxesHaveDigits || box === '' || mentions(box, LABELS)))
-      ) {
-        const addsUp = [all, group].some(
-          run =>
-            run.count > 1 &&
-            (run.sums.some(
-              (sum, column) => sum !== 0 && Math.abs(sum - (own[column] ?? 0)) < ROUNDING,
-            ) ||
-              (!boxesAreCounts && run.count === count)),
-        );
-        const labels = [row.cells.find(isFilled), row.cells[columns.name], box];
-        const isLabelled = labels.some(cell => mentions(cellText(cell), LABELS));
-        const isBare = !DETAILS.some(field => isFilled(ownCell(row, columns[field])));
-        if ([addsUp, isLabelled, isBare].filter(Boolean).length > 1) {
+      const counted = count === all.count || count === group.count;
+      // Among boxes 1 to 4, box 2 counts the rows below it by chance.
+      const isCount = boxesAreCounts ? counted && order[0] === 0 : mayCount(count);
+      const isNoBox = isCount || (!/\d/.test(box) && (boxesHaveDigits || box === ''));
+      const addsUp = [all, group].some(
+        run =>
+          run.count > 1 &&
+          run.sums.some((sum, column) => sum && Math.abs(sum - (own[column] ?? 0)) < ROUNDING),
+      );
+      if (isNoBox || addsUp) {
+        const [name = '', first] = [row.cells[columns.name], row.cells.find(isFilled)];
+        const isLabelled = [name, first, box].some(cell => mentions(cellText(cell), LABELS));
+        const isBare =
+          name === '' || !DETAILS.some(field => isFilled(ownCell(row, columns[field])));
+        const signs = [addsUp, isLabelled, isNoBox && isBare, counted && !boxesAreCounts];
+        if (signs.filter(Boolean).length > 1) {
           totals.add(row);
         }
       }
