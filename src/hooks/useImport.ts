@@ -12,7 +12,7 @@ import { useWorkspace } from './WorkspaceProvider';
 export type ImportStep = 'columns' | 'questions' | 'preview' | 'done';
 
 /** The server only offers to keep own prices. The app asks, so that nobody misses it. */
-export type Question = ImportQuestion | 'own_prices';
+export type AskedOption = ImportQuestion | 'own_prices';
 
 export interface ImportJob {
   file: PickedFile;
@@ -20,7 +20,7 @@ export interface ImportJob {
   options: ImportOptions;
   answer: ImportAnswer;
   /** Every question asked so far, so that an answered one can still be changed. */
-  asked: Question[];
+  asked: AskedOption[];
 }
 
 export interface Importer {
@@ -39,7 +39,7 @@ export interface Importer {
   saveProblemRows(): void;
 }
 
-const COLUMN_QUESTIONS: Question[] = ['sheet', 'columns'];
+const COLUMN_QUESTIONS: AskedOption[] = ['sheet', 'columns'];
 
 function uploadOf(file: PickedFile, options: ImportOptions): FormData {
   const form = new FormData();
@@ -48,7 +48,7 @@ function uploadOf(file: PickedFile, options: ImportOptions): FormData {
   return form;
 }
 
-function questionsIn(answer: ImportAnswer, options: ImportOptions): Question[] {
+function questionsIn(answer: ImportAnswer, options: ImportOptions): AskedOption[] {
   const hasOffer = answer.problems.some(problem => problem.cause === 'otherPrice');
   return hasOffer && options.own_prices === undefined
     ? [...answer.questions, 'own_prices']
@@ -78,7 +78,7 @@ export function useImport(): Importer {
   async function send(
     file: PickedFile,
     options: ImportOptions,
-    asked: Question[],
+    asked: AskedOption[],
     step?: ImportStep,
   ): Promise<void> {
     if (sending.current) {

@@ -53,9 +53,7 @@ test('a typed register goes in, and its export moves to another company', async 
 
   await openImport(owner, rowsToFix);
   await expect(owner.text(/^Damaged Box · Same Box/)).toBeVisible();
-  await page.reload();
-  await owner.tap('More', 'tab');
-  await owner.tap('Export');
+  await page.goto(`${server.url}/app/export`);
   const books = await download(owner, 'Export workbook');
 
   const buyer = new Person(await browser.newPage());

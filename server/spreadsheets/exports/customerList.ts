@@ -7,7 +7,7 @@ import { dateColumn } from '../workbooks/columns';
 import { CUSTOMER_COLUMNS } from '../workbooks/customerColumns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import { WorkbookWriter } from '../workbooks/writer';
-import { customerCells, customerRows, type CustomerRow } from './customerRows';
+import { customerCells, customerRows, type ExportedCustomer } from './customerRows';
 import { PAGE } from './extract';
 import { wallClock } from './wallClock';
 
@@ -25,7 +25,7 @@ export async function listWorkbook(db: Db, scope: Scope, filter: CustomerFilter)
     const page = keys.slice(start, start + PAGE);
     const rows = await customerRows(db, among('s.customer_key', page));
     const byKey = new Map(rows.map(row => [row.key, row]));
-    for (const row of page.map(key => byKey.get(key) as CustomerRow)) {
+    for (const row of page.map(key => byKey.get(key) as ExportedCustomer)) {
       const lastPaid = row.last_paid_at && { day: shown(row.last_paid_at).day };
       sheet.addRow([...customerCells(row, shown), lastPaid]);
     }

@@ -9,7 +9,7 @@ import type { Flag } from '../../plumbing/db/tables/common';
 import type { Value } from '../workbooks/writer';
 import { PAGE, type Extract } from './extract';
 
-export interface CustomerRow extends CustomerDetails {
+export interface ExportedCustomer extends CustomerDetails {
   key: number;
   area: string;
   agent: string;
@@ -26,7 +26,7 @@ export interface CustomerRow extends CustomerDetails {
 }
 
 /** The first `PAGE` who pass a condition on `subscriptions as s`. */
-export function customerRows(db: Db, condition: RawBuilder<SqlBool>): Promise<CustomerRow[]> {
+export function customerRows(db: Db, condition: RawBuilder<SqlBool>): Promise<ExportedCustomer[]> {
   return db
     .selectFrom('subscriptions as s')
     .innerJoin('customers as c', 'c.key', 's.customer_key')
@@ -43,7 +43,7 @@ export function customerRows(db: Db, condition: RawBuilder<SqlBool>): Promise<Cu
     .execute();
 }
 
-export function customerCells(customer: CustomerRow, shown: Extract['shown']): Value[] {
+export function customerCells(customer: ExportedCustomer, shown: Extract['shown']): Value[] {
   const { own_price, closed_at } = customer;
   const status = customer.connected ? 'Connected' : 'Disconnected';
   return [

@@ -14,7 +14,7 @@ import { requireRoom, type Value } from '../workbooks/writer';
 import { eachRow, PAGE, type Extract } from './extract';
 import { inRange, LABEL_COLUMNS, labelCells, type Books } from './sheetParts';
 
-interface Entry extends Voiding {
+interface VoidableAmount extends Voiding {
   amount: Money;
   voided: Flag;
 }
@@ -40,7 +40,7 @@ const AMOUNT_COLUMNS = [
 ];
 
 /** A voided amount stands in a column of its own, so that a sum of "Amount" is right. */
-function amountCells({ shown }: Extract, entry: Entry, mark = 'Voided'): Value[] {
+function amountCells({ shown }: Extract, entry: VoidableAmount, mark = 'Voided'): Value[] {
   const amount = { money: entry.amount };
   const when = entry.voided_at && shown(entry.voided_at);
   return entry.voided

@@ -3,18 +3,18 @@ import { signed, type LineKind } from '../../../src/lib/domain/ledger';
 import { add, hundredths, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { PaymentMethod } from '../../../src/lib/domain/types/ledger';
 
-export type Figures = Partial<Record<LineKind | PaymentMethod, Money>>;
+export type MonthSums = Partial<Record<LineKind | PaymentMethod, Money>>;
 
-export interface Standing {
+export interface Owed {
   dues: Money;
   advances: Money;
 }
 
 /** Added up from the very rows that the other sheets list. */
 export class MonthlyTotals {
-  readonly overall: Figures = {};
+  readonly overall: MonthSums = {};
   /** `changes` has a place for each customer. Maps would be too large for a year of 100,000. */
-  private readonly months = new Map<Period, { figures: Figures; changes: Float64Array }>();
+  private readonly months = new Map<Period, { figures: MonthSums; changes: Float64Array }>();
   private readonly places = new Map<number, number>();
   private readonly balances: Float64Array;
 
@@ -45,7 +45,7 @@ export class MonthlyTotals {
   }
 
   /** Counts a month into the balances, and gives its figures if it has any. Call it once for each, in order. */
-  pass(period: Period): Figures | undefined {
+  pass(period: Period): MonthSums | undefined {
     const month = this.months.get(period);
     month?.changes.forEach(
       (change, place) => (this.balances[place] = (this.balances[place] ?? 0) + change),
@@ -53,10 +53,10 @@ export class MonthlyTotals {
     return month?.figures;
   }
 
-  standing(): Standing {
-    const owed = (sign: number): Money =>
+  owed(): Owed {
+    const side = (sign: number): Money =>
       hundredths(this.balances.reduce((total, balance) => total + Math.max(0, sign * balance), 0));
-    return { dues: owed(1), advances: owed(-1) };
+    return { dues: side(1), advances: side(-1) };
   }
 
   private placeOf(customerKey: number): number {

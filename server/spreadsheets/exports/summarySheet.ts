@@ -4,7 +4,7 @@ import { PAYMENT_METHODS } from '../../../src/lib/domain/types/ledger';
 import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { Value } from '../workbooks/writer';
-import type { Figures, Standing } from './monthlyTotals';
+import type { MonthSums, Owed } from './monthlyTotals';
 import type { Books } from './sheetParts';
 
 const MOVEMENTS = ['opening', 'bill', 'charge', 'discount', 'payment'] as const;
@@ -30,7 +30,7 @@ const NOTES = [
   'Voided and cancelled entries are listed on their sheets and counted nowhere.',
 ];
 
-function cellsOf(before: Standing, figures: Figures, after: Standing): Value[] {
+function cellsOf(before: Owed, figures: MonthSums, after: Owed): Value[] {
   return [
     subtract(before.dues, before.advances),
     ...MOVEMENTS.map(kind => figures[kind]),
@@ -49,11 +49,11 @@ export async function writeSummary({ db, scope, range, workbook, totals }: Books
     .where('key', '=', scope.companyKey)
     .executeTakeFirstOrThrow();
   const sheet = workbook.sheet(SHEET_NAMES.summary, COLUMNS);
-  const opening = totals.standing();
+  const opening = totals.owed();
   let carried = opening;
   for (let period = periodOf(from); period <= periodOf(to); period = addMonths(period, 1)) {
     const figures = totals.pass(period);
-    const closing = figures ? totals.standing() : carried;
+    const closing = figures ? totals.owed() : carried;
     const first = period === periodOf(from) ? from : firstDayOf(period);
     const last = period === periodOf(to) ? to : lastDayOf(period);
     sheet.addRow([

@@ -9,7 +9,7 @@ import { openQuestions } from './questions';
 import { orZero } from './register/amounts';
 import { balanceOf } from './register/balances';
 import { shortened } from './register/cellProblem';
-import type { Reading } from './register/readRegister';
+import type { ReadFile } from './register/readRegister';
 import type { ReadRow } from './register/rowReader';
 
 const SAMPLE_ROWS = 5;
@@ -20,7 +20,7 @@ function amountOrNull(money: Money | null | undefined): string | null {
   return typeof money === 'number' ? toAmount(money) : null;
 }
 
-export function headingsByField({ table, columns }: Reading): api.ImportColumns {
+export function headingsByField({ table, columns }: ReadFile): api.ImportColumns {
   const entries = IMPORT_FIELDS.map(field => [field, table.headings[columns[field]] ?? null]);
   return Object.fromEntries(entries) as api.ImportColumns;
 }
@@ -29,7 +29,7 @@ export function problemOf({ row, fault: [field, { cause, values }] }: RowToFix):
   return { row: row.number, field, message: causeText(ROW_CAUSES[cause], values), cause, values };
 }
 
-function sampleOf(ready: ReadyRow, { notes }: Reading): api.ImportSample {
+function sampleOf(ready: ReadyRow, { notes }: ReadFile): api.ImportSample {
   const { old_balance, ...entry } = ready.entry;
   return {
     ...entry,
@@ -44,13 +44,16 @@ function sampleOf(ready: ReadyRow, { notes }: Reading): api.ImportSample {
 }
 
 /** The file's own figure is added up from its rows, apart from the plan that it checks. */
-function tieOut(reading: Reading, plan: Plan): Pick<api.ImportAnswer, 'tally' | 'sheet_total'> {
+function tieOut(reading: ReadFile, plan: Plan): Pick<api.ImportAnswer, 'tally' | 'sheet_total'> {
   const { table, columns, amounts, passedOver } = reading;
   const amountOf = (row: Row): Money => orZero(balanceOf(row, columns, amounts));
   const isTotal = (row: Row): boolean => passedOver.get(row) === 'total';
   const duesOf = (rows: Row[]): Money => sum(rows.filter(row => !isTotal(row)).map(amountOf));
-  const tallyOf = (rows: Row[]): api.Tally => ({ rows: rows.length, dues: toAmount(duesOf(rows)) });
-  const partOf = (part: ReadRow[]): api.Tally => tallyOf(part.map(({ row }) => row));
+  const tallyOf = (rows: Row[]): api.RowSum => ({
+    rows: rows.length,
+    dues: toAmount(duesOf(rows)),
+  });
+  const partOf = (part: ReadRow[]): api.RowSum => tallyOf(part.map(({ row }) => row));
   const totals = table.rows
     .filter(row => isTotal(row) && isFilled(row.cells[columns.old_balance]))
     .map(row => balanceOf(row, columns, amounts))
@@ -72,7 +75,7 @@ function tieOut(reading: Reading, plan: Plan): Pick<api.ImportAnswer, 'tally' | 
   };
 }
 
-export function previewOf(reading: Reading, plan: Plan): api.ImportAnswer {
+export function previewOf(reading: ReadFile, plan: Plan): api.ImportAnswer {
   const { table, columns, doubts, passedOver, notes } = reading;
   const balances = plan.ready.map(row => orZero(row.entry.old_balance));
   const textOf = ({ cells }: Row): string =>

@@ -4,8 +4,8 @@ import { uniqueKey } from '../../../src/lib/domain/search';
 import { CellProblem } from './register/cellProblem';
 import { NONE } from './register/columns';
 import { onceEach } from './register/convention';
-import type { Reading } from './register/readRegister';
-import type { Entry, ReadRow, RowProblem } from './register/rowReader';
+import type { ReadFile } from './register/readRegister';
+import type { RowValues, ReadRow, RowProblem } from './register/rowReader';
 
 /** What the company has already, by `uniqueKey`. */
 export interface Holdings {
@@ -72,8 +72,8 @@ function byName<T>(make: (key: string, name: string) => T): (name?: string) => T
   });
 }
 
-export function planImport({ rows, columns, options }: Reading, holdings: Holdings): Plan {
-  const packageName = ({ package: name, monthly_price: price }: Entry): string | undefined => {
+export function planImport({ rows, columns, options }: ReadFile, holdings: Holdings): Plan {
+  const packageName = ({ package: name, monthly_price: price }: RowValues): string | undefined => {
     if (columns.package === NONE && price !== undefined) {
       return price === null ? '' : `Plan ${toAmount(price)}`;
     }
@@ -98,7 +98,7 @@ export function planImport({ rows, columns, options }: Reading, holdings: Holdin
   });
 
   // Rows are judged against the file first, so the same ones are to fix before a commit and after it.
-  const isHere = (entry: Entry): boolean =>
+  const isHere = (entry: RowValues): boolean =>
     holdings.accounts.size > 0 && holdings.accounts.has(accountKey(entry));
   const rowOfBox = new Map<string, string>();
   const judged = rows.map(({ row, entry, fault, spilled }): ReadyRow => {

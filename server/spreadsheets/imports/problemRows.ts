@@ -6,13 +6,13 @@ import { headingsByField, problemOf } from './answer';
 import { cellText, ownCell } from './files/sheet';
 import type { Plan, RowToFix } from './plan';
 import { hasBalances } from './register/columns';
-import type { Reading } from './register/readRegister';
+import type { ReadFile } from './register/readRegister';
 import { FIX_UP_HEADING } from './register/table';
 
 const SHEET = 'To fix';
 const STILL_SLIPPED = 'Delete this cell when the row is fixed';
 
-function valueOf({ row, fault }: RowToFix, column: number, { columns }: Reading): Value {
+function valueOf({ row, fault }: RowToFix, column: number, { columns }: ReadFile): Value {
   const isBalance = column === columns.old_balance || column === columns.advance;
   const cell = isBalance ? ownCell(row, column) : row.cells[column];
   if (fault[1].cause === 'struckOut' && column === columns[fault[0]]) {
@@ -28,7 +28,7 @@ function valueOf({ row, fault }: RowToFix, column: number, { columns }: Reading)
 }
 
 /** The rows to fix as they were written, each with its problem, in a workbook that imports like the original. */
-export function problemRowsWorkbook(reading: Reading, { toFix }: Plan): Buffer {
+export function problemRowsWorkbook(reading: ReadFile, { toFix }: Plan): Buffer {
   const { table, options, columns } = reading;
   const areas = new Set(toFix.map(({ entry }) => uniqueKey(entry.area)));
   const agents = Object.entries(options.area_agents ?? {});

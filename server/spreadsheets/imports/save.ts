@@ -18,7 +18,7 @@ import { holdingsOf } from './holdings';
 import type { Plan, ReadyRow } from './plan';
 import { orZero } from './register/amounts';
 import type { Notes } from './register/notes';
-import type { Reading } from './register/readRegister';
+import type { ReadFile } from './register/readRegister';
 import { dropImport, unfinishedImports, type Import, type Made } from './undo';
 
 // More means that the wrong column was chosen, and each one takes its own queries under the lock.
@@ -33,7 +33,7 @@ const PAUSE_MS = 10;
 // An import that takes longer has lost its process.
 const PATIENCE_MS = 60_000;
 
-export interface Saving {
+export interface OpenImport {
   database: Database;
   scope: Scope;
   record: Import;
@@ -51,7 +51,7 @@ export async function beginImport(
   database: Database,
   scope: Scope,
   about: Pick<Import, 'file_name' | 'created_at'>,
-): Promise<Saving> {
+): Promise<OpenImport> {
   const [id, company_key] = [randomUUID(), scope.companyKey];
   const row = {
     ...about,
@@ -74,7 +74,7 @@ export async function beginImport(
   }
 }
 
-function step({ database, scope, record }: Saving, ...works: Work<void>[]): Promise<void> {
+function step({ database, scope, record }: OpenImport, ...works: Work<void>[]): Promise<void> {
   return writeRecords(database, scope, async tx => {
     await unfinishedImports(tx)
       .where(where => where.and({ id: record.id, state: 'saving' }))
@@ -121,7 +121,7 @@ function staging(record: Import, notes: Notes, rows: ReadyRow[], ids: string[]):
 
 async function publish(
   tx: Db,
-  { scope, record }: Saving,
+  { scope, record }: OpenImport,
   plan: Plan,
   first: Period,
 ): Promise<void> {
@@ -166,7 +166,7 @@ async function publish(
 }
 
 /** No question may be open. */
-export async function savePlan(saving: Saving, reading: Reading, plan: Plan): Promise<void> {
+export async function savePlan(saving: OpenImport, reading: ReadFile, plan: Plan): Promise<void> {
   const { notes, firstPeriod } = reading;
   const newNames = [...plan.areas, ...plan.packages].filter(each => each.isNew).length;
   if (newNames > MAX_NEW_NAMES) {

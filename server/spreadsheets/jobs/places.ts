@@ -11,7 +11,7 @@ export interface JobCall {
   request: FastifyRequest;
 }
 
-interface Place {
+interface PlaceInLine {
   companyId: string;
   bytes: number;
 }
@@ -21,9 +21,9 @@ export const MAX_UPLOAD_BYTES = MAX_IMPORT_BYTES + 1024 * 1024;
 const ROOM = { jobs: 24, bytes: 3 * MAX_UPLOAD_BYTES };
 const ROOM_OF_A_COMPANY = { jobs: 6, bytes: 2 * MAX_UPLOAD_BYTES };
 
-const taken = new Set<Place>();
+const taken = new Set<PlaceInLine>();
 
-function fit(places: Place[], room: typeof ROOM): boolean {
+function fit(places: PlaceInLine[], room: typeof ROOM): boolean {
   const bytes = places.reduce((total, place) => total + place.bytes, 0);
   return places.length <= room.jobs && bytes <= room.bytes;
 }

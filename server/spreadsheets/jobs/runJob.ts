@@ -25,7 +25,7 @@ export interface Job<Input> {
 }
 
 /** An error loses its class and its own fields between threads, so it travels as data. */
-export type Outcome<Result> =
+export type JobOutcome<Result> =
   | { result: Result }
   | { refusal: ErrorBody }
   | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code' | 'syscall'> };
@@ -44,7 +44,7 @@ function run<Result>(worker: Worker): Promise<Result> {
   return new Promise((resolve, reject) => {
     worker.once('error', reject);
     worker.once('exit', () => reject(new Error('The worker ended without an answer.')));
-    worker.once('message', (outcome: Outcome<Result>) => {
+    worker.once('message', (outcome: JobOutcome<Result>) => {
       if ('result' in outcome) {
         resolve(outcome.result);
       } else {

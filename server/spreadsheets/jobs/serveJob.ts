@@ -2,9 +2,9 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { Database, Db } from '../../plumbing/db/database';
 import { openDatabase } from '../../plumbing/db/open';
 import { HttpError } from '../../plumbing/httpError';
-import type { Job, Outcome } from './runJob';
+import type { Job, JobOutcome } from './runJob';
 
-function outcomeOfError(error: unknown): Outcome<never> {
+function outcomeOfError(error: unknown): JobOutcome<never> {
   if (error instanceof HttpError) {
     return { refusal: error.body };
   }

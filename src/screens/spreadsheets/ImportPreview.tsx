@@ -109,8 +109,8 @@ export function ImportPreview({
           <Fact label={t('import.firstMonth')} value={format.month(answer.first_period)} />
           <Text variant="detail">{t('import.undoHint')}</Text>
         </Block>
-        <ImportTally answer={answer} />
         {problems}
+        <ImportTally answer={answer} />
       </>
     );
   }

@@ -6,7 +6,7 @@ import { Select } from '../../components/inputs/Select';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useCompany';
-import type { Importer, ImportJob, Question } from '../../hooks/useImport';
+import type { Importer, ImportJob, AskedOption } from '../../hooks/useImport';
 import { addMonths, periodOf } from '../../lib/domain/calendar';
 import { amount } from '../../lib/domain/fields';
 import { DATE_ORDERS, SECTION_KINDS } from '../../lib/domain/types/imports';
@@ -79,7 +79,7 @@ export function ImportQuestions({ job, importer }: Props): ReactElement {
   const { asked, options, answer } = job;
 
   const choice = (
-    question: Question,
+    question: AskedOption,
     label: string,
     choices: Option<unknown>[],
   ): ReactElement | false =>

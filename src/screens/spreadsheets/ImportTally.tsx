@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Fact } from '../../components/Fact';
 import { Block, Heading } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -21,15 +22,17 @@ export function ImportTally({
   return (
     <>
       <Heading>{t('import.tally.title')}</Heading>
-      <Block tight>
-        {[...TALLY_PARTS, 'file' as const].map(part => (
-          <Fact
-            key={part}
-            label={t(`import.tally.${part}`, { rows: format.count(tally[part].rows) })}
-            value={format.money(tally[part].dues)}
-          />
-        ))}
-        <Fact label={t('import.tally.sheet')} value={sheet_total && format.money(sheet_total)} />
+      <Block>
+        <View>
+          {[...TALLY_PARTS, 'file' as const].map(part => (
+            <Fact
+              key={part}
+              label={t(`import.tally.${part}`, { rows: format.count(tally[part].rows) })}
+              value={format.money(tally[part].dues)}
+            />
+          ))}
+          <Fact label={t('import.tally.sheet')} value={sheet_total && format.money(sheet_total)} />
+        </View>
         {gap !== null && (
           <Notice
             tone={gap === 0 ? 'good' : 'waiting'}

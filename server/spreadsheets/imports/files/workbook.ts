@@ -10,14 +10,14 @@ import { readSharedStrings, readWorksheet, type Workbook } from './worksheet';
 // Parts that only OpenDocument, binary Excel and Numbers files have.
 const OTHER_WORKBOOKS = ['content.xml', 'xl/workbook.bin', 'Index/Document.iwa'];
 
-interface Link {
+interface PartLink {
   id: string;
   type: string;
   path: string;
 }
 
-async function readLinks(parts: WorkbookParts, from: string): Promise<Link[]> {
-  const links: Link[] = [];
+async function readLinks(parts: WorkbookParts, from: string): Promise<PartLink[]> {
+  const links: PartLink[] = [];
   const { dir, base } = posix.parse(from);
   const list = posix.join(dir, '_rels', `${base}.rels`);
   if (!parts.has(list)) {

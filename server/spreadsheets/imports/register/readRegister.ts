@@ -20,7 +20,7 @@ import { totalRows } from './totals';
 import { wordKey, wordSet } from './words';
 
 /** Everything that the file and the options say, before the company's own records are looked at. */
-export interface Reading extends Register, ColumnChoice, Layout {
+export interface ReadFile extends Register, ColumnChoice, Layout {
   /** Those given, over those that the file remembers. */
   options: ImportOptions;
   firstPeriod: Period;
@@ -55,7 +55,7 @@ export async function readRegister(
   file: Buffer,
   given: ImportOptions,
   now: CompanyDay,
-): Promise<Reading> {
+): Promise<ReadFile> {
   const register = await openRegister(file, given.sheet);
   const { table } = register;
   const options = withRemembered(table, given);

@@ -14,11 +14,11 @@ import { statusOf } from './statuses';
 import type { Table } from './table';
 import { boxNumber, identifier, isBlank, oneLine, phoneOf, plainText } from './texts';
 
-type TextField = Exclude<ImportField, 'advance' | 'dr_cr' | keyof Terms>;
-export type Entry = Terms & Record<TextField, string>;
+type TextField = Exclude<ImportField, 'advance' | 'dr_cr' | keyof BillingTerms>;
+export type RowValues = BillingTerms & Record<TextField, string>;
 
 /** Null stands for a value that an open question decides, or that has a problem. */
-interface Terms {
+interface BillingTerms {
   /** Undefined when the row gives none. */
   monthly_price: Money | null | undefined;
   old_balance: Money | null;
@@ -30,7 +30,7 @@ export type RowProblem = [ImportField, CellProblem];
 
 export interface ReadRow {
   row: Row;
-  entry: Entry;
+  entry: RowValues;
   fault?: RowProblem;
   /** Columns of side fields that could not take all of their cell, which goes to the notes. */
   spilled?: number[];
@@ -88,36 +88,39 @@ function exportedValue(field: ImportField, cell: Cell): string | CellProblem | u
 export function rowReader(layout: Layout): (row: Row) => ReadRow {
   const { table, columns, nameParts, amounts, dates } = layout;
   const groupName = onceEach((cell: Cell) => (isBlank(cell) ? '' : oneLine(cell)));
-  const readers: { [F in keyof Entry]: (cell: Cell, row: Row) => Entry[F] | CellProblem } = {
-    box_number: boxNumber,
-    name: (cell, { cells }) => {
-      const parts = nameParts.map(column => cellText(cells[column]));
-      const missing = parts.filter(part => !isBlank(part) && !` ${cell} `.includes(` ${part} `));
-      return oneLine([cellText(cell), ...missing].join(' ')) || new CellProblem('noName');
-    },
-    phone: cell => phoneOf(cell).phone,
-    address: cell => plainText(cell, MAX_LONG_TEXT),
-    id_number: identifier,
-    area: groupName,
-    package: groupName,
-    monthly_price: onceEach((cell: Cell) => {
-      const price = isBlank(cell) ? undefined : amounts.read(FREE.test(cellText(cell)) ? 0 : cell);
-      return typeof price === 'number' && price < 0
-        ? new CellProblem('negativePrice', cellText(cell))
-        : price;
-    }),
-    old_balance: (_, row) => balanceOf(row, columns, amounts),
-    registration_date: cell => (isBlank(cell) ? layout.firstDay : dates.read(cell)),
-    status: onceEach(
-      (cell: Cell) =>
-        statusOf(
-          isBlank(cell) ? 'connected' : cellText(cell),
-          table.headings[columns.status] ?? '',
-        ) ?? new CellProblem('status', cellText(cell)),
-    ),
-    portal_username: identifier,
-  };
-  const fields = Object.keys(readers) as (keyof Entry)[];
+  const readers: { [F in keyof RowValues]: (cell: Cell, row: Row) => RowValues[F] | CellProblem } =
+    {
+      box_number: boxNumber,
+      name: (cell, { cells }) => {
+        const parts = nameParts.map(column => cellText(cells[column]));
+        const missing = parts.filter(part => !isBlank(part) && !` ${cell} `.includes(` ${part} `));
+        return oneLine([cellText(cell), ...missing].join(' ')) || new CellProblem('noName');
+      },
+      phone: cell => phoneOf(cell).phone,
+      address: cell => plainText(cell, MAX_LONG_TEXT),
+      id_number: identifier,
+      area: groupName,
+      package: groupName,
+      monthly_price: onceEach((cell: Cell) => {
+        const price = isBlank(cell)
+          ? undefined
+          : amounts.read(FREE.test(cellText(cell)) ? 0 : cell);
+        return typeof price === 'number' && price < 0
+          ? new CellProblem('negativePrice', cellText(cell))
+          : price;
+      }),
+      old_balance: (_, row) => balanceOf(row, columns, amounts),
+      registration_date: cell => (isBlank(cell) ? layout.firstDay : dates.read(cell)),
+      status: onceEach(
+        (cell: Cell) =>
+          statusOf(
+            isBlank(cell) ? 'connected' : cellText(cell),
+            table.headings[columns.status] ?? '',
+          ) ?? new CellProblem('status', cellText(cell)),
+      ),
+      portal_username: identifier,
+    };
+  const fields = Object.keys(readers) as (keyof RowValues)[];
 
   return row => {
     const entry: Record<string, unknown> = {};
@@ -143,6 +146,6 @@ export function rowReader(layout: Layout): (row: Row) => ReadRow {
       }
       entry[field] = problem ? (TERMS.includes(field) ? null : '') : value;
     }
-    return { row, entry: entry as unknown as Entry, fault, spilled };
+    return { row, entry: entry as unknown as RowValues, fault, spilled };
   };
 }

@@ -4,7 +4,7 @@ import type { Guesses } from './headings';
 
 export type Slip = 'extraCells' | 'missingCells';
 
-interface Layout {
+interface TextLayout {
   header: readonly Cell[];
   guesses: Guesses;
   /** Cells from this column on have no place at all. */
@@ -38,7 +38,7 @@ function amountColumns({ monthly_price, old_balance }: Guesses): number[] {
 }
 
 /** Blank headings and a column of notes give the second half of "1,200" a place to land. */
-function overflowTest(rows: readonly Row[], layout: Layout): (row: Row) => boolean {
+function overflowTest(rows: readonly Row[], layout: TextLayout): (row: Row) => boolean {
   const { header, guesses, limit, separator } = layout;
   const usualLength = Math.max(header.length, commonestLength(rows));
   const width = header.findLastIndex(isFilled) + 1;
@@ -61,7 +61,7 @@ function shapeOf(text: string): number {
 }
 
 /** A short row passes if its cells resemble the full rows' better where they stand than one column on. */
-function gapTest(rows: readonly Row[], { header, guesses }: Layout): (row: Row) => boolean {
+function gapTest(rows: readonly Row[], { header, guesses }: TextLayout): (row: Row) => boolean {
   const width = header.findLastIndex(isFilled) + 1;
   const full = rows.filter(row => row.cells.length >= width);
   if (full.length === 0 || full.length === rows.length) {
@@ -102,7 +102,7 @@ function gapTest(rows: readonly Row[], { header, guesses }: Layout): (row: Row) 
   };
 }
 
-export function slippedRows(rows: readonly Row[], layout: Layout): Map<Row, Slip> {
+export function slippedRows(rows: readonly Row[], layout: TextLayout): Map<Row, Slip> {
   const overflows = overflowTest(rows, layout);
   const slips = new Map<Row, Slip>(rows.filter(overflows).map(row => [row, 'extraCells']));
   if (layout.separator !== undefined) {

@@ -14,7 +14,7 @@ const DETAILS = ['phone', 'address', 'package', 'registration_date', 'status'] a
 const ROUNDING = 100;
 
 /** A run of rows: how many, and each amount column's sum. */
-type Run = { count: number; sums: number[] };
+type RunningSums = { count: number; sums: number[] };
 
 export function totalRows(
   rows: readonly Row[],
@@ -32,7 +32,7 @@ export function totalRows(
   ].map(isUsual);
   const amountsOf = (row: Row): number[] =>
     summed.map(column => orZero(amounts.read(ownCell(row, column))));
-  const emptyRun = (): Run => ({ count: 0, sums: summed.map(() => 0) });
+  const emptyRun = (): RunningSums => ({ count: 0, sums: summed.map(() => 0) });
   const totals = new Set<Row>();
 
   /** Totals may stand below their rows or above them. */

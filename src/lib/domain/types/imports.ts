@@ -118,7 +118,7 @@ export const TALLY_PARTS = ['ready', 'here', 'to_fix', 'passed_over'] as const;
 export type TallyPart = (typeof TALLY_PARTS)[number];
 
 /** Dues are net of advances. A total's own amount, and one that cannot be read, count as nothing. */
-export interface Tally {
+export interface RowSum {
   rows: number;
   dues: Amount;
 }
@@ -173,7 +173,7 @@ export interface ImportAnswer {
     Record<'fill_areas' | 'keep_hidden' | 'keep_struck' | 'own_prices', RowsExample | null>;
   first_period: Period;
   /** The file is the sum of the other parts. */
-  tally: Record<'file' | TallyPart, Tally>;
+  tally: Record<'file' | TallyPart, RowSum>;
   /** What the sheet's own total rows give for the balance. */
   sheet_total: Amount | null;
   /** Cut off at `MAX_LISTED_PROBLEMS`. */
