@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/inputs/fields';
 import { Message } from '../../components/Message';
@@ -19,7 +19,7 @@ import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
 import { dueBreakdown } from '../../lib/dueBreakdown';
 import { joinFacts, useFormat } from '../../lib/format';
 import { reachOf } from '../../lib/paymentReach';
-import { colors } from '../../lib/theme';
+import { colors, space } from '../../lib/theme';
 import { everyAgentOption } from '../records/options';
 import { FormScreen } from '../shell/FormScreen';
 import { Screen } from '../shell/Screen';
@@ -130,7 +130,7 @@ export function PaymentForm({ current, kept, onDone }: Props): ReactElement {
           text={t('payment.inReview', { amount: format.money(customer.in_review) })}
         />
       )}
-      <View>
+      <View style={styles.amount}>
         <TextField large submits name="amount" kind="money" label={t('payment.amount')} />
         <Text variant="strong" aria-live="polite">
           {amount && amount <= limit ? <Outcome customer={customer} paid={amount} /> : ' '}
@@ -164,3 +164,5 @@ export function PaymentForm({ current, kept, onDone }: Props): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ amount: { gap: space.xs } });

@@ -28,7 +28,7 @@ function columnsOf(t: TFunction, format: Format): Column<PaymentRow, Order>[] {
     {
       title: t('customer.one'),
       kind: 'name',
-      width: 150,
+      width: 200,
       grows: true,
       cell: row => row.customer_name,
       ascending: 'name',
@@ -41,11 +41,6 @@ function columnsOf(t: TFunction, format: Format): Column<PaymentRow, Order>[] {
       cell: row => format.money(row.amount),
       ascending: '-amount',
       descending: 'amount',
-    },
-    {
-      title: t('customer.status'),
-      width: 130,
-      cell: row => [row.state === 'voided' && row.state, row.sync],
     },
     {
       title: t('payment.paidOn'),
@@ -71,6 +66,11 @@ function columnsOf(t: TFunction, format: Format): Column<PaymentRow, Order>[] {
       grows: true,
       optional: true,
       cell: row => joinFacts(t(`method.${row.method}`), row.note),
+    },
+    {
+      title: t('customer.status'),
+      width: 130,
+      cell: row => [row.state === 'voided' && row.state, row.sync],
     },
   ];
 }
