@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { colors, typeScale } from '../lib/theme';
 
@@ -7,7 +7,13 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+// Memoised, because most of a screen's texts are the same each time that it is drawn.
+export const Text = memo(function Words({
+  variant = 'body',
+  color,
+  style,
+  ...props
+}: Props): ReactElement {
   const ink = color ?? (variant === 'detail' ? colors.softInk : colors.ink);
   return <NativeText style={[typeScale[variant], { color: ink }, style]} {...props} />;
-}
+});

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pagedQuery, wholeListQuery } from '../api/query';
@@ -56,7 +57,8 @@ function useList(filter: CustomerFilter, select: Select): CustomerList {
   const known = useKnownCustomers();
   const listed = useServerList(filter, known);
   useEffect(() => {
-    const timer = setTimeout(() => prepareSearch(known.rows), SETTLE_MS);
+    // In the order by name, which is then ready for the list of customers and for any search.
+    const timer = setTimeout(() => prepareSearch(known.inOrder('name')), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [known]);
   const onPhone = known.whole || (listed.failed && !listed.data && known.rows.length > 0);
@@ -86,20 +88,31 @@ export function useCustomers(filter: CustomerFilter): CustomerList {
 /** A door that was just seen to is matched and placed as it was, so that no row moves under the thumb. */
 function keepingPlaces(filter: CustomerFilter): Select {
   const matches = customerMatcher(filter);
-  const shown = new Map<string, Customer>();
-  const asShown = ({ id }: Customer): Customer => shown.get(id) as Customer;
+  const shown = new Map<string, { placedAs: Customer; row: CustomerRow }>();
+  const keep = (row: CustomerRow): CustomerRow | undefined => {
+    const before = shown.get(row.id);
+    if (before?.row === row) {
+      return row;
+    }
+    const isSeenTo =
+      before &&
+      (before.placedAs.last_paid_at !== row.last_paid_at ||
+        before.placedAs.last_visit?.id !== row.last_visit?.id);
+    if (!isSeenTo && !matches(row)) {
+      return undefined;
+    }
+    // Each write makes new copies of all who have waiting ones, and their rows would be drawn again.
+    const same = replaceEqualDeep(before?.row, row);
+    shown.set(row.id, { placedAs: isSeenTo ? before.placedAs : row, row: same });
+    return same;
+  };
+  const placedAs = (row: Customer): Customer => shown.get(row.id)?.placedAs ?? row;
   const byDue = byOrder('due');
   return rows => {
-    const selected = rows.filter(row => {
-      const before = shown.get(row.id);
-      const isSeenTo =
-        before &&
-        (before.last_paid_at !== row.last_paid_at || before.last_visit?.id !== row.last_visit?.id);
-      return isSeenTo || before === row || (matches(row) && Boolean(shown.set(row.id, row)));
-    });
+    const kept = rows.map(keep).filter(row => row !== undefined);
     return filter.sort === 'due'
-      ? selected.sort((left, right) => byDue(asShown(left), asShown(right)))
-      : selected;
+      ? kept.sort((left, right) => byDue(placedAs(left), placedAs(right)))
+      : kept;
   };
 }
 
