@@ -1,6 +1,6 @@
 // The steps that a payment and an accepted review share.
 import { randomUUID } from 'node:crypto';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { SIDE_OF } from '../../../src/lib/domain/ledger';
 import { toMoney, type Money } from '../../../src/lib/domain/money';
@@ -20,9 +20,15 @@ import { optionalText } from '../records/storedText';
 /** Money that a collector says they took. */
 export type Claim = Pick<
   Selectable<PaymentsTable>,
-  'id' | 'collector_key' | 'amount' | 'method' | 'note' | 'paid_at'
-> &
-  Partial<Pick<PaymentsTable, 'claimed_paid_at' | 'recorded_by_name'>>;
+  | 'id'
+  | 'collector_key'
+  | 'amount'
+  | 'method'
+  | 'note'
+  | 'paid_at'
+  | 'claimed_paid_at'
+  | 'recorded_by_name'
+>;
 
 type Identity = Pick<Selectable<PaymentsTable>, 'customer_key' | 'amount' | 'collector_key'>;
 
@@ -31,6 +37,8 @@ interface Terms {
   advance_months: number;
   /** The run of the newest live bill, if that is unpaid. */
   unpaid_run_key: number | null;
+  /** Whether a payment or a review has the id that was given. */
+  is_id_taken: Flag;
 }
 
 interface CompanyId {
@@ -120,23 +128,34 @@ export async function isHeldInReview(db: Db, { companyKey }: Scope, id: string):
   return (await reviewWithId(db, { companyKey, id })).length > 0;
 }
 
-const terms = prepared((db, ledger: Ledger) =>
-  db
-    .selectFrom('subscriptions as s')
-    .innerJoin('companies as o', 'o.key', 's.company_key')
-    .leftJoin('bills as b', join =>
-      join
-        .onRef('b.run_key', '=', 's.last_run_key')
-        .onRef('b.customer_key', '=', 's.customer_key')
-        .on(sql<boolean>`not ${IN_STATE.paid}`),
-    )
-    .select([price.as('monthly_price'), 'o.advance_months', 'b.run_key as unpaid_run_key'])
-    .where('s.company_key', '=', ledger.company_key)
-    .where('s.customer_key', '=', ledger.customer_key),
+const terms = prepared(
+  (db, { companyKey, customerKey, id }: CompanyId & { customerKey: number }) => {
+    const hasId = (table: 'payments' | 'payment_reviews'): RawBuilder<SqlBool> =>
+      sql`exists (select 1 from ${sql.table(table)} where company_key = ${companyKey} and id = ${id})`;
+    return db
+      .selectFrom('subscriptions as s')
+      .innerJoin('companies as o', 'o.key', 's.company_key')
+      .leftJoin('bills as b', join =>
+        join
+          .onRef('b.run_key', '=', 's.last_run_key')
+          .onRef('b.customer_key', '=', 's.customer_key')
+          .on(sql<boolean>`not ${IN_STATE.paid}`),
+      )
+      .select([price.as('monthly_price'), 'o.advance_months', 'b.run_key as unpaid_run_key'])
+      .select(
+        sql<Flag>`case when ${hasId('payments')} or ${hasId('payment_reviews')} then 1 else 0 end`.as(
+          'is_id_taken',
+        ),
+      )
+      .where('s.company_key', '=', companyKey)
+      .where('s.customer_key', '=', customerKey);
+  },
 );
 
-export async function termsOf(tx: Db, ledger: Ledger): Promise<Terms> {
-  return (await terms(tx, ledger))[0] as Terms;
+/** All that a new payment needs to know after the customer's lock, in one query. */
+export async function termsOf(tx: Db, ledger: Ledger, id = ''): Promise<Terms> {
+  const keys = { companyKey: ledger.company_key, customerKey: ledger.customer_key };
+  return (await terms(tx, { ...keys, id }))[0] as Terms;
 }
 
 const insertPayment = prepared((db, row: Insertable<PaymentsTable>) =>

@@ -5,11 +5,12 @@ import { negate, toAmount } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
+import type { Db } from '../../plumbing/db/database';
 import { found, invalid, referenced, HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { shiftCashHeld } from '../ledger/cashHeld';
-import { balanceOf, lockLedger, reverseEntry, voidingBy } from '../ledger/entries';
+import { balanceOf, lockLedger, reverseEntry, voidingBy, type Ledger } from '../ledger/entries';
 import { noteDoublePayment } from './doubles';
 import {
   claimOf,
@@ -19,8 +20,26 @@ import {
   postPayment,
   storedPayment,
   termsOf,
+  type Claim,
 } from './posting';
 import { findPayment } from './queries';
+
+/** Refuses an id that belongs to another payment, or that waits in review. */
+async function isRepeat(
+  tx: Db,
+  scope: Scope,
+  claim: Claim,
+  ledger: Ledger | undefined,
+): Promise<boolean> {
+  const stored = await storedPayment(tx, scope, claim.id);
+  if (stored && !isSamePayment(stored, claim, ledger)) {
+    throw new HttpError('ID_REUSED', 'Another payment has this id.');
+  }
+  if (!stored && (await isHeldInReview(tx, scope, claim.id))) {
+    throw new HttpError('CONFLICT', "This payment was handed in for the administrator's decision.");
+  }
+  return stored !== undefined;
+}
 
 export function recordPayment(
   { database, clock }: Services,
@@ -42,19 +61,9 @@ export function recordPayment(
       isNew,
     });
     const locked = await lockLedger(tx, scope, input.customer_id);
-
-    const stored = await storedPayment(tx, scope, claim.id);
-    if (stored) {
-      if (!isSamePayment(stored, claim, locked)) {
-        throw new HttpError('ID_REUSED', 'Another payment has this id.');
-      }
+    const known = locked && (await termsOf(tx, locked, claim.id));
+    if ((!known || known.is_id_taken) && (await isRepeat(tx, scope, claim, locked))) {
       return answer(false);
-    }
-    if (await isHeldInReview(tx, scope, claim.id)) {
-      throw new HttpError(
-        'CONFLICT',
-        "This payment was handed in for the administrator's decision.",
-      );
     }
     const ledger = referenced(locked, 'customer');
     if (scope.agentKey !== null && ledger.agent_key !== scope.agentKey) {
@@ -63,7 +72,7 @@ export function recordPayment(
     if (collector?.archived) {
       throw invalid('agent_id', 'This agent has been deleted.');
     }
-    const terms = await termsOf(tx, ledger);
+    const terms = referenced(known, 'customer');
     const limit = paymentLimit(
       balanceOf(ledger),
       terms.monthly_price,

@@ -10,6 +10,13 @@ interface Plan<Values, Row> {
   fillers: ((values: Values) => unknown)[];
 }
 
+const statementNames = new Map<string, string>();
+
+/** PostgreSQL plans a named statement once for each connection. Only those built here have a name. */
+export function statementName(text: string): string | undefined {
+  return statementNames.get(text);
+}
+
 /**
  * Builds a query once for each set of values' names instead of once per call, for the few that every payment runs.
  * `build` gets placeholders: it may put them into the query, but not look at them.
@@ -22,6 +29,7 @@ export function prepared<Values extends object, Row>(
   const planFor = (db: Db, names: string[]): Plan<Values, Row> => {
     const placeholders = Object.fromEntries(names.map(name => [name, MARK + name]));
     const query = build(db, placeholders as Values).compile();
+    statementNames.set(query.sql, statementName(query.sql) ?? `prepared_${statementNames.size}`);
     const fillers = query.parameters.map(each => {
       const name = typeof each === 'string' && each.startsWith(MARK) && each.slice(1);
       return (given: Values) => (name ? given[name as keyof Values] : each);
