@@ -1,24 +1,25 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Input } from '../api/client';
-import { pagedQuery, type PagedQuery } from '../api/query';
-import { changesBeyond } from '../api/sync/changes';
-import { withBillChanges, type BillRow } from '../api/sync/overlay/bills';
+import { getQuery, pagedQuery, type PagedQuery } from '../api/query';
+import { changesBeyond, type Change } from '../api/sync/changes';
+import { withBillChanges, withCountChanges, type BillRow } from '../api/sync/overlay/bills';
 import { customerMatcher } from '../lib/customerFilter';
 import type { Period } from '../lib/domain/calendar';
 import type { BillState } from '../lib/domain/ledger';
-import type { Bill } from '../lib/domain/types/ledger';
+import type { Customer } from '../lib/domain/types/customers';
+import type { Page } from '../lib/domain/types/http';
+import type { Bill, BillTotals } from '../lib/domain/types/ledger';
 import type { LoadedList } from '../lib/loading';
 import { useKnownCustomers } from './useCustomers';
-import { usePages, type PagedRead } from './useRead';
-import { useSummary } from './useSummary';
+import { usePages, useRead, type PagedRead } from './useRead';
 import { useSyncState } from './WorkspaceProvider';
 
 export type { BillRow };
 
-type BillFilter = Input<'GET /bills'>['query'] & { period: Period };
+export type BillFilter = Input<'GET /bills'>['query'] & { period: Period };
 
 function billsQuery(query: BillFilter): PagedQuery<Bill> {
-  return pagedQuery('GET /bills', { query });
+  return pagedQuery('GET /bills', { query: { ...query, sort: query.sort ?? 'name' } });
 }
 
 function useBillRows(pages: PagedRead<Bill>['pages']): BillRow[] | undefined {
@@ -30,28 +31,77 @@ function useBillRows(pages: PagedRead<Bill>['pages']): BillRow[] | undefined {
   );
 }
 
+/** Whether the filter chooses a customer, as far as this device knows them. */
+function useIsChosen({
+  q,
+  area_id,
+  agent_id,
+}: Partial<BillFilter>): (customerId: string) => boolean {
+  const known = useKnownCustomers();
+  return useMemo(() => {
+    const matches = customerMatcher({ q, area_id, agent_id });
+    return id => {
+      const customer = known.find(id);
+      // A closed account's bills stay listed.
+      return customer ? matches({ ...customer, closed_at: null }) : !(q || area_id || agent_id);
+    };
+  }, [known, q, area_id, agent_id]);
+}
+
 /** Offline, a filter that was never read is applied to the month's bills that were. */
 export function useBills(filter: BillFilter): LoadedList<BillRow> {
-  const known = useKnownCustomers();
+  const isChosen = useIsChosen(filter);
   const read = usePages(billsQuery(filter));
   const month = usePages(billsQuery({ period: filter.period }));
   const isUnread = read.failed && !read.pages;
   const rows = useBillRows(isUnread ? month.pages : read.pages);
-  if (!isUnread) {
-    return { ...read, data: rows };
-  }
-  const isFound = customerMatcher({ q: filter.q });
-  const matches = ({ state, customer_id }: Bill): boolean => {
-    const customer = known.find(customer_id);
-    return state === (filter.state ?? state) && (customer ? isFound(customer) : !filter.q);
-  };
-  return { ...read, data: rows?.filter(matches) };
+  const matches = ({ state, customer_id }: Bill): boolean =>
+    state === (filter.state ?? state) && isChosen(customer_id);
+  return { ...read, data: isUnread ? rows?.filter(matches) : rows };
+}
+
+/** Of the whole month, or of one area's or agent's customers. */
+export function useBillTotals({ period, area_id, agent_id }: BillFilter): BillTotals | undefined {
+  const known = useKnownCustomers();
+  const isChosen = useIsChosen({ area_id, agent_id });
+  const query = { period, area_id, agent_id };
+  const bills = useBillRows(usePages(billsQuery(query)).pages);
+  const overlay = useCallback(
+    (totals: BillTotals, changes: readonly Change[]): BillTotals => ({
+      billed: totals.billed,
+      bills: withCountChanges(totals.bills, changes, {
+        period,
+        bills: bills ?? [],
+        customer: id => (isChosen(id) ? known.find(id) : undefined),
+      }),
+    }),
+    [period, bills, known, isChosen],
+  );
+  // Home reads the summary, so the whole month's totals are there offline too.
+  return useRead<BillTotals, BillTotals>(
+    area_id || agent_id
+      ? getQuery('GET /bills/totals', { query })
+      : getQuery('GET /summary', { query: { period } }),
+    overlay,
+  ).data;
 }
 
 export function useBillCounts(period: Period): ((state: BillState) => number) | undefined {
-  const counts = useSummary(period, useBillRows(usePages(billsQuery({ period })).pages)).data
-    ?.bills;
+  const counts = useBillTotals({ period })?.bills;
   return counts && (state => counts[state]);
+}
+
+function withRows({ items }: Page<Bill>, changes: readonly Change[]): BillRow[] {
+  return withBillChanges(items, changes);
+}
+
+/** Whether the customer has a live bill for the month, as far as this device knows. */
+export function useIsBilled({ id, last_bill }: Customer, period: Period): boolean {
+  const { data } = useRead(
+    getQuery('GET /bills', { query: { customer_id: id, period } }),
+    withRows,
+  );
+  return last_bill?.period === period || Boolean(data?.length);
 }
 
 /** Reads the month's first bills, so that Payments opens at once and offline. */

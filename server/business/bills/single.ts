@@ -43,7 +43,7 @@ async function insertBill(
   const ledger = referenced(await lockLedger(tx, scope, customer_id), 'customer');
   const { customer_key } = ledger;
   if (ledger.closed_at !== null) {
-    throw new HttpError('CONFLICT', 'This account is closed. Reopen it first.', 'customer_id');
+    throw new HttpError('CONFLICT', 'This account is closed. Reopen it first.');
   }
   const customer = await tx
     .selectFrom('subscriptions as s')

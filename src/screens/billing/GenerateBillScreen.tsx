@@ -1,55 +1,100 @@
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/Board';
 import { Button } from '../../components/Button';
-import { Fact } from '../../components/Fact';
 import { Block, Heading, Toolbar } from '../../components/layout';
 import { Page } from '../../components/List';
 import { Unloaded } from '../../components/Message';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { MonthStepper } from '../../components/Stepper';
 import { useIsOffline } from '../../hooks/DeviceProvider';
-import { useBillPreview, useBillRuns } from '../../hooks/useBillRuns';
+import { useAllRuns, useBillingCalls, useBillPreview, useRunsOf } from '../../hooks/useBillRuns';
 import { useToday } from '../../hooks/useCompany';
 import { useOutboxCounts } from '../../hooks/useOutbox';
-import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
-import type { BillPreview } from '../../lib/domain/types/ledger';
+import { addMonths, MAX_MONTHS_AHEAD, periodOf, type Period } from '../../lib/domain/calendar';
+import {
+  SKIP_REASONS,
+  type BillPreview,
+  type BillRun,
+  type PreviewGroup,
+} from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import { showToast } from '../../lib/toast';
 import type { TabRoutes } from '../navigation/routes';
 import { Screen } from '../shell/Screen';
-import { RecentRuns } from './RecentRuns';
+import { CancelRunsButton } from './CancelRunsButton';
+import { groupName } from './PreviewListScreen';
+import { isUnfinished, RunLine } from './RunLine';
 
-const SKIP_REASONS = [
-  'already_billed',
-  'disconnected',
-  'registered_later',
-  'covered_by_import',
-] as const;
+const OTHER_RUNS = 3;
 
-function Preview({ preview }: { preview: BillPreview }): ReactElement {
+function Preview({ period, preview }: { period: Period; preview: BillPreview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const reasons = SKIP_REASONS.filter(reason => preview.skipped[reason] > 0);
+  const navigation = useNavigation();
+  const open = (group: PreviewGroup): void => navigation.navigate('PreviewList', { period, group });
+  const line = (group: PreviewGroup, count: number, icon?: string): ReactElement | false =>
+    count > 0 && (
+      <Row
+        key={group}
+        icon={icon}
+        title={groupName(group, t)}
+        figure={format.count(count)}
+        onPress={() => open(group)}
+      />
+    );
+  const skipped = SKIP_REASONS.map(reason => line(reason, preview.skipped[reason]));
   return (
     <>
       <Board
-        lead={{ label: t('runs.toMake'), value: t('runs.new', { count: preview.new_count }) }}
+        lead={{
+          label: t('runs.toMake'),
+          value: t('runs.new', { count: preview.new_count }),
+          onPress: () => open('new'),
+        }}
         figures={[{ label: t('runs.total'), value: format.money(preview.total) }]}
       />
-      {reasons.length > 0 && (
+      {line('not_rebilled', preview.not_rebilled, 'alert-outline')}
+      {skipped.some(Boolean) && <Heading>{t('runs.skipped')}</Heading>}
+      {skipped}
+    </>
+  );
+}
+
+function Runs({ period, recent }: { period: Period; recent: readonly BillRun[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const ofMonth = useRunsOf(period);
+  const live = ofMonth.filter(run => run.live_count > 0);
+  const others = recent.filter(run => run.period !== period).slice(0, OTHER_RUNS);
+  return (
+    <>
+      {ofMonth.length > 0 && (
+        <Heading>{t('runs.ofMonth', { month: format.month(period) })}</Heading>
+      )}
+      {live.length > 1 && live.every(run => run.can_cancel) && (
+        <Block tight>
+          <CancelRunsButton period={period} />
+        </Block>
+      )}
+      {ofMonth.map(run => (
+        <RunLine key={run.id} run={run} />
+      ))}
+      {others.length > 0 && (
         <>
-          <Heading>{t('runs.skipped')}</Heading>
-          <Block>
-            {reasons.map(reason => (
-              <Fact
-                key={reason}
-                label={t(`runs.skip.${reason}`)}
-                value={format.count(preview.skipped[reason])}
-              />
-            ))}
-          </Block>
+          <Heading>{t('runs.recent')}</Heading>
+          {others.map(run => (
+            <RunLine key={run.id} run={run} />
+          ))}
+          <Row
+            icon="history"
+            title={t('runs.all')}
+            onPress={() => navigation.navigate('BillRuns')}
+          />
         </>
       )}
     </>
@@ -66,20 +111,31 @@ export function GenerateBillScreen({
   const thisMonth = periodOf(useToday());
   const period = route.params?.period ?? thisMonth;
   const preview = useBillPreview(period);
-  const runs = useBillRuns();
+  const recent = useAllRuns().data ?? [];
+  const calls = useBillingCalls();
   const { unsent } = useOutboxCounts();
   const count = preview.data?.new_count ?? 0;
-  const isUnfinished = runs.recent.some(run => run.period === period && run.state === 'billing');
+  const cutShort = !calls.busy && recent.find(isUnfinished);
 
-  const generate = (): void =>
-    runs.generate(period, result => {
+  const generate = (shown: BillPreview): void =>
+    calls.generate(period, shown, made => {
+      if (!made) {
+        showToast({ message: t('runs.changed') });
+        return;
+      }
       showToast({
-        message: t('runs.made', { count: result.new_count, month: format.month(period) }),
+        message: t('runs.made', { count: made.new_count, month: format.month(period) }),
       });
       navigation.navigate('Payments', { period });
     });
 
-  const footer = (
+  const finishing = cutShort && (
+    <>
+      <Notice tone="waiting" text={t('runs.cutShort', { month: format.month(cutShort.period) })} />
+      <Button kind="main" label={t('runs.finish')} disabled={isOffline} onPress={calls.finish} />
+    </>
+  );
+  const confirming = (
     <>
       {isOffline && <Notice tone="waiting" text={t('runs.needsConnection')} />}
       {!isOffline && count > 0 && period !== thisMonth && (
@@ -90,15 +146,15 @@ export function GenerateBillScreen({
       )}
       <Button
         kind="main"
-        label={count > 0 || isUnfinished ? t('runs.confirm', { count }) : t('runs.nothing')}
-        disabled={isOffline || (count === 0 && !isUnfinished)}
-        busy={runs.busy || (count > 0 && !preview.fresh && !preview.failed)}
-        onPress={generate}
+        label={count > 0 ? t('runs.confirm', { count }) : t('runs.nothing')}
+        disabled={isOffline || count === 0}
+        busy={calls.busy || (count > 0 && !preview.fresh && !preview.failed)}
+        onPress={() => preview.data && generate(preview.data)}
       />
     </>
   );
   return (
-    <Screen title={t('tabs.GenerateBill')} footer={footer}>
+    <Screen title={t('tabs.GenerateBill')} footer={finishing || confirming}>
       <Page refresh={preview.refresh}>
         <Toolbar>
           <MonthStepper
@@ -107,8 +163,12 @@ export function GenerateBillScreen({
             onChange={next => navigation.setParams({ period: next })}
           />
         </Toolbar>
-        {preview.data ? <Preview preview={preview.data} /> : <Unloaded {...preview} />}
-        <RecentRuns runs={runs} />
+        {preview.data ? (
+          <Preview period={period} preview={preview.data} />
+        ) : (
+          <Unloaded {...preview} />
+        )}
+        <Runs period={period} recent={recent} />
       </Page>
     </Screen>
   );

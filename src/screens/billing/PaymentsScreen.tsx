@@ -1,52 +1,30 @@
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '../../components/Choices';
-import { Toolbar } from '../../components/layout';
+import { FilterChip } from '../../components/FilterChip';
+import { Inline, Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
+import { OrderButton } from '../../components/OrderButton';
 import { SearchBar } from '../../components/SearchBar';
 import { MonthStepper } from '../../components/Stepper';
-import { useBillCounts, useBills } from '../../hooks/useBills';
+import type { Sorting } from '../../components/table/columns';
+import { Text } from '../../components/Text';
+import { useBills, useBillTotals } from '../../hooks/useBills';
 import { useToday } from '../../hooks/useCompany';
-import type { Marked } from '../../hooks/useRecords';
+import { useAgents, useAreas } from '../../hooks/useRecords';
+import { useIsDesk } from '../../lib/desk';
 import { addMonths, MAX_MONTHS_AHEAD, periodOf } from '../../lib/domain/calendar';
 import { BILL_STATES, type BillState } from '../../lib/domain/ledger';
-import { isAboveZero } from '../../lib/domain/money';
-import type { Bill } from '../../lib/domain/types/ledger';
-import { joinFacts, useFormat } from '../../lib/format';
+import type { BillSort } from '../../lib/domain/types/ledger';
+import { useFormat } from '../../lib/format';
 import type { TabRoutes } from '../navigation/routes';
+import { useListAddress } from '../navigation/useListAddress';
+import { everyAgentOption, namedOptions } from '../records/options';
 import { Screen } from '../shell/Screen';
+import { billColumns, BillLine, type BillOrder } from './BillLine';
 
-const BillLine = memo(function Line({ bill }: { bill: Marked<Bill> }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
-  const { amount, previous_balance, total_due, remaining, customer_balance } = bill;
-  return (
-    <Row
-      title={bill.customer_name}
-      figure={
-        isAboveZero(remaining)
-          ? t('bills.remaining', { amount: format.money(remaining) })
-          : undefined
-      }
-      details={[
-        joinFacts(
-          t('bills.amount', { amount: format.money(amount) }),
-          t('bills.previous', { amount: format.balance(previous_balance) }),
-          t('bills.total', { amount: format.balance(total_due) }),
-        ),
-        // Later bills, charges and advances are in the customer's balance, but not in this bill.
-        customer_balance !== remaining && format.balance(customer_balance, 'bills.owesNow'),
-        bill.customer_phone,
-      ]}
-      states={[bill.state, bill.carried_forward && 'carriedForward', bill.sync]}
-      onPress={() => navigation.navigate('RecordPayment', { id: bill.customer_id })}
-    />
-  );
-});
+const PHONE_ORDERS = ['name', 'due', 'area', 'box'] as const;
 
 export function PaymentsScreen({
   navigation,
@@ -54,26 +32,35 @@ export function PaymentsScreen({
 }: MaterialTopTabScreenProps<TabRoutes, 'Payments'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const thisMonth = periodOf(useToday());
-  const period = route.params?.period ?? thisMonth;
-  const [state, setState] = useState<BillState>();
-  const [query, setQuery] = useState('');
-  const bills = useBills({ period, state, q: query || undefined });
-  const countOf = useBillCounts(period);
+  const { filter, setFilter, search } = useListAddress(route.params);
+  const { period = thisMonth, state, q, area_id, agent_id, sort = 'name', reverse } = filter;
+  const shown = { period, area_id, agent_id, state, q, sort, reverse };
+  const bills = useBills(shown);
+  const totals = useBillTotals(shown);
   const counted = (states: readonly BillState[]): string =>
-    countOf ? format.count(states.reduce((total, one) => total + countOf(one), 0)) : '';
+    totals ? format.count(states.reduce((total, one) => total + totals.bills[one], 0)) : '';
+  const ordering: Sorting<BillOrder> = {
+    by: reverse === 'true' ? `-${sort}` : sort,
+    onChange: by =>
+      setFilter({
+        sort: by.replace('-', '') as BillSort,
+        reverse: by.startsWith('-') ? 'true' : undefined,
+      }),
+  };
 
   const filters = (
     <Toolbar>
       <MonthStepper
         value={period}
         last={addMonths(thisMonth, MAX_MONTHS_AHEAD)}
-        onChange={next => navigation.setParams({ period: next })}
+        onChange={next => setFilter({ period: next })}
       />
       <Choices
         label={t('bills.state')}
         value={state}
-        onChange={setState}
+        onChange={next => setFilter({ state: next })}
         options={[
           { value: undefined, label: t('common.all'), detail: counted(BILL_STATES) },
           ...BILL_STATES.map(value => ({
@@ -83,17 +70,50 @@ export function PaymentsScreen({
           })),
         ]}
       />
-      <SearchBar hint={t('customer.searchHint')} onSearch={setQuery} />
+      <SearchBar hint={t('customer.searchHint')} query={q} onSearch={search} />
+      <Inline>
+        <FilterChip
+          label={t('area.one')}
+          options={namedOptions(useAreas().data)}
+          value={area_id}
+          onChange={next => setFilter({ area_id: next })}
+        />
+        <FilterChip
+          label={t('agent.one')}
+          options={everyAgentOption(useAgents().data)}
+          value={agent_id}
+          onChange={next => setFilter({ agent_id: next })}
+        />
+        {!isDesk && (
+          <OrderButton<BillOrder>
+            label={t('bills.order')}
+            options={PHONE_ORDERS.map(value => ({ value, label: t(`bills.sort.${value}`) }))}
+            value={ordering.by}
+            onChange={ordering.onChange}
+          />
+        )}
+        {totals && !state && !q && (
+          <Text variant="label">{t('bills.billed', { amount: format.money(totals.billed) })}</Text>
+        )}
+      </Inline>
     </Toolbar>
   );
   return (
-    <Screen title={t('tabs.Payments')}>
+    <Screen wide title={t('tabs.Payments')}>
       <List
         list={bills}
         header={filters}
+        resetOn={filter}
         renderRow={bill => <BillLine bill={bill} />}
+        table={{
+          label: t('tabs.Payments'),
+          columns: billColumns(t, format),
+          sorting: ordering,
+          onOpen: bill =>
+            navigation.getParent()?.navigate('RecordPayment', { id: bill.customer_id }),
+        }}
         empty={
-          state || query
+          state || q || area_id || agent_id
             ? { icon: 'magnify', text: t('bills.noMatch') }
             : {
                 icon: 'file-document-outline',

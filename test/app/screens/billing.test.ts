@@ -1,0 +1,107 @@
+import { addMonths } from '../../../src/lib/domain/calendar';
+import { monthName, NEXT_MONTH, openBusiness, THIS_MONTH } from '../../support/app/business';
+import { isInView, see, seeNo } from '../../support/app/look';
+import { phoneForFile } from '../../support/app/phone';
+import { control, fill, tap } from '../../support/app/touch';
+import { paymentOf } from '../../support/company';
+
+const phone = phoneForFile();
+
+describe('Generate bill', () => {
+  test('bills nobody if the figures changed since they were shown, and shows them again', async () => {
+    const business = await openBusiness(phone.server);
+    await phone.startAsAdmin(business);
+    await tap('Generate bill', 'Next month');
+    await see('1,050.00');
+    await phone.finishRequests();
+    await business.admin.patch(`/packages/${business.basic.id}`, { monthly_price: '400' });
+
+    await tap('Confirm 3 bills');
+    await see(/^The figures have changed, so nobody was billed/);
+    await see('1,200.00');
+    expect(await business.admin.all(`/bills?period=${NEXT_MONTH}`)).toEqual([]);
+    await tap('Confirm 3 bills');
+    await see(`Made 3 bills for ${monthName(NEXT_MONTH)}.`);
+  });
+
+  test('says what the run made when its reply was lost and it is retried', async () => {
+    const business = await openBusiness(phone.server);
+    await phone.startAsAdmin(business);
+    await tap('Generate bill', 'Next month');
+    phone.link.set('loseReply', 'POST /bills/generate');
+    await tap('Confirm 3 bills');
+    await control('Retry');
+    phone.link.set('pass');
+    await tap('Retry');
+    await see(`Made 3 bills for ${monthName(NEXT_MONTH)}.`);
+  });
+
+  test('opens the customers behind each count', async () => {
+    const business = await openBusiness(phone.server);
+    await business.admin.patch(`/customers/${business.imran.id}`, { status: 'disconnected' });
+    await phone.startAsAdmin(business);
+    await tap('Generate bill', 'Next month', 'Bills to make, 2 new');
+    await see('Asha Rao', '350.00', 'BOX-1 · North Block', 'Lakshmi Nair');
+    await tap('Back', 'Disconnected');
+    await see('Imran Khan');
+    expect(isInView('Asha Rao')).toBe(false);
+  });
+
+  test('cancels a month of several runs at once, names who is left out, and bills them in one tap', async () => {
+    const business = await openBusiness(phone.server);
+    for (let turn = 0; turn < 6; turn++) {
+      await business.addCustomer({ name: `Late ${turn}` });
+      await business.bill(THIS_MONTH);
+    }
+    await business.admin.patch(`/customers/${business.imran.id}`, { status: 'disconnected' });
+    await phone.startAsAdmin(business);
+    await tap('Generate bill');
+    await see('1,050.00', /^3 bills/);
+    await tap('Cancel the whole month');
+    await see(/3,150.00 in all.*A new run would not bill Imran Khan again/);
+    await fill({ Reason: 'Wrong price' });
+    await tap('Cancel 9 bills');
+
+    await tap('Bill cancelled, and not billed again', 'Bill 350.00, Imran Khan');
+    await see('Nobody is in this list.');
+    expect(await business.admin.all('/bills')).toMatchObject([{ customer_name: 'Imran Khan' }]);
+  });
+});
+
+describe('Payments', () => {
+  test("is filtered by area, with that area's counts and sum, and sorted by name or due", async () => {
+    const business = await openBusiness(phone.server);
+    const south = await business.admin.post('/areas', {
+      name: 'South',
+      agent_id: business.ravi.id,
+    });
+    await business.addCustomer({
+      name: 'Asha Rao',
+      box_number: 'S-9',
+      area_id: south.id,
+      old_balance: '900',
+    });
+    await business.bill(THIS_MONTH);
+    await business.admin.post('/payments', paymentOf(business.imran, '350'));
+    await phone.startAsAdmin(business);
+    await tap('Payments');
+    await see('Billed 1,400.00', 'Asha Rao', '550.00 due', /^Bill/, 'BOX-1 · North Block');
+    await tap('Order: Name', 'Highest due');
+    await see('Billed 1,400.00', 'Asha Rao', '1,250.00 due', /^Bill/, 'S-9 · South');
+
+    await tap('Area: All', 'North Block');
+    await seeNo('S-9 · South');
+    await see('Billed 1,050.00');
+    await control('Pending, 2');
+  });
+
+  test('does not call a bill carried forward into a month before it', async () => {
+    const business = await openBusiness(phone.server);
+    const missed = addMonths(THIS_MONTH, -1);
+    await business.bill(missed);
+    await phone.startAsAdmin(business);
+    await tap('Payments');
+    await see(`Included in the bill for ${monthName(missed)}`);
+    expect(isInView('Carried forward')).toBe(false);
+  });
+});
