@@ -28,7 +28,7 @@ Copy it off this machine. The key is not in it, so keep a copy of that too.`;
 function reportOf({ source, customers, payments, keptIn, beyond }: Restored): string[] {
   const lines = [
     `Restored ${source} into ${settings().dataDir} (customers: ${customers}, payments: ${payments}).`,
-    'Everybody is signed out. Phones keep their unsent payments, and send them after a new sign-in.',
+    'Everybody is signed out. After a new sign-in, phones send their unsent payments, and hand in those\nthat the backup lacks under "Payments to review". Decide those before you enter any by hand.',
   ];
   if (!keptIn) {
     return lines;

@@ -46,7 +46,7 @@ function column<T>(connection: Connection, query: string): T[] {
   return connection.prepare<[], T>(query).pluck().all();
 }
 
-/** Phones do not send an acknowledged payment again, so the owner gets a list to enter them from. */
+/** The owner holds this against what the phones hand in, since a phone may be lost or cleared. */
 function listPayments(connection: Connection, folder: string): string | null {
   const payments = connection
     .prepare<[], Row & { amount: Money }>(
