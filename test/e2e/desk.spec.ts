@@ -20,7 +20,9 @@ async function openTown(server, page: Page) {
   }
   await company.bill(thisMonth());
   await Promise.all(
-    customers.slice(20).map(customer => company.agent.post('/payments', paymentOf(customer, '0.50'))),
+    customers
+      .slice(20)
+      .map(customer => company.agent.post('/payments', paymentOf(customer, '0.50'))),
   );
   const owner = new Person(page);
   await owner.signInAsAdmin(server.url, company.email);
@@ -41,7 +43,10 @@ function topsOf(page: Page) {
   return rowsOf(page).evaluateAll(rows => rows.map(row => row.getBoundingClientRect().top));
 }
 
-test('lists are tables of at least 15 rows, and no section has a fault', async ({ page, server }) => {
+test('lists are tables of at least 15 rows, and no section has a fault', async ({
+  page,
+  server,
+}) => {
   await openTown(server, page);
   for (const name of ['Customers', 'Payments', 'Receipts']) {
     await openSection(page, name);
@@ -52,14 +57,24 @@ test('lists are tables of at least 15 rows, and no section has a fault', async (
     await expect(rowsOf(page).nth(14)).toBeInViewport({ ratio: 1 });
     expect([name, await faultsOn(page)]).toEqual([name, []]);
   }
-  for (const name of ['Home', 'Monthly report', 'Generate bill', 'Agents', 'More', 'Take payment']) {
+  for (const name of [
+    'Home',
+    'Monthly report',
+    'Generate bill',
+    'Agents',
+    'More',
+    'Take payment',
+  ]) {
     await openSection(page, name);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await expect.poll(async () => [name, await faultsOn(page)]).toEqual([name, []]);
   }
 });
 
-test('reading order follows the visible order after scrolling, sorting and searching', async ({ page, server }) => {
+test('reading order follows the visible order after scrolling, sorting and searching', async ({
+  page,
+  server,
+}) => {
   const { owner } = await openTown(server, page);
   const expectInOrder = async () => {
     const tops = await topsOf(page);
@@ -85,7 +100,10 @@ test('reading order follows the visible order after scrolling, sorting and searc
   await expect(page.getByRole('heading', { name: 'Neighbour 42' })).toBeVisible();
 });
 
-test('a counter payment is "/", a search, Enter and Enter, and a key held down saves nothing', async ({ page, server }) => {
+test('a counter payment is "/", a search, Enter and Enter, and a key held down saves nothing', async ({
+  page,
+  server,
+}) => {
   const { owner, admin, customers, balanceOf } = await openTown(server, page);
   const find = async (text: string) => {
     await page.keyboard.press('/');
@@ -95,7 +113,7 @@ test('a counter payment is "/", a search, Enter and Enter, and a key held down s
     await find(`box${door}`);
     await page.keyboard.press('Enter');
     await page.keyboard.press('Enter');
-    await expect(owner.text(new RegExp(`${350 + door}\\.00 saved`, 'i'))).toBeVisible();
+    await expect(owner.text(`Saved ${350 + door}.00`)).toBeVisible();
     expect(await balanceOf(customers[door - 1])).toBe('0.00');
   }
 
@@ -111,7 +129,11 @@ test('a counter payment is "/", a search, Enter and Enter, and a key held down s
   expect((await admin.get('/payments')).total).toBe(43);
 });
 
-test('reload, Back and bookmarks keep the screen, its filters and its customer', async ({ page, browser, server }) => {
+test('reload, Back and bookmarks keep the screen, its filters and its customer', async ({
+  page,
+  browser,
+  server,
+}) => {
   const { owner, email } = await openTown(server, page);
   await openSection(page, 'Customers');
   await owner.fill({ Search: 'box17' });
@@ -128,7 +150,17 @@ test('reload, Back and bookmarks keep the screen, its filters and its customer',
   await expectRestored(page);
 
   // More screens than stay mounted.
-  const tour = ['Payments', 'Areas', 'Home', 'Agents', 'More', 'Packages', 'Export', 'Receipts', 'Monthly report'];
+  const tour = [
+    'Payments',
+    'Areas',
+    'Home',
+    'Agents',
+    'More',
+    'Packages',
+    'Export',
+    'Receipts',
+    'Monthly report',
+  ];
   for (const name of tour) {
     await openSection(page, name);
   }
@@ -156,7 +188,10 @@ test('the side navigation asks before typed text is lost', async ({ page, server
   await expect(owner.text('North Block')).toBeVisible();
 });
 
-test('a mistyped address loses only what is wrong in it, and none holds a password', async ({ page, server }) => {
+test('a mistyped address loses only what is wrong in it, and none holds a password', async ({
+  page,
+  server,
+}) => {
   const { owner, ravi, customers } = await openTown(server, page);
   for (const [typed, shown] of [
     ['report?period=soon&constructor=1', 'report'],
@@ -184,19 +219,33 @@ test('signing up writes neither email nor password into the address', async ({ p
   await owner.fill({ Email: 'new@example.com', Password: PASSWORD });
   await page.keyboard.press('Enter');
   await expect(page.getByText(/new@example\.com/)).toBeVisible();
-  expect(await page.evaluate(() => location.href + JSON.stringify(history.state))).not.toMatch(/horse|example/);
+  expect(await page.evaluate(() => location.href + JSON.stringify(history.state))).not.toMatch(
+    /horse|example/,
+  );
 });
 
-test('each figure of Home and the report opens a list that shows the same sum', async ({ page, server }) => {
+test('each figure of Home and the report opens a list that shows the same sum', async ({
+  page,
+  server,
+}) => {
   const { admin, addAgent, customers } = await openTown(server, page);
   const meena = await addAgent({ name: 'Meena' });
   const market = await admin.post('/areas', { name: 'Market', agent_id: meena.id });
-  await admin.patch(`/customers/${customers[30].id}`, { area_id: market.id, agent_id: meena.id, own_price: '100' });
+  await admin.patch(`/customers/${customers[30].id}`, {
+    area_id: market.id,
+    agent_id: meena.id,
+    own_price: '100',
+  });
   await admin.post('/payments', paymentOf(customers[30], '7'));
 
-  for (const [address, least] of [['', 3], ['report', 18]] as const) {
+  for (const [address, least] of [
+    ['', 3],
+    ['report', 18],
+  ] as const) {
     await page.goto(`${server.url}/app/${address}`);
-    const figures = page.getByRole('button', { name: /(Billed|Collected|Pending)\D*[1-9][\d,]*\.\d\d/ });
+    const figures = page.getByRole('button', {
+      name: /(Billed|Collected|Pending)\D*[1-9][\d,]*\.\d\d/,
+    });
     await expect(figures.nth(least - 1)).toBeVisible();
     await page.waitForLoadState('networkidle');
     for (const figure of await figures.all()) {

@@ -10,6 +10,7 @@ import { PaymentsScreen } from '../billing/PaymentsScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { MoreScreen } from '../home/MoreScreen';
 import type { TabRoutes } from './routes';
+import { tabLayout } from './screenLayouts';
 import { TabBar } from './TabBar';
 
 const Tabs = createMaterialTopTabNavigator<TabRoutes>();
@@ -30,7 +31,7 @@ export function AdminTabs(): ReactElement {
       // The side navigation opens a tab on top of any screen, and Back returns there.
       backBehavior={isDesk ? 'history' : 'firstRoute'}
       tabBar={isDesk ? noTabBar : renderTabBar}
-      screenLayout={scenes.layout}
+      screenLayout={tabLayout}
       style={scenes.pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, useNavigationState } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
   useEffect,
   useMemo,
@@ -15,39 +15,15 @@ import { colors } from '../../lib/theme';
 import { hideToast } from '../../lib/toast';
 import { linkingFor, placeAt, stateOf } from './linking';
 import { Stack, type Routes, type Screens } from './routes';
+import { stackLayout } from './screenLayouts';
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
-const MOST_MOUNTED = 8;
 
 /** Nothing that one user had open may show to the next. */
 function closeOverlays(): void {
   dismissQuestion();
   hideToast();
   offerReceipt(null);
-}
-
-/** A day at the desk piles up screens for Back. The oldest are drawn again from their addresses. */
-function Recent({
-  routeKey,
-  children,
-}: {
-  routeKey: string;
-  children: ReactElement;
-}): ReactElement | null {
-  const isRecent = useNavigationState(
-    ({ routes }) => !routes.slice(0, -MOST_MOUNTED).some(({ key }) => key === routeKey),
-  );
-  return isRecent ? (scenes.layout?.({ children }) ?? children) : null;
-}
-
-function screenLayout({
-  route,
-  children,
-}: {
-  route: { key: string };
-  children: ReactElement;
-}): ReactElement {
-  return <Recent routeKey={route.key}>{children}</Recent>;
 }
 
 export interface NavigatorProps extends Pick<ComponentProps<typeof Stack.Navigator>, 'layout'> {
@@ -83,7 +59,7 @@ export function Navigator({
     >
       <Stack.Navigator
         layout={layout}
-        screenLayout={screenLayout}
+        screenLayout={stackLayout}
         screenOptions={{ headerShown: false, ...scenes.stackOptions }}
       >
         {names.map(name => (
