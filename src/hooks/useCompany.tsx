@@ -13,7 +13,7 @@ import { withRecordChanges } from '../api/sync/overlay/records';
 import { deviceLocale, knowsZone } from '../lib/device/locale';
 import { dayIn, type Day } from '../lib/domain/calendar';
 import type { Company } from '../lib/domain/types/company';
-import { TimeZoneContext } from '../lib/format';
+import { CurrencyContext, TimeZoneContext } from '../lib/format';
 import type { Loaded } from '../lib/loading';
 import { useRead } from './useRead';
 
@@ -54,7 +54,9 @@ export function CompanyProvider({
   return (
     <CompanyContext value={company}>
       <TimeZoneContext value={timeZone}>
-        <TodayContext value={today}>{children}</TodayContext>
+        <CurrencyContext value={company.currency}>
+          <TodayContext value={today}>{children}</TodayContext>
+        </CurrencyContext>
       </TimeZoneContext>
     </CompanyContext>
   );

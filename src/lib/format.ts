@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceLocale } from './device/locale';
 import { dayIn, firstDayOf, type Day, type Instant, type Period } from './domain/calendar';
 import { asciiDigits } from './domain/digits';
 import { toMoney, type Amount, type Money } from './domain/money';
+import type { DecimalMark } from './domain/typedMoney';
 
 export interface Format {
   money(value: Amount | Money): string;
@@ -28,6 +29,37 @@ export interface Format {
 
 /** The company's time zone, or the device's until that is known. */
 export const TimeZoneContext = createContext(deviceLocale().timeZone);
+
+/** The company's currency, once that is known. */
+export const CurrencyContext = createContext<string | null>(null);
+
+const decimalMarks = new Map<string, DecimalMark>();
+
+export function decimalMarkOf(locale: string): DecimalMark {
+  const mark = decimalMarks.get(locale) ?? ((0.5).toLocaleString(locale).includes(',') ? ',' : '.');
+  decimalMarks.set(locale, mark);
+  return mark;
+}
+
+/** "₹" or "$", or the code of a currency that has no sign. */
+export function useCurrencySign(): string {
+  const locale = useTranslation().i18n.language;
+  const currency = useContext(CurrencyContext);
+  return useMemo(
+    () =>
+      currency === null
+        ? ''
+        : (0)
+            .toLocaleString(locale, {
+              style: 'currency',
+              currency,
+              currencyDisplay: 'narrowSymbol',
+            })
+            .replace(/0([.,]0+)?/, '')
+            .trim(),
+    [locale, currency],
+  );
+}
 
 function asMoney(value: Amount | Money): Money {
   return typeof value === 'string' ? toMoney(value) : value;

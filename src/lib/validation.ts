@@ -1,9 +1,23 @@
 import i18next from 'i18next';
 import { ValidationError, type Schema } from 'yup';
 import { asciiDigits } from './domain/digits';
-import { toAmount } from './domain/money';
+import { toAmount, type Money } from './domain/money';
 import { isProblem } from './domain/problems';
-import { parseTypedMoney } from './domain/typedMoney';
+import { isAmbiguousAmount, parseTypedMoney } from './domain/typedMoney';
+import { decimalMarkOf } from './format';
+
+function problemText({ message, params }: ValidationError): string {
+  const typed = String(params?.value);
+  if (message === 'amount' && isAmbiguousAmount(typed, decimalMarkOf(i18next.language))) {
+    const digits = asciiDigits(typed);
+    return i18next.t('typedAmount.ambiguous', {
+      typed,
+      large: digits.replace(/\D/, ''),
+      small: digits.slice(0, -1),
+    });
+  }
+  return i18next.t(`problems.${isProblem(message) ? message : 'required'}`);
+}
 
 /** The first problem of each field, in the user's language. A lone value's is under ''. */
 export function problemsIn(schema: Schema, value: unknown): Record<string, string> {
@@ -15,19 +29,19 @@ export function problemsIn(schema: Schema, value: unknown): Record<string, strin
       throw error;
     }
     return Object.fromEntries(
-      error.inner
-        .reverse()
-        .map(({ path, message }) => [
-          path ?? '',
-          i18next.t(`problems.${isProblem(message) ? message : 'required'}`),
-        ]),
+      error.inner.reverse().map(problem => [problem.path ?? '', problemText(problem)]),
     );
   }
 }
 
+/** Reads an amount as it is written in the user's language and the company's country. */
+export function typedMoney(text: string): Money | null {
+  return parseTypedMoney(text, decimalMarkOf(i18next.language));
+}
+
 /** Typed money as the API takes it. What is not an amount stays as typed, for the schema to refuse. */
 export function typedAmount(text: string): string {
-  const money = parseTypedMoney(text);
+  const money = typedMoney(text);
   return money === null ? text.trim() : toAmount(money);
 }
 

@@ -2,6 +2,8 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { parseAmount } from '../../lib/domain/money';
+import { useFormat } from '../../lib/format';
 import { colors, size, typeScale } from '../../lib/theme';
 import { IconButton } from '../IconButton';
 import { Labelled, type LabelledProps } from './Labelled';
@@ -49,6 +51,10 @@ export function TextBox(props: TextBoxProps): ReactElement {
   } = props;
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
+  const format = useFormat();
+  // What the user types stays as typed. An amount that the app fills in looks as it does everywhere.
+  const [typed, setTyped] = useState<string>();
+  const filledIn = kind === 'money' && value !== typed ? parseAmount(value) : null;
   const isSecret = kind === 'password' || kind === 'newPassword';
   return (
     <Labelled {...props}>
@@ -57,8 +63,11 @@ export function TextBox(props: TextBoxProps): ReactElement {
           ref={inputRef}
           mode="outlined"
           aria-label={label}
-          value={value}
-          onChangeText={onChange}
+          value={filledIn === null ? value : format.money(filledIn)}
+          onChangeText={text => {
+            setTyped(text);
+            onChange(text);
+          }}
           onSubmitEditing={kind === 'note' ? undefined : onSubmit}
           error={Boolean(error)}
           editable={!disabled}

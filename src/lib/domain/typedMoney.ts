@@ -26,14 +26,17 @@ export function readWithMark(text: string, mark: DecimalMark): Money | null {
   return parseAmount(`${groups.replace(/_/g, '') || 0}.${fraction || 0}`);
 }
 
-/** "1.200" is twelve hundred in Spain and a slip for 1.20 in India. */
-export function isAmbiguousAmount(text: string): boolean {
-  return /^[1-9]\d{0,2}\.\d{3}$/.test(plainMarks(text));
+/** Where `mark` is the decimal mark, three digits after it may be thousands or a slip: "1.200" for 1.20. */
+export function isAmbiguousAmount(text: string, mark: DecimalMark = '.'): boolean {
+  return /^[1-9]\d{0,2}([.,])\d{3}$/.exec(plainMarks(text))?.[1] === mark;
 }
 
-/** Reads an unsigned amount as people type it. Null if it is none, or could be two. */
-export function parseTypedMoney(text: string): Money | null {
-  if (isAmbiguousAmount(text)) {
+/**
+ * Reads an unsigned amount as people type it where `mark` is the decimal mark. Null if it is none,
+ * or could be two. The other mark also serves before one or two decimals, as some keypads have only that.
+ */
+export function parseTypedMoney(text: string, mark: DecimalMark = '.'): Money | null {
+  if (isAmbiguousAmount(text, mark)) {
     return null;
   }
   return readWithMark(text, '.') ?? readWithMark(text, ',');

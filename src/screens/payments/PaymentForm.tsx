@@ -13,13 +13,13 @@ import { useAgents } from '../../hooks/useRecords';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { monthsAheadFor } from '../../lib/domain/ledger';
 import { isAboveZero, negate, subtract, toMoney, type Money } from '../../lib/domain/money';
-import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Customer } from '../../lib/domain/types/customers';
 import { PAYMENT_METHODS } from '../../lib/domain/types/ledger';
 import { dueBreakdown } from '../../lib/dueBreakdown';
 import { joinFacts, useFormat } from '../../lib/format';
 import { reachOf } from '../../lib/paymentReach';
 import { colors, space } from '../../lib/theme';
+import { typedMoney } from '../../lib/validation';
 import { everyAgentOption } from '../records/options';
 import { FormScreen } from '../shell/FormScreen';
 import { Screen } from '../shell/Screen';
@@ -96,7 +96,7 @@ export function PaymentForm({ current, kept, onDone }: Props): ReactElement {
   const form = usePaymentForm(current, kept, origin => onDone(goesOn.current ? origin : undefined));
   const { customer, limit } = form;
   const { method } = form.formik.values;
-  const amount = parseTypedMoney(form.formik.values.amount);
+  const amount = typedMoney(form.formik.values.amount);
   const submit = (next: boolean) => () => {
     goesOn.current = next;
     form.submit();

@@ -56,5 +56,8 @@ export const errors = {
     },
     CONFLICT: { customer_id: 'The customer now belongs to another agent.' },
   },
+  typedAmount: {
+    ambiguous: '{{typed}} could mean {{large}} or {{small}}. Type the one that you mean.',
+  },
   problems: PROBLEMS,
 };

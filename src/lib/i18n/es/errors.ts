@@ -59,6 +59,9 @@ export const errors = {
     },
     CONFLICT: { customer_id: 'El cliente ahora es de otro cobrador.' },
   },
+  typedAmount: {
+    ambiguous: '{{typed}} puede ser {{large}} o {{small}}. Escriba el que corresponda.',
+  },
   problems: {
     required: 'Este dato es obligatorio.',
     text: 'Use texto simple.',

@@ -53,6 +53,9 @@ export const errors = {
     },
     CONFLICT: { customer_id: 'यह ग्राहक अब दूसरे एजेंट का है।' },
   },
+  typedAmount: {
+    ambiguous: '{{typed}} का मतलब {{large}} भी हो सकता है और {{small}} भी। जो सही हो, वही लिखें।',
+  },
   problems: {
     required: 'यह ज़रूरी है।',
     text: 'सादे अक्षरों में लिखें।',
