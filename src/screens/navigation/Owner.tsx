@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { PaidTwiceScreen } from '../cash/PaidTwiceScreen';
+import { BillCustomerScreen } from '../billing/BillCustomerScreen';
+import { BillRunsScreen } from '../billing/BillRunsScreen';
+import { PreviewListScreen } from '../billing/PreviewListScreen';
 import { ReceiveCashScreen } from '../cash/ReceiveCashScreen';
 import { ReviewsScreen } from '../cash/ReviewsScreen';
 import { CompanyProfileScreen } from '../company/CompanyProfileScreen';
@@ -39,6 +42,9 @@ const screens: Screens = {
   CustomerForm: CustomerFormScreen,
   CloseAccount: CloseAccountScreen,
   Adjustment: AdjustmentScreen,
+  BillCustomer: BillCustomerScreen,
+  BillRuns: BillRunsScreen,
+  PreviewList: PreviewListScreen,
   ReceiveCash: ReceiveCashScreen,
   Report: ReportScreen,
   Reviews: ReviewsScreen,
