@@ -7,8 +7,6 @@ import type { Services } from '../../plumbing/services';
 import { cancelBills, postPlannedBills, type KeyRange } from './posting';
 import { runsWhere, updateRun, type Run } from './runRows';
 
-export type { Run };
-
 /** Few enough that a payment waiting for one of them hardly notices. */
 export const CUSTOMERS_PER_STEP = 2000;
 
