@@ -13,7 +13,7 @@ import type { JobCall } from './places';
 const WORKERS = __filename.endsWith('.ts')
   ? path.join(__dirname, '../../../dist/server')
   : __dirname;
-const HEAP = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 48 };
+const HEAP = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 24 };
 
 export interface Job<Input> {
   storage: Pick<Settings, 'databaseUrl' | 'dataDir'>;
