@@ -7,11 +7,11 @@ import { Text } from '../../components/Text';
 import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
 import { useCollections, useHandoverForm } from '../../hooks/useCash';
 import { isAboveZero, negate, subtract, toMoney, type Money } from '../../lib/domain/money';
-import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Collection } from '../../lib/domain/types/cash';
 import { useFormat } from '../../lib/format';
 import { ask } from '../../lib/questions';
 import { showToast } from '../../lib/toast';
+import { typedMoney } from '../../lib/validation';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { oneOf, WithRecord } from '../shell/WithRecord';
@@ -31,7 +31,7 @@ function HandoverForm({
   const form = useHandoverForm(agentId, async ({ amount, expected }) => {
     const message = t('cash.received', { amount: format.money(amount), name });
     // A retry answers with what the first try saved, even if the amount was changed since.
-    if (toMoney(amount) !== parseTypedMoney(form.formik.values.amount)) {
+    if (toMoney(amount) !== typedMoney(form.formik.values.amount)) {
       await ask({ title: message, message: t('cash.savedEarlier') });
     } else if (expected !== cash_held) {
       const left = subtract(toMoney(expected), toMoney(amount));
@@ -49,7 +49,7 @@ function HandoverForm({
   });
   // As the button had it when it was pressed.
   const cash_held = useWhileEditing(form.phase, collector.cash_held);
-  const counted = parseTypedMoney(form.formik.values.amount);
+  const counted = typedMoney(form.formik.values.amount);
   const labelFor = (amount: Money): string => {
     const left = subtract(toMoney(cash_held), amount);
     return left < 0
