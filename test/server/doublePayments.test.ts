@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openCompany, paymentOf } from '../support/company';
 import { serverForFile } from '../support/server';
 
@@ -53,6 +54,57 @@ test("an advance that a discount made is not blamed on last month's payment", as
   });
   await pay(agent, '350', '350.00');
   expect(await doubles()).toEqual([]);
+});
+
+test('a bill run between the door and the sync hides no second payment', async () => {
+  const { admin, agent, asha, bill, pay, doubles } = await billedCustomer();
+  await bill('2026-04');
+  const atDoor = paymentOf(asha, '700', { seen_balance: '700.00', paid_at: server().now });
+  const first = await pay(admin, '700', '700.00');
+  server().passMinutes(1);
+  await bill('2026-05');
+  await agent.post('/payments', atDoor);
+  expect(await doubles()).toMatchObject([{ id: atDoor.id, earlier: { id: first.id } }]);
+});
+
+describe('recovered payments', () => {
+  const recover = (client, customer, amount, fields = {}) =>
+    client.post(
+      '/payment-reviews',
+      paymentOf(customer, amount, { reason: 'RECOVERED', ...fields }),
+    );
+
+  test('Accept all holds back one that another person typed too, and not two of one person', async () => {
+    const { admin, agent, asha, ravi, addCustomer, balanceOf } = await billedCustomer();
+    const bilal = await addCustomer({ old_balance: '200' });
+    await recover(agent, asha, '350');
+    await recover(admin, asha, '350', { agent_id: ravi.id });
+    await recover(agent, bilal, '100');
+    await recover(agent, bilal, '100');
+    server().passMinutes(1);
+    expect(await admin.post('/payment-reviews/accept-recovered')).toEqual({ accepted: 3 });
+    expect([await balanceOf(asha), await balanceOf(bilal)]).toEqual(['0.00', '0.00']);
+    expect(await admin.all('/payment-reviews?state=open')).toMatchObject([
+      { twin: { customer_id: asha.id } },
+    ]);
+  });
+
+  test('one that is put on a customer for whom it was typed again may be paid twice', async () => {
+    const { admin, agent, asha, pay, doubles } = await billedCustomer();
+    const { id } = await recover(agent, { id: randomUUID() }, '350', { seen_balance: '350.00' });
+    const typed = await pay(admin, '350', '350.00');
+    await admin.post(`/payment-reviews/${id}/accept`, { customer_id: asha.id });
+    expect(await doubles()).toMatchObject([{ id, earlier: { id: typed.id } }]);
+  });
+
+  test("one whose bill run was lost too is not blamed on its collector's last payment", async () => {
+    const { admin, agent, asha, pay, doubles } = await billedCustomer();
+    await pay(agent, '350', '350.00');
+    server().passMinutes(1);
+    await recover(agent, asha, '350', { seen_balance: '350.00' });
+    expect(await admin.post('/payment-reviews/accept-recovered')).toEqual({ accepted: 1 });
+    expect(await doubles()).toEqual([]);
+  });
 });
 
 test('one person has at most 1,000 open reviews, and the next gets in once one is decided', async () => {

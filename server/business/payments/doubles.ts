@@ -1,21 +1,38 @@
 // Payments that may be the same due paid twice, to two collectors who did not know of each other.
-import { sql, type SqlBool } from 'kysely';
 import { toMoney, type Amount, type Money } from '../../../src/lib/domain/money';
 import type { DoublePayment } from '../../../src/lib/domain/types/cash';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import { newestFirst, pageOf, type PageRequest } from '../../plumbing/db/paging';
+import type { PaymentsTable } from '../../plumbing/db/tables/ledger';
 import { found } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
+import { billedAt } from '../ledger/billFigures';
 import { balanceOf, type Ledger } from '../ledger/entries';
 import { loadPayments } from './queries';
 
-/** For a payment just posted, with the ledger as it stood before. It asks nothing in the usual case. */
+type Recorder = Pick<PaymentsTable, 'collector_key' | 'recorded_by_name'>;
+
+/** One device knows its own payments, so two from it are never one due paid twice. */
+function haveOneRecorder(one: Recorder, other: Recorder): boolean {
+  return (
+    one.collector_key === other.collector_key && one.recorded_by_name === other.recorded_by_name
+  );
+}
+
+/**
+ * For a payment just posted, with the ledger as it stood before. It asks nothing in the usual case.
+ * A recovered payment may make an advance only because its bill was lost with it.
+ */
 export async function noteDoublePayment(
   tx: Db,
   before: Ledger,
-  { amount, seenBalance }: { amount: Money; seenBalance: Amount | number | undefined },
+  {
+    amount,
+    seenBalance,
+    isRecovered = false,
+  }: { amount: Money; seenBalance: Amount | number | undefined; isRecovered?: boolean },
 ): Promise<void> {
   const owed = balanceOf(before);
   if (seenBalance === undefined || owed >= amount || owed >= toMoney(seenBalance)) {
@@ -24,16 +41,22 @@ export async function noteDoublePayment(
   const { company_key, customer_key, last_run_key } = before;
   const [payment, earlier] = await tx
     .selectFrom('payments')
-    .select('key')
+    .select(['key', 'seq', 'paid_at', 'collector_key', 'recorded_by_name'])
     .where(where => where.and({ customer_key, voided: 0 }))
-    // A payment from before the latest bill was for another due.
-    .where(
-      sql<SqlBool>`seq > coalesce((select seq from bills where run_key = ${last_run_key ?? 0} and customer_key = ${customer_key}), 0)`,
-    )
     .orderBy('seq', 'desc')
     .limit(2)
     .execute();
-  if (payment && earlier) {
+  if (!payment || !earlier || (isRecovered && haveOneRecorder(payment, earlier))) {
+    return;
+  }
+  const bill = await tx
+    .selectFrom('bills as b')
+    .innerJoin('bill_runs as r', 'r.key', 'b.run_key')
+    .select(['b.seq', billedAt.as('billed_at')])
+    .where(where => where.and({ 'b.run_key': last_run_key ?? 0, 'b.customer_key': customer_key }))
+    .executeTakeFirst();
+  const isForAnotherDue = bill && earlier.seq < bill.seq && bill.billed_at <= payment.paid_at;
+  if (!isForAnotherDue) {
     await tx
       .insertInto('double_payments')
       .values({ key: payment.key, company_key, earlier_key: earlier.key })

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type Selectable, type SqlBool } from 'kysely';
+import type { Selectable } from 'kysely';
+import type { Instant } from '../../../src/lib/domain/calendar';
+import { toAmount } from '../../../src/lib/domain/money';
 import { RECOVERED, type PaymentReview } from '../../../src/lib/domain/types/cash';
 import type { Db } from '../../plumbing/db/database';
 import type { PaymentReviewsTable } from '../../plumbing/db/tables/cash';
@@ -7,10 +9,17 @@ import { found, HttpError, referenced } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
 import { lockLedger } from '../ledger/entries';
+import { noteDoublePayment } from '../payments/doubles';
 import { postPayment, storedPayment, termsOf } from '../payments/posting';
-import { loadReview, twinKey } from './queries';
+import { loadReview } from './queries';
 
 type Review = Selectable<PaymentReviewsTable>;
+
+interface Decision {
+  state: 'accepted' | 'rejected';
+  reason?: string;
+  customer_id?: string;
+}
 
 async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string): Promise<void> {
   const { collector_key, amount, method, note, paid_at, claimed_paid_at, recorded_by_name } =
@@ -31,43 +40,61 @@ async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string)
     bill_run_key: unpaid_run_key,
     created_at: now,
   });
+  await noteDoublePayment(tx, ledger, {
+    amount,
+    seenBalance: review.seen_balance === null ? undefined : toAmount(review.seen_balance),
+    isRecovered: review.reason === RECOVERED,
+  });
+}
+
+async function lockReview(tx: Db, scope: Scope, id: string): Promise<Review> {
+  const row = await tx
+    .selectFrom('payment_reviews')
+    .selectAll()
+    .where('company_key', '=', scope.companyKey)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return found(row, 'review');
+}
+
+async function decide(
+  tx: Db,
+  scope: Scope,
+  review: Review,
+  { state, reason, customer_id }: Decision,
+  now: Instant,
+): Promise<void> {
+  if (state === 'accepted') {
+    await recordReviewed(
+      tx,
+      scope,
+      { ...review, customer_id: customer_id ?? review.customer_id },
+      now,
+    );
+  }
+  await tx
+    .updateTable('payment_reviews')
+    .set({
+      state,
+      decided_at: now,
+      assigned_customer_id: customer_id ?? null,
+      decision_reason: reason?.trim() ?? null,
+    })
+    .where('key', '=', review.key)
+    .execute();
 }
 
 export function decideReview(
   { database, clock }: Services,
   scope: Scope,
   id: string,
-  decision: { state: 'accepted' | 'rejected'; reason?: string; customer_id?: string },
+  decision: Decision,
 ): Promise<PaymentReview> {
   return database.write(async tx => {
-    const now = clock();
-    const row = await tx
-      .selectFrom('payment_reviews')
-      .selectAll()
-      .where('company_key', '=', scope.companyKey)
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    const review = found(row, 'review');
+    const review = await lockReview(tx, scope, id);
     if (review.state === 'open') {
-      if (decision.state === 'accepted') {
-        await recordReviewed(
-          tx,
-          scope,
-          { ...review, customer_id: decision.customer_id ?? review.customer_id },
-          now,
-        );
-      }
-      await tx
-        .updateTable('payment_reviews')
-        .set({
-          state: decision.state,
-          decided_at: now,
-          assigned_customer_id: decision.customer_id ?? null,
-          decision_reason: decision.reason?.trim() ?? null,
-        })
-        .where('key', '=', review.key)
-        .execute();
+      await decide(tx, scope, review, decision, clock());
     } else if (review.state !== decision.state) {
       throw new HttpError('CONFLICT', `This payment was already ${review.state}.`);
     }
@@ -77,24 +104,31 @@ export function decideReview(
 
 /** Accepts the recovered payments whose customer is there and that have no twin, oldest first. */
 export async function acceptRecovered(
-  services: Services,
+  { database, clock }: Services,
   scope: Scope,
 ): Promise<{ accepted: number }> {
-  const reviews = await services.database.read
-    .selectFrom('payment_reviews as v')
-    .innerJoin('customers as c', join =>
-      join.onRef('c.company_key', '=', 'v.company_key').onRef('c.id', '=', 'v.customer_id'),
-    )
-    .select('v.id')
-    .where(where =>
-      where.and({ 'v.company_key': scope.companyKey, 'v.state': 'open', 'v.reason': RECOVERED }),
-    )
-    .where(sql<SqlBool>`${twinKey} is null`)
-    .orderBy('v.paid_at')
+  const reviews = await database.read
+    .selectFrom('payment_reviews')
+    .select('id')
+    .where(where => where.and({ company_key: scope.companyKey, state: 'open', reason: RECOVERED }))
+    .orderBy('paid_at')
     .execute();
+  let accepted = 0;
   // One transaction each, so that no payment at a door waits for them all.
   for (const { id } of reviews) {
-    await decideReview(services, scope, id, { state: 'accepted' });
+    accepted += await database.write(async tx => {
+      const review = await lockReview(tx, scope, id);
+      // Looked for only now, since the one accepted before may be its twin.
+      const isPlain =
+        review.state === 'open' &&
+        (await lockLedger(tx, scope, review.customer_id)) &&
+        !(await loadReview(tx, scope, review.key)).twin;
+      if (!isPlain) {
+        return 0;
+      }
+      await decide(tx, scope, review, { state: 'accepted' }, clock());
+      return 1;
+    });
   }
-  return { accepted: reviews.length };
+  return { accepted };
 }

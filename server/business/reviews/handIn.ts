@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { toMoney } from '../../../src/lib/domain/money';
 import type { ReviewInput } from '../../../src/lib/domain/routes/reviews';
-import type { PaymentReview } from '../../../src/lib/domain/types/cash';
+import { RECOVERED, type PaymentReview } from '../../../src/lib/domain/types/cash';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
 import type { Db } from '../../plumbing/db/database';
@@ -70,7 +71,9 @@ export function handIn(
   const reason = input.reason.trim();
   return database.write(async tx => {
     const now = clock();
-    const claim = claimOf(scope, input, now, await namedCollector(tx, scope, input));
+    // A recovered payment was believed once, and may be older than an account that was made again.
+    const claimant = reason === RECOVERED ? { ...scope, userSince: '' } : scope;
+    const claim = claimOf(claimant, input, now, await namedCollector(tx, scope, input));
     // Under this lock the same payment cannot be recorded and handed in at once.
     const ledger = await lockLedger(tx, scope, customer_id);
     const answer = async (key: number, isNew: boolean): Promise<Saved<PaymentReview>> => ({
@@ -110,6 +113,7 @@ export function handIn(
         customer_id,
         claimed_name: input.customer_name ?? null,
         claimed_box: input.box_number ?? null,
+        seen_balance: input.seen_balance === undefined ? null : toMoney(input.seen_balance),
         reason,
         state: 'open',
         created_at: now,

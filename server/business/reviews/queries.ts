@@ -11,11 +11,15 @@ import { loadPayments } from '../payments/queries';
 
 const customerId = sql<string>`coalesce(v.assigned_customer_id, v.customer_id)`;
 
-/** Of `payment_reviews as v` and its `customers as c`. A payment that came through review was typed by nobody. */
-export const twinKey = sql<number | null>`(
+/** Of `payment_reviews as v` and its `customers as c`. Two reviews from one recorder are two payments. */
+const twinKey = sql<number | null>`(
   select min(t.key) from payments as t
   where t.customer_key = c.key and t.amount = v.amount and t.voided = 0 and t.created_at > v.paid_at
-    and not exists (select 1 from payment_reviews as o where o.company_key = t.company_key and o.id = t.id)
+    and not exists (
+      select 1 from payment_reviews as o
+      where o.company_key = t.company_key and o.id = t.id and o.collector_key = v.collector_key
+        and coalesce(o.recorded_by_name, '') = coalesce(v.recorded_by_name, '')
+    )
 )`;
 
 async function reviewsWhere(

@@ -15,6 +15,8 @@ export interface PaymentReviewsTable extends CompanyRecord {
   /** The customer that the administrator put it on instead. */
   assigned_customer_id: string | null;
   amount: Money;
+  /** The due that the collector's screen showed. */
+  seen_balance: Money | null;
   method: PaymentMethod;
   note: string;
   paid_at: Instant;

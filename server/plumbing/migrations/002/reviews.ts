@@ -7,6 +7,7 @@ export const reviews: Migration = kind => {
     `alter table payment_reviews add column claimed_name ${text}`,
     `alter table payment_reviews add column claimed_box ${text}`,
     `alter table payment_reviews add column assigned_customer_id ${text}`,
+    `alter table payment_reviews add column seen_balance ${int}`,
     'create index payment_reviews_by_claimed_id on payment_reviews (company_key, claimed_id)',
     'create index payment_reviews_by_collector on payment_reviews (collector_key, state)',
     `create table double_payments (
