@@ -1,9 +1,12 @@
 import { refusalText } from '../api/failureText';
 import { pagedQuery } from '../api/query';
+import type { Change } from '../api/sync/changes';
 import type { DoublePayment, PaymentReview, ReviewState } from '../lib/domain/types/cash';
+import type { Payment } from '../lib/domain/types/ledger';
 import type { LoadedList } from '../lib/loading';
 import { useOnlineCall } from './useOnlineCall';
 import { asRead, usePagedRead } from './useRead';
+import { useWrite } from './useWrite';
 
 export function useReviews(state: ReviewState): LoadedList<PaymentReview> {
   return usePagedRead(pagedQuery('GET /payment-reviews', { query: { state } }), asRead);
@@ -31,21 +34,44 @@ export function useReviewDecisions(): {
   };
 }
 
+function withoutVoided(
+  doubles: readonly DoublePayment[],
+  changes: readonly Change[],
+): { rows: DoublePayment[]; settled: number } {
+  const isVoided = ({ id }: Payment): boolean =>
+    changes.some(({ write }) => write.action === 'void' && write.id === id);
+  const rows = doubles.filter(({ payment, earlier }) => !isVoided(payment) && !isVoided(earlier));
+  return { rows, settled: doubles.length - rows.length };
+}
+
 export function useDoublePayments(): LoadedList<DoublePayment> {
-  return usePagedRead(pagedQuery('GET /double-payments', {}), asRead);
+  const { data, total, ...list } = usePagedRead(
+    pagedQuery('GET /double-payments', {}),
+    withoutVoided,
+  );
+  return { ...list, data: data?.rows, total: total && total - (data?.settled ?? 0) };
 }
 
 export function useDoubleDecisions(): {
   busy: boolean;
   keep(id: string): void;
-  voidOne(id: string, reason: string): void;
+  /** `other` is the payment that stays. */
+  voidOne(payment: Payment, other: Payment, reason: string): void;
 } {
   const { busy, call } = useOnlineCall({ rereads: true });
+  const write = useWrite();
   return {
     busy,
     keep: id => call(client => client('POST /double-payments/:id/keep', { id })),
-    voidOne: (id, reason) =>
-      call(client => client('POST /payments/:id/void', { id, body: { reason } })),
+    voidOne: (payment, other, reason) => {
+      const { id, customer_id, amount, method, paid_at, agent_id } = payment;
+      const paid = { customer_id, amount, method, paid_at, agent_id };
+      const undoes = { ...paid, kind: 'payment', other_paid_at: other.paid_at } as const;
+      write(
+        { resource: 'payments', action: 'void', id, body: { reason }, undoes },
+        payment.customer_name,
+      );
+    },
   };
 }
 

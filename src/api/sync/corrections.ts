@@ -1,25 +1,28 @@
+import { newId } from '../../lib/ids';
 import type { Draft, OutboxEntry } from './entry';
-import { secretOf, withFields } from './writes';
+import type { Outbox } from './outbox';
+import { secretOf, withFields, type Write } from './writes';
 
-export interface Correction {
-  draft: Draft;
-  /** Later edits that the form showed. Sent after the correction, they would overwrite it. */
-  absorbed: OutboxEntry[];
-}
-
-/** What saving `draft` over a refused entry comes to. */
-export function correct(
-  refused: OutboxEntry,
-  draft: Draft,
-  entries: readonly OutboxEntry[],
-): Correction {
+/** Saves `typed` in the place of a refused entry. */
+export async function correct(outbox: Outbox, refused: OutboxEntry, typed: Draft): Promise<void> {
   const isEdit = ({ write }: OutboxEntry): boolean =>
     write.id === refused.write.id && (write.action === 'update' || write.action === 're-register');
-  const absorbed = refused.write.action === 'create' ? entries.filter(isEdit) : [];
+  // The form showed these later edits. Sent after the correction, they would overwrite it.
+  const absorbed = refused.write.action === 'create' ? outbox.entries.filter(isEdit) : [];
   // No form shows a saved password, so leaving it blank keeps it.
   const secret = Object.assign(
     {},
-    ...[refused, ...absorbed, draft].map(({ write }) => secretOf(write)),
+    ...[refused, ...absorbed, typed].map(({ write }) => secretOf(write)),
   );
-  return { draft: { ...draft, write: withFields(draft.write, secret) }, absorbed };
+  const write = withFields(typed.write, secret);
+  await outbox.save({ ...typed, write });
+  await Promise.all(absorbed.map(({ key }) => outbox.withdraw(key)));
+  if (
+    refused.refusal?.code === 'PASSWORD_NEEDED' &&
+    refused.attempts > 0 &&
+    write.action === 'create'
+  ) {
+    // The server ignores a repeated create, and would keep the password that was blanked.
+    await outbox.save({ ...typed, key: newId(), write: { ...write, action: 'update' } as Write });
+  }
 }

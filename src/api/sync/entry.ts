@@ -29,6 +29,8 @@ export interface OutboxEntry extends Draft {
   savedAt: Instant;
   attempts: number;
   serverErrors: number;
+  /** Set by release 1.0.0 on an entry that it sent, with no key, and got no answer to. */
+  doubt?: object;
   refusal?: Refusal;
   /** Set once a refused payment is on the administrator's list. */
   review?: { state: ReviewState; reason: string | null };

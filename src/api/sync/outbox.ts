@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { createQueue } from '../../lib/domain/queue';
+import type { PaymentReview } from '../../lib/domain/types/cash';
 import type { Payment } from '../../lib/domain/types/ledger';
 import type { Store } from '../../lib/storage';
 import { ApiError } from '../failure';
 import type { CacheStore } from './cacheStore';
 import type { SyncState } from './changes';
-import { canDiscard } from './dependencies';
+import { canDiscard, dependentsOf } from './dependencies';
 import { readUnder, removeKeys, succeeds } from './disk';
 import {
   ENTRY_FORMAT,
@@ -16,7 +17,7 @@ import {
   type SentWrite,
 } from './entry';
 import type { RecordedPayments } from './recordedPayments';
-import { isPayment, secretOf, withoutSecret } from './writes';
+import { secretOf, withoutSecret } from './writes';
 
 const SENT = 'sent/';
 
@@ -153,6 +154,22 @@ export class Outbox {
     });
   }
 
+  /** Notes how a payment's review stands. False if the disk has no room for an accepted one. */
+  async noteReview(entry: OutboxEntry, review: PaymentReview): Promise<boolean> {
+    const { state, decision_reason, paid_at, created_at, decided_at } = review;
+    const recorded = { paid_at, created_at: decided_at ?? created_at };
+    if (state === 'accepted' && !(await this.recorded.keep(entry, recorded))) {
+      return false;
+    }
+    if (state === 'rejected') {
+      await this.recorded.drop(entry.write.id);
+      // It leaves nothing to void. One that is accepted lets its void go.
+      await Promise.all(dependentsOf(entry, this.entries).map(({ key }) => this.withdraw(key)));
+    }
+    await this.update(entry.key, { review: { state, reason: decision_reason } });
+    return true;
+  }
+
   /** Takes back an entry that the server does not hold, and that a form or another entry stands in for. */
   withdraw(key: string): Promise<void> {
     return this.inTurn(async () => {
@@ -212,12 +229,17 @@ export class Outbox {
     return this.inTurn(async () => undefined);
   }
 
+  /** Brings the payments that are kept for a restore up to date with a sent write. */
   private async keepPayment(sent: SentWrite): Promise<boolean> {
-    const isKept =
-      !isPayment(sent.write) ||
-      (await this.recorded.keep(sent, (sent.record as Payment).created_at));
-    this.unkept[isKept ? 'delete' : 'add'](sent.key);
-    return isKept;
+    if (sent.write.resource !== 'payments') {
+      return true;
+    }
+    const payment = sent.record as Payment;
+    const isDone = await (payment.state === 'voided'
+      ? this.recorded.drop(payment.id)
+      : this.recorded.keep(sent, payment));
+    this.unkept[isDone ? 'delete' : 'add'](sent.key);
+    return isDone;
   }
 
   private without(key: string): OutboxEntry[] {

@@ -1,5 +1,6 @@
 import { HELD_WRITES_HEADER, type HeldWrites } from '../../lib/domain/routes/outbox';
 import type { Client } from '../client';
+import { ApiError } from '../failure';
 import type { Outbox } from './outbox';
 
 export interface Read {
@@ -39,6 +40,10 @@ export class Reader {
     fetch: (client: Client) => Promise<T>,
     keep: (snapshot: Snapshot<T>, holdsOfEach: string[][]) => Kept | Promise<Kept>,
   ): Promise<Kept> {
+    // A read could hold such a write without naming it. The sender's next answer ends this.
+    if (this.outbox.entries.some(entry => entry.doubt && !entry.refusal && !entry.serverErrors)) {
+      throw new ApiError({ kind: 'unreachable' });
+    }
     this.latest = Math.max(this.latest + 1, Date.now());
     // The server need not name these, and may have been told to forget them.
     const start = { holds: this.outbox.sent.map(({ key }) => key), takenAt: this.latest };

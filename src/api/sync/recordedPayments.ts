@@ -1,10 +1,12 @@
 import { addDays, type Instant } from '../../lib/domain/calendar';
 import { MAX_PAGE } from '../../lib/domain/limits';
 import { createQueue } from '../../lib/domain/queue';
+import type { Payment } from '../../lib/domain/types/ledger';
 import { keysUnder, parseStored, type Store } from '../../lib/storage';
 import type { Client } from '../client';
 import { batches, removeKeys, succeeds } from './disk';
 import type { Draft } from './entry';
+import { withFields } from './writes';
 
 const KEPT_DAYS = 35;
 // A restore drops the latest payments first. Several are asked after, since a lost reply puts one out of order.
@@ -33,15 +35,33 @@ export class RecordedPayments {
     this.checkedKey = checkedKeyOf(userId);
   }
 
-  /** True once it is on the disk. `recordedAt` is by the server's clock. */
-  keep({ key, write, label, box }: Draft, recordedAt: Instant): Promise<boolean> {
+  /** True once it is on the disk. */
+  keep(
+    { key, label, box, ...draft }: Draft,
+    { paid_at, created_at }: Pick<Payment, 'paid_at' | 'created_at'>,
+  ): Promise<boolean> {
+    // The server may have put its time right.
+    const write = withFields(draft.write, { paid_at });
     return succeeds(
       this.inTurn(async () => {
         const latest = this.latest ?? (await this.list()).pop()?.order ?? 0;
         // The clock keeps browser tabs in one order, and the count survives a clock that goes back.
         this.latest = Math.max(latest + 1, Date.now());
-        const name = [this.latest, recordedAt.slice(0, 10), write.id].join('/');
+        const name = [this.latest, created_at.slice(0, 10), write.id].join('/');
         await this.store.setItem(this.prefix + name, JSON.stringify({ key, write, label, box }));
+      }),
+    );
+  }
+
+  /** For one that was voided or rejected, which a restore must not bring back. True once it is off the disk. */
+  drop(id: string): Promise<boolean> {
+    return succeeds(
+      this.inTurn(async () => {
+        const copies = (await this.list()).filter(kept => kept.id === id);
+        await removeKeys(
+          this.store,
+          copies.map(({ key }) => key),
+        );
       }),
     );
   }

@@ -2,7 +2,6 @@
 import { MAX_PAGE, MAX_TEXT } from '../../lib/domain/limits';
 import type { Client } from '../client';
 import { failureOf, type Failure } from '../failure';
-import { dependentsOf } from './dependencies';
 import { batches } from './disk';
 import type { OutboxEntry } from './entry';
 import type { Outbox } from './outbox';
@@ -25,7 +24,7 @@ async function stillOpen(client: Client, entries: OutboxEntry[]): Promise<Set<st
 
 /** True if the review's state is news. A repeat answers the review as it stands. */
 async function handIn(outbox: Outbox, client: Client, entry: OutboxEntry): Promise<boolean> {
-  const { key, write, label, box, refusal, review } = entry;
+  const { write, label, box, refusal, review } = entry;
   if (!refusal || !isPayment(write)) {
     return false;
   }
@@ -37,21 +36,8 @@ async function handIn(outbox: Outbox, client: Client, entry: OutboxEntry): Promi
     customer_name: label.slice(0, MAX_TEXT),
     box_number: box,
   };
-  const { state, decision_reason } = await client('POST /payment-reviews', {
-    body,
-    expectedId: id,
-  });
-  if (state === review?.state) {
-    return false;
-  }
-  // A payment that is rejected leaves nothing to void. One that is accepted lets its void go.
-  if (state === 'rejected') {
-    await Promise.all(
-      dependentsOf(entry, outbox.entries).map(voiding => outbox.withdraw(voiding.key)),
-    );
-  }
-  await outbox.update(key, { review: { state, reason: decision_reason } });
-  return true;
+  const answer = await client('POST /payment-reviews', { body, expectedId: id });
+  return answer.state !== review?.state && outbox.noteReview(entry, answer);
 }
 
 /** Puts refused payments on the administrator's list, and asks after those on it. Gives those with news. */

@@ -1,8 +1,10 @@
 // A new record that was refused as a duplicate, and the one that is there already.
 import { uniqueKey } from '../../lib/domain/search';
 import type { Customer } from '../../lib/domain/types/customers';
+import { dependentsOf } from './dependencies';
 import type { OutboxEntry } from './entry';
-import { is, type Write } from './writes';
+import type { Outbox } from './outbox';
+import { customersOf, is, type Write } from './writes';
 import type { Lookups } from './writes/kind';
 
 export interface Twin {
@@ -46,6 +48,24 @@ export function twinOf(
 }
 
 /** The write as it would be had it named the twin all along. An id is unique wherever it stands. */
-export function naming(write: Write, from: string, to: string): Write {
+function naming(write: Write, from: string, to: string): Write {
   return JSON.parse(JSON.stringify(write).split(from).join(to)) as Write;
+}
+
+/** Drops a refused new record and its edits. What else waited for it goes to its twin. */
+export async function replaceWithTwin(outbox: Outbox, key: string, twin: Twin): Promise<void> {
+  const refused = outbox.find(key);
+  if (!refused) {
+    return;
+  }
+  const { id } = refused.write;
+  for (const { key: later, write, label } of dependentsOf(refused, outbox.entries)) {
+    await (write.id === id
+      ? outbox.withdraw(later)
+      : outbox.update(later, {
+          write: naming(write, id, twin.id),
+          label: customersOf(write).includes(id) ? twin.name : label,
+        }));
+  }
+  await outbox.withdraw(key);
 }

@@ -1,35 +1,31 @@
 import { joinTabs, type Tabs } from '../../lib/device/tabs';
-import { MAX_PAGE } from '../../lib/domain/limits';
 import { toMoney } from '../../lib/domain/money';
 import type { Role } from '../../lib/domain/types/accounts';
-import { RECOVERED } from '../../lib/domain/types/cash';
 import type { Payment, Summary } from '../../lib/domain/types/ledger';
-import { newId } from '../../lib/ids';
 import type { Stores } from '../../lib/storage';
 import { createClient, type Client, type ClientOptions } from '../client';
 import { failureOf } from '../failure';
 import type { Query } from '../query';
-import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../setUp';
+import { areasQuery, packagesQuery } from '../setUp';
 import { Cache } from './cache';
 import { CacheStore } from './cacheStore';
 import { changesBeyond, type SyncState } from './changes';
 import { correct } from './corrections';
-import { dependentsOf } from './dependencies';
 import { succeeds } from './disk';
 import { isCorrectable, type Draft, type OutboxEntry } from './entry';
 import { knownCustomers, type KnownCustomers } from './knownCustomers';
 import { takeOverLostAgents } from './lostAgents';
 import { Outbox } from './outbox';
 import { withRecordChanges, type Records } from './overlay/records';
-import { Reader, type Read } from './reader';
+import { Reader } from './reader';
 import { RecordedPayments } from './recordedPayments';
+import { recoverPayments } from './recovery';
 import { Round, type RoundState } from './round';
 import { Sender } from './sender';
-import { naming, twinOf, type Twin } from './twins';
-import { customersOf, isPayment, type Write } from './writes';
+import { Tidier } from './tidier';
+import { replaceWithTwin, twinOf, type Twin } from './twins';
+import { isPayment } from './writes';
 import type { Lookups } from './writes/kind';
-
-const ALWAYS_KEPT = [companyQuery, packagesQuery, agentsQuery, areasQuery];
 
 /** What may have changed on the server: only what follows from payments, or anything. */
 export type Staleness = 'payments' | 'everything';
@@ -56,7 +52,7 @@ export class Workspace {
   private takeOverLostAgents: (() => Promise<boolean>) | null;
   private readonly tabs: Tabs;
   private readonly user: { role: Role; name: string };
-  private readonly released = new Set<string>();
+  private readonly tidier: Tidier;
   private readonly life = new AbortController();
   private readonly staleListeners = new Set<(what: Staleness) => void>();
   private opened?: { round: RoundState; sync: SyncState; known: KnownCustomers };
@@ -78,9 +74,11 @@ export class Workspace {
     this.reader = new Reader(this.client, this.outbox);
     this.cache = new Cache(this.cacheStore, this.reader);
     this.round = new Round(this.cacheStore, this.reader);
+    const { client, outbox, reader, cache, round } = this;
+    this.tidier = new Tidier({ client, outbox, reader, cache, round });
     this.sender = new Sender({
-      outbox: this.outbox,
-      client: this.client,
+      outbox,
+      client,
       tabs: this.tabs,
       signal,
       onProgress: entries => this.afterSending(entries),
@@ -95,25 +93,9 @@ export class Workspace {
   /** The one path of every record write: onto the disk, and only then to the server. */
   async save(typed: Draft): Promise<void> {
     const earlier = this.outbox.find(typed.key);
-    const isCorrection = earlier !== undefined && isCorrectable(earlier);
-    const { draft, absorbed } = isCorrection
-      ? correct(earlier, typed, this.outbox.entries)
-      : { draft: typed, absorbed: [] };
-    await this.outbox.save(draft);
-    await Promise.all(absorbed.map(({ key }) => this.outbox.withdraw(key)));
-    if (
-      isCorrection &&
-      earlier.refusal?.code === 'PASSWORD_NEEDED' &&
-      earlier.attempts > 0 &&
-      draft.write.action === 'create'
-    ) {
-      // The server ignores a repeated create, and would keep the password that was blanked.
-      await this.outbox.save({
-        ...draft,
-        key: newId(),
-        write: { ...draft.write, action: 'update' } as Write,
-      });
-    }
+    await (earlier && isCorrectable(earlier)
+      ? correct(this.outbox, earlier, typed)
+      : this.outbox.save(typed));
     this.sender.wake();
   }
 
@@ -137,23 +119,8 @@ export class Workspace {
     );
   }
 
-  /** Drops a refused new record and its edits. What else waited for it goes to its twin. */
   async replaceWithTwin(key: string, twin: Twin): Promise<void> {
-    const { outbox } = this;
-    const refused = outbox.find(key);
-    if (!refused) {
-      return;
-    }
-    const { id } = refused.write;
-    for (const { key: later, write, label } of dependentsOf(refused, outbox.entries)) {
-      await (write.id === id
-        ? outbox.withdraw(later)
-        : outbox.update(later, {
-            write: naming(write, id, twin.id),
-            label: customersOf(write).includes(id) ? twin.name : label,
-          }));
-    }
-    await outbox.withdraw(key);
+    await replaceWithTwin(this.outbox, key, twin);
     await this.sender.wake();
   }
 
@@ -179,12 +146,8 @@ export class Workspace {
       const accepted = this.outbox.entries.filter(({ review }) => review?.state === 'accepted');
       await this.round.refresh();
       // Only now, so that their customers never look unpaid in between.
-      for (const entry of accepted) {
-        if (await this.recorded.keep(entry, new Date().toISOString())) {
-          await this.outbox.withdraw(entry.key);
-        }
-      }
-      await this.tidy();
+      await Promise.all(accepted.map(({ key }) => this.outbox.discard(key)));
+      await this.tidier.tidy(() => this.confirmedCustomers());
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
       failureOf(thrown);
@@ -237,37 +200,8 @@ export class Workspace {
   private async recover(): Promise<boolean> {
     const hasTakenOver = await this.takeOverLostAgents?.();
     this.takeOverLostAgents = null;
-    const lost = await this.recorded.missing(this.client);
-    await (lost.length > 0 && this.outbox.load());
-    for (const draft of lost) {
-      if (
-        !this.outbox.entries.some(({ write }) => isPayment(write) && write.id === draft.write.id)
-      ) {
-        await this.outbox.save({ ...draft, key: newId(), refusal: { code: RECOVERED } });
-      }
-    }
-    return Boolean(hasTakenOver) || lost.length > 0;
-  }
-
-  /** Tells the server which keys it need not name any more, and forgets the writes that every read holds. */
-  private async tidy(): Promise<void> {
-    const { outbox, cache, round, reader, released } = this;
-    await cache.trim(ALWAYS_KEPT, outbox.sent);
-    round.catchUp(outbox.state.getState(), this.confirmedCustomers().find);
-    const heldBy = (reads: Read[]): string[] =>
-      outbox.sent
-        .map(({ key }) => key)
-        .filter(key => reads.every(({ holds }) => holds.includes(key)));
-
-    const keys = heldBy(reader.underWay)
-      .filter(key => !released.has(key))
-      .slice(0, MAX_PAGE);
-    if (keys.length > 0 && (await outbox.confirmSent(keys))) {
-      await this.client('POST /outbox/release', { body: { keys } });
-      keys.forEach(key => released.add(key));
-    }
-    await outbox.forget(
-      heldBy([...cache.reads, ...round.reads, ...reader.underWay]).filter(key => released.has(key)),
+    return (
+      (await recoverPayments(this.recorded, this.outbox, this.client)) || Boolean(hasTakenOver)
     );
   }
 

@@ -22,8 +22,8 @@ export function PaidTwiceScreen(): ReactElement {
   const doubles = useDoublePayments();
   const { busy, keep, voidOne } = useDoubleDecisions();
 
-  const voidIt = async ({ id, amount, customer_name: name }: Payment): Promise<void> => {
-    const named = { amount: format.money(amount), name };
+  const voidIt = async (wrong: Payment, other: Payment): Promise<void> => {
+    const named = { amount: format.money(wrong.amount), name: wrong.customer_name };
     const question = {
       title: t('history.voidTitle.payment', named),
       message: t('history.voidEffect.rises', named),
@@ -31,7 +31,7 @@ export function PaidTwiceScreen(): ReactElement {
     };
     const reason = await askReason(question, { optional: true });
     if (reason !== null) {
-      voidOne(id, reason);
+      voidOne(wrong, other, reason);
     }
   };
   const renderRow = ({ id, earlier, payment }: DoublePayment): ReactElement => (
@@ -50,7 +50,10 @@ export function PaidTwiceScreen(): ReactElement {
           figure={format.money(each.amount)}
           details={[paymentFacts(each, t, format), each.note]}
         >
-          <VoidButton amount={each.amount} onPress={() => voidIt(each)} />
+          <VoidButton
+            amount={each.amount}
+            onPress={() => voidIt(each, each === payment ? earlier : payment)}
+          />
         </Row>
       ))}
       <Block>

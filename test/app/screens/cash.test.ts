@@ -154,12 +154,21 @@ describe('corrections', () => {
     await tap('Generate bill', 'Cancel this run');
     await see(
       `Cancel the run for ${month}?`,
-      'Its 3 bills, 1,050.00 in all, will no longer count. Payments stay. A new run would no longer bill 1 of these customers.',
+      'Its 3 bills, 1,050.00 in all, will no longer count. Payments stay. A new run would not bill Imran Khan again. Generate bill will list them, each one tap from a new bill.',
     );
     await fill({ Reason: 'Old price' });
     await tap('Cancel 3 bills');
     await see(/^Cancelled by .*: Old price$/, 'Cancelled');
-    await see('2 new', 'Total', '800.00', 'Skipped', 'Disconnected', '1');
+    await see(
+      '2 new',
+      'Total',
+      '800.00',
+      'Bill cancelled, and not billed again',
+      '1',
+      'Skipped',
+      'Disconnected',
+      '1',
+    );
 
     phone.goOffline();
     await see('Making bills needs a connection.');
@@ -228,7 +237,7 @@ describe('Payments', () => {
     await business.bill(NEXT_MONTH);
     await phone.startAsAdmin(business);
     await tap('Billed', 'Paid, 1');
-    await see('Imran Khan', /^Bill 350.00/, 'Owes 350.00 in all', 'Paid');
+    await see('Imran Khan', /^Bill 350.00/, 'Owes 350.00 in all', 'BOX-2 · North Block', 'Paid');
     expect(isInView('Asha Rao')).toBe(false);
 
     await tap('Pending, 2');
@@ -260,6 +269,6 @@ describe('Payments', () => {
     await phone.finishRequests();
     phone.link.set('hang', 'GET /bills');
     await tap('Save 350.00 cash');
-    await see('Lakshmi Nair', /^Bill 350.00/, /./, 'Paid');
+    await see('Lakshmi Nair', /^Bill 350.00/, 'BOX-3 · North Block', /./, 'Paid');
   });
 });

@@ -134,9 +134,12 @@ describe('nobody pays twice unnoticed', () => {
     await tap('Possibly paid twice: 1 customer');
     await see('Imran Khan · BOX-2 · Advance 350.00');
     await control('Keep both');
+    await phone.finishRequests();
+    phone.goOffline();
     await tap('Void 350.00', 'Void');
     await see('Nobody seems to have paid twice.');
-    expect(await business.balanceOf(imran)).toBe('0.00');
+    phone.reconnect();
+    await eventually(async () => expect(await business.balanceOf(imran)).toBe('0.00'));
   });
 });
 

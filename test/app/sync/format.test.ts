@@ -1,6 +1,7 @@
 // Phones hold entries like these. Never edit the fixture: add another one for a new format.
 import fs from 'node:fs';
-import { openCompany } from '../../support/company';
+import { openCompany, paymentOf } from '../../support/company';
+import { paymentDraft } from './phone';
 import { openReviews, worldForEachTest } from './world';
 
 const world = worldForEachTest();
@@ -43,4 +44,25 @@ test('an outbox of format 1, with every kind of write, opens and sends', async (
     status: 'connected',
     registration_date: '2027-01-04',
   });
+});
+
+test('a payment that release 1.0.0 sent without a key, and got no reply to, counts once', async () => {
+  const { phone, link, company, asha } = world;
+  await phone.signIn(company.ravi);
+  const { key, label, write } = paymentDraft(asha, '100');
+  await company.agent.post('/payments', paymentOf(asha, '100', { id: key }));
+  const { user_id } = phone.device.state.getState().session;
+  const progress = { order: 1, attempts: 1, serverErrors: 0, doubt: { balance: '350.00' } };
+  const entry = { format: 1, key, label, write, savedAt: write.body.paid_at, ...progress };
+  phone.kill();
+  phone.disk.stores.cache.clear();
+  phone.disk.stores.outbox.set(`${user_id}/${key}`, JSON.stringify(entry));
+
+  link.set('refuse', 'POST /payments');
+  await phone.launch();
+  const dues = phone.duesOf(asha);
+  await phone.sync();
+  link.set('pass');
+  await phone.sync();
+  expect(dues.filter(Boolean)).toEqual(['250.00']);
 });

@@ -5,7 +5,7 @@ import { useCollections } from '../../../src/hooks/useCash';
 import { useKnownCustomers } from '../../../src/hooks/useCustomers';
 import { useHistory, voidOf } from '../../../src/hooks/useHistory';
 import { useDayPayments } from '../../../src/hooks/usePayments';
-import { useAreas, usePackages } from '../../../src/hooks/useRecords';
+import { useAgents, useAreas, usePackages } from '../../../src/hooks/useRecords';
 import { useSummary } from '../../../src/hooks/useSummary';
 import { BILL_STATES } from '../../../src/lib/domain/ledger';
 import { NEXT_MONTH, THIS_MONTH, TIME_ZONE, TODAY } from '../../support/app/business';
@@ -32,6 +32,7 @@ function useScreens() {
     summary: useSummary(THIS_MONTH).data,
     collections: useCollections().data,
     dayBook: useDayPayments(TODAY, null).data,
+    agents: useAgents().data,
     areas: useAreas().data,
     packages: usePackages().data,
   };
@@ -45,6 +46,7 @@ function compared({
   summary,
   collections,
   dayBook,
+  agents,
   areas,
   packages,
 }) {
@@ -54,15 +56,16 @@ function compared({
       customers,
       'id name balance status area_name agent_id monthly_price last_bill last_paid_at',
     ),
-    history: pick(history, 'id kind amount voided running_balance state receipt_number'),
+    history: pick(history, 'kind amount voided running_balance state receipt_number'),
     bills: pick(
-      bills,
+      bills && byId([...bills]),
       'id previous_balance total_due paid_amount remaining state customer_balance',
     ),
     counts,
     summary: summary && pick([summary], 'customers billed collected payment_count pending bills'),
     collections: pick(collections, 'agent_id count cash transfer other cash_held'),
     dayBook: byId(pick(dayBook, 'id amount method state receipt_number paid_at')),
+    agents: pick(agents, 'id cash_held'),
     areas: pick(areas, 'id name agent_id'),
     packages: pick(packages, 'id name monthly_price'),
   };
@@ -85,13 +88,14 @@ async function onServer() {
   const { admin } = company;
   const summary = await admin.get(`/summary?period=${THIS_MONTH}`);
   return compared({
-    customers: await admin.all('/customers'),
+    customers: (await admin.all('/round?all=true')).sort((a, b) => a.name.localeCompare(b.name)),
     history: await admin.all(`/customers/${asha.id}/history`),
     bills: await admin.all(`/bills?period=${THIS_MONTH}`),
     counts: summary.bills,
     summary,
     collections: await admin.all('/collections'),
     dayBook: await admin.all(`/payments?date=${TODAY}&office=true`),
+    agents: await admin.all('/agents'),
     areas: await admin.all('/areas'),
     packages: await admin.all('/packages'),
   });
@@ -147,6 +151,15 @@ const adjust = (kind, amount) =>
     reason: 'Agreed',
   });
 
+const closeAccount = (customer, write_off) =>
+  write(
+    'customers',
+    'close',
+    customer.id,
+    { reason: 'Left', write_off },
+    { owed: world.phone.due(customer) },
+  );
+
 const DAYS = {
   'part, full and advance payments': async () => {
     await world.phone.pay(asha, '50.50');
@@ -195,6 +208,24 @@ const DAYS = {
       { formerAgentId: ravi.id },
     );
     await write('customers', 'update', asha.id, { name: 'Zoya Rao', status: 'disconnected' });
+  },
+  'an agent’s paper receipt': () => world.phone.pay(asha, '60', { agent_id: meena.id }),
+  'a part payment, and the rest written off': async () => {
+    await world.phone.pay(asha, '45');
+    await closeAccount(asha, true);
+    await closeAccount(bilal, false);
+  },
+  'a write-off, a reopening and a charge': async () => {
+    await closeAccount(asha, true);
+    await write('customers', 'reopen', asha.id, {});
+    await adjust('charge', '75');
+  },
+  'a bulk change and a visit': async () => {
+    await write('customers', 'bulk', randomUUID(), {
+      customer_ids: [asha.id, bilal.id],
+      change: { agent_id: meena.id, status: 'disconnected' },
+    });
+    await write('visits', 'create', randomUUID(), { customer_id: asha.id, outcome: 'refused' });
   },
   'an agent’s work handed on': () =>
     write('agents', 'transfer', company.ravi.id, { to_agent_id: meena.id }),

@@ -4,7 +4,7 @@ import { openCompany, paymentOf } from '../../support/company';
 import { openLink } from '../../support/flakyLink';
 import { runCommand } from '../../support/serverProcess';
 import { Phone } from './phone';
-import { openReviews, worldForEachTest } from './world';
+import { openReviews, reassign, worldForEachTest } from './world';
 
 const world = worldForEachTest();
 
@@ -157,6 +157,7 @@ test('an agent whose account was lost too hands everything in under their new on
   };
   await takeOver();
   const recorded = await phone.pay(asha, '100');
+  const [{ paid_at }] = await company.admin.all('/payments');
   link.set('refuse');
   const waiting = await phone.pay(asha, '50');
   await rollBack();
@@ -165,8 +166,112 @@ test('an agent whose account was lost too hands everything in under their new on
 
   const meena = await takeOver();
   await phone.sync();
-  expect(await openReviews(company)).toMatchObject([{ id: recorded, agent_id: meena.id }]);
+  expect(await openReviews(company)).toMatchObject([{ id: recorded, agent_id: meena.id, paid_at }]);
   expect(await company.admin.all('/payments')).toMatchObject([{ id: waiting, agent_id: meena.id }]);
+});
+
+describe('a rollback', () => {
+  const snapshot = ROLLBACKS['a disk snapshot'];
+  const acceptAll = () => world.company.admin.post('/payment-reviews/accept-recovered');
+  const voidOf = (id: string, amount: string) => {
+    const paid = { amount, method: 'cash', paid_at: new Date().toISOString(), agent_id: null };
+    const undoes = { ...paid, customer_id: world.asha.id, kind: 'payment' };
+    return { resource: 'payments', action: 'void', id, body: { reason: 'Slip' }, undoes };
+  };
+
+  test.each(['pass', 'refuse'] as const)(
+    'does not bring back what this device voided (%s)',
+    async fate => {
+      const { phone, link, company, asha } = world;
+      await phone.signInAsOwner(company);
+      const rollBack = await snapshot();
+      const right = await phone.pay(asha, '35');
+      const slip = await phone.pay(asha, '300');
+      link.set(fate);
+      await phone.write(voidOf(slip, '300'));
+      await rollBack();
+      link.set('pass');
+      await phone.sync();
+      expect(await openReviews(company)).toMatchObject([{ id: right }]);
+    },
+  );
+
+  test('keeps the collector of a paper receipt, and the time that the server gave it', async () => {
+    const { phone, company, asha } = world;
+    await phone.signInAsOwner(company);
+    const rollBack = await snapshot();
+    await phone.pay(asha, '100', { agent_id: company.ravi.id, paid_at: '2099-01-01T00:00:00Z' });
+    const [{ id, paid_at, agent_id, recorded_by_name }] = await company.admin.all('/payments');
+    await rollBack();
+    await phone.sync();
+    await acceptAll();
+    expect(await company.admin.all('/payments')).toMatchObject([
+      { id, paid_at, agent_id, recorded_by_name },
+    ]);
+    expect(await cashHeld(company)).toEqual(['100.00']);
+  });
+
+  test('loses nothing that waits, is in review or was accepted, also a second time', async () => {
+    const { phone, link, company, asha } = world;
+    await phone.signIn(company.ravi);
+    const rollBacks = [await snapshot(), await snapshot()];
+    const recorded = await phone.pay(asha, '1');
+    await reassign(company, asha);
+    const [accepted, open] = [await phone.pay(asha, '2'), await phone.pay(asha, '4')];
+    await company.admin.post(`/payment-reviews/${accepted}/accept`);
+    await phone.sync();
+    link.set('refuse');
+    await phone.pay(asha, '8');
+
+    for (const rollBack of rollBacks) {
+      await rollBack();
+      link.set('pass');
+      await phone.sync();
+      const reviews = await openReviews(company);
+      expect(reviews.map(({ id }) => id)).toEqual(
+        expect.arrayContaining([recorded, accepted, open]),
+      );
+      for (const { id } of reviews) {
+        await company.admin.post(`/payment-reviews/${id}/accept`);
+      }
+      await phone.sync();
+      expect(phone.entries).toEqual([]);
+      expect([phone.due(asha), ...(await cashHeld(company))]).toEqual(['335.00', '15.00']);
+    }
+  });
+
+  test.each(['cleared', 'still listed'])(
+    'loses no accepted payment of an agent who is switched off, %s',
+    async state => {
+      const { phone, company, asha } = world;
+      await phone.signIn(company.ravi);
+      await company.admin.patch(`/agents/${company.ravi.id}`, { active: false });
+      const rollBack = await snapshot();
+      const id = await phone.pay(asha, '100');
+      await company.admin.post(`/payment-reviews/${id}/accept`);
+      await phone.sync();
+      await (state === 'cleared' && phone.workspace.discard(id));
+      await rollBack();
+      await phone.sync();
+      expect(await openReviews(company)).toMatchObject([{ id }]);
+      expect(phone.entries).toMatchObject([{ write: { id }, review: { state: 'open' } }]);
+    },
+  );
+
+  test('does not bring back a recovered payment that the owner rejected', async () => {
+    const { phone, company, asha } = world;
+    await phone.signIn(company.ravi);
+    const rollBacks = [await snapshot(), await snapshot()];
+    const id = await phone.pay(asha, '100');
+    await rollBacks[0]();
+    await phone.sync();
+    await company.admin.post(`/payment-reviews/${id}/reject`, { reason: 'I had voided it' });
+    await phone.sync();
+    await phone.workspace.discard(phone.entries[0].key);
+    await rollBacks[1]();
+    await phone.sync();
+    expect(await openReviews(company)).toEqual([]);
+  });
 });
 
 test('a payment is kept until both clocks say that 35 days have passed', async () => {

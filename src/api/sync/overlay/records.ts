@@ -1,8 +1,9 @@
+import { negate, shiftAmount } from '../../../lib/domain/money';
 import { naturalKey } from '../../../lib/domain/search';
 import type { Company } from '../../../lib/domain/types/company';
 import type { Agent, Area, Package } from '../../../lib/domain/types/records';
 import { isSent, markOf, type Change, type Marked } from '../changes';
-import { kindOf } from '../writes';
+import { effectOf, kindOf, type Write } from '../writes';
 import { recordFields } from '../writes/fields';
 
 export interface Records {
@@ -36,6 +37,14 @@ function afterMove(record: Records[keyof Records], from: string, to: string): ob
   return 'agent_id' in record && record.agent_id === from ? { agent_id: to } : null;
 }
 
+/** The cash that a paper receipt or a void moves. */
+function cashMoved(agent: Agent, write: Write): Pick<Agent, 'cash_held'> | null {
+  const effect = effectOf(write);
+  return effect?.cash?.agentId === agent.id && effect.cash.method === 'cash'
+    ? { cash_held: shiftAmount(agent.cash_held, negate(effect.by)) }
+    : null;
+}
+
 export function withRecordChanges<R extends keyof Records>(
   resource: R,
   records: readonly Records[R][],
@@ -55,6 +64,9 @@ export function withRecordChanges<R extends keyof Records>(
       if (fields) {
         set(record.id, fields);
       }
+    }
+    for (const record of resource === 'agents' ? byId.values() : []) {
+      byId.set(record.id, { ...record, ...cashMoved(record as Agent, write) });
     }
     if (write.resource !== resource) {
       continue;
