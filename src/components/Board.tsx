@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useCurrencySign } from '../lib/format';
 import { colors, size, space } from '../lib/theme';
 import { Tag, type State } from './Tag';
 import { Text } from './Text';
@@ -9,10 +10,33 @@ export interface Figure {
   label: string;
   value: string;
   note?: string | null;
+  /** A lead figure is money, and gets the currency's sign, unless it is a count. */
+  isCount?: boolean;
   onPress?(): void;
 }
 
-function Cell({ label, value, note, onPress, lead }: Figure & { lead?: boolean }): ReactElement {
+/** The sign stands before the digits, also in "Advance 350.00". A screen reader hears the cell's label. */
+function Signed({ value }: { value: string }): ReactElement {
+  const digitsAt = value.search(/\d/);
+  return (
+    <>
+      {value.slice(0, digitsAt)}
+      <Text aria-hidden variant="title" color={colors.yellow}>
+        {`${useCurrencySign()}\u202f`}
+      </Text>
+      {`${value.slice(digitsAt)} `}
+    </>
+  );
+}
+
+function Cell({
+  label,
+  value,
+  note,
+  isCount,
+  onPress,
+  lead,
+}: Figure & { lead?: boolean }): ReactElement {
   // The spaces keep the words apart for voice control, which reads the texts as one.
   const content = (
     <View style={styles.cell}>
@@ -20,7 +44,7 @@ function Cell({ label, value, note, onPress, lead }: Figure & { lead?: boolean }
         {`${label} `}
       </Text>
       <Text variant={lead ? 'figure' : 'name'} color={lead ? colors.yellow : colors.white}>
-        {`${value} `}
+        {lead && !isCount ? <Signed value={value} /> : `${value} `}
       </Text>
       {note ? (
         <Text variant="detail" color={colors.onCobaltSoft}>

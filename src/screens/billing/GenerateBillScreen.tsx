@@ -51,6 +51,7 @@ function Preview({ period, preview }: { period: Period; preview: BillPreview }):
     <>
       <Board
         lead={{
+          isCount: true,
           label: t('runs.toMake'),
           value: t('runs.new', { count: preview.new_count }),
           onPress: () => open('new'),
