@@ -48,13 +48,16 @@ test('lists are tables of at least 15 rows, and no section has a fault', async (
   server,
 }) => {
   await openTown(server, page);
-  for (const name of ['Customers', 'Payments', 'Receipts']) {
+  for (const name of ['Payments', 'Customers', 'Receipts']) {
     await openSection(page, name);
     await expect(page).toHaveURL(new RegExp(`/app/${name.toLowerCase()}$`));
     await expect(rowsOf(page).nth(14)).toBeInViewport({ ratio: 1 });
-    await rowsOf(page).first().click();
-    await expect(page.getByText('Last transactions').filter({ visible: true })).toBeVisible();
-    await expect(rowsOf(page).nth(14)).toBeInViewport({ ratio: 1 });
+    // A bill's row opens its payment.
+    if (name !== 'Payments') {
+      await rowsOf(page).first().click();
+      await expect(page.getByText('Last transactions').filter({ visible: true })).toBeVisible();
+      await expect(rowsOf(page).nth(14)).toBeInViewport({ ratio: 1 });
+    }
     expect([name, await faultsOn(page)]).toEqual([name, []]);
   }
   for (const name of [

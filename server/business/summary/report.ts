@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { addMonths, type Period } from '../../../src/lib/domain/calendar';
-import { sum, toAmount, type Amount, type Money } from '../../../src/lib/domain/money';
+import { sum, toAmount, ZERO, type Amount, type Money } from '../../../src/lib/domain/money';
 import type { Report, ReportMonth, ReportRow } from '../../../src/lib/domain/types/report';
 import type { Db } from '../../plumbing/db/database';
 import { rowCount, sumOf } from '../../plumbing/db/expressions';
@@ -38,25 +38,46 @@ function billedIn(db: Db, scope: Scope, period: Period): Promise<Share[]> {
 }
 
 function collectedIn(db: Db, scope: Scope, period: Period): Promise<Share[]> {
-  return paymentsIn(db, scope, period)
-    .innerJoin('subscriptions as s', 's.customer_key', 'p.customer_key')
+  // Summed by customer first, so that the customers are read in their order and not at random.
+  const paid = paymentsIn(db, scope, period)
+    .select(['p.customer_key', 'p.collector_key', sumOf(sql`p.amount`).as('amount')])
+    .groupBy(['p.customer_key', 'p.collector_key']);
+  return db
+    .selectFrom(paid.as('p'))
+    .crossJoin('subscriptions as s')
     .select(['p.collector_key as agent_key', 's.area_key', sumOf(sql`p.amount`).as('amount')])
+    .whereRef('s.customer_key', '=', 'p.customer_key')
     .where(inScope(scope))
     .groupBy(['p.collector_key', 's.area_key'])
     .execute();
 }
 
-function pendingNow(db: Db, scope: Scope): Promise<(Share & { behind: number; count: number })[]> {
-  const furthestFirst = [...MONTHS_BEHIND]
-    .reverse()
-    .map(months => sql`when ${isBehind(months)} then ${sql.lit(months)}`);
-  return db
+/** `steps` is how many of `MONTHS_BEHIND` they have reached. */
+function pendingNow(db: Db, scope: Scope): Promise<(Share & { steps: number; count: number })[]> {
+  // From the fewest months, where most customers are.
+  const steps = MONTHS_BEHIND.map(
+    (months, passed) => sql`when not ${isBehind(months)} then ${sql.lit(passed)}`,
+  );
+  const stepsPassed = sql<number>`case ${sql.join(steps, sql` `)} else ${sql.lit(steps.length)} end`;
+  // Customers who are alike make one row with their balance, so that few prices are looked up.
+  const alike = ['s.agent_key', 's.area_key', 's.package_key', 's.own_price'] as const;
+  const owing = db
     .selectFrom('subscriptions as s')
-    .select(['s.agent_key', 's.area_key', sumOf(balance).as('amount'), rowCount.as('count')])
-    .select(sql<number>`case ${sql.join(furthestFirst, sql` `)} else 0 end`.as('behind'))
+    .select([
+      ...alike,
+      balance.as('old_balance'),
+      sql.lit(0).as('debits'),
+      sql.lit(0).as('credits'),
+    ])
+    .select(rowCount.as('count'))
     .where(inScope(scope))
-    .where(isBehind(0))
-    .groupBy(['s.agent_key', 's.area_key', 'behind'])
+    .where(balance, '>', ZERO)
+    .groupBy([...alike, balance]);
+  return db
+    .selectFrom(owing.as('s'))
+    .select(['s.agent_key', 's.area_key', stepsPassed.as('steps')])
+    .select([sumOf(sql`${balance} * s.count`).as('amount'), sumOf(sql`s.count`).as('count')])
+    .groupBy(['s.agent_key', 's.area_key', 'steps'])
     .execute();
 }
 
@@ -126,8 +147,8 @@ export async function reportOf(db: Db, scope: Scope, period: Period): Promise<Re
   return {
     by_agent: rowsOf(await agentsAndOffice(db, scope), 'agent_key', shares),
     by_area: rowsOf(await areasOf(db, scope), 'area_key', shares),
-    by_months_behind: MONTHS_BEHIND.map(min_months => {
-      const dues = shares.pending.filter(({ behind }) => behind >= min_months);
+    by_months_behind: MONTHS_BEHIND.map((min_months, step) => {
+      const dues = shares.pending.filter(({ steps }) => steps > step);
       const customers = dues.reduce((total, { count }) => total + count, 0);
       return { min_months, customers, pending: totalOf(dues) };
     }),
