@@ -139,7 +139,7 @@ async function visitAsOwner(user: Person, look, company, isDesk: boolean) {
   await open('BillRuns', 'bill-runs', t('runs.cancel'));
   await open('BillCustomer', `customer/${maria.id}/bill`, t('oneBill.proRata'));
   await open('Payments', 'payments', LONG_NAME);
-  await open('Report', 'report', t('report.byAgent'));
+  await open('Report', 'report', area.name);
   await open('More', 'more', t('account.signOut'));
 
   await open('Customers', 'customers', LONG_NAME);
@@ -157,7 +157,7 @@ async function visitAsOwner(user: Person, look, company, isDesk: boolean) {
   await look('Customers-picker', 'North Block');
   await open('Remind', 'remind', t('remind.next', { name: LONG_NAME }));
   await open('Customer', `customer/${long.id}`, 'Second box upstairs');
-  await expect(page.getByText(company.sign)).toBeVisible();
+  await expect(page.getByText(company.sign).last()).toBeVisible();
   await user.control(new RegExp(`^${t('closing.close')}`)).scrollIntoViewIfNeeded();
   await look('Customer-end');
   await open('CustomerForm', `customers/form/${long.id}`, t('customer.personal'));
