@@ -9,4 +9,6 @@ export const shiftCashHeld = prepared(
       .updateTable('agents')
       .set({ cash_held: sql`cash_held + ${by}` })
       .where('key', '=', collectorKey),
+  // All of an agent's payments wait for this row, so it is held as briefly as can be.
+  'withCommit',
 );

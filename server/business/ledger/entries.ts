@@ -65,7 +65,7 @@ const saveTotals = prepared((db, ledger: Ledger) => {
     .set({ old_balance, debits, credits, last_seq, payment_count, last_paid_at })
     .where('company_key', '=', ledger.company_key)
     .where('customer_key', '=', ledger.customer_key);
-});
+}, 'ahead');
 
 /** Counts a new entry in the totals and saves them. Answers its place in the ledger. */
 export async function postEntry(

@@ -7,13 +7,14 @@ import { toMoney, type Money } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import { searchText } from '../../../src/lib/domain/searchRule';
 import type { Db } from '../../plumbing/db/database';
+import { keyOf } from '../../plumbing/db/expressions';
 import { prepared } from '../../plumbing/db/prepared';
 import type { Flag } from '../../plumbing/db/tables/common';
 import type { PaymentsTable } from '../../plumbing/db/tables/ledger';
 import type { Scope } from '../../plumbing/scope';
 import { IN_STATE } from '../ledger/billFigures';
 import { shiftCashHeld } from '../ledger/cashHeld';
-import { postEntry, type Ledger } from '../ledger/entries';
+import { lockLedger, postEntry, type Ledger } from '../ledger/entries';
 import { price } from '../ledger/scoping';
 import { optionalText } from '../records/storedText';
 
@@ -128,8 +129,8 @@ export async function isHeldInReview(db: Db, { companyKey }: Scope, id: string):
   return (await reviewWithId(db, { companyKey, id })).length > 0;
 }
 
-const terms = prepared(
-  (db, { companyKey, customerKey, id }: CompanyId & { customerKey: number }) => {
+const termsOf = prepared(
+  (db, { companyKey, customerId, id }: CompanyId & { customerId: string }) => {
     const hasId = (table: 'payments' | 'payment_reviews'): RawBuilder<SqlBool> =>
       sql`exists (select 1 from ${sql.table(table)} where company_key = ${companyKey} and id = ${id})`;
     return db
@@ -148,18 +149,27 @@ const terms = prepared(
         ),
       )
       .where('s.company_key', '=', companyKey)
-      .where('s.customer_key', '=', customerKey);
+      .where('s.customer_key', '=', keyOf('customers', { companyKey }, customerId));
   },
 );
 
-/** All that a new payment needs to know after the customer's lock, in one query. */
-export async function termsOf(tx: Db, ledger: Ledger, id = ''): Promise<Terms> {
-  const keys = { companyKey: ledger.company_key, customerKey: ledger.customer_key };
-  return (await terms(tx, { ...keys, id }))[0] as Terms;
+/** Takes the customer's lock, and reads all that a new payment needs to know, in one round trip. */
+export async function lockForPayment(
+  tx: Db,
+  scope: Scope,
+  { id, customerId }: { id: string; customerId: string },
+): Promise<{ ledger: Ledger; terms: Terms } | undefined> {
+  // Two statements, in this order: one that waits for a lock reads other rows as they were before.
+  const [ledger, [terms]] = await Promise.all([
+    lockLedger(tx, scope, customerId),
+    termsOf(tx, { companyKey: scope.companyKey, customerId, id }),
+  ]);
+  return ledger && terms && { ledger, terms };
 }
 
-const insertPayment = prepared((db, row: Insertable<PaymentsTable>) =>
-  db.insertInto('payments').values(row),
+const insertPayment = prepared(
+  (db, row: Insertable<PaymentsTable>) => db.insertInto('payments').values(row),
+  'ahead',
 );
 
 /** Records a payment with no further check. The caller holds the customer's lock. */

@@ -16,10 +16,10 @@ import {
   claimOf,
   isHeldInReview,
   isSamePayment,
+  lockForPayment,
   namedCollector,
   postPayment,
   storedPayment,
-  termsOf,
   type Claim,
 } from './posting';
 import { findPayment } from './queries';
@@ -60,19 +60,20 @@ export function recordPayment(
       record: found(await findPayment(tx, scope, claim.id), 'payment'),
       isNew,
     });
-    const locked = await lockLedger(tx, scope, input.customer_id);
-    const known = locked && (await termsOf(tx, locked, claim.id));
-    if ((!known || known.is_id_taken) && (await isRepeat(tx, scope, claim, locked))) {
+    const locked = await lockForPayment(tx, scope, { id: claim.id, customerId: input.customer_id });
+    if (
+      (!locked || locked.terms.is_id_taken) &&
+      (await isRepeat(tx, scope, claim, locked?.ledger))
+    ) {
       return answer(false);
     }
-    const ledger = referenced(locked, 'customer');
+    const { ledger, terms } = referenced(locked, 'customer');
     if (scope.agentKey !== null && ledger.agent_key !== scope.agentKey) {
       throw new HttpError('CONFLICT', 'This customer belongs to another agent.');
     }
     if (collector?.archived) {
       throw invalid('agent_id', 'This agent has been deleted.');
     }
-    const terms = referenced(known, 'customer');
     const limit = paymentLimit(
       balanceOf(ledger),
       terms.monthly_price,

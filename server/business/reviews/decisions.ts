@@ -8,9 +8,9 @@ import type { PaymentReviewsTable } from '../../plumbing/db/tables/cash';
 import { found, HttpError, referenced } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Services } from '../../plumbing/services';
-import { lockLedger } from '../ledger/entries';
 import { noteDoublePayment } from '../payments/doubles';
-import { postPayment, storedPayment, termsOf } from '../payments/posting';
+import { lockLedger } from '../ledger/entries';
+import { lockForPayment, postPayment, storedPayment } from '../payments/posting';
 import { loadReview } from './queries';
 
 type Review = Selectable<PaymentReviewsTable>;
@@ -24,10 +24,10 @@ interface Decision {
 async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string): Promise<void> {
   const { collector_key, amount, method, note, paid_at, claimed_paid_at, recorded_by_name } =
     review;
-  const ledger = referenced(await lockLedger(tx, scope, review.customer_id), 'customer');
+  const locked = await lockForPayment(tx, scope, { id: review.id, customerId: review.customer_id });
+  const { ledger, terms } = referenced(locked, 'customer');
   // If a different payment has the id, this money still needs a line of its own.
   const id = (await storedPayment(tx, scope, review.id)) ? randomUUID() : review.id;
-  const { unpaid_run_key } = await termsOf(tx, ledger);
   await postPayment(tx, ledger, {
     id,
     collector_key,
@@ -37,7 +37,7 @@ async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string)
     paid_at,
     claimed_paid_at,
     recorded_by_name,
-    bill_run_key: unpaid_run_key,
+    bill_run_key: terms.unpaid_run_key,
     created_at: now,
   });
   await noteDoublePayment(tx, ledger, {

@@ -6,11 +6,13 @@ import type { Tables } from './tables';
 
 type HeldWrite = Tables['held_writes'];
 
-const insertKey = prepared((db, row: HeldWrite) =>
-  db
-    .insertInto('held_writes')
-    .values(row)
-    .onConflict(conflict => conflict.doNothing()),
+const insertKey = prepared(
+  (db, row: HeldWrite) =>
+    db
+      .insertInto('held_writes')
+      .values(row)
+      .onConflict(conflict => conflict.doNothing()),
+  'withCommit',
 );
 
 const keysOf = prepared((db, { userKey }: { userKey: number }) =>

@@ -1,12 +1,12 @@
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
-import type { Database, Db, Work } from './database';
+import type { Database, Work } from './database';
 import { isClash } from './faults';
-import type { Tables } from './tables';
+import { kyselyThrough, send } from './postgresConnection';
+import { transact } from './postgresTransaction';
 
 const TRIES = 4;
 
-function connect(url: string): Db {
+function connect(url: string): Pool {
   // Keys, counts and sums of hundredths all stay far below 2^53.
   const numbers = new TypeOverrides();
   numbers.setTypeParser(types.builtins.INT8, Number);
@@ -16,28 +16,24 @@ function connect(url: string): Db {
     types: numbers,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    pipeline: true,
+    // Compiling a plan to machine code takes longer than any of our queries does without it.
+    onConnect: client => client.query('set jit = off'),
   });
   // A lost connection fails its query, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const dialect = new PostgresDialect({
-    pool,
-    // Compiling a plan to machine code takes longer than any of our queries does without it.
-    onCreateConnection: async connection => {
-      await connection.executeQuery(CompiledQuery.raw('set jit = off'));
-    },
-  });
-  return new Kysely<Tables>({ dialect });
+  return pool;
 }
 
 export function openPostgres(url: string): Database {
   // Lists and reports have a pool of their own, so that slow ones leave a payment its connection.
-  const [db, snapshots] = [connect(url), connect(url)];
+  const [pool, snapshots] = [connect(url), connect(url)];
 
   // The loser of a race runs again, and its own checks then give the right answer.
   async function write<T>(work: Work<T>, triesLeft = TRIES): Promise<T> {
     try {
-      return await db.transaction().execute(work);
+      return await transact(pool, 'begin', work);
     } catch (error) {
       if (triesLeft > 1 && isClash(error)) {
         return write(work, triesLeft - 1);
@@ -48,11 +44,11 @@ export function openPostgres(url: string): Database {
 
   return {
     kind: 'postgres',
-    read: db,
-    snapshot: work => snapshots.transaction().setIsolationLevel('repeatable read').execute(work),
+    read: kyselyThrough(statement => send(pool, statement)),
+    snapshot: work => transact(snapshots, 'begin isolation level repeatable read', work),
     write,
     close: async () => {
-      await Promise.all([db.destroy(), snapshots.destroy()]);
+      await Promise.all([pool.end(), snapshots.end()]);
     },
   };
 }

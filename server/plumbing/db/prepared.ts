@@ -4,37 +4,44 @@ import type { Db } from './database';
 // Stored text never holds NUL, so no real value looks like a placeholder.
 const MARK = '\0';
 
+/** When PostgreSQL gets a change whose answer nobody reads. SQLite makes every change at once. */
+type Timing = 'ahead' | 'withCommit';
+
+export interface Statement<Row = unknown> extends CompiledQuery<Row> {
+  /** PostgreSQL plans a named statement once for each connection. */
+  name?: string;
+  timing?: Timing;
+}
+
 interface Plan<Values, Row> {
-  query: CompiledQuery<Row>;
+  query: Statement<Row>;
   /** One for each of the query's parameters. */
   fillers: ((values: Values) => unknown)[];
 }
 
-const statementNames = new Map<string, string>();
-
-/** PostgreSQL plans a named statement once for each connection. Only those built here have a name. */
-export function statementName(text: string): string | undefined {
-  return statementNames.get(text);
-}
+let statementCount = 0;
 
 /**
  * Builds a query once for each set of values' names instead of once per call, for the few that every payment runs.
  * `build` gets placeholders: it may put them into the query, but not look at them.
+ *
+ * A change with a `timing` gives no rows and costs no round trip, and its failure fails the
+ * transaction later. The transaction's next statements see one sent `ahead`, and no other.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
+  timing?: Timing,
 ): (db: Db, values: Values) => Promise<Row[]> {
   // By dialect, which a connection shares with its transactions, and then by the values' names.
   const plans = new WeakMap<object, Map<string, Plan<Values, Row>>>();
   const planFor = (db: Db, names: string[]): Plan<Values, Row> => {
     const placeholders = Object.fromEntries(names.map(name => [name, MARK + name]));
     const query = build(db, placeholders as Values).compile();
-    statementNames.set(query.sql, statementName(query.sql) ?? `prepared_${statementNames.size}`);
     const fillers = query.parameters.map(each => {
       const name = typeof each === 'string' && each.startsWith(MARK) && each.slice(1);
       return (given: Values) => (name ? given[name as keyof Values] : each);
     });
-    return { query, fillers };
+    return { query: { ...query, name: `prepared_${statementCount++}`, timing }, fillers };
   };
   return async (db, values) => {
     const { adapter } = db.getExecutor();

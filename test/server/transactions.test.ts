@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import { openDatabase } from '../../server/plumbing/db/open';
+import { prepared } from '../../server/plumbing/db/prepared';
+import { scratchDatabase } from '../support/scratchDatabase';
+
+const inserting = timing =>
+  prepared((db: any, row: { n: number }) => db.insertInto('numbers').values(row), timing);
+const [ahead, withCommit] = [inserting('ahead'), inserting('withCommit')];
+const numbers = async db =>
+  (await db.selectFrom('numbers').select('n').orderBy('n').execute()).map(row => row.n);
+
+let scratch, database;
+
+beforeEach(async () => {
+  scratch = await scratchDatabase();
+  const { DATA_DIR: dataDir, DATABASE_URL: databaseUrl } = scratch.environment;
+  database = await openDatabase({ dataDir, databaseUrl });
+  await database.write(tx =>
+    sql`create table numbers (n integer constraint positive check (n > 0))`.execute(tx),
+  );
+});
+afterEach(async () => {
+  await database.close();
+  await scratch.remove();
+});
+
+test('a change sent ahead is seen by the next statement, and all are stored by the answer', async () => {
+  const seen = await database.write(async tx => {
+    await ahead(tx, { n: 1 });
+    const afterFirst = await numbers(tx);
+    await withCommit(tx, { n: 2 });
+    return afterFirst;
+  });
+  expect([seen, await numbers(database.read)]).toEqual([[1], [1, 2]]);
+});
+
+test.each([
+  ['sent ahead', tx => ahead(tx, { n: -1 })],
+  ['sent ahead of a read', tx => ahead(tx, { n: -1 }).then(() => numbers(tx))],
+  ['sent with the commit', tx => withCommit(tx, { n: -1 })],
+  ['of the work itself', () => Promise.reject(new Error('not positive'))],
+])('a failure %s undoes the whole write, and is the error given', async (_, fail) => {
+  const write = database.write(async tx => {
+    await ahead(tx, { n: 1 });
+    await withCommit(tx, { n: 2 });
+    await fail(tx);
+    await ahead(tx, { n: 3 });
+  });
+  await expect(write).rejects.toMatchObject({ message: expect.stringContaining('positive') });
+  await database.write(tx => ahead(tx, { n: 4 }).then(() => withCommit(tx, { n: 5 })));
+  expect(await numbers(database.read)).toEqual([4, 5]);
+});
