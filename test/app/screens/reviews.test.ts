@@ -1,0 +1,65 @@
+// The owner's decisions on payments that were refused, or lost in a restore.
+import { randomUUID } from 'node:crypto';
+import { openBusiness, type Business } from '../../support/app/business';
+import { see, seeNo } from '../../support/app/look';
+import { phoneForFile } from '../../support/app/phone';
+import { fill, hasControl, search, tap } from '../../support/app/touch';
+import { paymentOf } from '../../support/company';
+
+const phone = phoneForFile();
+let business: Business;
+beforeEach(async () => {
+  business = await openBusiness(phone.server);
+});
+
+test('recovered payments are accepted at once, but for a likely twin and a lost customer', async () => {
+  const { admin, agent, asha, imran, lakshmi, balanceOf } = business;
+  const recover = (customer, amount, fields = {}) =>
+    agent.post('/payment-reviews', paymentOf(customer, amount, { reason: 'RECOVERED', ...fields }));
+  await recover(asha, '550');
+  await recover(imran, '350');
+  await recover({ id: randomUUID() }, '120', { customer_name: 'Laxmi N.', box_number: 'B-77' });
+  await admin.post('/payments', paymentOf(imran, '350'));
+  await phone.startAsAdmin(business);
+  await tap('3 payments to review');
+  await see('Laxmi N.', '120.00', 'B-77 · Not among your customers');
+  await see('Recovered after a restore', /^Possibly entered again as receipt .*: Office · Cash/);
+
+  await tap('Accept all recovered');
+  await see('Accept the recovered payments?');
+  await tap('Accept all recovered');
+  await see('Accepted 1 payment.');
+  await seeNo('Asha Rao');
+  expect(hasControl('Accept all recovered')).toBe(false);
+
+  await tap('Put on a customer');
+  await search('lakshmi');
+  await tap(/^Lakshmi Nair/);
+  await see('Accept 120.00 from Lakshmi Nair?');
+  await tap('Accept payment');
+  await see('Imran Khan', '350.00');
+  await seeNo('Laxmi N.');
+  await tap('Reject');
+  await fill({ Reason: 'Typed again' });
+  await tap('Reject payment');
+  await see(/^Nothing here/);
+  expect(await Promise.all([asha, imran, lakshmi].map(balanceOf))).toEqual([
+    '0.00',
+    '0.00',
+    '230.00',
+  ]);
+});
+
+test('an accepted payment that its customer had paid again shows on Home, until both are kept', async () => {
+  const { admin, agent, imran } = business;
+  const claim = { reason: 'CONFLICT', seen_balance: '350.00' };
+  await agent.post('/payment-reviews', paymentOf(imran, '350', claim));
+  await admin.post('/payments', paymentOf(imran, '200'));
+  await phone.startAsAdmin(business);
+  await tap('1 payment to review', 'Accept', 'Accept payment');
+  await see(/^Nothing here/);
+  await tap('Back', 'Possibly paid twice: 1 customer', 'Keep both');
+  await see('Nobody seems to have paid twice.');
+  await tap('Back');
+  await seeNo(/^Possibly paid twice/);
+});
