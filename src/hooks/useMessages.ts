@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isPayment } from '../api/sync/writes';
+import { refusalOfPayment } from '../api/sync/entry';
 import { countryOf } from '../lib/country';
 import { sendSms, sendWhatsApp, shareText } from '../lib/device/sharing';
 import type { Customer } from '../lib/domain/types/customers';
@@ -39,10 +39,7 @@ export function useMessages(): {
   // Every receipt is made here, from the figures of the moment at which it is sent.
   const textOf = (payment: ReceiptPayment): string => {
     const customer = workspace.customers().find(payment.customer_id);
-    const isInReview = workspace.outbox.entries.some(
-      ({ write, refusal, review }) =>
-        write.id === payment.id && isPayment(write) && refusal && review?.state !== 'accepted',
-    );
+    const isInReview = refusalOfPayment(payment.id, workspace.outbox.entries) !== null;
     return receiptText(
       { payment, isInReview, due: customer ? { balance: customer.balance, on: today } : null },
       wording,

@@ -1,6 +1,6 @@
 import { refusalText } from '../api/failureText';
 import { blockerOf, canDiscard } from '../api/sync/dependencies';
-import { isCorrectable, isUnsent, type OutboxEntry } from '../api/sync/entry';
+import { isCorrectable, isUnsent, refusalOfPayment, type OutboxEntry } from '../api/sync/entry';
 import type { Twin } from '../api/sync/twins';
 import { isPayment, kindOf, moneyOf } from '../api/sync/writes';
 import type { WriteKind } from '../api/sync/writes/kind';
@@ -49,13 +49,8 @@ export function useOutboxCounts(): OutboxCounts {
   };
 }
 
-/** Where a payment stands that the server has refused. Null for any other. */
 export function useRefusal(paymentId: string): 'open' | 'rejected' | null {
-  const entry = useSyncState().entries.find(
-    ({ write, refusal }) => refusal && write.id === paymentId,
-  );
-  const state = entry?.review?.state ?? 'open';
-  return entry && state !== 'accepted' ? state : null;
+  return refusalOfPayment(paymentId, useSyncState().entries);
 }
 
 export function useOutbox(): {

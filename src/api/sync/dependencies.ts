@@ -31,7 +31,10 @@ export function blockerOf(
   entry: OutboxEntry,
   entries: readonly OutboxEntry[],
 ): OutboxEntry | undefined {
-  return entries.find(earlier => earlier.refusal && dependentsOf(earlier, entries).includes(entry));
+  return entries
+    .filter(earlier => earlier.order < entry.order && dependsOn(entry, earlier))
+    .map(needed => blockerOf(needed, entries) ?? (needed.refusal && needed))
+    .find(Boolean);
 }
 
 /** Money leaves the phone only through the server: as a payment, or by the administrator's decision. */

@@ -82,3 +82,13 @@ export function isCorrectable({ refusal, write }: OutboxEntry): boolean {
 export function isUnsent(entry: OutboxEntry): boolean {
   return !entry.review;
 }
+
+/** Where a payment stands that the server has refused. Null for any other, and once it is accepted. */
+export function refusalOfPayment(
+  id: string,
+  entries: readonly OutboxEntry[],
+): 'open' | 'rejected' | null {
+  const entry = entries.find(({ write }) => isPayment(write) && write.id === id);
+  const state = entry?.review?.state ?? 'open';
+  return entry?.refusal && state !== 'accepted' ? state : null;
+}

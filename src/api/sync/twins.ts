@@ -2,7 +2,6 @@
 import { uniqueKey } from '../../lib/domain/search';
 import type { Customer } from '../../lib/domain/types/customers';
 import { dependentsOf } from './dependencies';
-import type { OutboxEntry } from './entry';
 import type { Outbox } from './outbox';
 import { customersOf, is, type Write } from './writes';
 import type { Lookups } from './writes/kind';
@@ -14,7 +13,7 @@ export interface Twin {
 }
 
 export function twinOf(
-  { write, refusal }: OutboxEntry,
+  write: Write,
   known: Lookups & { customers: readonly Customer[] },
 ): Twin | undefined {
   function find<T extends Omit<Twin, 'kind'>>(
@@ -27,9 +26,6 @@ export function twinOf(
       record => record.id !== write.id && uniqueKey(textOf(record)) === uniqueKey(text),
     );
     return twin && { id: twin.id, name: twin.name, kind };
-  }
-  if (refusal?.code !== 'DUPLICATE') {
-    return undefined;
   }
   if (is(write, 'customers.create')) {
     return find(

@@ -109,14 +109,13 @@ export class Workspace {
     await this.sender.wake();
   }
 
-  twinOf(entry: OutboxEntry): Twin | undefined {
-    return (
-      entry.refusal &&
-      twinOf(entry, {
-        ...this.lookups(this.outbox.state.getState()),
-        customers: this.customers().rows,
-      })
-    );
+  twinOf({ write, refusal }: OutboxEntry): Twin | undefined {
+    return refusal?.code === 'DUPLICATE'
+      ? twinOf(write, {
+          ...this.lookups(this.outbox.state.getState()),
+          customers: this.customers().rows,
+        })
+      : undefined;
   }
 
   async replaceWithTwin(key: string, twin: Twin): Promise<void> {

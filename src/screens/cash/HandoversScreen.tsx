@@ -7,7 +7,7 @@ import { useHandovers } from '../../hooks/useCash';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { subtract, toMoney } from '../../lib/domain/money';
 import type { Handover } from '../../lib/domain/types/cash';
-import { useFormat } from '../../lib/format';
+import { joinFacts, useFormat } from '../../lib/format';
 import { undoneText } from '../../lib/undoneText';
 import type { ScreenProps } from '../navigation/routes';
 import { askReason } from '../shell/askReason';
@@ -53,7 +53,7 @@ export function HandoversScreen({ route }: ScreenProps<'Handovers'>): ReactEleme
     );
   };
   return (
-    <Screen title={t('cash.handovers')}>
+    <Screen title={joinFacts(t('cash.handovers'), isAdmin && handovers.data?.[0]?.agent_name)}>
       <List
         list={handovers}
         renderRow={renderRow}

@@ -66,7 +66,7 @@ export function ReceiptOffer(): ReactElement | null {
 const styles = StyleSheet.create({
   offer: { borderTopWidth: 2 },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: space.xs },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

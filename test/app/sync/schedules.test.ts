@@ -218,7 +218,9 @@ class Run {
   }
 
   fillDisk(n) {
-    this.phone.disk.fill([['cache'], ['outbox'], ['cache', 'outbox']][n % 3]);
+    this.phone.disk.fill(
+      [['cache'], ['outbox'], ['payments'], ['cache', 'outbox', 'payments']][n % 4],
+    );
   }
 
   private async hold(start: string, action: () => Promise<unknown>) {
