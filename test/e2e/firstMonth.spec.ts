@@ -42,6 +42,10 @@ test('an owner signs up, sets up, bills, collects and voids', async ({ page, ser
   await page.locator('input[type=date]').fill('2024-02-29');
   await owner.tap('OK');
   await owner.tap('Save customer');
+  await expect(owner.text('Bill for this month')).toBeVisible();
+  await owner.back();
+  await expect(owner.control(/^Amount due, 200.00/, 'group')).toBeVisible();
+  await owner.back();
 
   await owner.tap(/1 customer has no bill/);
   await expect(owner.text('1 new')).toBeVisible();

@@ -27,7 +27,9 @@ function ConnectionRows({ customer }: Props): ReactElement {
   const setStatus = (next: CustomerStatus): Promise<boolean> =>
     write({ resource: 'customers', action: 'update', id, body: { status: next } }, name);
   const connect = async (): Promise<void> => {
-    await setStatus('connected');
+    if (await setStatus('connected')) {
+      navigate('BillCustomer', { id });
+    }
   };
   const disconnect = async (): Promise<void> => {
     if (
@@ -42,11 +44,14 @@ function ConnectionRows({ customer }: Props): ReactElement {
   };
   const reRegister = async (day: Day): Promise<void> => {
     setPicksDate(false);
-    if (await laterDate.confirm(day)) {
-      await write(
+    const isSaved =
+      (await laterDate.confirm(day)) &&
+      (await write(
         { resource: 'customers', action: 're-register', id, body: { registration_date: day } },
         name,
-      );
+      ));
+    if (isSaved && status === 'disconnected') {
+      navigate('BillCustomer', { id });
     }
   };
   return (

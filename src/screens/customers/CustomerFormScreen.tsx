@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -31,12 +32,13 @@ import { WithCustomer } from './WithCustomer';
 interface Props {
   record?: Customer;
   /** Leaves the form. */
-  onSaved(): void;
+  onSaved(id: string): void;
 }
 
 function CustomerForm({ record, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { navigate } = useNavigation();
   const today = useToday();
   const areas = useAreas().data ?? [];
   const agents = useAgents().data;
@@ -92,7 +94,12 @@ function CustomerForm({ record, onSaved }: Props): ReactElement {
     prepare: async ({ box_number, registration_date: day }) =>
       (await askIfTaken(takenText(box_number))) &&
       (day === before?.registration_date || laterDate.confirm(day)),
-    onDone: onSaved,
+    onDone: id => {
+      onSaved(id);
+      if (values.status === 'connected' && before?.status !== 'connected') {
+        navigate('BillCustomer', { id });
+      }
+    },
   });
   const { values, setValues } = form.formik;
   const isOpen = !before?.closed_at;
@@ -182,6 +189,6 @@ export function CustomerFormScreen({
       {customer => <CustomerForm record={customer} onSaved={() => navigation.goBack()} />}
     </WithCustomer>
   ) : (
-    <CustomerForm onSaved={navigation.goBack} />
+    <CustomerForm onSaved={id => navigation.replace('Customer', { id })} />
   );
 }

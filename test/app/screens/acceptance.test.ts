@@ -124,7 +124,11 @@ test('4. Agent filled from area, and a duplicate box number is rejected', async 
     'Set-top box number': 'N7001',
     'Old balance': '200',
   });
-  await tap('Save customer', 'Add', 'Add customer');
+  await tap('Save customer');
+  await see(/^Bill for /);
+  await tap('Back');
+  await see('Amount due');
+  await tap('Back', 'Add', 'Add customer');
 
   await choose('Area', 'North Block');
   await fill({ Name: 'Imran Khan', 'Set-top box number': ' n7001' });

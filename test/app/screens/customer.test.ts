@@ -1,4 +1,4 @@
-import { openBusiness, type Business } from '../../support/app/business';
+import { monthName, openBusiness, THIS_MONTH, type Business } from '../../support/app/business';
 import { eventually, isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { openCustomer } from '../../support/app/steps';
@@ -74,6 +74,25 @@ test('an account is closed offline with a write-off, and reopened with another b
     box_number: 'BOX-7',
     status: 'disconnected',
   });
+});
+
+test('a new customer is asked about their first bill and then opened, and so is a reconnected one', async () => {
+  const firstBill = `Bill for ${monthName(THIS_MONTH)}`;
+  await business.addCustomer({ name: 'Zoya M.', status: 'disconnected' });
+  await phone.startAsAdmin(business);
+  await tap('Add', 'Add customer');
+  await fill({ Name: 'Devi P.', [BOX]: 'BOX-9' });
+  await tap('Save customer');
+  await see(firstBill, 'Devi P.');
+  await tap('Bill 350.00');
+  await see('Devi P.', 'Amount due', '350.00');
+
+  await tap('Back');
+  await openCustomer('Zoya M.');
+  await tap(/^Connect/);
+  await see(firstBill, 'Zoya M.');
+  await tap('Back');
+  await see('Amount due', '0.00', 'Connected');
 });
 
 test('the form names who has the box or one like it, and offline asks before saving it', async () => {

@@ -320,6 +320,8 @@ describe('customers', () => {
     await stored({ status: 'disconnected', balance: '550.00' });
 
     await tap('Connect');
+    await see(/^Bill for /);
+    await tap('Back');
     await see('Connected');
     await stored({ status: 'connected', registration_date: '2020-01-01' });
 
@@ -327,6 +329,8 @@ describe('customers', () => {
     await see('Disconnected');
     await tap('Re-register');
     await pickDate('2024-02-29');
+    await see(/^Bill for /);
+    await tap('Back');
     await see('Registration date', '29 Feb 2024');
     await stored({ status: 'connected', registration_date: '2024-02-29' });
   });
