@@ -7,13 +7,12 @@ import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
 import { useWriteForm } from '../../hooks/forms/useWriteForm';
 import { negate, shiftAmount, subtract, toMoney, ZERO } from '../../lib/domain/money';
 import { adjustmentSchema } from '../../lib/domain/routes/adjustments';
-import { parseTypedMoney } from '../../lib/domain/typedMoney';
 import type { Customer } from '../../lib/domain/types/customers';
 import type { AdjustmentKind } from '../../lib/domain/types/ledger';
 import { useFormat } from '../../lib/format';
 import { newId } from '../../lib/ids';
 import { ask } from '../../lib/questions';
-import { typedAmount } from '../../lib/validation';
+import { typedAmount, typedMoney } from '../../lib/validation';
 import type { ScreenProps } from '../navigation/routes';
 import { FormScreen } from '../shell/FormScreen';
 import { WithCustomer } from './WithCustomer';
@@ -41,7 +40,7 @@ function AdjustmentForm({
       reason,
     }),
     prepare: async values => {
-      const typed = parseTypedMoney(values.amount) ?? ZERO;
+      const typed = typedMoney(values.amount) ?? ZERO;
       const advance = subtract(typed, toMoney(customer.balance));
       return (
         kind === 'charge' ||
@@ -64,12 +63,16 @@ function AdjustmentForm({
     onDone,
   });
   const before = useWhileEditing(form.phase, customer.balance);
-  const amount = parseTypedMoney(form.formik.values.amount) ?? ZERO;
+  const amount = typedMoney(form.formik.values.amount) ?? ZERO;
   return (
     <FormScreen
       title={t(`adjustment.${kind}`)}
       form={form}
-      submitLabel={t(`adjustment.save.${kind}`, { amount: format.money(amount) })}
+      submitLabel={
+        amount > 0
+          ? t(`adjustment.save.${kind}`, { amount: format.money(amount) })
+          : t(`adjustment.${kind}`)
+      }
     >
       <Text variant="name">{customer.name}</Text>
       <TextField large name="amount" kind="money" label={t('payment.amount')} />
