@@ -145,6 +145,7 @@ test('5. First bill: 350 with 200 before it makes 550, Pending', async () => {
     'Asha Rao',
     '550.00 due',
     'Bill 350.00 · Previous 200.00 · Total 550.00',
+    / · North Block$/,
     '9876500001',
     'Pending',
   );
@@ -164,11 +165,11 @@ test('7. Partial, then paid: 300 leaves 250, and 250 more settles it', async () 
   await tap('Payments');
   await control('Paid, 0');
   await pay('300');
-  await see('Asha Rao', '250.00 due', /^Bill/, '9876500001', 'Partial');
+  await see('Asha Rao', '250.00 due', /^Bill/, / · North Block$/, '9876500001', 'Partial');
 
   await pay('250');
   await tap('Save another');
-  await see('Asha Rao', /^Bill/, '9876500001', 'Paid');
+  await see('Asha Rao', /^Bill/, / · North Block$/, '9876500001', 'Paid');
   await control('Paid, 1');
 });
 
@@ -251,6 +252,7 @@ test('12. History and void: the payment is marked, and balance and bill follow',
     'Asha Rao',
     '250.00 due',
     'Bill 350.00 · Previous 250.00 · Total 600.00',
+    / · North Block$/,
     /./,
     'Partial',
   );
