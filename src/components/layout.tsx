@@ -23,9 +23,10 @@ export function Columns({ children }: Props): ReactElement {
   const isDesk = useIsDesk();
   return (
     <View style={isDesk && styles.columns}>
-      {Children.map(children, child => (
-        <View style={isDesk && styles.column}>{child}</View>
-      ))}
+      {Children.map(
+        children,
+        child => child && <View style={isDesk && styles.column}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { once } from 'node:events';
+import http from 'node:http';
 import { openCompany } from '../support/company';
 import { expect, Person, test } from './support';
 
@@ -73,4 +75,50 @@ test.describe('where no copy is kept', () => {
     await owner.tap('Retry');
     await expect(owner.text('Get started')).toBeVisible();
   });
+});
+
+test('a page left open across an update still gets a part that it had not loaded, offline', async ({
+  page,
+  context,
+  server,
+}) => {
+  const company = await openCompany(server);
+  let isUpdated = false;
+  // Stands in for a deployment, after which every script has another name.
+  const site = http.createServer(async (request, response) => {
+    const { method, headers, url } = request;
+    if (!isUpdated || !/^\/app\/(sw\.js|index\.html|assets\/.*\.js)/.test(url)) {
+      const passed = http.request(server.url + url, { method, headers }, answer =>
+        answer.pipe(response.writeHead(answer.statusCode, answer.headers)),
+      );
+      return request.pipe(passed.on('error', () => response.destroy()));
+    }
+    const file = await fetch(server.url + url.replace('.new.js', '.js'));
+    const text = (await file.text())
+      .replace(/(-[\w-]{8})\.js/g, '$1.new.js')
+      .replace(/(index\.html",revision:")/, '$1new');
+    response.writeHead(200, { 'content-type': file.headers.get('content-type') }).end(text);
+  });
+  await once(site.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${site.address().port}`;
+  const agent = new Person(page);
+  await agent.signInAsAgent(url, company.ravi.username);
+  await agent.installed();
+  await page.goto(`${url}/app/menu`);
+  await expect(agent.control(/^Language/)).toBeVisible();
+
+  isUpdated = true;
+  await page.evaluate(async () => {
+    const { serviceWorker } = navigator;
+    const replaced = new Promise(resolve => (serviceWorker.oncontrollerchange = resolve));
+    await (await serviceWorker.ready).update();
+    await replaced;
+  });
+  // The browser's own cache would still hold the old scripts.
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  site.close().closeAllConnections();
+  await agent.tap(/^Language/);
+  await agent.tap('Español', 'radio');
+  await expect(page.getByText(new Person(page, 'es').t('account.language'))).toBeVisible();
+  await expect(page.locator('script[src$=".new.js"]')).toBeAttached();
 });

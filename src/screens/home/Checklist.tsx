@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Heading } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { useAgents, useAreas, usePackages } from '../../hooks/useRecords';
@@ -18,7 +19,7 @@ export function Checklist(): ReactElement {
     customer: 0,
   };
   return (
-    <>
+    <View>
       <Heading>{t('home.start')}</Heading>
       <Row
         icon="file-import-outline"
@@ -36,6 +37,6 @@ export function Checklist(): ReactElement {
           onPress={actions[kind].open}
         />
       ))}
-    </>
+    </View>
   );
 }

@@ -94,6 +94,7 @@ export function HomeScreen({ route }: MaterialTopTabScreenProps<TabRoutes, 'Home
       ) : (
         <Page refresh={summary.refresh}>
           <Columns>
+            {isNew && <Checklist />}
             <View>
               <Alerts />
               {summary.data ? (
@@ -110,7 +111,7 @@ export function HomeScreen({ route }: MaterialTopTabScreenProps<TabRoutes, 'Home
                 />
               )}
             </View>
-            <View>{isNew ? <Checklist /> : summary.data && <TodayByAgent />}</View>
+            {!isNew && summary.data && <TodayByAgent />}
           </Columns>
         </Page>
       )}

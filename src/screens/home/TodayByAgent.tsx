@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Heading } from '../../components/layout';
 import { Unloaded } from '../../components/Message';
 import { Row } from '../../components/Row';
@@ -17,7 +18,7 @@ export function TodayByAgent(): ReactElement {
   const nameOf = useAgentName();
   const collections = useCollections();
   return (
-    <>
+    <View>
       <Heading>{t('home.todayByAgent')}</Heading>
       {collections.data?.map(row => {
         const { agent_id: agentId, cash_held, in_review, last_seen_at } = row;
@@ -41,6 +42,6 @@ export function TodayByAgent(): ReactElement {
           />
         );
       }) ?? <Unloaded {...collections} />}
-    </>
+    </View>
   );
 }

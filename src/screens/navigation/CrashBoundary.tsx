@@ -5,8 +5,8 @@ import { Message } from '../../components/Message';
 import { useIsSignedIn } from '../../hooks/WorkspaceProvider';
 import { Screen } from '../shell/Screen';
 import { Stage } from '../shell/Stage';
-import { SyncListScreen } from '../sync/SyncListScreen';
 import { Navigator } from './Navigator';
+import { parts } from './parts';
 import type { ScreenProps } from './routes';
 
 const Reopen = createContext<() => void>(() => undefined);
@@ -30,7 +30,7 @@ function CrashedScreen({ navigation }: ScreenProps<'Crashed'>): ReactElement {
   );
 }
 
-const screens = { Crashed: CrashedScreen, SyncList: SyncListScreen };
+const screens = { Crashed: CrashedScreen, SyncList: parts.syncList.Screens };
 
 /** Uncaught, an error while drawing would take the device and its sender down with the screens. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {

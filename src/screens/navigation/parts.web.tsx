@@ -62,6 +62,10 @@ function WholeWindow({ children }: { children: ReactNode }): ReactElement {
 
 export const parts: Parts = {
   signIn: downloaded(() => import('./SignIn'), Fragment),
+  syncList: downloaded(
+    async () => ({ default: (await import('../sync/SyncListScreen')).SyncListScreen }),
+    Fragment,
+  ),
   agent: downloaded(() => import('./Agent'), WholeWindow),
   owner: downloaded(() => import('./Owner'), WholeWindow),
   newOwner: downloaded(() => import('./NewOwner'), WholeWindow),

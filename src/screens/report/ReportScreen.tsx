@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board, type Figure } from '../../components/Board';
 import { Block, Columns, Toolbar } from '../../components/layout';
@@ -38,6 +38,8 @@ function Figures({ report, period, onMonth }: Props): ReactElement {
     value: format.money(sum(report.by_area.map(row => toMoney(row[figure])))),
     onPress: () => open[figure]({ period }),
   });
+  // The second column lies far below a phone's first screenful.
+  const isWhole = useDeferredValue(true, isDesk);
   const chart = <YearChart months={report.months} onPick={onMonth} />;
   return (
     <Columns>
@@ -68,30 +70,32 @@ function Figures({ report, period, onMonth }: Props): ReactElement {
           }))}
         />
       </>
-      <>
-        {isDesk && chart}
-        <Breakdown
-          title={t('report.behind')}
-          kind={t('report.behind')}
-          figures={['pending']}
-          lines={report.by_months_behind.map(({ min_months, customers, pending }) => ({
-            name: t('report.orMore', { count: min_months }),
-            detail: t('customer.count', { count: customers }),
-            pending,
-            part: { period, min_months: String(min_months) },
-          }))}
-        />
-        <Breakdown
-          title={t('report.byMonth')}
-          kind={t('report.month')}
-          figures={['billed', 'collected']}
-          lines={report.months.map(month => ({
-            ...month,
-            name: format.month(month.period),
-            part: { period: month.period },
-          }))}
-        />
-      </>
+      {isWhole && (
+        <>
+          {isDesk && chart}
+          <Breakdown
+            title={t('report.behind')}
+            kind={t('report.behind')}
+            figures={['pending']}
+            lines={report.by_months_behind.map(({ min_months, customers, pending }) => ({
+              name: t('report.orMore', { count: min_months }),
+              detail: t('customer.count', { count: customers }),
+              pending,
+              part: { period, min_months: String(min_months) },
+            }))}
+          />
+          <Breakdown
+            title={t('report.byMonth')}
+            kind={t('report.month')}
+            figures={['billed', 'collected']}
+            lines={report.months.map(month => ({
+              ...month,
+              name: format.month(month.period),
+              part: { period: month.period },
+            }))}
+          />
+        </>
+      )}
     </Columns>
   );
 }
