@@ -54,6 +54,9 @@ export function GetReadyScreen(): ReactElement {
             </Block>
           </>
         )}
+        <Block>
+          <Notice text={t('ready.keepOpen')} />
+        </Block>
       </ScrollView>
     </Screen>
   );

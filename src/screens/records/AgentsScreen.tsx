@@ -34,6 +34,7 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactElemen
             agent.phone,
             t('customer.count', { count: customersOf(agent) }),
           ),
+          agent.active && !agent.last_seen_at && t('invitation.unused'),
         ],
         states: [!agent.active && 'inactive'],
       })}

@@ -122,6 +122,7 @@ export const accounts = {
     signedOut: '{{name}} is signed out everywhere.',
   },
   invitation: {
+    unused: 'Not signed in yet. The pencil opens their invitation.',
     title: 'Invitation',
     how: 'Let {{name}} scan this with the phone’s camera, or send the link. It holds no password, so tell them that yourself.',
     qrCode: 'QR code of the invitation link',
@@ -135,6 +136,8 @@ export const accounts = {
     loading: 'Getting your round ready. Stay online for a moment.',
     done_one: 'Your round is ready for offline use, with {{count, number}} customer.',
     done_other: 'Your round is ready for offline use, with {{count, number}} customers.',
+    keepOpen:
+      'Sending pauses while the app is closed or in the background. Open it once you have a signal, and keep it open until nothing is waiting.',
     install: 'Add the app to your home screen',
     android:
       '1. In Chrome, tap the menu (⋮).\n2. Tap “Add to Home screen” or “Install app”.\n3. From now on, open Cable Manager by its icon.',

@@ -124,6 +124,7 @@ export const accounts = {
     signedOut: 'Se cerraron las sesiones de {{name}}.',
   },
   invitation: {
+    unused: 'Aún no ha entrado. El lápiz abre su invitación.',
     title: 'Invitación',
     how: 'Pida a {{name}} que lo escanee con la cámara del teléfono, o envíele el enlace. No lleva la contraseña: dígasela usted.',
     qrCode: 'Código QR del enlace de invitación',
@@ -137,6 +138,8 @@ export const accounts = {
     loading: 'Preparando su ruta. Siga conectado un momento.',
     done_one: 'Su ruta está lista para usarse sin conexión, con {{count, number}} cliente.',
     done_other: 'Su ruta está lista para usarse sin conexión, con {{count, number}} clientes.',
+    keepOpen:
+      'El envío se detiene si la app está cerrada o en segundo plano. Ábrala cuando tenga señal y déjela abierta hasta que no quede nada por sincronizar.',
     install: 'Agregue la app a la pantalla de inicio',
     android:
       '1. En Chrome, toque el menú (⋮).\n2. Toque «Agregar a la pantalla principal» o «Instalar app».\n3. Desde ahora, abra Cable Manager con su ícono.',
