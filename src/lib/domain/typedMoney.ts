@@ -35,7 +35,7 @@ export function isAmbiguousAmount(text: string, mark: DecimalMark = '.'): boolea
  * Reads an unsigned amount as people type it where `mark` is the decimal mark. Null if it is none,
  * or could be two. The other mark also serves before one or two decimals, as some keypads have only that.
  */
-export function parseTypedMoney(text: string, mark: DecimalMark = '.'): Money | null {
+export function parseTypedMoney(text: string, mark: DecimalMark): Money | null {
   if (isAmbiguousAmount(text, mark)) {
     return null;
   }
