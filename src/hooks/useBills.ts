@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 import type { Input } from '../api/client';
 import { getQuery, pagedQuery, type PagedQuery } from '../api/query';
 import { changesBeyond, type Change } from '../api/sync/changes';
-import { withBillChanges, withCountChanges, type BillRow } from '../api/sync/overlay/bills';
+import { withBillChanges, withTotalChanges, type BillRow } from '../api/sync/overlay/bills';
+import { customersOf } from '../api/sync/writes';
 import { customerMatcher } from '../lib/customerFilter';
 import type { Period } from '../lib/domain/calendar';
 import type { BillState } from '../lib/domain/ledger';
@@ -67,14 +68,12 @@ export function useBillTotals({ period, area_id, agent_id }: BillFilter): BillTo
   const query = { period, area_id, agent_id };
   const bills = useBillRows(usePages(billsQuery(query)).pages);
   const overlay = useCallback(
-    (totals: BillTotals, changes: readonly Change[]): BillTotals => ({
-      billed: totals.billed,
-      bills: withCountChanges(totals.bills, changes, {
-        period,
-        bills: bills ?? [],
-        customer: id => (isChosen(id) ? known.find(id) : undefined),
-      }),
-    }),
+    (totals: BillTotals, changes: readonly Change[]): BillTotals =>
+      withTotalChanges(
+        totals,
+        changes.filter(({ write }) => customersOf(write).some(isChosen)),
+        { period, bills: bills ?? [], customer: known.find },
+      ),
     [period, bills, known, isChosen],
   );
   // Home reads the summary, so the whole month's totals are there offline too.
@@ -101,7 +100,7 @@ export function useIsBilled({ id, last_bill }: Customer, period: Period): boolea
     getQuery('GET /bills', { query: { customer_id: id, period } }),
     withRows,
   );
-  return last_bill?.period === period || Boolean(data?.length);
+  return last_bill?.period === period || Boolean(data?.some(bill => !bill.cancelled));
 }
 
 /** Reads the month's first bills, so that Payments opens at once and offline. */

@@ -18,7 +18,15 @@ function isCarriedBack({ carried_forward, newest_period, period }: BillRow): boo
   return carried_forward && newest_period !== null && newest_period < period;
 }
 
+/** A waiting write has left the bill no figures that can be told. */
+function lacksFigures(bill: BillRow): boolean {
+  return Boolean(bill.unsettled || bill.cancelled);
+}
+
 function statesOf(bill: BillRow): Maybe<State>[] {
+  if (bill.cancelled) {
+    return ['cancelled', bill.sync];
+  }
   const isForward = bill.carried_forward && !isCarriedBack(bill);
   return bill.unsettled ? [bill.sync] : [bill.state, isForward && 'carriedForward', bill.sync];
 }
@@ -27,7 +35,8 @@ export const BillLine = memo(function Line({ bill }: { bill: BillRow }): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { amount, previous_balance, total_due, remaining, customer_balance, unsettled } = bill;
+  const { amount, previous_balance, total_due, remaining, customer_balance } = bill;
+  const unsettled = lacksFigures(bill);
   return (
     <Row
       title={bill.customer_name}
@@ -70,7 +79,7 @@ export function billColumns(t: TFunction, format: Format): Column<BillRow, BillO
     width: 110,
     descending: sort,
     ascending: `-${sort}`,
-    cell: bill => (sort === 'amount' || !bill.unsettled) && format.money(amountOf(bill)),
+    cell: bill => (sort === 'amount' || !lacksFigures(bill)) && format.money(amountOf(bill)),
   });
   return [
     {

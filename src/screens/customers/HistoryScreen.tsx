@@ -19,6 +19,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import type { Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
+import { BillControls, hasBillControls } from '../billing/BillControls';
 import type { ScreenProps } from '../navigation/routes';
 import { askReason } from '../shell/askReason';
 import { Screen } from '../shell/Screen';
@@ -78,14 +79,20 @@ function History({ customer }: { customer: Customer }): ReactElement {
   const format = useFormat();
   const isAdmin = useIsAdmin();
   const history = useHistory(customer);
+  const rows = history.data ?? [];
+  const controlsOf = (entry: HistoryRow): ReactElement | false =>
+    entry.kind === 'bill'
+      ? isAdmin &&
+        hasBillControls(entry, rows, customer) && <BillControls bill={entry} customer={customer} />
+      : (entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
+          <EntryControls entry={entry} customer={customer} rows={rows} />
+        );
   const renderRow = (entry: TimelineRow): ReactElement =>
     !isMoney(entry) ? (
       <HistoryNote note={entry} />
     ) : (
       <HistoryLine whole entry={entry}>
-        {(entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
-          <EntryControls entry={entry} customer={customer} rows={history.data ?? []} />
-        )}
+        {controlsOf(entry)}
       </HistoryLine>
     );
   return (

@@ -2,6 +2,7 @@ import { addMonths } from '../../../src/lib/domain/calendar';
 import { monthName, NEXT_MONTH, openBusiness, THIS_MONTH } from '../../support/app/business';
 import { isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
+import { openCustomer } from '../../support/app/steps';
 import { control, fill, tap } from '../../support/app/touch';
 import { paymentOf } from '../../support/company';
 
@@ -65,6 +66,47 @@ describe('Generate bill', () => {
     await tap('Bill cancelled, and not billed again', 'Bill 350.00, Imran Khan');
     await see('Nobody is in this list.');
     expect(await business.admin.all('/bills')).toMatchObject([{ customer_name: 'Imran Khan' }]);
+  });
+});
+
+describe('one bill', () => {
+  const month = monthName(THIS_MONTH);
+
+  test('is cancelled from History offline, and billed again in its place', async () => {
+    const business = await openBusiness(phone.server);
+    await business.admin.post('/payments', paymentOf(business.imran, '300'));
+    await phone.startAsAdmin(business);
+    await openCustomer('Imran Khan');
+    await tap('History');
+    await control(`Cancel this bill, ${month}`);
+    await phone.finishRequests();
+    phone.goOffline();
+    await tap(`Cancel this bill, ${month}`);
+    await fill({ Reason: 'Wrong price' });
+    await tap('Cancel this bill');
+    await see('Due from Imran Khan', 'Advance 300.00');
+    await tap('Back', 'Back', 'Back', 'Payments');
+    await see('Billed 700.00');
+    await see(
+      'Imran Khan',
+      'Bill 350.00',
+      'Advance 300.00',
+      /^BOX-2/,
+      'Cancelled',
+      'Waiting to sync',
+    );
+    await control('Partial, 0');
+    await control('All, 2');
+
+    phone.reconnect();
+    await openCustomer('Imran Khan');
+    await tap('History', `Bill again, ${month}`, 'Other');
+    await fill({ Amount: '330' });
+    await tap('Bill 330.00');
+    await see('Due from Imran Khan', '30.00');
+    expect(await business.admin.all(`/bills?customer_id=${business.imran.id}`)).toMatchObject([
+      { amount: '330.00', paid_amount: '300.00', state: 'partial' },
+    ]);
   });
 });
 

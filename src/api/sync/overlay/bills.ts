@@ -11,12 +11,12 @@ import {
   type Money,
 } from '../../../lib/domain/money';
 import type { Customer } from '../../../lib/domain/types/customers';
-import type { Bill, Summary } from '../../../lib/domain/types/ledger';
+import type { Bill, BillTotals, Summary } from '../../../lib/domain/types/ledger';
 import { markOf, placedEffect, type Change, type Marked } from '../changes';
 import type { Effect } from '../writes/kind';
 
 /** `unsettled`: a waiting write moves its figures in a way that only the server can tell, so none may be shown. */
-export type BillRow = Marked<Bill> & { unsettled?: true };
+export type BillRow = Marked<Bill> & { unsettled?: true; cancelled?: true };
 
 /** All that a bill's state follows from. */
 interface Figures {
@@ -83,6 +83,7 @@ export function withBillChanges(bills: readonly Bill[], changes: readonly Change
       ...bill,
       customer_balance: shiftAmount(bill.customer_balance, sum(effects.map(({ by }) => by))),
       sync: marks.get(bill.customer_id),
+      ...(changes.some(({ write }) => write.id === bill.id) && { cancelled: true as const }),
     };
     if (!figures) {
       return { ...row, unsettled: true };
@@ -96,7 +97,10 @@ export function withBillChanges(bills: readonly Bill[], changes: readonly Change
       paid_amount: toAmount(paid),
       remaining: toAmount(remaining),
       state,
-      carried_forward: bill.carried_forward && state !== 'paid',
+      carried_forward:
+        bill.carried_forward &&
+        state !== 'paid' &&
+        !effects.some(effect => effect.bill?.period === bill.newest_period),
     };
   });
 }
@@ -105,7 +109,7 @@ export function withBillChanges(bills: readonly Bill[], changes: readonly Change
  * Moves each changed bill from the state that the summary counted it in to the state that it has
  * now. The first is found by taking the changes beyond the summary back out of the second.
  */
-export function withCountChanges(
+function withCountChanges(
   read: Summary['bills'],
   changes: readonly Change[],
   now: { period: Period; bills: readonly BillRow[]; customer(id: string): Customer | undefined },
@@ -122,11 +126,29 @@ export function withCountChanges(
         after,
         effectsOn(id, changes).map(effect => ({ ...effect, by: negate(effect.by) })),
       );
+    const cancelled = effectsOn(id, changes).find(effect => effect.bill?.period === now.period);
+    const counted = before ? stateOf(before) : cancelled?.bill?.state;
     // Someone else's entry may lie between the two reads.
-    if (after && before && counts[stateOf(before)] > 0) {
-      counts[stateOf(before)]--;
-      counts[stateOf(after)]++;
+    if (counted && counts[counted] > 0) {
+      counts[counted]--;
+      if (after && !cancelled) {
+        counts[stateOf(after)]++;
+      }
     }
   }
   return counts;
+}
+
+export function withTotalChanges(
+  read: BillTotals,
+  changes: readonly Change[],
+  now: Parameters<typeof withCountChanges>[2],
+): BillTotals {
+  const cancelled = changes
+    .flatMap(change => placedEffect(change, []) ?? [])
+    .filter(effect => effect.bill?.period === now.period);
+  return {
+    billed: shiftAmount(read.billed, sum(cancelled.map(({ by }) => by))),
+    bills: withCountChanges(read.bills, changes, now),
+  };
 }

@@ -8,9 +8,9 @@ import type { CashEffect, Effect, Lookups } from '../writes/kind';
 
 export type CustomerRow = Marked<Customer>;
 
-/** Null where it is not known on which side of the bill the line lies. */
+/** Null where it is not known on which side of the bill the line lies, or the line is that bill. */
 function lastBillAfter(bill: LastBill, { kind, by, seq }: Effect): LastBill | null {
-  if (seq === undefined) {
+  if (seq === undefined || seq === bill.seq) {
     return null;
   }
   if (seq < bill.seq) {

@@ -16,7 +16,7 @@ import type { Change } from '../changes';
 import type { KnownCustomers } from '../knownCustomers';
 import { effectOf } from '../writes';
 import type { CashEffect } from '../writes/kind';
-import { withCountChanges, type BillRow } from './bills';
+import { withTotalChanges, type BillRow } from './bills';
 
 export interface DayCollections {
   date: Day;
@@ -92,7 +92,7 @@ export function withSummaryChanges(
     ...summary,
     ...owed(summary, changes, view.known),
     collected: shiftAmount(summary.collected, amountOf(effects)),
-    bills: withCountChanges(summary.bills, changes, { ...view, customer: view.known.find }),
+    ...withTotalChanges(summary, changes, { ...view, customer: view.known.find }),
     payment_count: summary.payment_count + countOf(effects),
   };
 }

@@ -1,7 +1,7 @@
 // What the phone must know about one kind of write.
 import type { ParseKeys } from 'i18next';
-import type { Instant } from '../../../lib/domain/calendar';
-import type { LineKind } from '../../../lib/domain/ledger';
+import type { Instant, Period } from '../../../lib/domain/calendar';
+import type { BillState, LineKind } from '../../../lib/domain/ledger';
 import type { Money } from '../../../lib/domain/money';
 import type { RouteName, Routes } from '../../../lib/domain/routes';
 import type { BodyOf } from '../../../lib/domain/routes/route';
@@ -28,6 +28,8 @@ export interface Effect {
   /** The line's place in the ledger: Infinity for a new one, and undefined if it is not known. */
   seq: number | undefined;
   cash?: CashEffect;
+  /** For a cancelled bill, as History showed it. */
+  bill?: { period: Period; state: BillState | null };
 }
 
 /** Where a waiting edit finds an area's name and a package's price. */

@@ -7,7 +7,7 @@ import { kind, type Effect } from './kind';
 interface Line {
   customer_id: string;
   amount: Amount | number;
-  kind: 'payment' | AdjustmentKind;
+  kind: 'payment' | 'bill' | AdjustmentKind;
 }
 
 /** What a void takes back, as History showed it. A line that the server had not placed has no `seq`. */
@@ -79,6 +79,16 @@ export const MONEY_WRITES = {
       customers: ({ undoes }) => [undoes.customer_id],
       references: null,
       effect: ({ undoes }) => undone(undoes),
+    },
+  ),
+  'bills.void': kind<'POST /bills/:id/cancel', { undoes: Undone & Required<Pick<Effect, 'bill'>> }>(
+    'POST /bills/:id/cancel',
+    {
+      ...MONEY,
+      title: 'bills.cancel',
+      customers: ({ undoes }) => [undoes.customer_id],
+      references: null,
+      effect: ({ undoes }) => ({ ...undone(undoes), bill: undoes.bill }),
     },
   ),
 };
