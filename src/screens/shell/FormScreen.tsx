@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, type FormikValues } from 'formik';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormLock } from '../../components/inputs/fields';
 import { Footer } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { useWhileEditing } from '../../hooks/forms/useWhileEditing';
 import { host } from '../../lib/device/host';
 import { KeyboardLayout } from '../../lib/device/keyboard';
 import type { FormControl } from '../../lib/formControl';
@@ -55,6 +56,10 @@ export function FormScreen<Values extends FormikValues>({
     }
   });
 
+  // Text boxes are slow to draw, so a save leaves them alone, and locks them only if it takes a while.
+  const fields = useWhileEditing(phase, <FormikProvider value={formik}>{children}</FormikProvider>);
+  const isLocked = useDeferredValue(phase) !== 'editing' && phase !== 'editing';
+
   const done = { label: t('common.done'), onPress: finish };
   const footer = (
     <Footer>
@@ -79,13 +84,11 @@ export function FormScreen<Values extends FormikValues>({
   );
   return (
     <Screen plain title={title} actions={actions}>
-      <FormikProvider value={formik}>
-        <FormLock value={phase !== 'editing'}>
-          <KeyboardLayout footer={footer} contentStyle={styles.fields}>
-            {children}
-          </KeyboardLayout>
-        </FormLock>
-      </FormikProvider>
+      <FormLock value={isLocked}>
+        <KeyboardLayout footer={footer} contentStyle={styles.fields}>
+          {fields}
+        </KeyboardLayout>
+      </FormLock>
     </Screen>
   );
 }

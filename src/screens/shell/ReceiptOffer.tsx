@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -60,7 +60,9 @@ export function ReceiptOffer(): ReactElement | null {
   const { receipt } = useReceiptOffer();
   const isFocused = useIsFocused();
   useFocusEffect(withdrawOnLeaving);
-  return receipt && isFocused ? <Offer payment={receipt} /> : null;
+  // The screen under it is drawn first.
+  const isDue = useDeferredValue(isFocused);
+  return receipt && isFocused && isDue ? <Offer payment={receipt} /> : null;
 }
 
 const styles = StyleSheet.create({
