@@ -260,7 +260,9 @@ describe('with no signal', () => {
     await tap('Save area', 'Add', 'Add customer');
     await choose('Area', 'Lake Side');
     await fill({ Name: 'Devi P.', 'Set-top box number': 'BOX-9', 'Old balance': '80' });
-    await tap('Save customer', 'Customers', 'Devi P.', 'Record payment', 'Save 80.00 cash');
+    await tap('Save customer');
+    await see(/^Bill for /);
+    await tap('Back', 'Record payment', 'Save 80.00 cash');
     await control('3 waiting to sync');
     await business.addCustomer({ name: 'Zoya M.', box_number: 'BOX-9' });
 
