@@ -68,6 +68,6 @@ test('an owner signs up, sets up, bills, collects and voids', async ({ page, ser
   await page.goBack();
   await expect(owner.control(/^Amount due, 550.00/, 'group')).toBeVisible();
 
-  await page.reload();
+  await page.goto(server.url);
   await expect(owner.control(/^Pending, 550.00/)).toBeVisible();
 });
