@@ -76,7 +76,7 @@ export function billColumns(t: TFunction, format: Format): Column<BillRow, BillO
   ): Column<BillRow, BillOrder> => ({
     title: t(`bills.column.${sort}`),
     kind: 'figure',
-    width: 110,
+    width: sort === 'amount' ? 90 : 110,
     descending: sort,
     ascending: `-${sort}`,
     cell: bill => (sort === 'amount' || !lacksFigures(bill)) && format.money(amountOf(bill)),
@@ -85,7 +85,7 @@ export function billColumns(t: TFunction, format: Format): Column<BillRow, BillO
     {
       title: t('common.name'),
       kind: 'name',
-      width: 130,
+      width: 115,
       grows: true,
       cell: bill => bill.customer_name,
       ...text('name'),
@@ -105,11 +105,11 @@ export function billColumns(t: TFunction, format: Format): Column<BillRow, BillO
       cell: bill => bill.area_name,
       ...text('area'),
     },
-    { title: t('common.phone'), width: 110, optional: true, cell: bill => bill.customer_phone },
+    { title: t('common.phone'), width: 130, optional: true, cell: bill => bill.customer_phone },
     figure('amount', bill => bill.amount),
     figure('previous', bill => bill.previous_balance),
     figure('total', bill => bill.total_due),
     figure('due', bill => bill.remaining),
-    { title: t('bills.column.state'), width: 120, grows: true, cell: statesOf },
+    { title: t('bills.column.state'), width: 115, grows: true, cell: statesOf },
   ];
 }

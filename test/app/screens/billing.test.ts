@@ -1,5 +1,5 @@
-import { addMonths } from '../../../src/lib/domain/calendar';
-import { monthName, NEXT_MONTH, openBusiness, THIS_MONTH } from '../../support/app/business';
+import { addMonths, lastDayOf } from '../../../src/lib/domain/calendar';
+import { monthName, NEXT_MONTH, openBusiness, THIS_MONTH, TODAY } from '../../support/app/business';
 import { isInView, see, seeNo } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { openCustomer } from '../../support/app/steps';
@@ -107,6 +107,53 @@ describe('one bill', () => {
     expect(await business.admin.all(`/bills?customer_id=${business.imran.id}`)).toMatchObject([
       { amount: '330.00', paid_amount: '300.00', state: 'partial' },
     ]);
+  });
+});
+
+describe('a reconnected customer', () => {
+  async function reconnect() {
+    const business = await openBusiness(phone.server);
+    const zoya = await business.addCustomer({ name: 'Zoya M.', status: 'disconnected' });
+    await phone.startAsAdmin(business);
+    await openCustomer('Zoya M.');
+    await phone.finishRequests();
+    const lines = async () =>
+      (await business.admin.all(`/customers/${zoya.id}/history`)).slice(0, -1);
+    return { business, lines };
+  }
+
+  test('is billed for the days left and charged a fee, and the run then leaves them out', async () => {
+    const { business, lines } = await reconnect();
+    const length = Number(lastDayOf(THIS_MONTH).slice(8));
+    const part = ((350 * (length - Number(TODAY.slice(8)) + 1)) / length).toFixed(2);
+    await tap(/^Connect/, `Pro rata, ${part}`);
+    await fill({ 'Connection fee (optional)': '100' });
+    await tap(`Bill ${part} and charge 100.00`);
+    await see('Amount due', (Number(part) + 100).toFixed(2));
+    await phone.finishRequests();
+    expect(await lines()).toMatchObject([
+      { kind: 'charge', amount: '100.00', reason: 'Connection fee' },
+      { kind: 'bill', amount: part, period: THIS_MONTH },
+    ]);
+    expect((await business.bill(THIS_MONTH)).new_count).toBe(0);
+  });
+
+  test('is billed nothing, which the run respects', async () => {
+    const { business, lines } = await reconnect();
+    await tap(/^Connect/, 'Nothing', 'Bill 0.00');
+    await see('Amount due', '0.00');
+    expect(await lines()).toMatchObject([{ kind: 'bill', amount: '0.00' }]);
+    expect((await business.bill(THIS_MONTH)).new_count).toBe(0);
+  });
+
+  test('offline gets no bill, and the fee waits', async () => {
+    await reconnect();
+    phone.goOffline();
+    await tap(/^Connect/);
+    await see(/^Making a bill needs a connection/);
+    await fill({ 'Connection fee (optional)': '100' });
+    await tap('Charge 100.00');
+    await see('Amount due', '100.00');
   });
 });
 
