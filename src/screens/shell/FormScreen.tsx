@@ -69,7 +69,9 @@ export function FormScreen<Values extends FormikValues>({
       )}
       {isQueued && (
         <Notice tone="waiting" icon="cloud-upload-outline" text={t('state.waiting')}>
+          {/* Keyed, so that a press begun on Done never ends as another try. */}
           <Button
+            key={phase}
             {...(phase === 'delayed' ? { label: t('form.sendNow'), onPress: submit } : done)}
           />
         </Notice>
