@@ -78,16 +78,16 @@ export const payments = {
   send: {
     sms: 'SMS',
     whatsApp: 'WhatsApp',
-    share: 'Compartir',
+    share: 'Otro',
     receipt: {
       sms: 'Enviar recibo por SMS',
       whatsApp: 'Enviar recibo por WhatsApp',
-      share: 'Compartir recibo',
+      share: 'Enviar recibo por otro medio',
     },
     reminder: {
       sms: 'Enviar recordatorio por SMS',
       whatsApp: 'Enviar recordatorio por WhatsApp',
-      share: 'Compartir recordatorio',
+      share: 'Enviar recordatorio por otro medio',
     },
   },
 };
