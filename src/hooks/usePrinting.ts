@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { answerPrintCommand, printPage } from '../lib/device/printing';
 import { useFormat } from '../lib/format';
@@ -33,8 +33,14 @@ export function usePrinting<Data>(
     (data: Data) => printablePage(toTable(data, wording), wording),
     [toTable, wording],
   );
+  // A sync must not take the page away while the browser's dialog is open.
+  const latest = useRef(shown);
+  latest.current = shown;
   useFocusEffect(
-    useCallback(() => answerPrintCommand(() => (shown ? pageOf(shown) : null)), [shown, pageOf]),
+    useCallback(
+      () => answerPrintCommand(() => (latest.current ? pageOf(latest.current) : null)),
+      [pageOf],
+    ),
   );
   return data =>
     printPage(`${name}-${wording.today}`, pageOf(data)).catch(() =>

@@ -73,7 +73,7 @@ test('a day: payments, a receipt, a short hand-over, a discount and a run made a
   await expect(owner.control(/^Amount due, 100.00/, 'group')).toBeVisible();
 
   await company.admin.patch(`/packages/${company.basic.id}`, { monthly_price: '3500' });
-  await owner.page.reload();
+  await owner.page.goto(server.url);
   await owner.tap('Generate bill', 'tab');
   await owner.tap('Next month');
   await expect(owner.text(/is not the current month/)).toBeVisible();
@@ -91,7 +91,7 @@ test('a day: payments, a receipt, a short hand-over, a discount and a run made a
   await expect(owner.control(/^Pending, 1,150.00/)).toBeVisible();
   await expect(owner.control('Collected, 1,100.00, 3 payments')).toBeVisible();
 
-  await page.reload();
+  await page.goto(server.url);
   await expect(agent.control('To collect, 1,150.00', 'group')).toBeVisible();
   await agent.tap('Menu');
   await agent.tap('Today’s collections');

@@ -22,7 +22,7 @@ export async function printPage(_name: string, page: PrintablePage): Promise<voi
 /** Has the browser's own Print command print this page, until the function that it gives is called. */
 export function answerPrintCommand(page: () => PrintablePage | null): () => void {
   const prepare = (): void => {
-    const wanted = paper.isConnected ? null : page();
+    const wanted = page();
     if (wanted) {
       lay(wanted);
     }

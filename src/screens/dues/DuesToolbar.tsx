@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
 import { Inline, Toolbar } from '../../components/layout';
+import { OrderButton } from '../../components/OrderButton';
 import { SearchBar } from '../../components/SearchBar';
 import { useIsDesk } from '../../lib/desk';
 import { CUSTOMER_SORTS, type CustomerFilter } from '../../lib/domain/types/customers';
 import { space } from '../../lib/theme';
-import { OrderButton } from '../round/OrderButton';
 import type { Chip } from './useFilterChips';
 
 // As many as one line of a phone holds.
@@ -35,7 +35,8 @@ export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): React
           onSearch={onSearch}
         />
         <OrderButton
-          orders={CUSTOMER_SORTS}
+          label={t('dues.sort')}
+          options={CUSTOMER_SORTS.map(value => ({ value, label: t(`dues.order.${value}`) }))}
           value={filter.sort ?? 'name'}
           onChange={sort => onChange({ sort })}
         />

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Choices } from '../../components/Choices';
 import { FilterChip } from '../../components/FilterChip';
 import { Toolbar } from '../../components/layout';
+import { OrderButton } from '../../components/OrderButton';
 import { SearchBar } from '../../components/SearchBar';
 import { useAreas } from '../../hooks/useRecords';
 import { space } from '../../lib/theme';
 import { namedOptions } from '../records/options';
-import { OrderButton } from './OrderButton';
 import type { RoundChoice } from './useRoundChoice';
 
 const ORDERS = ['address', 'added', 'due'] as const;
@@ -50,7 +50,12 @@ export const RoundToolbar = memo(function Tools({ choice }: { choice: RoundChoic
               ]}
             />
           </View>
-          <OrderButton orders={ORDERS} value={filter.sort} onChange={choice.setOrder} />
+          <OrderButton
+            label={t('dues.sort')}
+            options={ORDERS.map(value => ({ value, label: t(`dues.order.${value}`) }))}
+            value={filter.sort}
+            onChange={choice.setOrder}
+          />
         </View>
       )}
     </Toolbar>
