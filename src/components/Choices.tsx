@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useIsDesk } from '../lib/desk';
 import { colors, size, space } from '../lib/theme';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ interface Props<T> {
 
 /** A few options side by side, each one tap away. */
 export function Choices<T>({ label, options, value, onChange, disabled }: Props<T>): ReactElement {
+  const isDesk = useIsDesk();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -33,7 +35,7 @@ export function Choices<T>({ label, options, value, onChange, disabled }: Props<
             aria-label={[option.label, option.detail].filter(Boolean).join(', ')}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && styles.chosen]}
+            style={[styles.option, isDesk && styles.roomy, chosen && styles.chosen]}
           >
             <>
               <Text variant="label" color={ink} style={styles.text}>
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     backgroundColor: colors.white,
   },
+  roomy: { paddingHorizontal: space.l },
   chosen: { backgroundColor: colors.cobalt },
   text: { textAlign: 'center' },
 });

@@ -29,16 +29,16 @@ export function usePrinting<Data>(
   shown: Data | undefined,
 ): (data: Data) => void {
   const wording = usePrintWording();
-  const pageOf = useCallback(
-    (data: Data) => printablePage(toTable(data, wording), wording),
-    [toTable, wording],
-  );
   // A sync must not take the page away while the browser's dialog is open.
-  const latest = useRef(shown);
-  latest.current = shown;
+  const latest = useRef({ shown, wording });
+  latest.current = { shown, wording };
+  const pageOf = useCallback(
+    (data: Data) => printablePage(toTable(data, latest.current.wording), latest.current.wording),
+    [toTable],
+  );
   useFocusEffect(
     useCallback(
-      () => answerPrintCommand(() => (latest.current ? pageOf(latest.current) : null)),
+      () => answerPrintCommand(() => (latest.current.shown ? pageOf(latest.current.shown) : null)),
       [pageOf],
     ),
   );

@@ -44,6 +44,7 @@ const STYLE = `
 .printed table { width: 100%; margin-top: 3mm; border-collapse: collapse; table-layout: fixed; }
 .printed tr { break-inside: avoid; }
 .printed th, .printed td { padding: 0.8mm 1.5mm; border: 0.5pt solid #777; text-align: left; overflow-wrap: anywhere; }
+.printed td { height: 5.5mm; }
 .printed th { border-bottom: 1.5pt solid #000; font-size: 9pt; }
 .printed small { display: block; font-size: 8pt; }
 .printed .figure { text-align: right; font-variant-numeric: tabular-nums; }

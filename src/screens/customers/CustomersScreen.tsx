@@ -76,7 +76,7 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
         <Band text={t('bulk.selected', { count: picked.size })}>
           <Button
             kind="link"
-            label={t(isAll ? 'common.clear' : 'common.selectAll')}
+            label={t(isAll ? 'bulk.none' : 'common.selectAll')}
             onPress={toggleAll}
           />
           <IconButton icon="close" label={t('bulk.stop')} onPress={stopSelecting} />

@@ -8,7 +8,6 @@ import { OrderButton } from '../../components/OrderButton';
 import { SearchBar } from '../../components/SearchBar';
 import { useIsDesk } from '../../lib/desk';
 import { CUSTOMER_SORTS, type CustomerFilter } from '../../lib/domain/types/customers';
-import { space } from '../../lib/theme';
 import type { Chip } from './useFilterChips';
 
 // As many as one line of a phone holds.
@@ -40,6 +39,13 @@ export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): React
           value={filter.sort ?? 'name'}
           onChange={sort => onChange({ sort })}
         />
+        {!showsAll && (
+          <IconButton
+            icon="tune"
+            label={t('dues.moreFilters')}
+            onPress={() => setWantsMore(true)}
+          />
+        )}
       </View>
       <Inline>
         {chips
@@ -51,19 +57,12 @@ export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): React
               onChange={value => onChange(change(value))}
             />
           ))}
-        {!showsAll && (
-          <IconButton
-            icon="tune"
-            label={t('dues.moreFilters')}
-            onPress={() => setWantsMore(true)}
-          />
-        )}
       </Inline>
     </Toolbar>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { flexDirection: 'row', gap: space.xs },
+  search: { flexDirection: 'row' },
   besideChips: { flexGrow: 1, flexBasis: 220 },
 });

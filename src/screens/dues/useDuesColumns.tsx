@@ -18,12 +18,12 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
     {
       title: t('common.name'),
       kind: 'name',
-      width: 164,
+      width: 160,
       grows: true,
       ascending: 'name',
       cell: row => row.name,
     },
-    { title: t('print.box'), width: 110, cell: row => row.box_number },
+    { title: t('print.box'), width: 124, cell: row => row.box_number },
     {
       title: t('dues.due'),
       kind: 'figure',
@@ -53,7 +53,7 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
     },
     {
       title: t('dues.remarks'),
-      width: 170,
+      width: 160,
       grows: true,
       optional: true,
       cell: row => <Remarks customer={row} lines={1} />,

@@ -65,6 +65,7 @@ export const round = {
     select: 'Select and change',
     selected_one: '{{count, number}} selected',
     selected_other: '{{count, number}} selected',
+    none: 'Select none',
     stop: 'Stop selecting',
     pick: 'Tap the customers to change',
     change_one: 'Change {{count, number}} customer',

@@ -70,6 +70,7 @@ export const round = {
     select: 'Seleccionar y cambiar',
     selected_one: '{{count, number}} elegido',
     selected_other: '{{count, number}} elegidos',
+    none: 'Desmarcar',
     stop: 'Dejar de seleccionar',
     pick: 'Toque los clientes que cambiará',
     change_one: 'Cambiar {{count, number}} cliente',

@@ -65,6 +65,7 @@ export const round = {
     select: 'चुनकर बदलें',
     selected_one: '{{count, number}} चुना',
     selected_other: '{{count, number}} चुने',
+    none: 'चुनाव हटाएँ',
     stop: 'चुनना बंद करें',
     pick: 'जिन्हें बदलना है उन्हें चुनें',
     change_one: '{{count, number}} ग्राहक बदलें',
