@@ -116,11 +116,12 @@ test('a new version arrives, and the outbox is kept', async ({ page, server }) =
   await agent.installed();
   await collect(agent, 'Asha Rao');
   await agent.tap('Done');
+  await expect(page).toHaveURL(/\/app\/$/);
 
   upgraded = true;
   await expect(async () => {
     await page.reload();
-    await expect(page).toHaveTitle('New Cable Manager', { timeout: 2000 });
+    await expect(page).toHaveTitle(/New Cable Manager$/, { timeout: 2000 });
   }).toPass();
   await expect(agent.control('1 waiting to sync')).toBeVisible();
   takesPayments = true;
