@@ -70,14 +70,18 @@ export class RecordedPayments {
   async missing(client: Client): Promise<Draft[]> {
     const kept = await this.list();
     const checked = Number((await this.store.getMany([this.checkedKey]))[this.checkedKey]);
-    const known = kept.filter(({ order }) => order <= checked).length;
-    const latest = await ask(client, kept.slice(Math.max(0, known - LATEST_CHECKED)));
+    const latestOf = (list: Kept[]): Kept[] =>
+      list.slice(Math.max(0, list.filter(({ order }) => order <= checked).length - LATEST_CHECKED));
+    // A recovered payment is kept again, and a newer backup may hold it and lack those kept in between.
+    const firsts = new Map([...kept].reverse().map(each => [each.id, each]));
+    const once = kept.filter(each => firsts.get(each.id) === each);
+    const latest = await ask(client, [...new Set([...latestOf(kept), ...latestOf(once)])]);
     if (latest.missing.length === 0) {
       await this.moveOn(kept, checked, latest.checkedAt);
       return [];
     }
     const drafts: Draft[] = [];
-    for (const batch of batches((await ask(client, kept)).missing.map(({ key }) => key))) {
+    for (const batch of batches((await ask(client, once)).missing.map(({ key }) => key))) {
       const texts = await this.store.getMany(batch);
       drafts.push(...batch.flatMap(key => parseStored<Draft>(texts[key]) ?? []));
     }

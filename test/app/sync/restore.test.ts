@@ -258,6 +258,25 @@ describe('a rollback', () => {
     },
   );
 
+  test('to a newer copy, after one to an older, loses nothing taken in between', async () => {
+    const { phone, company, asha } = world;
+    await phone.signIn(company.ravi);
+    const toOlder = await snapshot();
+    for (let count = 0; count < 25; count++) {
+      await phone.pay(asha, '1');
+    }
+    const toNewer = await snapshot();
+    await toOlder();
+    const between = await phone.pay(asha, '100');
+    await phone.sync();
+    expect(await acceptAll()).toEqual({ accepted: 25 });
+    await phone.sync();
+    await phone.sync();
+    await toNewer();
+    await phone.sync();
+    expect(await openReviews(company)).toMatchObject([{ id: between }]);
+  });
+
   test('does not bring back a recovered payment that the owner rejected', async () => {
     const { phone, company, asha } = world;
     await phone.signIn(company.ravi);
