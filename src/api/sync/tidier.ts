@@ -1,8 +1,8 @@
 import { MAX_PAGE } from '../../lib/domain/limits';
-import type { Customer } from '../../lib/domain/types/customers';
 import type { Client } from '../client';
 import { agentsQuery, areasQuery, companyQuery, packagesQuery } from '../setUp';
 import type { Cache } from './cache';
+import type { KnownCustomers } from './knownCustomers';
 import type { Outbox } from './outbox';
 import type { Read, Reader } from './reader';
 import type { Round } from './round';
@@ -15,6 +15,8 @@ interface Parts {
   reader: Reader;
   cache: Cache;
   round: Round;
+  /** The customers with the sent writes on them, and no waiting ones. */
+  confirmed(): KnownCustomers;
 }
 
 /** Tells the server which keys it need not name any more, and forgets the writes that every read holds. */
@@ -23,9 +25,8 @@ export class Tidier {
 
   constructor(private readonly parts: Parts) {}
 
-  /** `confirmed` gives the customers with the sent writes on them, and no waiting ones. */
-  async tidy(confirmed: () => { find(id: string): Customer | undefined }): Promise<void> {
-    const { client, outbox, reader, cache, round } = this.parts;
+  async tidy(): Promise<void> {
+    const { client, outbox, reader, cache, round, confirmed } = this.parts;
     await cache.trim(ALWAYS_KEPT, outbox.sent);
     round.catchUp(outbox.state.getState(), confirmed().find);
 

@@ -75,7 +75,8 @@ export class Workspace {
     this.cache = new Cache(this.cacheStore, this.reader);
     this.round = new Round(this.cacheStore, this.reader);
     const { client, outbox, reader, cache, round } = this;
-    this.tidier = new Tidier({ client, outbox, reader, cache, round });
+    const confirmed = (): KnownCustomers => this.confirmedCustomers();
+    this.tidier = new Tidier({ client, outbox, reader, cache, round, confirmed });
     this.sender = new Sender({
       outbox,
       client,
@@ -146,7 +147,7 @@ export class Workspace {
       await this.round.refresh();
       // Only now, so that their customers never look unpaid in between.
       await Promise.all(accepted.map(({ key }) => this.outbox.discard(key)));
-      await this.tidier.tidy(() => this.confirmedCustomers());
+      await this.tidier.tidy();
     } catch (thrown) {
       // The screens keep what they have, under the Offline banner.
       failureOf(thrown);

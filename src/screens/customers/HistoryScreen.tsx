@@ -84,7 +84,8 @@ function History({ customer }: { customer: Customer }): ReactElement {
     entry.kind === 'bill'
       ? isAdmin &&
         hasBillControls(entry, rows, customer) && <BillControls bill={entry} customer={customer} />
-      : (entry.kind === 'payment' || (isAdmin && 'reason' in entry && !entry.voided)) && (
+      : (entry.kind === 'payment' ||
+          (isAdmin && 'reason' in entry && !entry.voided && !entry.hasNoId)) && (
           <EntryControls entry={entry} customer={customer} rows={rows} />
         );
   const renderRow = (entry: TimelineRow): ReactElement =>

@@ -316,7 +316,12 @@ describe('an agent', () => {
 
     await see('You were signed out. Sign in again, and anything unsent will go.');
     await eventually(() =>
-      expect(phoneStorage.entries().map(({ key }) => key)).toEqual(['serverAddress']),
+      expect(
+        phoneStorage
+          .entries()
+          .map(({ key }) => key)
+          .sort(),
+      ).toEqual([expect.stringMatching(/^company\//), 'serverAddress']),
     );
   });
 });

@@ -1,9 +1,10 @@
 // What the owner's screens say while a write waits for a signal, and the ways out of a refusal.
+import { fireEvent } from '@testing-library/react-native/pure';
 import { NEXT_MONTH, openBusiness, type Business } from '../../support/app/business';
 import { see } from '../../support/app/look';
 import { phoneForFile } from '../../support/app/phone';
 import { openCustomer } from '../../support/app/steps';
-import { control, fill, switchOff, tap } from '../../support/app/touch';
+import { control, field, fill, hasControl, switchOff, tap } from '../../support/app/touch';
 import { paymentOf } from '../../support/company';
 
 const phone = phoneForFile();
@@ -59,6 +60,20 @@ describe('a waiting void', () => {
     await switchOff('Active');
     await see('Ravi A. has 3 customers and holds 100.00 in cash.');
   });
+});
+
+test('a write-off can be voided only once the server has recorded it', async () => {
+  await historyOffline('Imran Khan');
+  await tap('Back', /^Close the account/);
+  await fill({ Reason: 'Moved away' });
+  fireEvent(await field('Write off 350.00'), 'valueChange', true);
+  await tap('Close the account');
+  await see('Amount due', '0.00');
+  await tap('History');
+  await see('Moved away');
+  expect(hasControl('Void 350.00')).toBe(false);
+  phone.reconnect();
+  await control('Void 350.00');
 });
 
 test('a new customer with a taken box gives way to the existing one, who gets the payment', async () => {

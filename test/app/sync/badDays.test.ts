@@ -84,6 +84,26 @@ describe('an agent', () => {
     expect(phone.entries).toMatchObject([{ key: ids[1], review: { state: 'open' } }]);
   });
 
+  test('keeps the money of a customer whose import was undone, or who was written off', async () => {
+    const { phone, link, company, asha } = world;
+    const { admin } = company;
+    await importCustomers(company, 1);
+    await phone.sync();
+    const imported = phone.workspace.customers().rows.find(({ id }) => id !== asha.id);
+    link.set('refuse');
+    await phone.pay(imported, '350');
+    await phone.pay(asha, '350');
+    await admin.post(`/imports/${(await admin.all('/imports'))[0].id}/undo`);
+    await admin.post(`/customers/${asha.id}/close`, { reason: 'Left', write_off: true });
+    link.set('pass');
+    await phone.sync();
+    expect(await openReviews(company)).toMatchObject([
+      { customer_id: asha.id, customer_balance: '0.00' },
+      { customer_name: imported.name, box_number: 'BULK0', customer_balance: null },
+    ]);
+    expect((await admin.all('/collections'))[0].in_review).toBe('700.00');
+  });
+
   test.each([
     ['accept', null, [], '-700.00'],
     ['reject', 'Paid twice', [{ review: { state: 'rejected', reason: 'Paid twice' } }], '-350.00'],

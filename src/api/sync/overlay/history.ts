@@ -17,7 +17,8 @@ import { markOf, type Change, type Marked } from '../changes';
 import { customersOf, effectOf, is, isPayment, type Write } from '../writes';
 import { paymentRowOf, type Writer } from './payments';
 
-export type HistoryRow = Marked<HistoryEntry>;
+/** `hasNoId`: a write-off gets its id from the server, and cannot be voided until it is read. */
+export type HistoryRow = Marked<HistoryEntry> & { hasNoId?: true };
 
 export type Voidable = Extract<HistoryRow, { kind: 'payment' | AdjustmentKind }>;
 
@@ -54,6 +55,7 @@ function newRow(change: Change, writer: Writer): HistoryRow | null {
     ? {
         ...line,
         id: change.key,
+        hasNoId: true,
         amount: toAmount(negate(writeOff.by)),
         kind: 'discount',
         reason: write.body.reason,
