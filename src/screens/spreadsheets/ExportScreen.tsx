@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
-import { DateButton } from '../../components/DateButton';
-import { Labelled } from '../../components/inputs/Labelled';
+import { DateRange } from '../../components/DateRange';
 import { Block } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useCompany';
@@ -58,19 +57,7 @@ export function ExportScreen(): ReactElement {
             options={SPANS.map(value => ({ value, label: t(`export.${value}`) }))}
           />
           {span === 'range' ? (
-            (['from', 'to'] as const).map(end => (
-              <Labelled
-                key={end}
-                label={t(`export.${end}`)}
-                error={end === 'to' && from > to ? t('export.backwards') : undefined}
-              >
-                <DateButton
-                  label={t(`export.${end}`)}
-                  value={range[end]}
-                  onChange={day => setRange({ ...range, [end]: day })}
-                />
-              </Labelled>
-            ))
+            <DateRange value={range} onChange={setRange} />
           ) : (
             <Text variant="name">{`${format.day(from)} – ${format.day(to)}`}</Text>
           )}

@@ -22,7 +22,7 @@ export const agentChangeSchema = agentSchema
 
 export const agentPasswordSchema = object({ password: newPassword });
 
-export const transferSchema = object({ to_agent_id: reference });
+const transferSchema = object({ to_agent_id: reference });
 
 export type AgentInput = InferType<typeof agentSchema>;
 export type AgentChange = InferType<typeof agentChangeSchema>;

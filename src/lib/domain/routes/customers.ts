@@ -50,7 +50,7 @@ export const customerSchema = detailsSchema.shape({
 
 export const customerChangeSchema = customerSchema.omit(['id']).partial();
 
-export const reRegisterSchema = object({ registration_date: field.day });
+const reRegisterSchema = object({ registration_date: field.day });
 
 export const closeSchema = object({ reason, write_off: field.flag });
 
@@ -63,13 +63,13 @@ export const bulkChangeSchema = object({
   status,
 });
 
-export const bulkSchema = object({
+const bulkSchema = object({
   id: field.id,
   customer_ids: idList(MAX_BULK),
   change: bulkChangeSchema.typeError(REQUIRED).required(REQUIRED),
 });
 
-export const visitSchema = object({
+const visitSchema = object({
   id: field.id,
   customer_id: reference,
   outcome: field.choice(VISIT_OUTCOMES).defined(REQUIRED),

@@ -6,7 +6,7 @@ import { pageQuery, reason, reasonSchema, reference } from './common';
 import { paymentSchema } from './payments';
 import { ADMINISTRATOR, created, json, NO_CONTENT, STAFF, type RouteTable } from './route';
 
-export const reviewSchema = paymentSchema.shape({
+const reviewSchema = paymentSchema.shape({
   id: reference,
   reason,
   // As the phone knew the customer, in case the company no longer has them.
