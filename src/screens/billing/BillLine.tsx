@@ -85,7 +85,7 @@ export function billColumns(t: TFunction, format: Format): Column<BillRow, BillO
     {
       title: t('common.name'),
       kind: 'name',
-      width: 115,
+      width: 160,
       grows: true,
       cell: bill => bill.customer_name,
       ...text('name'),
