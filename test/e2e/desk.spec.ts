@@ -115,12 +115,14 @@ test('a counter payment is "/", a search, Enter and Enter, and a key held down s
   for (const door of [1, 2]) {
     await find(`box${door}`);
     await page.keyboard.press('Enter');
+    await expect(page.getByLabel('Amount', { exact: true })).toBeFocused();
     await page.keyboard.press('Enter');
     await expect(owner.text(`Saved ${350 + door}.00`)).toBeVisible();
     expect(await balanceOf(customers[door - 1])).toBe('0.00');
   }
 
   await find('neighbour 1');
+  await expect(page.getByText(/^\d+ match\./)).toBeVisible();
   await page.keyboard.press('ArrowDown');
   await page.keyboard.down('Enter');
   await page.keyboard.down('Enter');

@@ -7,6 +7,7 @@ import { Unloaded } from '../../components/Message';
 import { SearchBox } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { useCustomers } from '../../hooks/useCustomerList';
+import { withBox } from '../../lib/customerFilter';
 import { DialogFocus } from '../../lib/device/DialogFocus';
 import { colors, dialogStyles, space } from '../../lib/theme';
 import { FoundCustomer } from './FoundCustomer';
@@ -28,7 +29,8 @@ function Finder({ onPick, onClose }: { onPick(id: string): void; onClose(): void
   useEffect(() => input.current?.focus(), []);
 
   // An Enter that came before the server's matches counts only if there is no doubt whom it meant.
-  const onlyMatch = matches?.length === 1 ? matches[0]?.id : undefined;
+  const meant = entered && matches && matches.length > 1 ? withBox(matches, q) : matches;
+  const onlyMatch = meant?.length === 1 ? meant[0]?.id : undefined;
   useEffect(
     () => (entered && onlyMatch ? onPick(onlyMatch) : undefined),
     [entered, onlyMatch, onPick],
