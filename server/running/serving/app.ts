@@ -12,6 +12,10 @@ import { addRoutes } from './routes';
 
 const SLOWEST_UPLOAD_MS = 120_000;
 
+function noJsonSchema(): never {
+  throw new Error('Routes take their schemas from src/lib/domain/routes.');
+}
+
 export async function buildApp(services: Services, webRoot?: string): Promise<FastifyInstance> {
   const { trustedProxies } = services.settings;
   const app = Fastify({
@@ -21,6 +25,10 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
     trustProxy: trustedProxies > 0 && ((_address, hop) => hop < trustedProxies),
     frameworkErrors: refuseBadUrl,
     return503OnClosing: false,
+    // Yup checks all input, and Fastify would otherwise load its JSON Schema compilers at start.
+    schemaController: {
+      compilersFactory: { buildValidator: noJsonSchema, buildSerializer: noJsonSchema },
+    },
   });
   addHeaders(app);
   await app.register(compress, {
