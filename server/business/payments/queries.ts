@@ -85,11 +85,20 @@ export async function loadPayments(db: Db, scope: Scope, keys: number[]): Promis
   return keys.map(key => present(scope, byKey.get(key) as Row));
 }
 
-const paymentById = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>
-  paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`),
-);
+function withId(db: Db, { companyKey, id }: { companyKey: number; id: string }): Compilable<Row> {
+  return paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`);
+}
+
+const paymentById = prepared(withId);
+const paymentByIdLast = prepared(withId, 'last');
 
 export async function findPayment(db: Db, scope: Scope, id: string): Promise<Payment | undefined> {
   const [row] = await paymentById(db, { companyKey: scope.companyKey, id });
   return row && present(scope, row);
+}
+
+/** Ends a write by reading a payment that it knows to be stored. */
+export async function endWithPayment(tx: Db, scope: Scope, id: string): Promise<Payment> {
+  const [row] = await paymentByIdLast(tx, { companyKey: scope.companyKey, id });
+  return present(scope, row as Row);
 }

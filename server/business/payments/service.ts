@@ -22,7 +22,7 @@ import {
   storedPayment,
   type Claim,
 } from './posting';
-import { findPayment } from './queries';
+import { endWithPayment, findPayment } from './queries';
 
 /** Refuses an id that belongs to another payment, or that waits in review. */
 async function isRepeat(
@@ -57,7 +57,7 @@ export function recordPayment(
     }
     const claim = claimOf(scope, input, now, collector);
     const answer = async (isNew: boolean): Promise<Saved<Payment>> => ({
-      record: found(await findPayment(tx, scope, claim.id), 'payment'),
+      record: await endWithPayment(tx, scope, claim.id),
       isNew,
     });
     const locked = await lockForPayment(tx, scope, { id: claim.id, customerId: input.customer_id });

@@ -30,9 +30,8 @@ export function notingWrite(database: Database, row: HeldWrite): Database {
       }
       written = true;
       return database.write(async tx => {
-        const result = await work(tx);
         await insertKey(tx, row);
-        return result;
+        return work(tx);
       });
     },
   };

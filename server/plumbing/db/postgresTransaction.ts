@@ -14,6 +14,7 @@ class Pipeline {
   private readonly forCommit: Statement[] = [];
   /** Of the first statement that failed with nobody waiting for it. It caused all later ones. */
   private failure: unknown;
+  private committed?: Promise<void>;
   private isOver = false;
 
   constructor(
@@ -25,27 +26,44 @@ class Pipeline {
   }
 
   async execute(statement: Statement): Promise<QueryResult<unknown>> {
+    const { query, timing } = statement;
     // Only a read may go out behind `begin`: if that failed, a change would be committed by itself.
-    if (statement.query.kind !== 'SelectQueryNode') {
+    if (timing !== 'withCommit' && query.kind !== 'SelectQueryNode') {
       await this.begun;
     }
     if (this.failure || this.isOver) {
       throw this.failure ?? new Error('The transaction is over.');
     }
-    switch (statement.timing) {
+    switch (timing) {
       case 'ahead':
         this.sendAhead(statement);
         return NO_ROWS;
       case 'withCommit':
         this.forCommit.push(statement);
         return NO_ROWS;
+      case 'last':
+        return (await Promise.all([this.ask(statement), this.commit()]))[0];
       case undefined:
-        return this.orFailure(send(this.gathering(), statement));
+        return this.ask(statement);
     }
   }
 
-  async commit(): Promise<void> {
+  commit(): Promise<void> {
     this.isOver = true;
+    return (this.committed ??= this.sendCommit());
+  }
+
+  async rollBack(): Promise<void> {
+    this.isOver = true;
+    await this.committed?.catch(() => {});
+    await this.client.query('rollback');
+  }
+
+  private async sendCommit(): Promise<void> {
+    await this.begun;
+    if (this.failure) {
+      throw this.failure;
+    }
     this.forCommit.forEach(statement => this.sendAhead(statement));
     const { command } = await this.orFailure(this.gathering().query('commit'));
     if (command !== 'COMMIT') {
@@ -53,9 +71,8 @@ class Pipeline {
     }
   }
 
-  async rollBack(): Promise<void> {
-    this.isOver = true;
-    await this.client.query('rollback');
+  private ask(statement: Statement): Promise<QueryResult<unknown>> {
+    return this.orFailure(send(this.gathering(), statement));
   }
 
   private sendAhead(statement: Statement): void {

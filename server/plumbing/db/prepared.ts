@@ -4,8 +4,13 @@ import type { Db } from './database';
 // Stored text never holds NUL, so no real value looks like a placeholder.
 const MARK = '\0';
 
-/** When PostgreSQL gets a change whose answer nobody reads. SQLite makes every change at once. */
-type Timing = 'ahead' | 'withCommit';
+/**
+ * How a statement of a write saves PostgreSQL a round trip. SQLite runs every statement at once.
+ * - `ahead`: a change that nobody waits for. If it fails, so does the next statement or the commit.
+ * - `withCommit`: the same, held back until the end, so the write itself must not read it.
+ * - `last`: a read with the commit right behind it. The write must not query or refuse after it.
+ */
+type Timing = 'ahead' | 'withCommit' | 'last';
 
 export interface Statement<Row = unknown> extends CompiledQuery<Row> {
   /** PostgreSQL plans a named statement once for each connection. */
@@ -24,9 +29,6 @@ let statementCount = 0;
 /**
  * Builds a query once for each set of values' names instead of once per call, for the few that every payment runs.
  * `build` gets placeholders: it may put them into the query, but not look at them.
- *
- * A change with a `timing` gives no rows and costs no round trip, and its failure fails the
- * transaction later. The transaction's next statements see one sent `ahead`, and no other.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
