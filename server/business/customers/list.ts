@@ -1,5 +1,5 @@
 // The list of customers. `src/lib/customerFilter.ts` is its twin on the phone.
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { toAmount } from '../../../src/lib/domain/money';
 import { uniqueKey } from '../../../src/lib/domain/search';
 import { boxMark, isSearch } from '../../../src/lib/domain/searchRule';
@@ -15,6 +15,7 @@ import { pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Tables } from '../../plumbing/db/tables';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
+import { fewCustomers, keysFound } from '../ledger/fewCustomers';
 import {
   allInScope,
   balance,
@@ -57,10 +58,24 @@ function placeIn({ q, sort = 'name' }: CustomerFilter): RawBuilder<unknown> {
   end`;
 }
 
+/** A search that finds few reads the company's texts once, for the count and the page together. */
+async function searchFor(
+  db: Db,
+  scope: Scope,
+  filter: CustomerFilter,
+): Promise<RawBuilder<SqlBool>> {
+  if (!isSearch(filter.q) || isNarrowed(scope, filter)) {
+    return isFound(filter.q);
+  }
+  const few = await fewCustomers(db, keysFound(scope, filter.q));
+  return few ? among('s.customer_key', few) : isFoundAmongAll(scope, filter.q);
+}
+
 function passing(
   db: Db,
   scope: Scope,
   filter: CustomerFilter,
+  found: RawBuilder<SqlBool>,
 ): SelectQueryBuilder<Listed, 's', object> {
   const { q, status, state, min_months, promised_by, closed } = filter;
   const isDues = state === 'pending' || min_months || promised_by;
@@ -78,7 +93,7 @@ function passing(
         state === 'paid' && sql`${balance} <= 0`,
         min_months && isBehind(Number(min_months), joinedPrice),
         promised_by && sql`s.promise_key is not null and ${promisedDay} <= ${promised_by}`,
-        isNarrowed(scope, filter) ? isFound(q) : isFoundAmongAll(scope, q),
+        found,
       ]),
     );
 }
@@ -88,9 +103,10 @@ function keysIn(
   db: Db,
   scope: Scope,
   filter: CustomerFilter,
+  found: RawBuilder<SqlBool>,
   total = 0,
 ): SelectQueryBuilder<Listed, 's', { customer_key: number }> {
-  const keys = passing(db, scope, filter).select('s.customer_key');
+  const keys = passing(db, scope, filter, found).select('s.customer_key');
   const isByText = PLACES[filter.sort ?? 'name'].type === 'string';
   // Naming the company lets the database walk all its names or addresses in order.
   const mayWalk = total > FEW_CUSTOMERS && !isNarrowed(scope, filter) && !isSearch(filter.q);
@@ -106,14 +122,15 @@ export async function listCustomers(
   scope: Scope,
   request: CustomerFilter & PageRequest,
 ): Promise<CustomerPage> {
-  const { total, due } = await passing(db, scope, request)
+  const found = await searchFor(db, scope, request);
+  const { total, due } = await passing(db, scope, request, found)
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
     .executeTakeFirstOrThrow();
   if (total === 0 && !request.cursor) {
     return { items: [], total, next_cursor: null, due_total: toAmount(due) };
   }
   const { type } = PLACES[request.sort ?? 'name'];
-  const page = await pageOf(keysIn(db, scope, request, total), {
+  const page = await pageOf(keysIn(db, scope, request, found, total), {
     order: [
       { column: placeIn(request), type, direction: 'asc' },
       { column: type === 'string' ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },
@@ -133,7 +150,7 @@ export async function listCustomers(
 
 /** The keys of the whole list, in its order. */
 export async function listedKeys(db: Db, scope: Scope, filter: CustomerFilter): Promise<number[]> {
-  const rows = await keysIn(db, scope, filter)
+  const rows = await keysIn(db, scope, filter, await searchFor(db, scope, filter))
     .orderBy(placeIn(filter))
     .orderBy('s.customer_key')
     .execute();

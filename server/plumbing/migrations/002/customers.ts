@@ -11,6 +11,7 @@ export const customers: Migration = kind => {
     `alter table customers add column notes ${text} not null default ''`,
     `alter table customers add column sort_address ${text} not null default ''`,
     `alter table customers add column last_visit_key ${int}`,
+    'create index closed_subscriptions on subscriptions (company_key, agent_key, area_key, package_key, own_price, closed_at) where closed_at is not null',
     refreshStoredText,
     'create index customers_by_address on customers (company_key, sort_address, key)',
     `create table customer_events (
