@@ -26,7 +26,7 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the main button and of the notice above it.
-  place: { bottom: 150 },
+  // Clear of the main button and of the notice above it, and at a desk of the side navigation.
+  place: { bottom: 150, maxWidth: size.column, alignSelf: 'center' },
   action: { minHeight: size.target },
 });
