@@ -123,6 +123,9 @@ test('a counter payment is "/", a search, Enter and Enter, and a key held down s
 
   await find('neighbour 1');
   await expect(page.getByText(/^\d+ match\./)).toBeVisible();
+  // The search keeps the focus while the screen behind it is measured again. A picture waits for that.
+  await page.setViewportSize({ width: 1300, height: 768 });
+  await page.screenshot();
   await page.keyboard.press('ArrowDown');
   await page.keyboard.down('Enter');
   await page.keyboard.down('Enter');

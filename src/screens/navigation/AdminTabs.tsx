@@ -31,6 +31,8 @@ export function AdminTabs(): ReactElement {
       // The side navigation opens a tab on top of any screen, and Back returns there.
       backBehavior={isDesk ? 'history' : 'firstRoute'}
       tabBar={isDesk ? noTabBar : renderTabBar}
+      // The pager otherwise blurs the focused field whenever its width changes.
+      keyboardDismissMode={isDesk ? 'none' : 'auto'}
       screenLayout={tabLayout}
       style={scenes.pagerStyle}
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
