@@ -28,11 +28,7 @@ export function DuesToolbar({ filter, chips, onChange, onSearch }: Props): React
   return (
     <Toolbar>
       <View style={[styles.search, isDesk && styles.besideChips]}>
-        <SearchBar
-          hint={t(isDesk ? 'customer.searchHint' : 'round.searchHint')}
-          query={filter.q}
-          onSearch={onSearch}
-        />
+        <SearchBar hint={t('round.searchHint')} query={filter.q} onSearch={onSearch} />
         <OrderButton
           label={t('dues.sort')}
           options={CUSTOMER_SORTS.map(value => ({ value, label: t(`dues.order.${value}`) }))}

@@ -46,17 +46,17 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
       cell: row => String(monthsBehind(row) || ''),
     },
     {
+      title: t('dues.remarks'),
+      width: 230,
+      grows: true,
+      optional: true,
+      cell: row => <Remarks customer={row} lines={1} />,
+    },
+    {
       title: t('dues.lastPaid'),
       width: 104,
       optional: true,
       cell: ({ last_paid_at: at }) => at && format.nearDay(format.dayOf(at), today),
-    },
-    {
-      title: t('dues.remarks'),
-      width: 160,
-      grows: true,
-      optional: true,
-      cell: row => <Remarks customer={row} lines={1} />,
     },
     {
       title: t('customer.address'),
