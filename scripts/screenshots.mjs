@@ -1,4 +1,4 @@
-// Draws the README's picture from a demo company of its own.
+// Draws the pictures in the docs from a demo company of its own.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
@@ -8,8 +8,8 @@ import { chromium, expect } from '@playwright/test';
 import { chromiumOptions } from '../test/support/chromium.ts';
 import { freePort } from '../test/support/serverProcess.ts';
 
-const PICTURE = 'docs/screens.png';
-const PHONE = { viewport: { width: 360, height: 640 }, locale: 'en-IN', deviceScaleFactor: 1.5 };
+const PHONE = { viewport: { width: 360, height: 640 }, locale: 'en-IN' };
+const DESK = { width: 1366, height: 768 };
 
 const port = await freePort();
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'cable-manager-'));
@@ -33,17 +33,28 @@ function tap(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
-async function snap(page) {
+async function settle(page) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(1500);
+}
+
+async function snap(page) {
+  await settle(page);
   pictures.push((await page.screenshot()).toString('base64'));
 }
 
 try {
   const owner = await signIn('Admin sign-in', 'Email', 'owner@example.com');
   await snap(owner);
-  await owner.getByRole('tab', { name: 'Payments' }).click();
+  await tap(owner, 'Monthly report');
+  await tap(owner, 'Previous month');
   await snap(owner);
+
+  await owner.setViewportSize(DESK);
+  await owner.goto(`http://127.0.0.1:${port}/app/customers?state=pending&sort=due`);
+  await owner.getByRole('row').nth(3).click();
+  await settle(owner);
+  await owner.screenshot({ path: 'docs/desk.png' });
 
   const agent = await signIn('Agent sign-in', 'Username', 'ravi01');
   await agent.waitForTimeout(1500);
@@ -58,7 +69,7 @@ try {
   await sheet.setContent(
     `<body style="margin:12px;display:flex;gap:12px;background:#C9D1E6">${pictures.map(data => `<img width="360" src="data:image/png;base64,${data}">`).join('')}`,
   );
-  await sheet.screenshot({ path: PICTURE });
+  await sheet.screenshot({ path: 'docs/screens.png' });
 } finally {
   await browser.close();
   demo.kill();
