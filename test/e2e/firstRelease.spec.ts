@@ -31,8 +31,7 @@ test('both people are still signed in, and their waiting entries send once', asy
       route.request().method() === 'GET' ? route.continue() : route.abort(),
     );
     await page.goto(server.url);
-    const waiting = page.getByRole('button', { name: /2 waiting to sync/ }).last();
-    await expect(waiting).toBeVisible();
+    await expect(page.getByText('2 waiting to sync').last()).toBeVisible();
     await page.unrouteAll();
     await page.reload();
     await expect

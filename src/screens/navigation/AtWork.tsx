@@ -2,8 +2,10 @@ import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Unloaded } from '../../components/Message';
+import { Notice } from '../../components/Notice';
 import { useSignOut } from '../../hooks/useAccount';
 import { CompanyProvider, useCompanyRead } from '../../hooks/useCompany';
+import { useOutboxCounts } from '../../hooks/useOutbox';
 import { useIsAdmin } from '../../hooks/WorkspaceProvider';
 import { countryOf } from '../../lib/country';
 import { appFiles } from '../../lib/device/appFiles';
@@ -32,6 +34,15 @@ const CompanyScreens = memo(function Screens({
   );
 });
 
+/** After an update the company is read again, and saved payments must not seem gone meanwhile. */
+function Waiting(): ReactElement | null {
+  const { t } = useTranslation();
+  const { waiting } = useOutboxCounts();
+  return waiting > 0 ? (
+    <Notice tone="waiting" text={t('sync.countWaiting', { count: waiting })} />
+  ) : null;
+}
+
 /** The screens of someone who works for a company, once that has been read. */
 export function AtWork(navigator: NavigatorProps): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +51,7 @@ export function AtWork(navigator: NavigatorProps): ReactElement {
   if (!company.data) {
     return (
       <Stage country={null} centred>
+        <Waiting />
         <Unloaded {...company} />
         {company.failed && <Button kind="link" label={t('account.signOut')} onPress={signOut} />}
       </Stage>
