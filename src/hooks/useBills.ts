@@ -6,7 +6,6 @@ import { withBillChanges, withTotalChanges, type BillRow } from '../api/sync/ove
 import { customersOf } from '../api/sync/writes';
 import { customerMatcher } from '../lib/customerFilter';
 import type { Period } from '../lib/domain/calendar';
-import type { BillState } from '../lib/domain/ledger';
 import type { Customer } from '../lib/domain/types/customers';
 import type { Page } from '../lib/domain/types/http';
 import type { Bill, BillTotals } from '../lib/domain/types/ledger';
@@ -83,11 +82,6 @@ export function useBillTotals({ period, area_id, agent_id }: BillFilter): BillTo
       : getQuery('GET /summary', { query: { period } }),
     overlay,
   ).data;
-}
-
-export function useBillCounts(period: Period): ((state: BillState) => number) | undefined {
-  const counts = useBillTotals({ period })?.bills;
-  return counts && (state => counts[state]);
 }
 
 function withRows({ items }: Page<Bill>, changes: readonly Change[]): BillRow[] {

@@ -8,7 +8,7 @@ import type { LoadedList } from '../lib/loading';
 import { usePagedRead } from './useRead';
 import { useWriter } from './useWriter';
 
-export { voidOf, type HistoryRow, type Voidable } from '../api/sync/overlay/history';
+export { cancellingOf, voidOf, type HistoryRow, type Voidable } from '../api/sync/overlay/history';
 
 export { isMoney, type NoteRow, type TimelineRow } from '../api/sync/overlay/timeline';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import type { HistoryRow } from '../../hooks/useHistory';
+import { cancellingOf, type HistoryRow } from '../../hooks/useHistory';
 import { useWrite } from '../../hooks/useWrite';
 import type { Customer } from '../../lib/domain/types/customers';
 import { useFormat } from '../../lib/format';
@@ -32,7 +32,7 @@ export function BillControls({
   const format = useFormat();
   const navigation = useNavigation();
   const write = useWrite();
-  const { id, amount, seq, period, state } = bill;
+  const { amount, period } = bill;
   const named = { name: customer.name, amount: format.money(amount), month: format.month(period) };
 
   const cancel = async (): Promise<void> => {
@@ -42,17 +42,7 @@ export function BillControls({
       confirmLabel: t('bills.cancel'),
     });
     if (reason !== null) {
-      const undoes = {
-        customer_id: customer.id,
-        kind: 'bill',
-        amount,
-        seq,
-        bill: { period, state },
-      } as const;
-      await write(
-        { resource: 'bills', action: 'void', id, body: { reason }, undoes },
-        customer.name,
-      );
+      await write(cancellingOf(bill, reason, customer.id), customer.name);
     }
   };
   return bill.voided ? (

@@ -1,13 +1,12 @@
 // What an administrator sees offline must be what the server says once the writes have reached it.
 import { randomUUID } from 'node:crypto';
-import { useBills, useBillCounts } from '../../../src/hooks/useBills';
+import { useBills, useBillTotals } from '../../../src/hooks/useBills';
 import { useCollections } from '../../../src/hooks/useCash';
 import { useKnownCustomers } from '../../../src/hooks/useCustomers';
-import { useHistory, voidOf } from '../../../src/hooks/useHistory';
+import { cancellingOf, useHistory, voidOf } from '../../../src/hooks/useHistory';
 import { useDayPayments } from '../../../src/hooks/usePayments';
 import { useAgents, useAreas, usePackages } from '../../../src/hooks/useRecords';
 import { useSummary } from '../../../src/hooks/useSummary';
-import { BILL_STATES } from '../../../src/lib/domain/ledger';
 import { NEXT_MONTH, THIS_MONTH, TIME_ZONE, TODAY } from '../../support/app/business';
 import { openCompany, paymentOf } from '../../support/company';
 import { drawScreens } from './screens';
@@ -22,13 +21,12 @@ const pick = (rows: readonly any[], fields: string) =>
 function useScreens() {
   const known = useKnownCustomers();
   const history = useHistory(known.find(asha.id));
-  const countOf = useBillCounts(THIS_MONTH);
   return {
     customers: known.inOrder('name'),
     history: history.data,
     lacksLines: history.lacksLines,
     bills: useBills({ period: THIS_MONTH }).data,
-    counts: countOf && Object.fromEntries(BILL_STATES.map(state => [state, countOf(state)])),
+    counts: useBillTotals({ period: THIS_MONTH })?.bills,
     summary: useSummary(THIS_MONTH).data,
     collections: useCollections().data,
     dayBook: useDayPayments(TODAY, null).data,
@@ -250,6 +248,34 @@ test.each(Object.entries(DAYS))('%s: waiting, sent and read again', async (_, wo
   expect(waiting).toEqual(truth);
   expect(sent).toEqual(truth);
   expect(await onPhone()).toEqual(truth);
+});
+
+test.each([
+  ['alone', [], []],
+  ['after a payment', ['305'], []],
+  ['before a payment', [], ['20']],
+])('a bill that is cancelled %s leaves the totals, waiting and sent', async (_, before, after) => {
+  const { phone, link } = world;
+  // Its row stays listed, and the bill before it is not on the phone.
+  const totals = ({ bills: _rows, customers, ...rest }) => ({
+    ...rest,
+    history: pick(rest.history, 'kind amount voided running_balance'),
+    customers: pick(customers, 'id balance'),
+  });
+  link.set('refuse');
+  await Promise.all(before.map(amount => phone.pay(asha, amount)));
+  await onPhone();
+  const bill = shown.history.find(({ kind }) => kind === 'bill');
+  await phone.write(cancellingOf(bill, 'No signal', asha.id));
+  await Promise.all(after.map(paid => phone.pay(asha, paid)));
+  const waiting = await onPhone();
+  link.set('pass');
+  link.set('refuse', 'GET');
+  await phone.sync();
+  const truth = totals(await onServer());
+  expect(phone.entries).toEqual([]);
+  expect(totals(waiting)).toEqual(truth);
+  expect(totals(await onPhone())).toEqual(truth);
 });
 
 test.each([

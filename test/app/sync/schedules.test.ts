@@ -1,7 +1,7 @@
 // Each payment in a schedule is a different power of 3. A figure, written in base 3, then tells how
 // many times the screen has counted each of them.
 import fc from 'fast-check';
-import { useBillCounts } from '../../../src/hooks/useBills';
+import { useBillTotals } from '../../../src/hooks/useBills';
 import { useCollections } from '../../../src/hooks/useCash';
 import { useDayPayments } from '../../../src/hooks/usePayments';
 import { useSummary } from '../../../src/hooks/useSummary';
@@ -85,7 +85,7 @@ class Run {
           summary: useSummary(THIS_MONTH),
           collections: useCollections().data,
           dayBook: useDayPayments(TODAY, id).data,
-          countOf: useBillCounts(THIS_MONTH),
+          bills: useBillTotals({ period: THIS_MONTH })?.bills,
         };
       },
       shown => this.checkScreens(shown),
@@ -304,7 +304,7 @@ class Run {
     }
   }
 
-  private checkScreens({ summary, collections, dayBook, countOf }) {
+  private checkScreens({ summary, collections, dayBook, bills }) {
     const { cache } = this.phone.workspace;
     const isRead = (start: string) =>
       [...(cache as any).snapshots.keys()].some(key => key.includes(start));
@@ -313,7 +313,7 @@ class Run {
     // Unread, the month and the day are taken to have begun offline, with this phone's payments alone.
     if (isRead('/summary')) {
       this.checkSum('Collected', toMoney(summary.data.collected) - before);
-      const counts = ['pending', 'partial', 'paid'].map(countOf).join();
+      const counts = ['pending', 'partial', 'paid'].map(state => bills[state]).join();
       const isPaying =
         this.standing.length > 0 && this.phone.shown(this.customer) && !this.isShared;
       if (!/^(0,0,0|1,0,0|0,1,0|0,0,1)$/.test(counts) || (isPaying && counts === '1,0,0')) {

@@ -50,6 +50,13 @@ function moved({ seq, total, since }: Figures, effects: readonly Effect[]): Figu
       };
 }
 
+function without(figures: Figures, effects: readonly Effect[]): Figures | null {
+  return moved(
+    figures,
+    effects.map(effect => ({ ...effect, by: negate(effect.by) })),
+  );
+}
+
 function figuresOf(bill: Bill): Figures {
   return { seq: bill.seq, total: toMoney(bill.total_due), since: toMoney(bill.credited_since) };
 }
@@ -120,14 +127,20 @@ function withCountChanges(
     const customer = now.customer(id);
     const bill = now.bills.find(row => row.customer_id === id && !row.unsettled);
     const after = bill ? figuresOf(bill) : customer && lastFiguresOf(customer, now.period);
-    const before =
-      after &&
-      moved(
-        after,
-        effectsOn(id, changes).map(effect => ({ ...effect, by: negate(effect.by) })),
-      );
-    const cancelled = effectsOn(id, changes).find(effect => effect.bill?.period === now.period);
-    const counted = before ? stateOf(before) : cancelled?.bill?.state;
+    const effects = effectsOn(id, changes);
+    const cancelled = effects.find(effect => effect.bill?.period === now.period);
+    const before = after
+      ? without(after, effects)
+      : cancelled?.bill &&
+        without(
+          {
+            seq: cancelled.seq as number,
+            total: toMoney(cancelled.bill.total),
+            since: toMoney(cancelled.bill.creditedSince),
+          },
+          effects.slice(0, effects.indexOf(cancelled)),
+        );
+    const counted = before && stateOf(before);
     // Someone else's entry may lie between the two reads.
     if (counted && counts[counted] > 0) {
       counts[counted]--;

@@ -9,6 +9,7 @@ import {
   toAmount,
   toMoney,
   ZERO,
+  type Amount,
   type Money,
 } from '../../../lib/domain/money';
 import type { Customer } from '../../../lib/domain/types/customers';
@@ -17,8 +18,12 @@ import { markOf, type Change, type Marked } from '../changes';
 import { customersOf, effectOf, is, isPayment, type Write } from '../writes';
 import { paymentRowOf, type Writer } from './payments';
 
-/** `hasNoId`: a write-off gets its id from the server, and cannot be voided until it is read. */
-export type HistoryRow = Marked<HistoryEntry> & { hasNoId?: true };
+export type HistoryRow = Marked<HistoryEntry> & {
+  /** A write-off gets its id from the server, and cannot be voided until it is read. */
+  hasNoId?: true;
+  /** On a live bill. */
+  creditedSince?: Amount;
+};
 
 export type Voidable = Extract<HistoryRow, { kind: 'payment' | AdjustmentKind }>;
 
@@ -91,6 +96,7 @@ function runDown(rows: readonly HistoryRow[], top: Money): HistoryRow[] {
     const line = { ...row, running_balance: toAmount(balance) };
     if (line.kind === 'bill' && !line.voided) {
       line.state = billStanding(balance, creditedSince).state;
+      line.creditedSince = toAmount(creditedSince);
     }
     creditedSince = add(creditedSince, positivePart(negate(signedAmount(row))));
     balance = subtract(balance, signedAmount(row));
@@ -149,4 +155,15 @@ export function voidOf(
     resource: 'payments',
     undoes: { ...line, method, paid_at, agent_id, other_paid_at: times.sort().pop() ?? null },
   };
+}
+
+/** The cancelling of a live bill, with the figures that tell in which state it was counted. */
+export function cancellingOf(
+  bill: Extract<HistoryRow, { kind: 'bill' }>,
+  reason: string,
+  customer_id: string,
+): Write {
+  const { id, kind, amount, seq, period, running_balance: total, creditedSince = '0.00' } = bill;
+  const undoes = { customer_id, kind, amount, seq, bill: { period, total, creditedSince } };
+  return { resource: 'bills', action: 'void', id, body: { reason }, undoes };
 }

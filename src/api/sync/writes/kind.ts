@@ -1,8 +1,8 @@
 // What the phone must know about one kind of write.
 import type { ParseKeys } from 'i18next';
 import type { Instant, Period } from '../../../lib/domain/calendar';
-import type { BillState, LineKind } from '../../../lib/domain/ledger';
-import type { Money } from '../../../lib/domain/money';
+import type { LineKind } from '../../../lib/domain/ledger';
+import type { Amount, Money } from '../../../lib/domain/money';
 import type { RouteName, Routes } from '../../../lib/domain/routes';
 import type { BodyOf } from '../../../lib/domain/routes/route';
 import type { Customer } from '../../../lib/domain/types/customers';
@@ -29,7 +29,7 @@ export interface Effect {
   seq: number | undefined;
   cash?: CashEffect;
   /** For a cancelled bill, as History showed it. */
-  bill?: { period: Period; state: BillState | null };
+  bill?: { period: Period; total: Amount; creditedSince: Amount };
 }
 
 /** Where a waiting edit finds an area's name and a package's price. */
