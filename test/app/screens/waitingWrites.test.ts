@@ -84,6 +84,8 @@ test('a new customer with a taken box gives way to the existing one, who gets th
   await fill({ Name: 'I. Khan', 'Set-top box number': 'box-2' });
   await see('Imran Khan has this box.');
   await tap('Save customer', 'Save anyway');
+  await see(/^Making a bill needs a connection/);
+  await tap('Done');
   await see('Total customers');
   await openCustomer('I. Khan');
   await tap('Record payment');
