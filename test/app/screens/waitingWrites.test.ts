@@ -86,8 +86,6 @@ test('a new customer with a taken box gives way to the existing one, who gets th
   await tap('Save customer', 'Save anyway');
   await see(/^Making a bill needs a connection/);
   await tap('Done');
-  await see('Total customers');
-  await openCustomer('I. Khan');
   await tap('Record payment');
   await fill({ Amount: '350' });
   await tap('Save 350.00 cash');
