@@ -59,7 +59,7 @@ test.concurrent.each([
       const { admin } = await openCompany(server);
       const register = 'Name,Box number,Area,Package\nAsha Rao,B1,North Block,Basic\n';
       await importFile(admin, register, { commit: true });
-      const { sheets } = await download(admin, '/export?from=2025-01-01&to=2025-01-31');
+      const { sheets } = await download(admin, '/customers/export');
       expect(JSON.stringify(sheets)).toContain('Asha Rao');
 
       await server.restart();
