@@ -1,5 +1,6 @@
 import { byOrder } from '../../lib/customerFilter';
 import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib/domain/money';
+import { onceEach } from '../../lib/domain/onceEach';
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
 import type { Customer, CustomerSort } from '../../lib/domain/types/customers';
@@ -40,15 +41,6 @@ interface Download {
 }
 
 const downloads = new WeakMap<RoundState['pages'], Download>();
-
-function onceEach<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return key => {
-    const value = known.get(key) ?? work(key);
-    known.set(key, value);
-    return value;
-  };
-}
 
 function tallyOf(customers: readonly Customer[]): Tally {
   return {

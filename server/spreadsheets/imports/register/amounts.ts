@@ -1,5 +1,6 @@
 import { asciiDigits } from '../../../../src/lib/domain/digits';
 import { MAX_MONEY, negate, parseAmount, ZERO, type Money } from '../../../../src/lib/domain/money';
+import { onceEach } from '../../../../src/lib/domain/onceEach';
 import {
   isAmbiguousAmount,
   readWithMark,
@@ -8,7 +9,7 @@ import {
 import { cellText, type Cell, type Row } from '../files/sheet';
 import { rounded } from '../files/styles';
 import { CellProblem } from './cellProblem';
-import { onceEach, settle, textCells, type Convention } from './convention';
+import { settle, textCells, type Convention } from './convention';
 import { isNothing } from './texts';
 import { wordKey, wordSet } from './words';
 

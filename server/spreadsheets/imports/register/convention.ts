@@ -42,14 +42,3 @@ export function settle<T>(
     telling.find(({ value }) => !waysOf(value).includes(commonest[0]));
   return { choice: given, example: example ?? null };
 }
-
-/** A register has few different amounts, dates, areas and statuses, and many rows. */
-export function onceEach<Key, T>(read: (key: Key) => T): (key: Key) => T {
-  const known = new Map<Key, T>();
-  return key => {
-    if (!known.has(key)) {
-      known.set(key, read(key));
-    }
-    return known.get(key) as T;
-  };
-}

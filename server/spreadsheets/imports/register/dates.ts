@@ -1,10 +1,11 @@
 import { dayIn, isDay, isInstant, type Day } from '../../../../src/lib/domain/calendar';
+import { onceEach } from '../../../../src/lib/domain/onceEach';
 import { fold } from '../../../../src/lib/domain/search';
 import { DATE_ORDERS, type DateOrder } from '../../../../src/lib/domain/types/imports';
 import { dayOfSerial } from '../../workbooks/serialDay';
 import { cellText, type Cell, type Row } from '../files/sheet';
 import { CellProblem } from './cellProblem';
-import { onceEach, settle, textCells, type Convention } from './convention';
+import { settle, textCells, type Convention } from './convention';
 import { wordSet } from './words';
 
 const MONTH_NAMES = [

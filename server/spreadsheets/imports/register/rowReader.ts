@@ -1,13 +1,13 @@
 import type { Day } from '../../../../src/lib/domain/calendar';
 import { MAX_LONG_TEXT } from '../../../../src/lib/domain/limits';
 import type { Money } from '../../../../src/lib/domain/money';
+import { onceEach } from '../../../../src/lib/domain/onceEach';
 import type { CustomerStatus } from '../../../../src/lib/domain/types/customers';
 import type { ImportField } from '../../../../src/lib/domain/types/imports';
 import { cellText, type Cell, type Row } from '../files/sheet';
 import type { AmountReader } from './amounts';
 import { balanceOf } from './balances';
 import { CellProblem } from './cellProblem';
-import { onceEach } from './convention';
 import type { DateReader } from './dates';
 import type { Columns } from './columns';
 import { statusOf } from './statuses';

@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import * as field from '../fields';
 import type { Page } from '../types/http';
 import type { Agent } from '../types/records';
-import { name, newPassword, reference, searchQuery } from './common';
+import { name, newPassword, reference, searchQuery, yesOrNo } from './common';
 import { ADMINISTRATOR, created, json, NO_CONTENT, type RouteTable } from './route';
 
 export const agentSchema = object({
@@ -30,7 +30,7 @@ export type AgentChange = InferType<typeof agentChangeSchema>;
 export const AGENT_ROUTES = {
   'GET /agents': {
     audience: ADMINISTRATOR,
-    query: searchQuery.shape({ deleted: field.choice(['true', 'false']) }),
+    query: searchQuery.shape({ deleted: yesOrNo }),
     answer: json<Page<Agent>>('items'),
   },
   'GET /agents/:id': { audience: ADMINISTRATOR, answer: json<Agent>('id') },

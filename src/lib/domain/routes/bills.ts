@@ -21,6 +21,7 @@ import {
   reference,
   REQUIRED,
   searchQuery,
+  yesOrNo,
 } from './common';
 import { anyAmount } from './payments';
 import { ADMINISTRATOR, created, json, NO_CONTENT, STAFF, type RouteTable } from './route';
@@ -31,7 +32,7 @@ const billQuery = ledgerQuery.shape({
   state: field.choice(BILL_STATES),
   run_id: field.id,
   sort: field.choice(BILL_SORTS),
-  reverse: field.choice(['true', 'false']),
+  reverse: yesOrNo,
 });
 
 export const billRunSchema = object({

@@ -9,6 +9,7 @@ export const reference = field.id.defined(REQUIRED);
 export const reason = field.filled(field.longText).defined(REQUIRED);
 export const newPassword = field.newPassword.defined(REQUIRED);
 export const positiveAmount = field.positiveAmount.defined(REQUIRED);
+export const yesOrNo = field.choice(['true', 'false'] as const);
 
 export function idList(most: number): ArraySchema<string[], AnyObject> {
   const problem = 'idList';

@@ -12,7 +12,7 @@ import {
 } from '../types/customers';
 import type { Page } from '../types/http';
 import { VISIT_OUTCOMES, type Visit } from '../types/visits';
-import { idList, pageQuery, reason, reference, REQUIRED, searchQuery } from './common';
+import { idList, pageQuery, reason, reference, REQUIRED, searchQuery, yesOrNo } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
 
 export const MAX_BULK = MAX_ROUND;
@@ -20,7 +20,6 @@ export const MAX_BULK = MAX_ROUND;
 const BYTES_PER_ID = 64;
 
 const status = field.choice(CUSTOMER_STATUSES);
-const yesOrNo = field.choice(['true', 'false'] as const);
 
 export const customerQuery = searchQuery.shape({
   sort: field.choice(CUSTOMER_SORTS),

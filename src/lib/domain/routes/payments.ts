@@ -2,7 +2,7 @@ import { mixed, object, type InferType } from 'yup';
 import * as field from '../fields';
 import { parseAmount } from '../money';
 import { PAYMENT_METHODS, PAYMENT_SORTS, type Payment, type PaymentPage } from '../types/ledger';
-import { ledgerQuery, positiveAmount, reference, REQUIRED } from './common';
+import { ledgerQuery, positiveAmount, reference, REQUIRED, yesOrNo } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
 
 /** A balance or a total, which may be negative or pass the limit of one amount. */
@@ -16,10 +16,10 @@ export const anyAmount = mixed<string | number>()
 
 const paymentQuery = ledgerQuery.shape({
   date: field.day,
-  office: field.choice(['true', 'false']),
+  office: yesOrNo,
   state: field.choice(['successful', 'voided'] as const),
   sort: field.choice(PAYMENT_SORTS),
-  reverse: field.choice(['true', 'false']),
+  reverse: yesOrNo,
 });
 
 export const paymentSchema = object({
