@@ -1,7 +1,7 @@
 // The pretend server that run.sh makes.
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import fs from 'node:fs';
-import { test as base } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { Client } from '../support/client';
 
 if (!process.env.SETUP_SCRATCH) {
@@ -68,16 +68,33 @@ export function snapshot() {
   return { files: files.map(read), hasData: fs.existsSync(DATA), calls };
 }
 
-/** As after "apt install caddy", with no trace of Cable Manager. */
-export function makeBare() {
-  execFileSync('sh', [
-    '-c',
+const CADDY_STORAGE = '/var/lib/caddy/.local';
+const SHOPS_STORAGE = '/mnt/storage-with-shop';
+
+/**
+ * Caddy opens its account with the authority when it first needs a certificate. Debian's Caddy 2.6
+ * can spoil that account's files if two names need one at once, so the shop comes first, as it
+ * would on a real server.
+ */
+async function certifyShop() {
+  await succeed(`rm -rf ${CADDY_STORAGE}; systemctl restart caddy`);
+  await expect(() => new Client('https://shop.example.test').get('/')).toPass();
+  await succeed(`systemctl stop caddy; cp -a ${CADDY_STORAGE} ${SHOPS_STORAGE}`);
+}
+
+/** A stopped Caddy that has served one other site, and no trace of Cable Manager. */
+export async function makeBare() {
+  await succeed(
     `systemctl stop cable-manager; systemctl stop caddy; userdel cable-manager 2>/dev/null
-    rm -rf ${DATA} ${SETTINGS}* ${UNIT}* /etc/caddy/* /var/lib/caddy/.local /mnt/services/ca*.log
+    rm -rf ${DATA} ${SETTINGS}* ${UNIT}* /etc/caddy/* /mnt/services/ca*.log
     mkdir /etc/caddy/sites`,
-  ]);
+  );
   fs.writeFileSync(CADDYFILE, OTHER_SITES);
   fs.writeFileSync('/etc/caddy/sites/shop', 'shop.example.test {\n\trespond "The shop"\n}\n');
+  if (!fs.existsSync(SHOPS_STORAGE)) {
+    await certifyShop();
+  }
+  await succeed(`rm -rf ${CADDY_STORAGE}; cp -a ${SHOPS_STORAGE} ${CADDY_STORAGE}`);
   fs.writeFileSync('/mnt/services/calls', '');
 }
 
@@ -85,7 +102,7 @@ export const test = base.extend<{ bare: void }>({
   bare: [
     // Playwright reads a fixture's needs from its first parameter.
     async ({}, provide) => {
-      makeBare();
+      await makeBare();
       await provide();
     },
     { auto: true },

@@ -210,7 +210,7 @@ test('the recovery sheet brings the books back on a new machine', async ({}, inf
     await admin.post('/payments', paymentOf(asha, '100'));
     await succeed('sudo cable-manager as-service backup --bucket');
 
-    makeBare();
+    await makeBare();
     const [command, key] = printed.match(/sudo cable-manager setup[^]*--restore (\w+)/);
     const forgotten = await shell(command.replace(`--restore ${key}`, ''));
     expect(forgotten.output).toContain('The bucket holds copies of earlier books');
