@@ -2,47 +2,51 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { BillState } from '../../../src/lib/domain/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { sumOf } from '../../plumbing/db/expressions';
 import { IN_STATE } from '../ledger/billFigures';
-import { balance } from '../ledger/scoping';
+import { balance, totalOver } from '../ledger/scoping';
+import type { Run } from './runRows';
 
 type Condition = RawBuilder<SqlBool>;
 
-async function countAll(db: Db, customers: Condition): Promise<number> {
-  const query = db.selectFrom('subscriptions as s').select(sumOf(sql`s.bill_count`).as('count'));
-  return (await query.where(customers).executeTakeFirstOrThrow()).count;
-}
-
-/** Money settles the oldest debt first, so a customer's unpaid bills are their newest few. */
-async function countUnpaid(db: Db, customers: Condition, counted: Condition): Promise<number> {
-  // Scalar subqueries stay one index probe each. Given a join, PostgreSQL reads every bill at each step.
-  const ofBill = (column: string, condition: Condition): RawBuilder<number | null> => sql`(
-    select ${sql.ref(column)} from bills as b
-    where b.run_key = s.run_key and b.customer_key = s.customer_key and ${condition}
-  )`;
-  const earlierRun = ofBill('previous_run_key', sql`s.old_balance + b.debits_before > s.credits`);
+/** Money settles the oldest debt first, so this follows each debtor's bills back from their newest. */
+async function countUnpaid(
+  db: Db,
+  customers: Condition,
+  runs: Run[],
+  counted: Condition,
+): Promise<number> {
+  const isCounted = sql`case when ${counted} then 1 end`;
+  const earlierRun = sql`case when s.old_balance + b.debits_before > s.credits then b.previous_run_key end`;
+  // A join is quickest for the run that most were last billed in. In the later steps, PostgreSQL would read every bill for it.
+  const largest = Math.max(...runs.map(run => run.bill_count));
+  const usual = runs.find(run => run.bill_count * 2 >= largest)?.key ?? 0;
+  const ofBill = sql`from bills as b where b.run_key = s.next_run and b.customer_key = s.customer_key`;
   const { rows } = await sql<{ count: number }>`
-    with recursive suspects (customer_key, old_balance, credits, run_key) as (
-      select s.customer_key, s.old_balance, s.credits, s.last_run_key
-      from subscriptions as s where ${balance} > 0 and ${customers}
+    with recursive steps (customer_key, old_balance, credits, counted, next_run) as (
+      select s.customer_key, s.old_balance, s.credits, ${isCounted},
+        case when b.run_key is null then s.last_run_key else ${earlierRun} end
+      from subscriptions as s
+      left join bills as b on b.run_key = ${usual} and s.last_run_key = ${usual} and b.customer_key = s.customer_key
+      where ${balance} > 0 and ${customers}
       union all
-      select s.customer_key, s.old_balance, s.credits, ${earlierRun}
-      from suspects as s where s.run_key is not null
+      select s.customer_key, s.old_balance, s.credits, (select ${isCounted} ${ofBill}), (select ${earlierRun} ${ofBill})
+      from steps as s where s.next_run is not null
     )
-    select count(${ofBill('run_key', counted)}) as count from suspects as s where s.run_key is not null
+    select count(counted) as count from steps
   `.execute(db);
   return rows[0]?.count ?? 0;
 }
 
-/** `customers` is a condition on `subscriptions as s`. */
+/** `customers` is a condition on `subscriptions as s`, and `runs` are all the live ones, newest first. */
 export async function countOfAllMonths(
   db: Db,
   customers: Condition,
+  runs: Run[],
   state: BillState | undefined,
 ): Promise<number> {
   if (state && state !== 'paid') {
-    return countUnpaid(db, customers, IN_STATE[state]);
+    return countUnpaid(db, customers, runs, IN_STATE[state]);
   }
-  const unpaid = state ? await countUnpaid(db, customers, sql`not ${IN_STATE.paid}`) : 0;
-  return (await countAll(db, customers)) - unpaid;
+  const unpaid = state ? await countUnpaid(db, customers, runs, sql`not ${IN_STATE.paid}`) : 0;
+  return (await totalOver(db, customers, 'bill_count')) - unpaid;
 }

@@ -1,12 +1,13 @@
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Period } from '../../../src/lib/domain/calendar';
-import { billStanding, type BillState } from '../../../src/lib/domain/ledger';
+import { billStanding } from '../../../src/lib/domain/ledger';
 import { toAmount } from '../../../src/lib/domain/money';
 import type { Bill, BillTotals } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import { allOf, among, countWhere, rowCount, sumOf } from '../../plumbing/db/expressions';
 import type { Tables } from '../../plumbing/db/tables';
 import type { Scope } from '../../plumbing/scope';
+import { fewFound, isAmongFound } from '../customers/search';
 import {
   billedAt,
   billId,
@@ -19,20 +20,16 @@ import {
   previousBalance,
   totalDue,
 } from '../ledger/billFigures';
-import { balance, chosen, type CustomerChoice } from '../ledger/scoping';
+import { balance, type CustomerChoice } from '../ledger/scoping';
 import { runKeys } from './runRows';
 
-export interface BillFilter extends CustomerChoice {
-  period?: Period;
-  state?: BillState;
-  run_id?: string;
-}
+type RunFilter = { period?: Period; run_id?: string };
 
 export type BillKey = Pick<Tables['bills'], 'run_key' | 'customer_key'>;
 
-type Joined = Tables & { r: Tables['bill_runs']; b: Tables['bills']; s: Tables['subscriptions'] };
+type Joined = Tables & { b: Tables['bills']; s: Tables['subscriptions'] };
 
-export function liveRuns({ period, run_id }: BillFilter): RawBuilder<SqlBool> {
+export function liveRuns({ period, run_id }: RunFilter): RawBuilder<SqlBool> {
   return allOf([
     sql`r.state != 'cancelled'`,
     period && sql`r.period = ${period}`,
@@ -40,26 +37,20 @@ export function liveRuns({ period, run_id }: BillFilter): RawBuilder<SqlBool> {
   ]);
 }
 
-function billsOf(db: Db, scope: Scope): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
-  return db
-    .selectFrom('bill_runs as r')
-    .innerJoin('bills as b', 'b.run_key', 'r.key')
-    .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
-    .where('r.company_key', '=', scope.companyKey)
-    .where('s.company_key', '=', scope.companyKey);
+/** Whether `bills as b` is a live bill of these runs. */
+export function isLiveIn(runs: number[]): RawBuilder<SqlBool> {
+  return sql`${among('b.run_key', runs)} and b.cancelled = 0`;
 }
 
-/** The live bills in scope that pass the filter, each with its run and its customer's totals. */
-export function liveBills(
+/** Each bill with its customer's totals. `customers` must hold them to the scope. */
+export function billsOf(
   db: Db,
-  scope: Scope,
-  filter: BillFilter,
-): SelectQueryBuilder<Joined, 'r' | 'b' | 's', object> {
-  const query = billsOf(db, scope)
-    .where(liveRuns(filter))
-    .where('b.cancelled', '=', 0)
-    .where(chosen(scope, filter));
-  return filter.state ? query.where(IN_STATE[filter.state]) : query;
+  customers: RawBuilder<SqlBool>,
+): SelectQueryBuilder<Joined, 'b' | 's', object> {
+  return db
+    .selectFrom('bills as b')
+    .innerJoin('subscriptions as s', 's.customer_key', 'b.customer_key')
+    .where(customers);
 }
 
 export async function billTotals(
@@ -67,7 +58,15 @@ export async function billTotals(
   scope: Scope,
   filter: CustomerChoice & { period: Period },
 ): Promise<BillTotals> {
-  const { count, billed, paid, pending } = await liveBills(db, scope, filter)
+  const runs = await runKeys(db, scope.companyKey, liveRuns(filter));
+  const customers = isAmongFound(
+    scope,
+    filter,
+    await fewFound(db, scope, filter),
+    'b.customer_key',
+  );
+  const { count, billed, paid, pending } = await billsOf(db, customers)
+    .where(isLiveIn(runs))
     .select([
       rowCount.as('count'),
       sumOf(sql`b.amount`).as('billed'),
@@ -82,7 +81,8 @@ export async function billTotals(
 export async function loadBills(db: Db, scope: Scope, keys: BillKey[]): Promise<Bill[]> {
   const isAmong = (column: keyof BillKey): RawBuilder<SqlBool> =>
     among(`b.${column}`, [...new Set(keys.map(key => key[column]))]);
-  const rows = await billsOf(db, scope)
+  const rows = await billsOf(db, sql`s.company_key = ${scope.companyKey}`)
+    .innerJoin('bill_runs as r', 'r.key', 'b.run_key')
     .innerJoin('customers as c', 'c.key', 'b.customer_key')
     .innerJoin('areas', 'areas.key', 's.area_key')
     .leftJoin('bill_runs as newest', 'newest.key', 's.last_run_key')

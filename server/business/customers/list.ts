@@ -10,28 +10,25 @@ import type {
   CustomerSort,
 } from '../../../src/lib/domain/types/customers';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, holds, rowCount, sumOf } from '../../plumbing/db/expressions';
+import {
+  allOf,
+  among,
+  countWhere,
+  holds,
+  matches,
+  rowCount,
+  sumOf,
+} from '../../plumbing/db/expressions';
 import { pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Tables } from '../../plumbing/db/tables';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
-import { fewCustomers, keysFound } from '../ledger/fewCustomers';
-import {
-  allInScope,
-  balance,
-  chosen,
-  isBehind,
-  isNarrowed,
-  isOpen,
-  joinedPrice,
-} from '../ledger/scoping';
+import { walkedIfLong } from '../ledger/fewCustomers';
+import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
 import { loadCustomers } from './queries';
-import { isFound, isFoundAmongAll } from './search';
+import { fewFound } from './search';
 
-type Listed = Tables & { s: Tables['subscriptions'] };
-
-// Up to this many customers, sorting them is quicker than looking for them among all the names.
-const FEW_CUSTOMERS = 2500;
+type Rows = SelectQueryBuilder<Tables & { s: Tables['subscriptions'] }, 's', object>;
 
 // Below every name, address and amount.
 const FIRST_PLACES = { string: ['', ' ', '  '], number: [-9e15, -8e15, -7e15] };
@@ -43,6 +40,10 @@ const PLACES: Record<CustomerSort, { place: RawBuilder<unknown>; type: 'string' 
   added: { place: sql`s.customer_key`, type: 'number' },
 };
 
+function hasBoxLike(query: string): RawBuilder<SqlBool> {
+  return holds('c.search_text', boxMark(query));
+}
+
 /** What the list is sorted by. A searched box comes first: the very box, then ones like it, then closed accounts'. */
 function placeIn({ q, sort = 'name' }: CustomerFilter): RawBuilder<unknown> {
   const { place, type } = PLACES[sort];
@@ -51,32 +52,20 @@ function placeIn({ q, sort = 'name' }: CustomerFilter): RawBuilder<unknown> {
   }
   const [exact, alike, closed] = FIRST_PLACES[type].map(first => sql.lit(first));
   return sql`case
-    when not ${holds('c.search_text', boxMark(q))} then ${place}
+    when not ${hasBoxLike(q)} then ${place}
     when c.unique_box = ${uniqueKey(q)} then ${exact}
     when ${isOpen} then ${alike}
     else ${closed}
   end`;
 }
 
-/** A search that finds few reads the company's texts once, for the count and the page together. */
-async function searchFor(
-  db: Db,
-  scope: Scope,
-  filter: CustomerFilter,
-): Promise<RawBuilder<SqlBool>> {
-  if (!isSearch(filter.q) || isNarrowed(scope, filter)) {
-    return isFound(filter.q);
-  }
-  const few = await fewCustomers(db, keysFound(scope, filter.q));
-  return few ? among('s.customer_key', few) : isFoundAmongAll(scope, filter.q);
+/** Both databases skip a left join that nothing uses. */
+function withTexts(rows: Rows): Rows {
+  return rows.leftJoin('customers as c', 'c.key', 's.customer_key') as Rows;
 }
 
-function passing(
-  db: Db,
-  scope: Scope,
-  filter: CustomerFilter,
-  found: RawBuilder<SqlBool>,
-): SelectQueryBuilder<Listed, 's', object> {
+/** A search that finds many needs `withTexts`. */
+function passing(db: Db, scope: Scope, filter: CustomerFilter, few: number[] | null): Rows {
   const { q, status, state, min_months, promised_by, closed } = filter;
   const isDues = state === 'pending' || min_months || promised_by;
   const promisedDay = sql`(select promised_on from visits where key = s.promise_key and visited_at >= coalesce(s.last_paid_at, ''))`;
@@ -85,36 +74,16 @@ function passing(
     .$if(Boolean(min_months), query => query.innerJoin('packages', 'packages.key', 's.package_key'))
     .where(
       allOf([
-        allInScope(scope),
         chosen(scope, filter),
         closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(q))) && isOpen,
         status && sql`s.connected = ${flag(status === 'connected')}`,
         isDues && sql`${balance} > 0`,
         state === 'paid' && sql`${balance} <= 0`,
-        min_months && isBehind(Number(min_months), joinedPrice),
+        min_months && isBehind(Number(min_months)),
         promised_by && sql`s.promise_key is not null and ${promisedDay} <= ${promised_by}`,
-        found,
+        few ? among('s.customer_key', few) : isSearch(q) && matches('c.search_text', q),
       ]),
     );
-}
-
-/** The keys of the list, in a query that has what `placeIn` needs. */
-function keysIn(
-  db: Db,
-  scope: Scope,
-  filter: CustomerFilter,
-  found: RawBuilder<SqlBool>,
-  total = 0,
-): SelectQueryBuilder<Listed, 's', { customer_key: number }> {
-  const keys = passing(db, scope, filter, found).select('s.customer_key');
-  const isByText = PLACES[filter.sort ?? 'name'].type === 'string';
-  // Naming the company lets the database walk all its names or addresses in order.
-  const mayWalk = total > FEW_CUSTOMERS && !isNarrowed(scope, filter) && !isSearch(filter.q);
-  return keys.$if(isByText || isSearch(filter.q), query =>
-    query
-      .innerJoin('customers as c', 'c.key', 's.customer_key')
-      .$if(mayWalk, joined => joined.where('c.company_key', '=', scope.companyKey)),
-  );
 }
 
 export async function listCustomers(
@@ -122,18 +91,25 @@ export async function listCustomers(
   scope: Scope,
   request: CustomerFilter & PageRequest,
 ): Promise<CustomerPage> {
-  const found = await searchFor(db, scope, request);
-  const { total, due } = await passing(db, scope, request, found)
+  const { q, sort = 'name' } = request;
+  const few = await fewFound(db, scope, request);
+  const rows = passing(db, scope, request, few);
+  const findsMany = !few && isSearch(q);
+  const { total, due, boxes } = await (findsMany ? withTexts(rows) : rows)
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
+    .select((findsMany ? countWhere(hasBoxLike(q)) : sql<number>`1`).as('boxes'))
     .executeTakeFirstOrThrow();
   if (total === 0 && !request.cursor) {
     return { items: [], total, next_cursor: null, due_total: toAmount(due) };
   }
-  const { type } = PLACES[request.sort ?? 'name'];
-  const page = await pageOf(keysIn(db, scope, request, found, total), {
+  const { place, type } = PLACES[sort];
+  const isByText = type === 'string';
+  const keys = withTexts(rows).select('s.customer_key');
+  const page = await pageOf(isByText ? keys.where(walkedIfLong(scope, total)) : keys, {
     order: [
-      { column: placeIn(request), type, direction: 'asc' },
-      { column: type === 'string' ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },
+      // With no box to put first, the order is one that an index has.
+      { column: boxes === 0 ? place : placeIn(request), type, direction: 'asc' },
+      { column: isByText ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },
     ],
     request,
     present: row => row.customer_key,
@@ -150,7 +126,8 @@ export async function listCustomers(
 
 /** The keys of the whole list, in its order. */
 export async function listedKeys(db: Db, scope: Scope, filter: CustomerFilter): Promise<number[]> {
-  const rows = await keysIn(db, scope, filter, await searchFor(db, scope, filter))
+  const rows = await withTexts(passing(db, scope, filter, null))
+    .select('s.customer_key')
     .orderBy(placeIn(filter))
     .orderBy('s.customer_key')
     .execute();

@@ -2,7 +2,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Money } from '../../../src/lib/domain/money';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, keyOf } from '../../plumbing/db/expressions';
+import { allOf, keyOf, sumOf } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
 
 type Link = 'agent_key' | 'area_key' | 'package_key';
@@ -31,7 +31,7 @@ export function priceOf(
 export const price = priceOf(sql`s.own_price`, packagePrice(sql`s.package_key`));
 
 /** The same for a query that joins `packages`, which PostgreSQL reads far quicker for many rows. */
-export const joinedPrice = priceOf(sql`s.own_price`, sql`packages.monthly_price`);
+const joinedPrice = priceOf(sql`s.own_price`, sql`packages.monthly_price`);
 
 /** Lists and counts leave closed accounts out. */
 export const isOpen = sql<SqlBool>`s.closed_at is null`;
@@ -39,9 +39,9 @@ export const isOpen = sql<SqlBool>`s.closed_at is null`;
 /** A closed account stays among the dues while it owes. */
 export const isOpenOrOwing = sql<SqlBool>`(${isOpen} or ${balance} > 0)`;
 
-/** Whether they owe, and at least so many months of their price. */
-export function isBehind(months: number, monthly = price): RawBuilder<SqlBool> {
-  return sql`(${balance} > 0 and ${balance} >= ${sql.lit(months)} * ${monthly})`;
+/** Whether they owe, and at least so many months of their `joinedPrice`. */
+export function isBehind(months: number): RawBuilder<SqlBool> {
+  return sql`(${balance} > 0 and ${balance} >= ${sql.lit(months)} * ${joinedPrice})`;
 }
 
 /** The company's customers for the administrator, and their own for an agent. */
@@ -88,6 +88,16 @@ export function customerCount(
     sql`(select count(*) from subscriptions as s where ${inScope(scope)} and ${state} and ${condition} and ${sql.ref(`s.${link}`)} = ${sql.ref(column)})`;
   // Indexes alone give both counts. To tell which are open, SQLite would read the whole company for each record.
   return sql`(${count(sql`true`)} - ${count(sql`s.closed_at is not null`)})`;
+}
+
+/** Their running counts save reading all the bills or payments of some customers. */
+export async function totalOver(
+  db: Db,
+  customers: RawBuilder<SqlBool>,
+  count: 'bill_count' | 'payment_count',
+): Promise<number> {
+  const query = db.selectFrom('subscriptions as s').select(sumOf(sql.ref(count)).as('total'));
+  return (await query.where(customers).executeTakeFirstOrThrow()).total;
 }
 
 /** Whether the record is in use. A closed account that owes nothing holds on to none. */

@@ -1,13 +1,12 @@
 // A company may have millions of payments, so a list is put together from parts that each have an index.
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { add, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sum, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { PaymentQuery } from '../../../src/lib/domain/routes/payments';
 import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { PaymentPage, PaymentSort } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, keyOf, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { allOf, among, anyOf, keyOf, rowCount, sumOf } from '../../plumbing/db/expressions';
 import {
-  countRows,
   fromAToZ,
   highestFirst,
   pageOf,
@@ -15,32 +14,23 @@ import {
   type Order,
   type Sort,
 } from '../../plumbing/db/paging';
-import type { Tables } from '../../plumbing/db/tables';
 import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import { isFound } from '../customers/search';
-import { fewCustomers, keysFound, keysOf, type CustomerKeys } from '../ledger/fewCustomers';
-import { chosen, inScope, isNarrowed } from '../ledger/scoping';
+import { fewFound, isAmongFound, isFound, keysFound } from '../customers/search';
+import { keysOf, type CustomerKeys } from '../ledger/fewCustomers';
+import { chosen, inScope, totalOver } from '../ledger/scoping';
 import { paidIn, paidOn } from '../ledger/timeSpans';
 import { loadPayments } from './queries';
-import { keysWithText } from './textSearch';
+import { hasText, keysWithText } from './textSearch';
 
 type Condition = RawBuilder<SqlBool>;
-type Payments = SelectQueryBuilder<Tables & { p: Tables['payments'] }, 'p', object>;
-
-interface Listing {
-  db: Db;
-  scope: Scope;
-  request: PaymentQuery;
-}
+type Tally = { part: Condition; count: number; collected: Money };
 
 const SORTS: Record<PaymentSort, Sort> = {
   time: { column: 'p.paid_at', type: 'string', direction: 'desc' },
-  name: fromAToZ(sql`(select sort_name from customers where key = p.customer_key)`),
+  name: fromAToZ('c.sort_name'),
   amount: highestFirst('p.amount'),
-  collector: fromAToZ(
-    sql`coalesce((select sort_name from agents where key = p.collector_key), '')`,
-  ),
+  collector: fromAToZ(sql`coalesce(a.sort_name, '')`),
 };
 
 function orderOf({ sort = 'time', reverse, period, date }: PaymentQuery): Order {
@@ -66,76 +56,52 @@ function hasCollector({ agent_id, office }: PaymentQuery): boolean {
   return Boolean(agent_id) || office === 'true';
 }
 
-/** Without `keys`, any payment of the company. */
-function paidBy({ scope, request }: Listing, keys: CustomerKeys | number[] | null): Condition {
+/** The payments that pass the filters and are of these customers, or with null of any in the company. */
+function paidBy(
+  scope: Scope,
+  request: PaymentQuery,
+  keys: number[] | CustomerKeys | null,
+): Condition {
   if (Array.isArray(keys)) {
-    return among('p.customer_key', keys);
+    return allOf([passing(scope, request), among('p.customer_key', keys)]);
   }
   return allOf([
+    passing(scope, request),
     // A collector's payments are all the company's, and have a better index.
     !hasCollector(request) && sql`p.company_key = ${scope.companyKey}`,
-    // "is true" has the keys listed once and then looked up, instead of joined.
-    keys && sql`(p.customer_key in ${keys}) is true`,
+    // "+ 0" keeps the database from reading each of these customers' payments.
+    keys && sql`p.customer_key + 0 in ${keys}`,
   ]);
 }
 
-/**
- * The payments whose customer the search finds, and apart from them those whose own text it finds.
- * `customers` is a condition on `s`, or null for all the company's.
- */
-async function partsOf(
-  listing: Listing,
-  customers: Condition | null,
-): Promise<[Condition, ...Condition[]]> {
-  const { db, scope, request } = listing;
-  const few = customers && (await fewCustomers(db, keysOf(customers)));
-  const all = paidBy(listing, few ?? (customers && keysOf(customers)));
-  if (!isSearch(request.q)) {
-    return [all];
+/** The payments that are listed although their customer is not. */
+async function otherParts(db: Db, scope: Scope, request: PaymentQuery): Promise<Condition[]> {
+  const { q, area_id, customer_id, period, date } = request;
+  const choice = { area_id, customer_id };
+  const ofPayer = (test: Condition): Condition =>
+    sql`(select ${test} from subscriptions as s where s.company_key = ${scope.companyKey} and s.customer_key = p.customer_key)`;
+  const parts: Condition[] = [];
+  if (isSearch(q)) {
+    const few = await fewFound(db, scope, choice);
+    const within =
+      few || period || date || hasCollector(request) ? paidBy(scope, request, few) : null;
+    const keys = await keysWithText(db, scope, q, few, within);
+    parts.push(
+      sql`p.key in ${keys} and ${passing(scope, request)} and ${ofPayer(sql`${chosen(scope, choice)} and not ${isFound(q)}`)}`,
+    );
   }
-  const isFoundHere = allOf([sql`s.company_key = ${scope.companyKey}`, isFound(request.q)]);
-  const found = customers
-    ? keysOf(allOf([few ? among('s.customer_key', few) : customers, isFoundHere]))
-    : keysFound(scope, request.q);
-  const withText = await keysWithText(db, scope, request.q, customers && all);
-  return [
-    paidBy(listing, (await fewCustomers(db, found)) ?? found),
-    sql`p.key in ${withText} and (select 1 from subscriptions as s where s.customer_key = p.customer_key and ${isFoundHere}) is null`,
-  ];
-}
-
-/** What an agent collected stays theirs to see after the customer has moved. */
-async function partsOfMoved(listing: Listing): Promise<Condition[]> {
-  const { scope, request } = listing;
-  const { area_id, customer_id } = request;
-  const collected = sql`p.collector_key = ${scope.agentKey}`;
-  const moved = sql<SqlBool>`${chosen({ ...scope, agentKey: null }, { area_id, customer_id })} and s.customer_key in (
-    select p.customer_key from payments as p
-    where ${collected} and ${passing(scope, request)} and p.customer_key + 0 not in ${keysOf(inScope(scope))}
-  )`;
-  return (await partsOf(listing, moved)).map(part => allOf([part, collected]));
-}
-
-async function tally(
-  payments: Payments,
-  parts: Condition[],
-  amount = sql`0`,
-): Promise<{ count: number; collected: Money }> {
-  const totals = { count: 0, collected: ZERO };
-  for (const part of parts) {
-    const { count, collected } = await payments
-      .select([rowCount.as('count'), sumOf(amount, sql`p.voided = 0`).as('collected')])
-      .where(part)
-      .executeTakeFirstOrThrow();
-    totals.count += count;
-    totals.collected = add(totals.collected, collected);
+  // What an agent collected stays theirs to see after the customer has moved.
+  if (scope.agentKey !== null) {
+    const isListed = allOf([
+      chosen({ ...scope, agentKey: null }, choice),
+      isSearch(q) && anyOf([isFound(q), hasText(q)]),
+    ]);
+    parts.push(sql`p.key in (
+      select p.key from payments as p
+      where p.collector_key = ${scope.agentKey} and ${passing(scope, request)} and p.customer_key + 0 not in ${keysOf(inScope(scope))}
+    ) and ${ofPayer(isListed)}`);
   }
-  return totals;
-}
-
-async function countEverPaid(db: Db, customers: Condition): Promise<number> {
-  const query = db.selectFrom('subscriptions as s').select(sumOf(sql`s.payment_count`).as('count'));
-  return (await query.where(customers).executeTakeFirstOrThrow()).count;
+  return parts;
 }
 
 export async function listPayments(
@@ -144,39 +110,47 @@ export async function listPayments(
   request: PaymentQuery,
 ): Promise<PaymentPage> {
   const { q, area_id, customer_id, period, date, state } = request;
-  const listing = { db, scope, request };
-  const customers = chosen(scope, { area_id, customer_id });
-  const isPart = isNarrowed(scope, { area_id, customer_id });
-  const [theirs, ...others] = [
-    ...(await partsOf(listing, isPart ? customers : null)),
-    ...(scope.agentKey === null ? [] : await partsOfMoved(listing)),
-  ];
-  const parts = [theirs, ...others];
-  const payments = db.selectFrom('payments as p').where(passing(scope, request));
-  const dated = period || date ? await tally(payments, parts, sql`p.amount`) : null;
+  const order = orderOf(request);
+  const payments = db.selectFrom('payments as p');
+  const isDated = Boolean(period || date);
+  const collected = sumOf(isDated ? sql`p.amount` : sql`0`, sql`p.voided = 0`).as('collected');
+  const tally = async (part: Condition): Promise<Tally> => ({
+    part,
+    ...(await payments
+      .select([rowCount.as('count'), collected])
+      .where(part)
+      .executeTakeFirstOrThrow()),
+  });
 
-  const count = async (): Promise<number> => {
-    if (dated || hasCollector(request) || state === 'voided') {
-      return (dated ?? (await tally(payments, parts))).count;
-    }
-    // Each customer's running count saves reading all their payments.
-    const ever = await countEverPaid(db, allOf([customers, isFound(q)]));
-    const voided = db
-      .selectFrom('payments as p')
-      .where(sql<SqlBool>`p.voided = 1`)
-      .where(theirs);
-    return ever - (state ? await countRows(voided) : 0) + (await tally(payments, others)).count;
-  };
-  const page = await pageOf(payments.select('p.key'), {
-    order: orderOf(request),
+  const search = { q, area_id, customer_id };
+  const few = await fewFound(db, scope, search);
+  const keys = few ?? keysFound(scope, search);
+  const theirs = paidBy(scope, request, keys);
+  const tallies: Tally[] = [];
+  if (isDated || hasCollector(request) || state === 'voided') {
+    tallies.push(await tally(theirs));
+  } else {
+    const ever = await totalOver(db, isAmongFound(scope, search, few), 'payment_count');
+    const voided = state && (await tally(paidBy(scope, { state: 'voided' }, keys)));
+    tallies.push({ part: theirs, count: ever - (voided?.count ?? 0), collected: ZERO });
+  }
+  for (const part of await otherParts(db, scope, request)) {
+    tallies.push(await tally(part));
+  }
+
+  const sortable = payments
+    .leftJoin('customers as c', 'c.key', 'p.customer_key')
+    .leftJoin('agents as a', 'a.key', 'p.collector_key');
+  const page = await pageOf(sortable.select('p.key'), {
+    order,
     request,
-    parts,
-    count,
+    parts: tallies.filter(({ count }) => count > 0).map(({ part }) => part),
+    count: async () => tallies.reduce((total, { count }) => total + count, 0),
     present: row => row.key,
   });
   return {
     ...page,
     items: await loadPayments(db, scope, page.items),
-    collected: dated && toAmount(dated.collected),
+    collected: isDated ? toAmount(sum(tallies.map(each => each.collected))) : null,
   };
 }

@@ -5,94 +5,98 @@ import type { Report, ReportMonth, ReportRow } from '../../../src/lib/domain/typ
 import type { Db } from '../../plumbing/db/database';
 import { rowCount, sumOf } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
-import { liveBills, liveRuns } from '../bills/queries';
+import { isLiveIn, liveRuns } from '../bills/queries';
+import { runKeys } from '../bills/runRows';
 import { balance, inScope, isBehind } from '../ledger/scoping';
 import { paymentsIn } from './queries';
 
 const MONTHS_SHOWN = 12;
 const MONTHS_BEHIND = [1, 2, 3, 6];
 
-/** A sum that belongs to one agent and one area. */
-interface Share {
+/** The sums that belong to one agent and one area. */
+interface Share extends Partial<Record<'billed' | 'collected' | 'pending', Money | null>> {
   agent_key: number;
   area_key: number;
-  amount: Money;
 }
-
-type Shares = Record<'billed' | 'collected' | 'pending', Share[]>;
 
 interface Named extends Pick<ReportRow, 'id' | 'name'> {
   key: number;
   archived: number;
 }
 
-function totalOf(parts: { amount: Money }[]): Amount {
-  return toAmount(sum(parts.map(({ amount }) => amount)));
+function totalOf(shares: Share[], column: 'billed' | 'collected' | 'pending'): Amount {
+  return toAmount(sum(shares.flatMap(share => share[column] ?? [])));
 }
 
-function billedIn(db: Db, scope: Scope, period: Period): Promise<Share[]> {
-  return liveBills(db, scope, { period })
-    .select(['s.agent_key', 's.area_key', sumOf(sql`b.amount`).as('amount')])
-    .groupBy(['s.agent_key', 's.area_key'])
+/** `steps` is how many of `MONTHS_BEHIND` they have reached. A customer has at most one live bill for a month. */
+async function billedAndPending(
+  db: Db,
+  scope: Scope,
+  period: Period,
+): Promise<(Share & { steps: number; count: number })[]> {
+  const runs = await runKeys(db, scope.companyKey, liveRuns({ period }));
+  // From the fewest months, where most customers are.
+  const steps = MONTHS_BEHIND.map(
+    (months, passed) => sql`when not ${isBehind(months)} then ${sql.lit(passed)}`,
+  );
+  const stepsPassed = sql<number>`case ${sql.join(steps, sql` `)} else ${sql.lit(steps.length)} end`;
+  return db
+    .selectFrom('subscriptions as s')
+    .innerJoin('packages', 'packages.key', 's.package_key')
+    .leftJoin('bills as b', join =>
+      join.onRef('b.customer_key', '=', 's.customer_key').on(isLiveIn(runs)),
+    )
+    .select(['s.agent_key', 's.area_key', stepsPassed.as('steps'), rowCount.as('count')])
+    .select(sql<Money | null>`sum(b.amount)`.as('billed'))
+    .select(sql<Money | null>`sum(${balance}) filter (where ${balance} > 0)`.as('pending'))
+    .where(inScope(scope))
+    .groupBy(['s.agent_key', 's.area_key', 'steps'])
     .execute();
 }
 
 function collectedIn(db: Db, scope: Scope, period: Period): Promise<Share[]> {
-  // Summed by customer first, so that the customers are read in their order and not at random.
+  // Sorted first, so that the customers are read in their order and not at random. The limit only keeps the sort.
   const paid = paymentsIn(db, scope, period)
-    .select(['p.customer_key', 'p.collector_key', sumOf(sql`p.amount`).as('amount')])
-    .groupBy(['p.customer_key', 'p.collector_key']);
+    .select(['p.customer_key', 'p.collector_key', 'p.amount'])
+    .orderBy('p.customer_key')
+    .limit(Number.MAX_SAFE_INTEGER);
   return db
     .selectFrom(paid.as('p'))
     .crossJoin('subscriptions as s')
-    .select(['p.collector_key as agent_key', 's.area_key', sumOf(sql`p.amount`).as('amount')])
+    .select(['p.collector_key as agent_key', 's.area_key', sumOf(sql`p.amount`).as('collected')])
     .whereRef('s.customer_key', '=', 'p.customer_key')
     .where(inScope(scope))
     .groupBy(['p.collector_key', 's.area_key'])
     .execute();
 }
 
-/** `steps` is how many of `MONTHS_BEHIND` they have reached. */
-function pendingNow(db: Db, scope: Scope): Promise<(Share & { steps: number; count: number })[]> {
-  // From the fewest months, where most customers are.
-  const steps = MONTHS_BEHIND.map(
-    (months, passed) => sql`when not ${isBehind(months)} then ${sql.lit(passed)}`,
-  );
-  const stepsPassed = sql<number>`case ${sql.join(steps, sql` `)} else ${sql.lit(steps.length)} end`;
-  // Customers who are alike make one row with their balance, so that few prices are looked up.
-  const alike = ['s.agent_key', 's.area_key', 's.package_key', 's.own_price'] as const;
-  const owing = db
-    .selectFrom('subscriptions as s')
-    .select([
-      ...alike,
-      balance.as('old_balance'),
-      sql.lit(0).as('debits'),
-      sql.lit(0).as('credits'),
-    ])
-    .select(rowCount.as('count'))
-    .where(inScope(scope))
-    .where(balance, '>', ZERO)
-    .groupBy([...alike, balance]);
-  return db
-    .selectFrom(owing.as('s'))
-    .select(['s.agent_key', 's.area_key', stepsPassed.as('steps')])
-    .select([sumOf(sql`${balance} * s.count`).as('amount'), sumOf(sql`s.count`).as('count')])
-    .groupBy(['s.agent_key', 's.area_key', 'steps'])
-    .execute();
-}
-
-async function monthOf(db: Db, scope: Scope, period: Period): Promise<ReportMonth> {
+/** The months up to `last`, whose collections are already known. */
+async function monthsUpTo(
+  db: Db,
+  scope: Scope,
+  last: Period,
+  collectedLast: Amount,
+): Promise<ReportMonth[]> {
   // The runs' own totals save reading a year of bills.
-  const { billed } = await db
+  const billed = await db
     .selectFrom('bill_runs as r')
-    .select(sumOf(sql`r.total - r.cancelled_total`).as('billed'))
+    .select(['r.period', sumOf(sql`r.total - r.cancelled_total`).as('amount')])
     .where('r.company_key', '=', scope.companyKey)
-    .where(liveRuns({ period }))
-    .executeTakeFirstOrThrow();
-  const { collected } = await paymentsIn(db, scope, period)
-    .select(sumOf(sql`p.amount`).as('collected'))
-    .executeTakeFirstOrThrow();
-  return { period, billed: toAmount(billed), collected: toAmount(collected) };
+    .where(liveRuns({}))
+    .groupBy('r.period')
+    .execute();
+  const months: ReportMonth[] = [];
+  for (let back = MONTHS_SHOWN - 1; back >= 0; back--) {
+    const period = addMonths(last, -back);
+    const paid = paymentsIn(db, scope, period).select(sumOf(sql`p.amount`).as('amount'));
+    months.push({
+      period,
+      billed: toAmount(billed.find(month => month.period === period)?.amount ?? ZERO),
+      collected:
+        back === 0 ? collectedLast : toAmount((await paid.executeTakeFirstOrThrow()).amount),
+    });
+  }
+  return months;
 }
 
 async function agentsAndOffice(db: Db, scope: Scope): Promise<Named[]> {
@@ -118,40 +122,36 @@ function areasOf(db: Db, scope: Scope): Promise<Named[]> {
 }
 
 /** A deleted agent or area has a row only where the columns would not add up without it. */
-function rowsOf(records: Named[], link: 'agent_key' | 'area_key', shares: Shares): ReportRow[] {
+function rowsOf(records: Named[], link: 'agent_key' | 'area_key', shares: Share[]): ReportRow[] {
   return records.flatMap(({ key, id, name, archived }) => {
-    const own = (column: Share[]): Share[] => column.filter(share => share[link] === key);
-    if (archived && Object.values(shares).flatMap(own).length === 0) {
+    const own = shares.filter(share => share[link] === key);
+    if (
+      archived &&
+      !own.some(share => typeof (share.billed ?? share.collected ?? share.pending) === 'number')
+    ) {
       return [];
     }
     return {
       id,
       name,
-      billed: totalOf(own(shares.billed)),
-      collected: totalOf(own(shares.collected)),
-      pending: totalOf(own(shares.pending)),
+      billed: totalOf(own, 'billed'),
+      collected: totalOf(own, 'collected'),
+      pending: totalOf(own, 'pending'),
     };
   });
 }
 
 export async function reportOf(db: Db, scope: Scope, period: Period): Promise<Report> {
-  const shares = {
-    billed: await billedIn(db, scope, period),
-    collected: await collectedIn(db, scope, period),
-    pending: await pendingNow(db, scope),
-  };
-  const months: ReportMonth[] = [];
-  for (let back = MONTHS_SHOWN - 1; back >= 0; back--) {
-    months.push(await monthOf(db, scope, addMonths(period, -back)));
-  }
+  const customers = await billedAndPending(db, scope, period);
+  const shares = [...customers, ...(await collectedIn(db, scope, period))];
   return {
     by_agent: rowsOf(await agentsAndOffice(db, scope), 'agent_key', shares),
     by_area: rowsOf(await areasOf(db, scope), 'area_key', shares),
     by_months_behind: MONTHS_BEHIND.map((min_months, step) => {
-      const dues = shares.pending.filter(({ steps }) => steps > step);
-      const customers = dues.reduce((total, { count }) => total + count, 0);
-      return { min_months, customers, pending: totalOf(dues) };
+      const dues = customers.filter(({ steps }) => steps > step);
+      const count = dues.reduce((total, share) => total + share.count, 0);
+      return { min_months, customers: count, pending: totalOf(dues, 'pending') };
     }),
-    months,
+    months: await monthsUpTo(db, scope, period, totalOf(shares, 'collected')),
   };
 }

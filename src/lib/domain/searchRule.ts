@@ -81,9 +81,10 @@ export function isSearch(query: string | undefined): query is string {
 
 function wordsRule<T>(typed: string, { holds, all, any }: Tests<T>): T {
   const words = new Set(typed.split(/[ ,;]/).map(squeezed).filter(Boolean));
-  // The first test alone rules out nearly everybody.
+  const isInPlace = (word: string): T => any([holds(word, DIVIDER), holds(JOINED + word)]);
+  // The first test rules out nearly everybody, and settles one letter: none stands only after the divider.
   return all(
-    [...words].map(word => all([holds(word), any([holds(word, DIVIDER), holds(JOINED + word)])])),
+    [...words].map(word => (word.length === 1 ? holds(word) : all([holds(word), isInPlace(word)]))),
   );
 }
 
