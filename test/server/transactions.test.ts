@@ -62,3 +62,33 @@ test.each([
   await database.write(tx => ahead(tx, { n: 4 }).then(() => withCommit(tx, { n: 5 })));
   expect(await numbers(database.read)).toEqual([4, 5]);
 });
+
+test('a write gets in between the statements of a slow read, which still sees one moment', async () => {
+  const slow = sql`
+    with recursive counted(n) as (select 1 union all select n + 1 from counted where n < 200000)
+    select count(*) from counted`;
+  const seen = await database.snapshot(async db => {
+    const before = await numbers(db);
+    let stored;
+    // As a request arrives: only when the thread is free.
+    setTimeout(async () => {
+      await database.write(tx => ahead(tx, { n: 1 }));
+      stored = await numbers(database.read);
+    });
+    for (let tries = 0; tries < 200 && !stored; tries++) {
+      await slow.execute(db);
+    }
+    return { before, stored, after: await numbers(db) };
+  });
+  expect(seen).toEqual({ before: [], stored: [1], after: [] });
+});
+
+test('a statement run again after its table has changed gives the new columns', async () => {
+  const rows = await database.write(async tx => {
+    await ahead(tx, { n: 1 });
+    await tx.selectFrom('numbers').selectAll().execute();
+    await sql`alter table numbers add column m integer default 2`.execute(tx);
+    return tx.selectFrom('numbers').selectAll().execute();
+  });
+  expect(rows).toEqual([{ n: 1, m: 2 }]);
+});

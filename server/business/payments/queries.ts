@@ -62,19 +62,31 @@ function paymentsWhere(
     .where(condition);
 }
 
-function present(
-  scope: Scope,
-  { key: _key, voided, run_id, customer_key, agent_key, ...row }: Row,
-): Payment {
-  const hasMovedAway = scope.agentKey !== null && agent_key !== scope.agentKey;
+function present(scope: Scope, row: Row): Payment {
+  const hasMovedAway = scope.agentKey !== null && row.agent_key !== scope.agentKey;
   return {
-    ...row,
+    id: row.id,
     company_id: scope.companyId,
-    bill_id: run_id && billId(row.bill_id, run_id, customer_key),
-    amount: toAmount(row.amount),
-    state: voided ? 'voided' : 'successful',
-    receipt_number: receiptNumber(row.id),
+    customer_id: row.customer_id,
+    customer_name: row.customer_name,
+    box_number: row.box_number,
     customer_balance: hasMovedAway ? null : toAmount(row.customer_balance),
+    bill_id: row.run_id && billId(row.bill_id, row.run_id, row.customer_key),
+    amount: toAmount(row.amount),
+    method: row.method,
+    note: row.note,
+    receipt_number: receiptNumber(row.id),
+    collected_by: row.collected_by,
+    collector_name: row.collector_name,
+    agent_id: row.agent_id,
+    recorded_by_name: row.recorded_by_name,
+    paid_at: row.paid_at,
+    claimed_paid_at: row.claimed_paid_at,
+    created_at: row.created_at,
+    state: row.voided ? 'voided' : 'successful',
+    voided_at: row.voided_at,
+    voided_by_name: row.voided_by_name,
+    void_reason: row.void_reason,
   };
 }
 

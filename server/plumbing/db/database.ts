@@ -9,7 +9,7 @@ export interface Database {
   kind: DatabaseKind;
   /** For single statements. It sees committed data only. */
   read: Db;
-  /** For several reads that must agree with each other. Never use `read` inside it. */
+  /** For several reads that must agree with each other. `read` does not share it. */
   snapshot<T>(work: Work<T>): Promise<T>;
   /**
    * One transaction, on disk before the promise resolves. `work` may be run again after a clash,

@@ -16,7 +16,7 @@ const insertKey = prepared(
 );
 
 const keysOf = prepared((db, { userKey }: { userKey: number }) =>
-  db.selectFrom('held_writes').select('write_key').where('user_key', '=', userKey),
+  db.selectFrom('held_writes').select('write_key').distinct().where('user_key', '=', userKey),
 );
 
 /** The database for one request, whose transaction also notes its key. */

@@ -1,7 +1,8 @@
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Database, Work } from './database';
+import { kyselyThrough } from './driver';
 import { isClash } from './faults';
-import { kyselyThrough, send } from './postgresConnection';
+import { POSTGRES_SQL, send } from './postgresConnection';
 import { transact } from './postgresTransaction';
 
 const TRIES = 4;
@@ -44,7 +45,10 @@ export function openPostgres(url: string): Database {
 
   return {
     kind: 'postgres',
-    read: kyselyThrough(statement => send(pool, statement)),
+    read: kyselyThrough(POSTGRES_SQL, async statement => {
+      const client = await pool.connect();
+      return send(client, statement).finally(() => client.release());
+    }),
     snapshot: work => transact(snapshots, 'begin isolation level repeatable read', work),
     write,
     close: async () => {

@@ -3,7 +3,8 @@
 import { CompiledQuery, type QueryResult } from 'kysely';
 import type { Pool, PoolClient } from 'pg';
 import type { Work } from './database';
-import { kyselyThrough, send } from './postgresConnection';
+import { kyselyThrough } from './driver';
+import { POSTGRES_SQL, send } from './postgresConnection';
 import type { Statement } from './prepared';
 
 const NO_ROWS = { rows: [] };
@@ -103,7 +104,9 @@ export async function transact<T>(pool: Pool, begin: string, work: Work<T>): Pro
   const pipeline = new Pipeline(client, begin);
   let isBroken = false;
   try {
-    const result = await work(kyselyThrough(statement => pipeline.execute(statement)));
+    const result = await work(
+      kyselyThrough(POSTGRES_SQL, statement => pipeline.execute(statement)),
+    );
     await pipeline.commit();
     return result;
   } catch (error) {

@@ -19,12 +19,19 @@ export interface Statement<Row = unknown> extends CompiledQuery<Row> {
 }
 
 interface Plan<Values, Row> {
-  query: Statement<Row>;
+  /** Of the values that it was built for. */
+  names: string[];
+  name: string;
+  compiled: CompiledQuery<Row>;
   /** One for each of the query's parameters. */
   fillers: ((values: Values) => unknown)[];
 }
 
 let statementCount = 0;
+
+function areEqual(one: string[], other: string[]): boolean {
+  return one.length === other.length && one.every((name, index) => name === other[index]);
+}
 
 /**
  * Builds a query once for each set of values' names instead of once per call, for the few that every payment runs.
@@ -34,25 +41,31 @@ export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
   timing?: Timing,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  // By dialect, which a connection shares with its transactions, and then by the values' names.
-  const plans = new WeakMap<object, Map<string, Plan<Values, Row>>>();
+  // By dialect, which a connection shares with its transactions.
+  const plans = new WeakMap<object, Plan<Values, Row>[]>();
   const planFor = (db: Db, names: string[]): Plan<Values, Row> => {
+    const { adapter } = db.getExecutor();
+    const known = plans.get(adapter) ?? [];
+    const fitting = known.find(plan => areEqual(plan.names, names));
+    if (fitting) {
+      return fitting;
+    }
     const placeholders = Object.fromEntries(names.map(name => [name, MARK + name]));
-    const query = build(db, placeholders as Values).compile();
-    const fillers = query.parameters.map(each => {
+    const compiled = build(db, placeholders as Values).compile();
+    const fillers = compiled.parameters.map(each => {
       const name = typeof each === 'string' && each.startsWith(MARK) && each.slice(1);
       return (given: Values) => (name ? given[name as keyof Values] : each);
     });
-    return { query: { ...query, name: `prepared_${statementCount++}`, timing }, fillers };
+    const plan = { names, name: `prepared_${statementCount++}`, compiled, fillers };
+    plans.set(adapter, [...known, plan]);
+    return plan;
   };
   return async (db, values) => {
-    const { adapter } = db.getExecutor();
-    const known = plans.get(adapter) ?? new Map<string, Plan<Values, Row>>();
     const names = Object.keys(values).filter(name => values[name as keyof Values] !== undefined);
-    const shape = names.join();
-    const plan = known.get(shape) ?? planFor(db, names);
-    plans.set(adapter, known.set(shape, plan));
-    const parameters = plan.fillers.map(fill => fill(values));
-    return (await db.executeQuery<Row>({ ...plan.query, parameters })).rows;
+    const { name, compiled, fillers } = planFor(db, names);
+    const { sql, query, queryId } = compiled;
+    const parameters = fillers.map(fill => fill(values));
+    const statement: Statement<Row> = { sql, query, queryId, parameters, name, timing };
+    return (await db.executeQuery<Row>(statement)).rows;
   };
 }

@@ -1,15 +1,12 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isMainThread } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
-import { createQueue } from '../../../src/lib/domain/queue';
-import type { Database, Db } from './database';
+import type { Database } from './database';
+import { kyselyThrough } from './driver';
 import { GroupCommit, whenUnlocked } from './groupCommit';
-import { kyselyOver } from './sqliteDialect';
-
-const BUSY_MS = 25;
-const PAUSE_MS = 3;
+import { executeOn, SQLITE_SQL } from './sqliteConnection';
+import { snapshotsOn } from './sqliteSnapshots';
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'cable-manager.sqlite');
@@ -24,25 +21,15 @@ function createOwnerOnly(file: string): void {
   }
 }
 
-/** A query blocks the thread, so a line of slow reads pauses between them to let payments through. */
-function snapshotsOver(read: Db): Database['snapshot'] {
-  const inTurn = createQueue();
-  let busyMs = 0;
-  return work =>
-    inTurn(async () => {
-      if (busyMs > BUSY_MS) {
-        busyMs = 0;
-        await sleep(PAUSE_MS);
-      }
-      const start = performance.now();
-      return read
-        .transaction()
-        .execute(work)
-        .finally(() => (busyMs += performance.now() - start));
-    });
+// The system's file cache does the rest, and each commit empties a reader's anyway.
+function openReader(file: string, cacheKiB: number): Sqlite.Database {
+  const reader = new Sqlite(file);
+  reader.pragma('query_only = ON');
+  reader.pragma(`cache_size = -${cacheKiB}`);
+  return reader;
 }
 
-/** One connection writes and another reads, so a read never sees what is not yet on disk. */
+/** One connection writes and others read, so a read never sees what is not yet on disk. */
 export async function openSqlite(file: string): Promise<Database> {
   createOwnerOnly(file);
   // SQLite's own wait for a lock would block the thread.
@@ -57,25 +44,18 @@ export async function openSqlite(file: string): Promise<Database> {
   // Payments rewrite the same few pages, so rarer checkpoints copy far less. Commits sync all the same.
   writer.pragma('wal_autocheckpoint = 4000');
   writer.pragma('journal_size_limit = 67108864');
-  const reader = new Sqlite(file);
-  reader.pragma('query_only = ON');
-  // The system's file cache does the rest, and each commit empties the reader's anyway.
-  for (const connection of [reader, writer]) {
-    // An import's step changes more pages than the server ever does.
-    connection.pragma(`cache_size = -${isMainThread || connection === reader ? 4096 : 24_576}`);
-  }
-
-  const read = kyselyOver(reader);
-  const commits = new GroupCommit(writer, kyselyOver(writer));
+  // An import's step changes more pages than the server ever does.
+  writer.pragma(`cache_size = -${isMainThread ? 2048 : 24_576}`);
+  const commits = new GroupCommit(writer, kyselyThrough(SQLITE_SQL, executeOn(writer)));
+  const [single, several] = [openReader(file, 256), openReader(file, 4096)];
   return {
     kind: 'sqlite',
-    read,
-    snapshot: snapshotsOver(read),
+    read: kyselyThrough(SQLITE_SQL, executeOn(single)),
+    snapshot: snapshotsOn(several, commits),
     write: work => commits.add(work),
     close: async () => {
       await commits.idle();
-      reader.close();
-      writer.close();
+      [single, several, writer].forEach(connection => connection.close());
     },
   };
 }
