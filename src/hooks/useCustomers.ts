@@ -5,7 +5,7 @@ import type { KnownCustomers } from '../api/sync/knownCustomers';
 import type { CustomerRow } from '../api/sync/overlay/customers';
 import type { Loaded } from '../lib/loading';
 import { useRefresh } from './useRead';
-import { useIsShown, useStoreWhileShown } from './useShown';
+import { useIsStillShown, useQueryWhileShown, useStoreWhileShown } from './useShown';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
 
 export type { CustomerRow };
@@ -25,7 +25,7 @@ export function useCustomer(id: string): Loaded<CustomerRow> & { gone: boolean }
   const { isError, isSuccess } = useQuery({
     queryKey: ['customer', id],
     queryFn: () => round.refreshCustomer(id).then(() => null),
-    enabled: useIsShown() && !isUnsent,
+    ...useQueryWhileShown(['isError', 'isSuccess'], !isUnsent),
   });
   const data = known.find(id);
   return { data, failed: isError, gone: isSuccess && !data, refresh: useRefresh() };
@@ -34,9 +34,9 @@ export function useCustomer(id: string): Loaded<CustomerRow> & { gone: boolean }
 /** Checks the phone's customers against the server's whenever the screen comes into view. */
 export function useFreshCustomers(): void {
   const { round } = useWorkspace();
-  const isShown = useIsShown();
+  const isShown = useIsStillShown();
   useEffect(() => {
-    if (isShown) {
+    if (isShown()) {
       round.refresh().catch(failureOf);
     }
   }, [round, isShown]);

@@ -6,7 +6,7 @@ import type { Snapshot } from '../api/sync/reader';
 import { changesBeyond, type Change } from '../api/sync/changes';
 import type { Page } from '../lib/domain/types/http';
 import type { Loaded, LoadedList } from '../lib/loading';
-import { useIsShown } from './useShown';
+import { useQueryWhileShown } from './useShown';
 import { useSyncState, useWorkspace } from './WorkspaceProvider';
 
 /** Lays this device's later writes over what was read. It must be a stable function. */
@@ -33,8 +33,7 @@ export function useRead<Read, Shown>(
   const { isError, errorUpdateCount } = useQuery({
     queryKey: [query.key],
     queryFn: () => cache.read(query),
-    notifyOnChangeProps: ['data', 'isError'],
-    enabled: useIsShown(),
+    ...useQueryWhileShown(['data', 'isError']),
   });
   const snapshot = cache.get(query);
   const unread = errorUpdateCount > 0 ? whenUnread : undefined;
@@ -84,7 +83,7 @@ export function usePages<T>(query: PagedQuery<T>, enabled = true): PagedRead<T> 
     getNextPageParam: last => last.data.next_cursor,
     initialData: () => cachedPages(cache, query),
     initialDataUpdatedAt: 0,
-    enabled: useIsShown() && enabled,
+    ...useQueryWhileShown(['data', 'isError', 'isFetching'], enabled),
   });
   // Another screen may have read a page since, and the writes that only this copy lacks be forgotten.
   const pages = useSameWhileEqual(

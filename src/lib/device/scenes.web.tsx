@@ -4,7 +4,8 @@ import type { ViewStyle } from 'react-native';
 import type { Scenes } from './scenes';
 
 const SHOWN: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 };
-const HIDDEN: CSSProperties = { ...SHOWN, visibility: 'hidden' };
+// With `contentVisibility` the browser does not restyle all of a screen to hide and show it.
+const HIDDEN: CSSProperties = { ...SHOWN, visibility: 'hidden', contentVisibility: 'hidden' };
 
 function Scene({ children }: { children: ReactElement }): ReactElement {
   const isFocused = useIsFocused();
