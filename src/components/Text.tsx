@@ -1,11 +1,22 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, typeScale } from '../lib/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { colors, tones, type Color, typeScale } from '../lib/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
-  color?: string;
+  color?: Color;
 }
+
+// A browser applies registered styles as classes, which is far quicker than setting each property.
+const variants = StyleSheet.create(typeScale);
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    [...Object.values(colors), ...Object.values(tones).map(({ ink }) => ink)].map(color => [
+      color,
+      { color },
+    ]),
+  ),
+);
 
 // Memoised, because most of a screen's texts are the same each time that it is drawn.
 export const Text = memo(function Words({
@@ -15,5 +26,5 @@ export const Text = memo(function Words({
   ...props
 }: Props): ReactElement {
   const ink = color ?? (variant === 'detail' ? colors.softInk : colors.ink);
-  return <NativeText style={[typeScale[variant], { color: ink }, style]} {...props} />;
+  return <NativeText style={[variants[variant], inks[ink], style]} {...props} />;
 });

@@ -5,12 +5,15 @@ import { addressKey, naturalKey, uniqueKey } from './domain/search';
 import { boxMark, isSearch, searchMatcher, searchText } from './domain/searchRule';
 import type { Customer, CustomerFilter, CustomerSort } from './domain/types/customers';
 
-/** Folding is slow in Hermes, so each customer's is done once. */
-function remembered(work: (customer: Customer) => string): (customer: Customer) => string {
-  const known = new WeakMap<Customer, string>();
+/** Folding and parsing are slow in Hermes, so each customer's is done once. */
+export function remembered<T>(work: (customer: Customer) => T): (customer: Customer) => T {
+  const known = new WeakMap<Customer, T>();
   return customer => {
-    const value = known.get(customer) ?? work(customer);
-    known.set(customer, value);
+    let value = known.get(customer);
+    if (value === undefined) {
+      value = work(customer);
+      known.set(customer, value);
+    }
     return value;
   };
 }

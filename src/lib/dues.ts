@@ -1,6 +1,6 @@
 // How the lists of customers word where each one stands.
 import type { TFunction } from 'i18next';
-import { promisedDay } from './customerFilter';
+import { promisedDay, remembered } from './customerFilter';
 import type { Day } from './domain/calendar';
 import { isAboveZero, positivePart, sum, toMoney, type Money } from './domain/money';
 import type { Customer } from './domain/types/customers';
@@ -31,9 +31,11 @@ export function nearDayText(day: Day, { t, format, today }: DayWording): string 
   return day === today ? t('visit.today') : format.nearDay(day, today);
 }
 
+const dueOf = remembered(({ balance }) => positivePart(toMoney(balance)));
+
 /** An advance does not lessen what the others owe. */
 export function dueTotalOf(customers: readonly Customer[]): Money {
-  return sum(customers.map(({ balance }) => positivePart(toMoney(balance))));
+  return sum(customers.map(dueOf));
 }
 
 /** Whole months of their price. Debt cannot be counted in months of a price of zero. */

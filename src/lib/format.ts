@@ -1,11 +1,11 @@
-import type { TFunction } from 'i18next';
+import i18next, { type TFunction } from 'i18next';
 import moment from 'moment';
-import { createContext, useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { deviceLocale } from './device/locale';
 import { dayIn, firstDayOf, type Day, type Instant, type Period } from './domain/calendar';
 import { asciiDigits } from './domain/digits';
 import { toMoney, type Amount, type Money } from './domain/money';
+import { onceEach } from './domain/onceEach';
 import type { DecimalMark } from './domain/typedMoney';
 
 export interface Format {
@@ -41,9 +41,19 @@ export function decimalMarkOf(locale: string): DecimalMark {
   return mark;
 }
 
+function followLocale(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
+}
+
+/** Not `useTranslation`, which copies the whole i18next object for each row that asks. */
+function useShownLocale(): string {
+  return useSyncExternalStore(followLocale, () => i18next.language);
+}
+
 /** "₹" or "$", or the code of a currency that has no sign. */
 export function useCurrencySign(): string {
-  const locale = useTranslation().i18n.language;
+  const locale = useShownLocale();
   const currency = useContext(CurrencyContext);
   return useMemo(
     () =>
@@ -73,10 +83,13 @@ function createFormat(locale: string, timeZone: string, t: TFunction): Format {
   const whole = new Intl.NumberFormat(locale);
   const clock = new Intl.DateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' });
   // Moment writes Hindi dates in Devanagari digits, which no amount beside them uses.
-  const calendar = (day: Day, pattern: string): string =>
-    asciiDigits(moment.utc(day).locale(locale.slice(0, 2)).format(pattern));
+  const calendar = (pattern: string): ((day: Day) => string) =>
+    onceEach(day => asciiDigits(moment.utc(day).locale(locale.slice(0, 2)).format(pattern)));
   const money = (value: Amount | Money): string => decimal.format(Math.abs(asMoney(value)) / 100);
-  const day = (value: Day): string => calendar(value, 'D MMM YYYY');
+  const day = calendar('D MMM YYYY');
+  const dayInYear = calendar('D MMM');
+  const month = calendar('MMMM YYYY');
+  const shortMonth = calendar('MMM');
   const time = (at: Instant): string => clock.format(new Date(at));
   return {
     money: value => (asMoney(value) < 0 ? `\u2212${money(value)}` : money(value)),
@@ -87,10 +100,10 @@ function createFormat(locale: string, timeZone: string, t: TFunction): Format {
     count: value => whole.format(value),
     day,
     nearDay: (value, today) =>
-      value.startsWith(today.slice(0, 4)) ? calendar(value, 'D MMM') : day(value),
+      value.startsWith(today.slice(0, 4)) ? dayInYear(value) : day(value),
     dayOf: at => dayIn(timeZone, at),
-    month: period => calendar(firstDayOf(period), 'MMMM YYYY'),
-    shortMonth: period => calendar(firstDayOf(period), 'MMM'),
+    month: period => month(firstDayOf(period)),
+    shortMonth: period => shortMonth(firstDayOf(period)),
     time,
     dayAndTime: at => `${day(dayIn(timeZone, at))}, ${time(at)}`,
   };
@@ -100,11 +113,10 @@ function createFormat(locale: string, timeZone: string, t: TFunction): Format {
 const formats = new Map<string, Format>();
 
 export function useFormat(): Format {
-  const { i18n } = useTranslation();
+  const locale = useShownLocale();
   const timeZone = useContext(TimeZoneContext);
-  const key = `${i18n.language} ${timeZone}`;
-  const format =
-    formats.get(key) ?? createFormat(i18n.language, timeZone, i18n.getFixedT(i18n.language));
+  const key = `${locale} ${timeZone}`;
+  const format = formats.get(key) ?? createFormat(locale, timeZone, i18next.getFixedT(locale));
   formats.set(key, format);
   return format;
 }

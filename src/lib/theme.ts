@@ -25,6 +25,7 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
+export type Color = (typeof colors)[keyof typeof colors] | (typeof tones)[Tone]['ink'];
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const size = {

@@ -1,9 +1,10 @@
 import { byOrder } from '../../lib/customerFilter';
-import { add, positivePart, subtract, sum, toMoney, type Money } from '../../lib/domain/money';
+import { add, subtract, type Money } from '../../lib/domain/money';
 import { onceEach } from '../../lib/domain/onceEach';
 import { naturalKey } from '../../lib/domain/search';
 import type { Role } from '../../lib/domain/types/accounts';
 import type { Customer, CustomerSort } from '../../lib/domain/types/customers';
+import { dueTotalOf } from '../../lib/dues';
 import { changesBeyond, markOf, type Change, type SyncState } from './changes';
 import { withChange, type CustomerRow } from './overlay/customers';
 import type { RoundState } from './round';
@@ -46,7 +47,7 @@ function tallyOf(customers: readonly Customer[]): Tally {
   return {
     total: customers.filter(({ closed_at }) => !closed_at).length,
     connected: customers.filter(({ status }) => status === 'connected').length,
-    pending: sum(customers.map(({ balance }) => positivePart(toMoney(balance)))),
+    pending: dueTotalOf(customers),
   };
 }
 

@@ -25,6 +25,8 @@ i18next.use(initReactI18next).init({
   resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
+  // No texts are a country's own, so looking for them only costs time.
+  load: 'languageOnly',
   initAsync: false,
   // Nothing here is HTML.
   interpolation: { escapeValue: false },
