@@ -1,5 +1,17 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useIsDesk } from '../lib/desk';
 import { ListCell } from '../lib/device/ListCell';
@@ -15,6 +27,13 @@ const NOTHING: never[] = [];
 // A browser takes any scroll for a drag, also the one back to the top while typing a search.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_OFFSET = { disabled: true };
+// Pixels of rows kept ready beyond the view, as on a phone. A browser's default is twice that.
+const DRAW_AHEAD = 250;
+const FIRST_ROWS = 100;
+
+function idOf({ id }: { id: string }): string {
+  return id;
+}
 
 interface RowsProps<T> extends Pick<
   FlashListProps<T>,
@@ -29,11 +48,14 @@ interface RowsProps<T> extends Pick<
 function Rows<T extends { id: string }>({ list, resetOn, ...props }: RowsProps<T>): ReactElement {
   const view = useRef<FlashListRef<T>>(null);
   useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [resetOn]);
+  // The list works out a place for every row before it draws one, so thousands join after that.
+  const data = useDeferredValue(true, false) ? list.data : list.data?.slice(0, FIRST_ROWS);
   return (
     <FlashList
       ref={view}
-      data={list.data ?? NOTHING}
-      keyExtractor={item => item.id}
+      data={data ?? NOTHING}
+      drawDistance={DRAW_AHEAD}
+      keyExtractor={idOf}
       CellRendererComponent={ListCell}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
@@ -48,6 +70,7 @@ function Rows<T extends { id: string }>({ list, resetOn, ...props }: RowsProps<T
 }
 
 interface Props<T, Sort> extends Pick<RowsProps<T>, 'list' | 'resetOn'> {
+  /** While it is the same function, only the rows that changed are drawn again. */
   renderRow(item: T): ReactElement;
   /** What the list is at a desk. */
   table?: TableLayout<T, Sort>;
@@ -66,12 +89,13 @@ export function List<T extends { id: string }, Sort = never>({
 }: Props<T, Sort>): ReactElement {
   const { list } = rows;
   const isDesk = useIsDesk();
+  const renderItem: ListRenderItem<T> = useCallback(({ item }) => renderRow(item), [renderRow]);
   const noRows = list.data && !list.failed ? <Message {...empty} /> : <Unloaded {...list} />;
   if (!isDesk || !table) {
     return (
       <Rows
         {...rows}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={noRows}
       />

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { Searchbar } from 'react-native-paper';
@@ -39,7 +39,7 @@ export function SearchBox({ hint, ...input }: BoxProps): ReactElement {
 }
 
 /** Keeps the text to itself until typing pauses, so that a key redraws no list. `onSearch` must be stable. */
-export function SearchBar({
+export const SearchBar = memo(function Search({
   hint,
   query = '',
   onSearch,
@@ -73,7 +73,7 @@ export function SearchBar({
     search(typed.trim()).catch(() => undefined);
   };
   return <SearchBox hint={hint} value={text} onChangeText={type} />;
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useMemo, useRef } from 'react';
 import type { Input } from '../api/client';
 import { getQuery, pagedQuery, type PagedQuery } from '../api/query';
 import { changesBeyond, type Change } from '../api/sync/changes';
@@ -24,11 +25,19 @@ function billsQuery(query: BillFilter): PagedQuery<Bill> {
 
 function useBillRows(pages: PagedRead<Bill>['pages']): BillRow[] | undefined {
   const sync = useSyncState();
-  return useMemo(
+  const rows = useRef<BillRow[]>(undefined);
+  // Each read makes new copies of the same bills, and their rows would be drawn again.
+  rows.current = useMemo(
     () =>
-      pages?.flatMap(({ data, holds }) => withBillChanges(data.items, changesBeyond(holds, sync))),
+      replaceEqualDeep(
+        rows.current,
+        pages?.flatMap(({ data, holds }) =>
+          withBillChanges(data.items, changesBeyond(holds, sync)),
+        ),
+      ),
     [pages, sync],
   );
+  return rows.current;
 }
 
 /** Whether the filter chooses a customer, as far as this device knows them. */

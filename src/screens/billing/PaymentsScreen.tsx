@@ -10,7 +10,7 @@ import { SearchBar } from '../../components/SearchBar';
 import { MonthStepper } from '../../components/Stepper';
 import type { Sorting } from '../../components/table/columns';
 import { Text } from '../../components/Text';
-import { useBills, useBillTotals } from '../../hooks/useBills';
+import { useBills, useBillTotals, type BillRow } from '../../hooks/useBills';
 import { useToday } from '../../hooks/useCompany';
 import { useAgents, useAreas } from '../../hooks/useRecords';
 import { useIsDesk } from '../../lib/desk';
@@ -25,6 +25,10 @@ import { Screen } from '../shell/Screen';
 import { billColumns, BillLine, type BillOrder } from './BillLine';
 
 const PHONE_ORDERS = ['name', 'due', 'area', 'box'] as const;
+
+function renderBill(bill: BillRow): ReactElement {
+  return <BillLine bill={bill} />;
+}
 
 export function PaymentsScreen({
   navigation,
@@ -104,7 +108,7 @@ export function PaymentsScreen({
         list={bills}
         header={filters}
         resetOn={filter}
-        renderRow={bill => <BillLine bill={bill} />}
+        renderRow={renderBill}
         table={{
           label: t('tabs.Payments'),
           columns: billColumns(t, format),

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { useCustomers, useWholeList } from '../../hooks/useCustomerList';
-import { useFreshCustomers } from '../../hooks/useCustomers';
+import { useFreshCustomers, type CustomerRow } from '../../hooks/useCustomers';
 import { useSelection } from '../../hooks/useSelection';
 import { useIsDesk } from '../../lib/desk';
 import type { Customer } from '../../lib/domain/types/customers';
@@ -39,6 +39,13 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
   const selection = useSelection(filter);
   // A table always has its checkboxes, so there it is the first tick that starts a selection.
   const picked = isDesk && selection.picked?.size === 0 ? null : selection.picked;
+  const onPress = picked ? selection.toggle : open;
+  const renderRow = useCallback(
+    (customer: CustomerRow) => (
+      <CustomerLine customer={customer} checked={picked?.has(customer.id)} onPress={onPress} />
+    ),
+    [picked, onPress],
+  );
 
   const count = list.total ?? list.data?.length;
   const isFiltered = Object.keys(narrowing).length > 0;
@@ -101,13 +108,7 @@ export function CustomersScreen({ navigation, route }: ScreenProps<'Customers'>)
       <List
         list={list}
         resetOn={filter}
-        renderRow={customer => (
-          <CustomerLine
-            customer={customer}
-            checked={picked?.has(customer.id)}
-            onPress={picked ? selection.toggle : open}
-          />
-        )}
+        renderRow={renderRow}
         table={{
           label: t('customer.list'),
           columns,

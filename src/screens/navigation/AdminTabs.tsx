@@ -39,7 +39,8 @@ export function AdminTabs(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="GenerateBill" component={GenerateBillScreen} />
-      <Tabs.Screen name="Payments" component={PaymentsScreen} />
+      {/* On a phone it is drawn just after Home, so that the tap only has to show it. */}
+      <Tabs.Screen name="Payments" component={PaymentsScreen} options={{ lazy: isDesk }} />
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );

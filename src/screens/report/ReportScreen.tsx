@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board, type Figure } from '../../components/Board';
 import { Block, Columns, Toolbar } from '../../components/layout';
@@ -27,6 +27,11 @@ interface Props {
   onMonth(period: Period): void;
 }
 
+/** What lies below a phone's first screenful is drawn after that. */
+function FurtherDown({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, useIsDesk()) && children;
+}
+
 function Figures({ report, period, onMonth }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -38,8 +43,6 @@ function Figures({ report, period, onMonth }: Props): ReactElement {
     value: format.money(sum(report.by_area.map(row => toMoney(row[figure])))),
     onPress: () => open[figure]({ period }),
   });
-  // The second column lies far below a phone's first screenful.
-  const isWhole = useDeferredValue(true, isDesk);
   const chart = <YearChart months={report.months} onPick={onMonth} />;
   return (
     <Columns>
@@ -60,42 +63,42 @@ function Figures({ report, period, onMonth }: Props): ReactElement {
             part: { period, agent_id: id },
           }))}
         />
+        <FurtherDown>
+          <Breakdown
+            title={t('report.byArea')}
+            kind={t('area.one')}
+            figures={FIGURES}
+            lines={report.by_area.map(row => ({
+              ...row,
+              part: { period, area_id: row.id ?? undefined },
+            }))}
+          />
+        </FurtherDown>
+      </>
+      <FurtherDown>
+        {isDesk && chart}
         <Breakdown
-          title={t('report.byArea')}
-          kind={t('area.one')}
-          figures={FIGURES}
-          lines={report.by_area.map(row => ({
-            ...row,
-            part: { period, area_id: row.id ?? undefined },
+          title={t('report.behind')}
+          kind={t('report.behind')}
+          figures={['pending']}
+          lines={report.by_months_behind.map(({ min_months, customers, pending }) => ({
+            name: t('report.orMore', { count: min_months }),
+            detail: t('customer.count', { count: customers }),
+            pending,
+            part: { period, min_months: String(min_months) },
           }))}
         />
-      </>
-      {isWhole && (
-        <>
-          {isDesk && chart}
-          <Breakdown
-            title={t('report.behind')}
-            kind={t('report.behind')}
-            figures={['pending']}
-            lines={report.by_months_behind.map(({ min_months, customers, pending }) => ({
-              name: t('report.orMore', { count: min_months }),
-              detail: t('customer.count', { count: customers }),
-              pending,
-              part: { period, min_months: String(min_months) },
-            }))}
-          />
-          <Breakdown
-            title={t('report.byMonth')}
-            kind={t('report.month')}
-            figures={['billed', 'collected']}
-            lines={report.months.map(month => ({
-              ...month,
-              name: format.month(month.period),
-              part: { period: month.period },
-            }))}
-          />
-        </>
-      )}
+        <Breakdown
+          title={t('report.byMonth')}
+          kind={t('report.month')}
+          figures={['billed', 'collected']}
+          lines={report.months.map(month => ({
+            ...month,
+            name: format.month(month.period),
+            part: { period: month.period },
+          }))}
+        />
+      </FurtherDown>
     </Columns>
   );
 }

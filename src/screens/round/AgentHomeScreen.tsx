@@ -6,6 +6,7 @@ import { List } from '../../components/List';
 import { useCollections } from '../../hooks/useCash';
 import { useToday } from '../../hooks/useCompany';
 import { useRound } from '../../hooks/useCustomerList';
+import type { CustomerRow } from '../../hooks/useCustomers';
 import { useDayPayments } from '../../hooks/usePayments';
 import { usePackages } from '../../hooks/useRecords';
 import { useSummary } from '../../hooks/useSummary';
@@ -43,6 +44,10 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
   const open = useCallback(
     (screen: 'Customer' | 'RecordPayment', id: string) => navigation.navigate(screen, { id }),
     [navigation],
+  );
+  const renderRow = useCallback(
+    (customer: CustomerRow) => <RoundRow customer={customer} onOpen={open} onVisit={setVisited} />,
+    [open],
   );
 
   const emptyText = (): string => {
@@ -91,7 +96,7 @@ export function AgentHomeScreen({ navigation }: ScreenProps<'AgentHome'>): React
             />
           ) : undefined
         }
-        renderRow={customer => <RoundRow customer={customer} onOpen={open} onVisit={setVisited} />}
+        renderRow={renderRow}
         empty={{ icon: 'home-search-outline', text: emptyText() }}
       />
       {visited && <VisitSheet customer={visited} onClose={() => setVisited(null)} />}
