@@ -60,3 +60,14 @@ test('a reload asks before it drops typed text', async ({ page, server }) => {
   await (await asked).dismiss();
   await expect(owner.control('Note', 'textbox')).toHaveValue('Half now');
 });
+
+test('each save that the server refuses returns to the wrong field', async ({ page, server }) => {
+  const company = await openCompany(server);
+  const owner = new Person(page);
+  await owner.signInAsAdmin(`${server.url}/app/packages/form`, company.email);
+  for (const Name of ['Basic', 'BASIC']) {
+    await owner.fill({ Name, 'Monthly price': '100' });
+    await owner.tap('Save package');
+    await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
+  }
+});

@@ -59,7 +59,7 @@ export function useSchemaForm<Values extends FormikValues, Body>(
       formik.setFormikState(state => ({
         ...state,
         errors: {},
-        submitCount: Math.max(state.submitCount, 1),
+        submitCount: state.submitCount + 1,
       }));
       await send(toBody(values), values).catch(thrown => fail(failureOf(thrown)));
     }

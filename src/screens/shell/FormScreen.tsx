@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, type FormikValues } from 'formik';
-import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -14,6 +14,20 @@ import type { FormControl } from '../../lib/formControl';
 import { ask } from '../../lib/questions';
 import { space } from '../../lib/theme';
 import { Screen } from './Screen';
+
+const QUICK_SAVE_MS = 150;
+
+function useHasLasted(isBusy: boolean): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    const timer = isBusy ? setTimeout(() => setHasLasted(true), QUICK_SAVE_MS) : undefined;
+    return () => {
+      clearTimeout(timer);
+      setHasLasted(false);
+    };
+  }, [isBusy]);
+  return isBusy && hasLasted;
+}
 
 interface Props<Values> {
   title: string;
@@ -58,7 +72,7 @@ export function FormScreen<Values extends FormikValues>({
 
   // Text boxes are slow to draw, so a save leaves them alone, and locks them only if it takes a while.
   const fields = useWhileEditing(phase, <FormikProvider value={formik}>{children}</FormikProvider>);
-  const isLocked = useDeferredValue(phase) !== 'editing' && phase !== 'editing';
+  const isLocked = useHasLasted(phase !== 'editing') || isQueued;
 
   const done = { label: t('common.done'), onPress: finish };
   const footer = (
