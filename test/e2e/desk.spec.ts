@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { openCompany, PASSWORD, paymentOf } from '../support/company';
 import { faultsOn } from './audit';
 import { expect, Person, test, thisMonth } from './support';
@@ -42,6 +43,23 @@ function rowsOf(page: Page) {
 function topsOf(page: Page) {
   return rowsOf(page).evaluateAll(rows => rows.map(row => row.getBoundingClientRect().top));
 }
+
+test('a row with two remarks is no taller than the others', async ({ page, server }) => {
+  const { agent, customers } = await openTown(server, page);
+  for (const visit of [
+    {
+      outcome: 'promised',
+      promised_on: new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10),
+    },
+    { outcome: 'other', note: 'Away at the village' },
+  ]) {
+    await agent.post('/visits', { id: randomUUID(), customer_id: customers[0].id, ...visit });
+  }
+  await openSection(page, 'Customers');
+  const [remarked, plain] = [rowsOf(page).nth(0), rowsOf(page).nth(1)];
+  await expect(remarked).toContainText(/Promised for.*Away at the village/);
+  expect((await remarked.boundingBox()).height).toBe((await plain.boundingBox()).height);
+});
 
 test('lists are tables of at least 15 rows, and no section has a fault', async ({
   page,

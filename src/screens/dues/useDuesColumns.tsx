@@ -50,7 +50,7 @@ export function useDuesColumns(): Column<CustomerRow, CustomerSort>[] {
       width: 230,
       grows: true,
       optional: true,
-      cell: row => <Remarks customer={row} lines={1} />,
+      cell: row => <Remarks customer={row} lines={1} inOneLine />,
     },
     {
       title: t('dues.lastPaid'),

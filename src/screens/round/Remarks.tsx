@@ -14,15 +14,19 @@ interface Props {
   customer: CustomerRow;
   /** Cuts each remark to this many lines. */
   lines?: number;
+  /** Cuts them until all share one line, as a table's row needs. */
+  inOneLine?: boolean;
 }
 
 /** All that is out of the ordinary: their state, money in review, a standing promise and the last visit. */
-export function Remarks({ customer, lines }: Props): ReactElement | null {
+export function Remarks({ customer, lines, inOneLine }: Props): ReactElement | null {
   const { t } = useTranslation();
   const remarks = remarksOn(customer, { t, format: useFormat(), today: useToday() });
   const states = statesOf(customer);
+  // A state is never cut, and two of them are wider than a table's column.
+  const wraps = !inOneLine || states.length > 1;
   return remarks.length + states.length === 0 ? null : (
-    <View style={styles.all}>
+    <View style={[styles.all, wraps && styles.wraps]}>
       {remarks.map(({ text, icon, tone }) => {
         const { ink, tint } = tones[tone];
         return (
@@ -44,12 +48,13 @@ export function Remarks({ customer, lines }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   all: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: space.xs,
     maxWidth: '100%',
     paddingVertical: 2,
   },
+  wraps: { flexWrap: 'wrap' },
   remark: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
