@@ -26,6 +26,7 @@ export function useLaterDate(): {
         title: t('customer.futureTitle', wordsFor(day)),
         message: t('customer.futureMessage', wordsFor(day)),
         confirmLabel: t('customer.futureKeep'),
+        cancelLabel: t('form.keepEditing'),
       }),
   };
 }

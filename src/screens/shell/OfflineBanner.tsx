@@ -23,5 +23,5 @@ export function OfflineBanner(): ReactElement | null {
 const styles = StyleSheet.create({
   banner: { backgroundColor: colors.ink },
   // Paper leaves room for two lines and buttons, which would cost a row of the list.
-  content: { marginTop: -20, marginBottom: -space.m },
+  content: { maxWidth: '100%', marginTop: -20, marginBottom: -space.m },
 });

@@ -123,7 +123,7 @@ test('the forms of an area and a package say that a name is taken', async () => 
 
 test('a registration date in the future is questioned, and shown on the customer', async () => {
   await open('Asha Rao');
-  for (const answer of ['Cancel', 'Use this date']) {
+  for (const answer of ['Keep editing', 'Use this date']) {
     await expectStored(business.asha, { registration_date: '2020-01-01' });
     await tap(/^Re-register/);
     await pickDate('2072-03-05');

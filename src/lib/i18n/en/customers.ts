@@ -56,7 +56,7 @@ export const customers = {
     advanceTitle: 'Give more than {{name}} owes?',
     advanceMessage:
       'A discount of {{amount}} leaves them an advance of {{advance}}, which later bills use up.',
-    takenEffect: 'The server will refuse it, unless that has changed since this phone last synced.',
+    takenEffect: 'The server will refuse it, unless that has changed since the last sync.',
     saveAnyway: 'Save anyway',
   },
   closing: {
