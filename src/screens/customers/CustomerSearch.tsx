@@ -2,16 +2,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toolbar } from '../../components/layout';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
 import { SearchBar } from '../../components/SearchBar';
 import { useCustomers } from '../../hooks/useCustomerList';
 import type { Customer } from '../../lib/domain/types/customers';
-import { joinFacts, useFormat } from '../../lib/format';
+import { FoundCustomer } from './FoundCustomer';
 
 /** Fills a screen that asks for one customer. */
 export function CustomerSearch({ onChoose }: { onChoose(customer: Customer): void }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const [q, setQuery] = useState('');
   const customers = useCustomers(useMemo(() => ({ q: q || undefined }), [q]));
   return (
@@ -24,13 +22,7 @@ export function CustomerSearch({ onChoose }: { onChoose(customer: Customer): voi
         resetOn={q}
         empty={{ icon: 'magnify', text: t('customer.noMatch') }}
         renderRow={customer => (
-          <Row
-            brief
-            title={customer.name}
-            figure={format.balance(customer.balance)}
-            details={[joinFacts(customer.box_number, customer.area_name)]}
-            onPress={() => onChoose(customer)}
-          />
+          <FoundCustomer customer={customer} onPress={() => onChoose(customer)} />
         )}
       />
     </>

@@ -10,7 +10,7 @@ import { useCustomers } from '../../hooks/useCustomerList';
 import { withBox } from '../../lib/customerFilter';
 import { DialogFocus } from '../../lib/device/DialogFocus';
 import { colors, dialogStyles, space } from '../../lib/theme';
-import { FoundCustomer } from './FoundCustomer';
+import { FoundCustomer } from '../customers/FoundCustomer';
 
 const MOST_SHOWN = 6;
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };

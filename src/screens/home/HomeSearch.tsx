@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { List } from '../../components/List';
 import { useCustomers } from '../../hooks/useCustomerList';
 import { useOpenCustomer } from '../customers/ChosenCustomer';
-import { FoundCustomer } from './FoundCustomer';
+import { FoundCustomer } from '../customers/FoundCustomer';
 
 /** What Home shows while its search box holds a text. */
 export function HomeSearch({ q }: { q: string }): ReactElement {

@@ -23,6 +23,14 @@ test('Home finds a customer, and names those whose promise is due', async () => 
   await control('Record payment');
 });
 
+test('a search marks a closed account, whose box may be another’s now', async () => {
+  const business = await openBusiness(phone.server);
+  await business.admin.post(`/customers/${business.imran.id}/close`, { reason: 'Moved' });
+  await phone.startAsAdmin(business);
+  await search('imran');
+  await see('BOX-2 · North Block · 10 Temple St', 'Closed');
+});
+
 test('the report says who collected, opens the dues of an area, and tells of what it lacks', async () => {
   const business = await openBusiness(phone.server);
   await business.agent.post('/payments', paymentOf(business.imran, '350'));
