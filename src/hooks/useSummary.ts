@@ -1,7 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { getQuery } from '../api/query';
 import type { Change } from '../api/sync/changes';
-import type { BillRow } from '../api/sync/overlay/bills';
 import { withSummaryChanges } from '../api/sync/overlay/figures';
 import type { Period } from '../lib/domain/calendar';
 import type { Summary } from '../lib/domain/types/ledger';
@@ -21,13 +20,8 @@ const NEW_MONTH: Summary = {
   bills: { pending: 0, partial: 0, paid: 0 },
 };
 
-const NO_BILLS: BillRow[] = [];
-
-/**
- * Also keeps the phone's customers in step with the server's figures. Waiting writes move the
- * counts of each customer's latest bill, and of the month's other `bills` that are given.
- */
-export function useSummary(period: Period, bills: readonly BillRow[] = NO_BILLS): Loaded<Summary> {
+/** Also keeps the phone's customers in step with the server's figures. */
+export function useSummary(period: Period): Loaded<Summary> {
   const workspace = useWorkspace();
   const known = useKnownCustomers();
   const { agent_id: agentId } = useSession();
@@ -35,8 +29,8 @@ export function useSummary(period: Period, bills: readonly BillRow[] = NO_BILLS)
   const query = getQuery('GET /summary', { query: { period } });
   const overlay = useCallback(
     (summary: Summary, changes: readonly Change[]) =>
-      withSummaryChanges(summary, changes, { period, known, bills, agentId, timeZone }),
-    [period, known, bills, agentId, timeZone],
+      withSummaryChanges(summary, changes, { period, known, agentId, timeZone }),
+    [period, known, agentId, timeZone],
   );
   const summary = useRead(query, overlay, agentId && known.whole ? NEW_MONTH : undefined);
   const read = workspace.cache.get(query);

@@ -5,7 +5,7 @@ import { Fact } from '../../components/Fact';
 import { Block, Heading } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { subtract, toAmount, toMoney } from '../../lib/domain/money';
+import { hundredths, subtract, toMoney } from '../../lib/domain/money';
 import { TALLY_PARTS, type ImportAnswer } from '../../lib/domain/types/imports';
 import { useFormat } from '../../lib/format';
 
@@ -39,7 +39,7 @@ export function ImportTally({
             text={
               gap === 0
                 ? t('import.tally.agrees')
-                : t('import.tally.differs', { gap: format.money(toAmount(gap).replace('-', '')) })
+                : t('import.tally.differs', { gap: format.money(hundredths(Math.abs(gap))) })
             }
           />
         )}

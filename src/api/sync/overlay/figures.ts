@@ -16,7 +16,7 @@ import type { Change } from '../changes';
 import type { KnownCustomers } from '../knownCustomers';
 import { effectOf } from '../writes';
 import type { CashEffect } from '../writes/kind';
-import { withTotalChanges, type BillRow } from './bills';
+import { withTotalChanges } from './bills';
 
 export interface DayCollections {
   date: Day;
@@ -85,14 +85,18 @@ function owed(
 export function withSummaryChanges(
   summary: Summary,
   changes: readonly Change[],
-  view: Viewer & { period: Period; known: KnownCustomers; bills: readonly BillRow[] },
+  view: Viewer & { period: Period; known: KnownCustomers },
 ): Summary {
   const effects = cashEffects(changes, view).filter(({ day }) => periodOf(day) === view.period);
   return {
     ...summary,
     ...owed(summary, changes, view.known),
     collected: shiftAmount(summary.collected, amountOf(effects)),
-    ...withTotalChanges(summary, changes, { ...view, customer: view.known.find }),
+    ...withTotalChanges(summary, changes, {
+      period: view.period,
+      bills: [],
+      customer: view.known.find,
+    }),
     payment_count: summary.payment_count + countOf(effects),
   };
 }
