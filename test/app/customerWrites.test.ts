@@ -30,13 +30,7 @@ test('edits, closing, reopening, bulk changes and visits show offline as they wi
   await phone.workspace.cache.read(packagesQuery);
   await phone.workspace.cache.read(areasQuery);
 
-  const of = (action, body) => id => ({
-    resource: 'customers',
-    action,
-    id,
-    body,
-    owed: phone.due({ id }),
-  });
+  const of = (action, body) => id => ({ resource: 'customers', action, id, body });
   const bulk = change => () =>
     of('bulk', { customer_ids: customers.map(({ id }) => id), change })(randomUUID());
   const visit = body => customer_id => ({
@@ -50,7 +44,8 @@ test('edits, closing, reopening, bulk changes and visits show offline as they wi
     of('update', { own_price: null, name: 'Asha  Devi', portal_password: 'secret' }),
     of('update', { portal_password: null }),
     of('close', { reason: 'Left' }),
-    of('close', { reason: 'Left', write_off: true }),
+    id => of('close', { reason: 'Left', write_off: true, seen_balance: phone.due({ id }) })(id),
+    of('close', { reason: 'Left', write_off: true, seen_balance: '40.00' }),
     of('reopen', {}),
     id => of('reopen', { box_number: ` ${randomUUID()}` })(id),
     bulk({ package_id: gold.id, status: 'disconnected' }),

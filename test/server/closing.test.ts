@@ -41,6 +41,20 @@ test('a write-off is one discount of what is owed, and leaves an advance alone',
   expect((await close(ahead)).balance).toBe('-50.00');
 });
 
+test.each([
+  ['has risen', '140', '140.00', '350.00'],
+  ['has fallen', '900', '490.00', '0.00'],
+])(
+  'a write-off forgives no more than the owner saw, when the due %s since',
+  async (_, seen_balance, amount, balance) => {
+    const { admin, addCustomer } = await openCompany(server());
+    const path = `/customers/${(await addCustomer({ old_balance: '490' })).id}`;
+    const closed = await admin.post(`${path}/close`, { reason, write_off: true, seen_balance });
+    const [newest] = await admin.all(`${path}/history`);
+    expect([closed.balance, newest]).toMatchObject([balance, { kind: 'discount', amount }]);
+  },
+);
+
 test('lists and counts leave a closed account out, but for a search and while it owes', async () => {
   const { admin, agent, area, addCustomer } = await openCompany(server());
   await addCustomer({ name: 'Stays' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Instant } from '../../../src/lib/domain/calendar';
+import { writtenOff } from '../../../src/lib/domain/ledger';
 import type { CloseInput, ReopenInput } from '../../../src/lib/domain/routes/customers';
 import type { Customer } from '../../../src/lib/domain/types/customers';
 import { writeRecords } from '../../plumbing/db/companyLock';
@@ -74,8 +75,8 @@ export function closeAccount(
     if (ledger.closed_at) {
       return;
     }
-    const amount = balanceOf(ledger);
-    if (input.write_off && amount > 0) {
+    const amount = writtenOff(balanceOf(ledger), input);
+    if (amount > 0) {
       await insertAdjustment(
         tx,
         scope,

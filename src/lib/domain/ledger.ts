@@ -1,5 +1,15 @@
 import type { Instant } from './calendar';
-import { add, hundredths, negate, positivePart, subtract, type Money } from './money';
+import {
+  add,
+  hundredths,
+  negate,
+  positivePart,
+  subtract,
+  toMoney,
+  ZERO,
+  type Amount,
+  type Money,
+} from './money';
 import { fold } from './search';
 
 export const BILL_STATES = ['pending', 'partial', 'paid'] as const;
@@ -48,6 +58,15 @@ export function monthsAheadFor(
   company: { advance_months: number },
 ): number {
   return customer.closed_at === null ? company.advance_months : 0;
+}
+
+/** What closing an account forgives: the due, but no more of it than the owner saw. */
+export function writtenOff(
+  balance: Money,
+  { write_off, seen_balance }: { write_off?: boolean; seen_balance?: Amount | number },
+): Money {
+  const seen = seen_balance === undefined ? balance : toMoney(seen_balance);
+  return write_off ? positivePart(seen < balance ? seen : balance) : ZERO;
 }
 
 /** Comes from the id, so that a phone knows it offline. */

@@ -23,10 +23,14 @@ function CloseForm({ customer, onDone }: { customer: Customer; onDone(): void })
     entryKey,
     initialValues: { reason: '', write_off: false },
     schema: closeSchema,
-    toBody: ({ reason, write_off }) => ({ reason, write_off: write_off && toMoney(balance) > 0 }),
+    toBody: ({ reason, write_off }) => ({
+      reason,
+      write_off: write_off && toMoney(balance) > 0,
+      seen_balance: balance,
+    }),
     toDraft: body => ({
       label: name,
-      write: { resource: 'customers', action: 'close', id, body, owed: balance },
+      write: { resource: 'customers', action: 'close', id, body },
     }),
     onDone,
   });

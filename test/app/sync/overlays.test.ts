@@ -150,13 +150,11 @@ const adjust = (kind, amount) =>
   });
 
 const closeAccount = (customer, write_off) =>
-  write(
-    'customers',
-    'close',
-    customer.id,
-    { reason: 'Left', write_off },
-    { owed: world.phone.due(customer) },
-  );
+  write('customers', 'close', customer.id, {
+    reason: 'Left',
+    write_off,
+    seen_balance: world.phone.due(customer),
+  });
 
 const DAYS = {
   'part, full and advance payments': async () => {

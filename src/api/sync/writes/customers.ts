@@ -1,14 +1,14 @@
 import { storedDetails } from '../../../lib/domain/customerDetails';
+import { writtenOff } from '../../../lib/domain/ledger';
 import {
   negate,
   shiftAmount,
   subtract,
-  positivePart,
   toMoney,
   ZERO,
   type Amount,
 } from '../../../lib/domain/money';
-import type { CustomerInput, VisitInput } from '../../../lib/domain/routes/customers';
+import type { CloseInput, CustomerInput, VisitInput } from '../../../lib/domain/routes/customers';
 import type { Customer } from '../../../lib/domain/types/customers';
 import type { Visit } from '../../../lib/domain/types/visits';
 import { recordFields } from './fields';
@@ -75,10 +75,10 @@ function edited(
 
 function closed(
   { balance, last_bill }: Customer,
-  writesOff: boolean,
+  input: CloseInput,
   { savedAt }: Saving,
 ): Partial<Customer> {
-  const discount = writesOff ? positivePart(toMoney(balance)) : ZERO;
+  const discount = writtenOff(toMoney(balance), input);
   return {
     status: 'disconnected',
     closed_at: savedAt,
@@ -167,19 +167,23 @@ export const CUSTOMER_WRITES = {
     title: 'sync.kind.reRegister',
     onCustomer: (_, { body }) => ({ ...body, status: 'connected' }),
   }),
-  /** `owed` is the balance that the form showed. */
-  'customers.close': kind<'POST /customers/:id/close', { owed: Amount }>(
+  'customers.close': kind<'POST /customers/:id/close', { body: { seen_balance: Amount } }>(
     'POST /customers/:id/close',
     {
       ...PLAIN,
       ...ONE_CUSTOMER,
       title: 'closing.close',
-      effect: ({ id, body, owed }) =>
+      effect: ({ id, body }) =>
         body.write_off
-          ? { customerId: id, kind: 'discount', by: negate(toMoney(owed)), seq: Infinity }
+          ? {
+              customerId: id,
+              kind: 'discount',
+              by: negate(toMoney(body.seen_balance)),
+              seq: Infinity,
+            }
           : null,
       onCustomer: (customer, { body }, saving) =>
-        customer.closed_at ? null : closed(customer, body.write_off === true, saving),
+        customer.closed_at ? null : closed(customer, body, saving),
     },
   ),
   'customers.reopen': kind('POST /customers/:id/reopen', {

@@ -14,6 +14,7 @@ import {
   type PreviewCustomer,
 } from '../types/ledger';
 import {
+  anyAmount,
   ledgerQuery,
   pageQuery,
   reason,
@@ -23,7 +24,6 @@ import {
   searchQuery,
   yesOrNo,
 } from './common';
-import { anyAmount } from './payments';
 import { ADMINISTRATOR, created, json, NO_CONTENT, STAFF, type RouteTable } from './route';
 
 const period = field.period.defined(REQUIRED);

@@ -1,7 +1,8 @@
 // The parts that several routes' bodies and queries share. Validate with `strict: true`.
-import { array, object, string, type AnyObject, type ArraySchema } from 'yup';
+import { array, mixed, object, string, type AnyObject, type ArraySchema } from 'yup';
 import * as field from '../fields';
 import { MAX_PAGE } from '../limits';
+import { parseAmount } from '../money';
 
 export const REQUIRED = 'required';
 export const name = field.filled(field.text).defined(REQUIRED);
@@ -10,6 +11,15 @@ export const reason = field.filled(field.longText).defined(REQUIRED);
 export const newPassword = field.newPassword.defined(REQUIRED);
 export const positiveAmount = field.positiveAmount.defined(REQUIRED);
 export const yesOrNo = field.choice(['true', 'false'] as const);
+
+/** A balance or a total, which may be negative or pass the limit of one amount. */
+export const anyAmount = mixed<string | number>()
+  .nonNullable(REQUIRED)
+  .test(
+    'amount',
+    'amount',
+    value => value === undefined || (typeof value !== 'object' && parseAmount(value) !== null),
+  );
 
 export function idList(most: number): ArraySchema<string[], AnyObject> {
   const problem = 'idList';

@@ -12,7 +12,16 @@ import {
 } from '../types/customers';
 import type { Page } from '../types/http';
 import { VISIT_OUTCOMES, type Visit } from '../types/visits';
-import { idList, pageQuery, reason, reference, REQUIRED, searchQuery, yesOrNo } from './common';
+import {
+  anyAmount,
+  idList,
+  pageQuery,
+  reason,
+  reference,
+  REQUIRED,
+  searchQuery,
+  yesOrNo,
+} from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
 
 export const MAX_BULK = MAX_ROUND;
@@ -51,7 +60,7 @@ export const customerChangeSchema = customerSchema.omit(['id']).partial();
 
 const reRegisterSchema = object({ registration_date: field.day });
 
-export const closeSchema = object({ reason, write_off: field.flag });
+export const closeSchema = object({ reason, write_off: field.flag, seen_balance: anyAmount });
 
 export const reopenSchema = object({ box_number: field.filled(field.text) });
 

@@ -1,18 +1,8 @@
-import { mixed, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import * as field from '../fields';
-import { parseAmount } from '../money';
 import { PAYMENT_METHODS, PAYMENT_SORTS, type Payment, type PaymentPage } from '../types/ledger';
-import { ledgerQuery, positiveAmount, reference, REQUIRED, yesOrNo } from './common';
+import { anyAmount, ledgerQuery, positiveAmount, reference, REQUIRED, yesOrNo } from './common';
 import { ADMINISTRATOR, created, json, STAFF, type RouteTable } from './route';
-
-/** A balance or a total, which may be negative or pass the limit of one amount. */
-export const anyAmount = mixed<string | number>()
-  .nonNullable(REQUIRED)
-  .test(
-    'amount',
-    'amount',
-    value => value === undefined || (typeof value !== 'object' && parseAmount(value) !== null),
-  );
 
 const paymentQuery = ledgerQuery.shape({
   date: field.day,
