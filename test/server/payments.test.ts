@@ -285,3 +285,24 @@ test('lists filter and count payments, and an agent keeps those of customers who
     payment_count: 1,
   });
 });
+
+test('the answer to a new payment is what is stored, whoever took it and whatever its bill', async () => {
+  const { admin, agent, ravi, addCustomer, bill } = await openCompany(server());
+  const inRun = await addCustomer();
+  await bill('2026-03');
+  const [single, unbilled] = [await addCustomer(), await addCustomer()];
+  await admin.post('/bills', { customer_id: single.id, period: '2026-03', amount: '15' });
+  const takers = [
+    [agent, { paid_at: '2099-01-01T00:00Z' }],
+    [admin, { method: 'transfer', note: ' UTR 1 ' }],
+    [admin, { agent_id: ravi.id, paid_at: '2026-01-02T10:00+05:30' }],
+  ];
+  for (const customer of [inRun, single, unbilled]) {
+    for (const [client, fields] of takers) {
+      const body = paymentOf(customer, '10', fields);
+      const answer = await client.post('/payments', body);
+      expect(await client.post('/payments', body)).toEqual(answer);
+      expect(await admin.all('/payments')).toContainEqual(answer);
+    }
+  }
+});

@@ -7,7 +7,6 @@ import { toMoney, type Money } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import { searchText } from '../../../src/lib/domain/searchRule';
 import type { Db } from '../../plumbing/db/database';
-import { keyOf } from '../../plumbing/db/expressions';
 import { prepared } from '../../plumbing/db/prepared';
 import type { Flag } from '../../plumbing/db/tables/common';
 import type { PaymentsTable } from '../../plumbing/db/tables/ledger';
@@ -17,6 +16,7 @@ import { shiftCashHeld } from '../ledger/cashHeld';
 import { lockLedger, postEntry, type Ledger } from '../ledger/entries';
 import { price } from '../ledger/scoping';
 import { optionalText } from '../records/storedText';
+import { PAYMENT_NAMES, type PaymentNames } from './queries';
 
 /** Money that a collector says they took. */
 export type Claim = Pick<
@@ -33,7 +33,7 @@ export type Claim = Pick<
 
 type Identity = Pick<Selectable<PaymentsTable>, 'customer_key' | 'amount' | 'collector_key'>;
 
-interface Terms {
+interface Terms extends PaymentNames {
   monthly_price: Money;
   advance_months: number;
   /** The run of the newest live bill, if that is unpaid. */
@@ -130,26 +130,41 @@ export async function isHeldInReview(db: Db, { companyKey }: Scope, id: string):
 }
 
 const termsOf = prepared(
-  (db, { companyKey, customerId, id }: CompanyId & { customerId: string }) => {
+  (
+    db,
+    {
+      companyKey,
+      customerId,
+      collectorKey,
+      id,
+    }: CompanyId & { customerId: string; collectorKey: number },
+  ) => {
     const hasId = (table: 'payments' | 'payment_reviews'): RawBuilder<SqlBool> =>
       sql`exists (select 1 from ${sql.table(table)} where company_key = ${companyKey} and id = ${id})`;
     return db
-      .selectFrom('subscriptions as s')
+      .selectFrom('customers as c')
+      .innerJoin('subscriptions as s', join =>
+        join.onRef('s.company_key', '=', 'c.company_key').onRef('s.customer_key', '=', 'c.key'),
+      )
       .innerJoin('companies as o', 'o.key', 's.company_key')
+      .innerJoin('users as u', join => join.on('u.key', '=', collectorKey))
+      .leftJoin('agents as a', 'a.key', 'u.key')
       .leftJoin('bills as b', join =>
         join
           .onRef('b.run_key', '=', 's.last_run_key')
           .onRef('b.customer_key', '=', 's.customer_key')
           .on(sql<boolean>`not ${IN_STATE.paid}`),
       )
+      .leftJoin('bill_runs as r', 'r.key', 'b.run_key')
+      .select(PAYMENT_NAMES)
       .select([price.as('monthly_price'), 'o.advance_months', 'b.run_key as unpaid_run_key'])
       .select(
         sql<Flag>`case when ${hasId('payments')} or ${hasId('payment_reviews')} then 1 else 0 end`.as(
           'is_id_taken',
         ),
       )
-      .where('s.company_key', '=', companyKey)
-      .where('s.customer_key', '=', keyOf('customers', { companyKey }, customerId));
+      .where('c.company_key', '=', companyKey)
+      .where('c.id', '=', customerId);
   },
 );
 
@@ -157,12 +172,13 @@ const termsOf = prepared(
 export async function lockForPayment(
   tx: Db,
   scope: Scope,
-  { id, customerId }: { id: string; customerId: string },
+  customerId: string,
+  { id, collector_key }: Pick<Claim, 'id' | 'collector_key'>,
 ): Promise<{ ledger: Ledger; terms: Terms } | undefined> {
   // Two statements, in this order: one that waits for a lock reads other rows as they were before.
   const [ledger, [terms]] = await Promise.all([
     lockLedger(tx, scope, customerId),
-    termsOf(tx, { companyKey: scope.companyKey, customerId, id }),
+    termsOf(tx, { companyKey: scope.companyKey, customerId, collectorKey: collector_key, id }),
   ]);
   return ledger && terms && { ledger, terms };
 }
@@ -187,11 +203,11 @@ export async function postPayment(
   };
   const seq = await postEntry(tx, paid, { side: SIDE_OF.payment, amount });
   await insertPayment(tx, {
-    ...payment,
     company_key,
     customer_key,
     seq,
     search_note: note ? searchText({ name: note }) : null,
+    ...payment,
   });
   if (payment.method === 'cash') {
     await shiftCashHeld(tx, { collectorKey: payment.collector_key, by: amount });

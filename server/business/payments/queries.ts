@@ -11,23 +11,47 @@ import { billId } from '../ledger/billFigures';
 import { recordedBy } from '../ledger/paymentFigures';
 import { balance } from '../ledger/scoping';
 
+/** Of `customers as c`, the collector's `users as u` and `agents as a`, `bill_runs as r` and `bills as b`. */
+export const PAYMENT_NAMES = [
+  'c.id as customer_id',
+  'c.name as customer_name',
+  'c.box_number',
+  'u.id as collected_by',
+  'u.name as collector_name',
+  'a.id as agent_id',
+  'r.id as run_id',
+  'b.id as bill_id',
+] as const;
+
+export type PaymentNames = { run_id: string | null } & Pick<
+  Payment,
+  | 'customer_id'
+  | 'customer_name'
+  | 'box_number'
+  | 'collected_by'
+  | 'collector_name'
+  | 'agent_id'
+  | 'bill_id'
+>;
+
 type Amounts = 'amount' | 'customer_balance';
 
 interface Row
   extends
     Omit<Payment, Amounts | 'company_id' | 'state' | 'receipt_number'>,
-    Record<Amounts, Money> {
-  key: number;
+    Record<Amounts, Money>,
+    PaymentNames {
   voided: Flag;
-  run_id: string | null;
   customer_key: number;
   agent_key: number;
 }
 
+type StoredRow = Row & { key: number };
+
 function paymentsWhere(
   db: Db,
   condition: RawBuilder<SqlBool>,
-): Compilable<Row> & { execute(): Promise<Row[]> } {
+): Compilable<StoredRow> & { execute(): Promise<StoredRow[]> } {
   return db
     .selectFrom('payments as p')
     .innerJoin('customers as c', 'c.key', 'p.customer_key')
@@ -55,14 +79,12 @@ function paymentsWhere(
       's.agent_key',
     ])
     .select(['p.voided', 'p.voided_at', 'p.voided_by_name', 'p.void_reason'])
-    .select(['r.id as run_id', 'b.id as bill_id', recordedBy.as('recorded_by_name')])
-    .select(['c.id as customer_id', 'c.name as customer_name', 'c.box_number'])
-    .select(['u.id as collected_by', 'u.name as collector_name', 'a.id as agent_id'])
-    .select(balance.as('customer_balance'))
+    .select([recordedBy.as('recorded_by_name'), balance.as('customer_balance')])
+    .select(PAYMENT_NAMES)
     .where(condition);
 }
 
-function present(scope: Scope, row: Row): Payment {
+export function presentPayment(scope: Scope, row: Row): Payment {
   const hasMovedAway = scope.agentKey !== null && row.agent_key !== scope.agentKey;
   return {
     id: row.id,
@@ -94,23 +116,14 @@ function present(scope: Scope, row: Row): Payment {
 export async function loadPayments(db: Db, scope: Scope, keys: number[]): Promise<Payment[]> {
   const rows = await paymentsWhere(db, among('p.key', keys)).execute();
   const byKey = new Map(rows.map(row => [row.key, row]));
-  return keys.map(key => present(scope, byKey.get(key) as Row));
+  return keys.map(key => presentPayment(scope, byKey.get(key) as Row));
 }
 
-function withId(db: Db, { companyKey, id }: { companyKey: number; id: string }): Compilable<Row> {
-  return paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`);
-}
-
-const paymentById = prepared(withId);
-const paymentByIdLast = prepared(withId, 'last');
+const paymentById = prepared((db, { companyKey, id }: { companyKey: number; id: string }) =>
+  paymentsWhere(db, sql`p.company_key = ${companyKey} and p.id = ${id}`),
+);
 
 export async function findPayment(db: Db, scope: Scope, id: string): Promise<Payment | undefined> {
   const [row] = await paymentById(db, { companyKey: scope.companyKey, id });
-  return row && present(scope, row);
-}
-
-/** Ends a write by reading a payment that it knows to be stored. */
-export async function endWithPayment(tx: Db, scope: Scope, id: string): Promise<Payment> {
-  const [row] = await paymentByIdLast(tx, { companyKey: scope.companyKey, id });
-  return present(scope, row as Row);
+  return row && presentPayment(scope, row);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { monthsAheadFor, paymentLimit, SIDE_OF } from '../../../src/lib/domain/ledger';
-import { negate, toAmount } from '../../../src/lib/domain/money';
+import { negate, subtract, toAmount } from '../../../src/lib/domain/money';
 import type { PaymentInput } from '../../../src/lib/domain/routes/payments';
 import type { Payment } from '../../../src/lib/domain/types/ledger';
 import type { Saved } from '../../plumbing/db/createOnce';
@@ -22,7 +22,7 @@ import {
   storedPayment,
   type Claim,
 } from './posting';
-import { endWithPayment, findPayment } from './queries';
+import { findPayment, presentPayment } from './queries';
 
 /** Refuses an id that belongs to another payment, or that waits in review. */
 async function isRepeat(
@@ -56,16 +56,12 @@ export function recordPayment(
       referenced(collector, 'agent');
     }
     const claim = claimOf(scope, input, now, collector);
-    const answer = async (isNew: boolean): Promise<Saved<Payment>> => ({
-      record: await endWithPayment(tx, scope, claim.id),
-      isNew,
-    });
-    const locked = await lockForPayment(tx, scope, { id: claim.id, customerId: input.customer_id });
+    const locked = await lockForPayment(tx, scope, input.customer_id, claim);
     if (
       (!locked || locked.terms.is_id_taken) &&
       (await isRepeat(tx, scope, claim, locked?.ledger))
     ) {
-      return answer(false);
+      return { record: found(await findPayment(tx, scope, claim.id), 'payment'), isNew: false };
     }
     const { ledger, terms } = referenced(locked, 'customer');
     if (scope.agentKey !== null && ledger.agent_key !== scope.agentKey) {
@@ -87,12 +83,26 @@ export function recordPayment(
       );
     }
     await postPayment(tx, ledger, {
-      ...claim,
       bill_run_key: terms.unpaid_run_key,
       created_at: now,
+      ...claim,
     });
     await noteDoublePayment(tx, ledger, { amount: claim.amount, seenBalance: input.seen_balance });
-    return answer(true);
+    // Not read back, which would cost PostgreSQL a tenth of its payments a second.
+    const record = presentPayment(scope, {
+      voided: 0,
+      voided_at: null,
+      voided_by_name: null,
+      void_reason: null,
+      customer_key: ledger.customer_key,
+      agent_key: ledger.agent_key,
+      customer_balance: subtract(balanceOf(ledger), claim.amount),
+      created_at: now,
+      ...terms,
+      ...claim,
+      recorded_by_name: scope.userName,
+    });
+    return { record, isNew: true };
   });
 }
 

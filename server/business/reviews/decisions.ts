@@ -24,7 +24,7 @@ interface Decision {
 async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string): Promise<void> {
   const { collector_key, amount, method, note, paid_at, claimed_paid_at, recorded_by_name } =
     review;
-  const locked = await lockForPayment(tx, scope, { id: review.id, customerId: review.customer_id });
+  const locked = await lockForPayment(tx, scope, review.customer_id, review);
   const { ledger, terms } = referenced(locked, 'customer');
   // If a different payment has the id, this money still needs a line of its own.
   const id = (await storedPayment(tx, scope, review.id)) ? randomUUID() : review.id;

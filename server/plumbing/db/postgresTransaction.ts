@@ -15,7 +15,6 @@ class Pipeline {
   private readonly forCommit: Statement[] = [];
   /** Of the first statement that failed with nobody waiting for it. It caused all later ones. */
   private failure: unknown;
-  private committed?: Promise<void>;
   private isOver = false;
 
   constructor(
@@ -42,25 +41,13 @@ class Pipeline {
       case 'withCommit':
         this.forCommit.push(statement);
         return NO_ROWS;
-      case 'last':
-        return (await Promise.all([this.ask(statement), this.commit()]))[0];
       case undefined:
-        return this.ask(statement);
+        return this.orFailure(send(this.gathering(), statement));
     }
   }
 
-  commit(): Promise<void> {
+  async commit(): Promise<void> {
     this.isOver = true;
-    return (this.committed ??= this.sendCommit());
-  }
-
-  async rollBack(): Promise<void> {
-    this.isOver = true;
-    await this.committed?.catch(() => {});
-    await this.client.query('rollback');
-  }
-
-  private async sendCommit(): Promise<void> {
     await this.begun;
     if (this.failure) {
       throw this.failure;
@@ -72,8 +59,9 @@ class Pipeline {
     }
   }
 
-  private ask(statement: Statement): Promise<QueryResult<unknown>> {
-    return this.orFailure(send(this.gathering(), statement));
+  async rollBack(): Promise<void> {
+    this.isOver = true;
+    await this.client.query('rollback');
   }
 
   private sendAhead(statement: Statement): void {

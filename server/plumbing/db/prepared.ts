@@ -8,9 +8,8 @@ const MARK = '\0';
  * How a statement of a write saves PostgreSQL a round trip. SQLite runs every statement at once.
  * - `ahead`: a change that nobody waits for. If it fails, so does the next statement or the commit.
  * - `withCommit`: the same, held back until the end, so the write itself must not read it.
- * - `last`: a read with the commit right behind it. The write must not query or refuse after it.
  */
-type Timing = 'ahead' | 'withCommit' | 'last';
+type Timing = 'ahead' | 'withCommit';
 
 export interface Statement<Row = unknown> extends CompiledQuery<Row> {
   /** PostgreSQL plans a named statement once for each connection. */
