@@ -9,7 +9,7 @@ import { useDevice } from '../../hooks/DeviceProvider';
 import { useCompany } from '../../hooks/useCompany';
 import { shareText } from '../../lib/device/sharing';
 import { invitationLink } from '../../lib/invitation';
-import { showToast } from '../../lib/toast';
+import { openApp } from '../../lib/otherApps';
 import { CompanyCode } from '../company/CompanyCode';
 
 const THIS_MACHINE = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/;
@@ -25,11 +25,7 @@ export function AgentInvitation({
   const company = useCompany();
   const { address } = useDevice();
   const link = invitationLink(address, { company: company.code, username });
-  const share = (): Promise<unknown> =>
-    shareText(`${t('invitation.message', { company: company.name })}\n${link}`).then(
-      result => result === 'copied' && showToast({ message: t('receipt.copied') }),
-      () => showToast({ message: t('receipt.cannotOpen') }),
-    );
+  const message = `${t('invitation.message', { company: company.name })}\n${link}`;
   return (
     <>
       <Heading>{t('invitation.title')}</Heading>
@@ -39,7 +35,11 @@ export function AgentInvitation({
       <Text variant="detail" selectable>
         {link}
       </Text>
-      <Button icon="share-variant" label={t('invitation.share')} onPress={share} />
+      <Button
+        icon="share-variant"
+        label={t('invitation.share')}
+        onPress={() => openApp(() => shareText(message))}
+      />
       <CompanyCode />
     </>
   );
