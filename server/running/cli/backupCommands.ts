@@ -37,9 +37,9 @@ function reportOf({ source, customers, payments, keptIn, beyond }: Restored): st
   if (!beyond) {
     return [...lines, 'No books could be read there, so what came after the backup is unknown.'];
   }
-  const edits = 'Later edits, such as a new price or address, are undone too.';
+  const edits = 'Later visits and edits, such as a new price or address, are undone too.';
   return beyond.length === 0
-    ? [...lines, `It held no payment or record beyond the backup. ${edits}`]
+    ? [...lines, `It held no payment, bill or customer beyond the backup. ${edits}`]
     : [...lines, 'Beyond the backup, it held:', ...beyond.map(line => `  ${line}`), edits];
 }
 

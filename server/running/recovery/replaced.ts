@@ -23,18 +23,29 @@ const people = (condition: string): string =>
   left join main.agents agent_was on agent_was.key = was.key
   where ${condition}`;
 
+// Counted one by one, since a single bill joins a run that the backup may have already.
+const ADDED_BILLS = `select nullif(sum(max(0, r.bill_count - coalesce(was.bill_count, 0))), 0)
+  from replaced.bill_runs r left join main.bill_runs was using (id)`;
+
+const CANCELLED_BILLS = `select nullif(count(*), 0)
+  from replaced.bills b join main.bills was using (run_key, customer_key)
+  where b.cancelled = 1 and was.cancelled = 0
+    and b.run_key in (select key from replaced.bill_runs join main.bill_runs using (key, id))`;
+
 /** Each gives null where the two agree. */
 const QUESTIONS = {
   Companies: added('companies'),
   Customers: added('customers'),
-  'Bill runs': added('bill_runs'),
+  Areas: added('areas'),
+  Packages: added('packages'),
+  Bills: ADDED_BILLS,
   'Charges and discounts': added('adjustments'),
   'Payments handed in for review': added('payment_reviews'),
   'Hand-overs': added('handovers'),
   'Payments voided': stamped('payments', 'voided_at'),
   'Charges and discounts voided': stamped('adjustments', 'voided_at'),
   'Hand-overs voided': stamped('handovers', 'voided_at'),
-  'Bill runs cancelled': stamped('bill_runs', 'cancelled_at'),
+  'Bills cancelled': CANCELLED_BILLS,
   'Reviews decided': stamped('payment_reviews', 'decided_at'),
   'Changed passwords, whose old ones work again': people('u.password_hash <> was.password_hash'),
   'Agents switched off or deleted, who are active again': people(

@@ -108,6 +108,29 @@ test('a restore ends every token, and says what the replaced books held beyond t
   });
 });
 
+test('it counts bills made or cancelled one by one, and new areas and packages', async () => {
+  const { admin, asha, ravi } = company;
+  const billOne = ({ id }: { id: string }) =>
+    admin.post('/bills', { customer_id: id, period: '2025-03' });
+  const other = await company.addCustomer();
+  const early = await billOne(asha);
+  const later = beside('later.sqlite');
+  await runCommand(['backup', later], { DATA_DIR: original });
+  await billOne(other);
+  await admin.post(`/bills/${early.id}/cancel`, { reason: 'Wrong' });
+  await admin.post('/areas', { name: 'Lake Side', agent_id: ravi.id });
+  await admin.post('/packages', { name: 'Gold', monthly_price: '500' });
+  await server.stop();
+
+  const { output } = await restore([later, '--replace']);
+  expect(output.split('\n').filter(line => line.startsWith('  '))).toEqual([
+    '  Areas: 1',
+    '  Packages: 1',
+    '  Bills: 1',
+    '  Bills cancelled: 1',
+  ]);
+});
+
 test('a later agent whose username the backup has given away can still hand cash in', async () => {
   const { admin, asha, ravi } = company;
   await admin.patch(`/agents/${ravi.id}`, { username: 'renamed' });
