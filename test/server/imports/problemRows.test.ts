@@ -32,6 +32,7 @@ test('holds the original cells as text under the original headings, with the pro
 test.each([
   ['a damaged number cell', fixture('own-ledger.xlsx')],
   ['a shifted row', 'Name,Box,Balance,Note\nAsha,1,1,200,\nRavi,2,5,\nMeena,3,5,\n'],
+  ['a shifted row of words alone', 'Name,Box,Area\nAsha,1,Hill\n,,Main Road,Pune\nRavi,2,Hill\n'],
   [
     'a date in the other order',
     csv(['Name', 'Box', 'Date'], ['A', 1, '03/13/2026'], ['B', 2, '14/03/2026']),

@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import { toMoney } from '../../../src/lib/domain/money';
 import { TALLY_PARTS } from '../../../src/lib/domain/types/imports';
+import { CUSTOMER_COLUMNS } from '../../../server/spreadsheets/workbooks/customerColumns';
 import { causes, fixture, preview, styled, workbook, zip } from './files';
 
 const lines = (...rows: string[]) => rows.join('\n');
@@ -79,6 +80,18 @@ describe('columns', () => {
     expect(await fieldOf(file, 'notes', { left_out: ['HD', 'Remarks', 'Password'] })).toEqual([
       'Father: Ram',
     ]);
+  });
+
+  test('a password column that was added to an export stays out of the notes too', async () => {
+    const headings = CUSTOMER_COLUMNS.map(column => column.heading);
+    const row = Object.assign(Array(headings.length).fill(null), ['A', 'B1'], { 5: 'Ravi' });
+    const file = workbook({
+      Customers: [
+        [...headings, 'Father', 'Password'],
+        [...row, 'Ram', 'hush'],
+      ],
+    });
+    expect(await fieldOf(file, 'notes')).toEqual(['Father: Ram']);
   });
 
   test('the first month is asked whenever there is a balance column', async () => {

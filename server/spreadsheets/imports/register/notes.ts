@@ -8,7 +8,7 @@ import { NOTES } from './slips';
 import { isNothing } from './texts';
 
 // Agents read the notes, and the export holds them.
-const SECRET = /pass ?w|pwd|\bpass\b|contrase|\bclave\b|पासवर्ड/i;
+export const SECRET = /pass ?w|pwd|\bpass\b|contrase|\bclave\b|पासवर्ड/i;
 
 export interface Notes {
   columns: ImportAnswer['other_columns'];

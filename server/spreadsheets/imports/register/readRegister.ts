@@ -5,7 +5,7 @@ import { amountReader } from './amounts';
 import { amountColumns, chooseColumns, columnOf, namedColumns, type ColumnChoice } from './columns';
 import { dateReader, type CompanyDay } from './dates';
 import { NAME_PARTS } from './headingWords';
-import { notesReader, type Notes } from './notes';
+import { notesReader, SECRET, type Notes } from './notes';
 import { openRegister, type Register } from './openRegister';
 import { isExported, rowReader, type Layout, type ReadRow } from './rowReader';
 import {
@@ -33,15 +33,17 @@ export interface ReadFile extends Register, ColumnChoice, Layout {
   notes: Notes;
 }
 
-const OF_AN_EXPORT: ImportOptions = {
-  columns: { old_balance: 'Balance' },
-  left_out: ['Agent', 'Own price'],
-  own_prices: true,
-};
+function answersOfAnExport({ headings }: Table): ImportOptions {
+  return {
+    columns: { old_balance: 'Balance' },
+    left_out: ['Agent', 'Own price', ...headings.filter(heading => SECRET.test(heading))],
+    own_prices: true,
+  };
+}
 
 /** A remembered column that was deleted or renamed since is asked about again. */
 function withRemembered(table: Table, given: ImportOptions): ImportOptions {
-  const remembered = table.remembered ?? (table.isOwnExport ? OF_AN_EXPORT : {});
+  const remembered = table.remembered ?? (table.isOwnExport ? answersOfAnExport(table) : {});
   const chosen = Object.entries(given.columns ?? {}).filter(
     ([, heading]) => !Object.values(ADDED_HEADINGS).includes(heading ?? ''),
   );

@@ -106,7 +106,10 @@ function hasListBeside(header: Header, rows: readonly Row[]): boolean {
 }
 
 export function tableOf(sheetRows: readonly Row[], found: Row, separator?: string): Table {
-  const header = headerAround(sheetRows, found);
+  // A file of rows to fix has one row of headings, however odd the row below it looks.
+  const header = found.cells.some(isFixUpHeading)
+    ? { cells: found.cells, rows: [found] }
+    : headerAround(sheetRows, found);
   const guesses = guessColumns(header.cells);
   const headerEnd = Math.max(...header.rows.map(row => row.number));
   const rows = sheetRows.filter(
