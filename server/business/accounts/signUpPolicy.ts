@@ -3,14 +3,14 @@ import type { Db } from '../../plumbing/db/database';
 import { HttpError } from '../../plumbing/httpError';
 import type { Settings } from '../../plumbing/settings';
 
-async function hasNoCompany(db: Db): Promise<boolean> {
-  return !(await db.selectFrom('companies').select('key').limit(1).executeTakeFirst());
+export async function hasCompany(db: Db): Promise<boolean> {
+  return Boolean(await db.selectFrom('companies').select('key').limit(1).executeTakeFirst());
 }
 
 /** Whether anybody is left who could create an account. */
 export async function isSignUpOpen(db: Db, { signup }: Settings): Promise<boolean> {
   if (!Array.isArray(signup)) {
-    return signup === 'open' || hasNoCompany(db);
+    return signup === 'open' || !(await hasCompany(db));
   }
   const done = await db
     .selectFrom('users')

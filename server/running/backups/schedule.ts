@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { hasCompany } from '../../business/accounts/signUpPolicy';
 import type { BackupKind } from '../../plumbing/backupStatus';
 import type { Services } from '../../plumbing/services';
-import { hasCompany } from '../data/tables';
 
 const LOOK_EVERY_MS = 15 * 60_000;
 const LONGEST_BACKUP_MS = 3 * 3600_000;

@@ -5,11 +5,10 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Db } from '../../plumbing/db/database';
 import { openDatabase } from '../../plumbing/db/open';
-import { openSqlite } from '../../plumbing/db/sqlite';
+import { openSqlite, sqliteFileIn } from '../../plumbing/db/sqlite';
 import { migrate, SCHEMA_VERSION } from '../../plumbing/migrations/migrate';
 import type { Settings } from '../../plumbing/settings';
 import { StartupError } from '../../plumbing/startupError';
-import { requireDatabase } from '../data/dataFolder';
 import { postgresBatches, tablesOf } from '../data/tables';
 import { inspect, withSqlite, type Contents } from './inspect';
 
@@ -73,7 +72,7 @@ export async function writeSnapshot(settings: Settings, file: string): Promise<C
     const database = await openDatabase(settings);
     await database.snapshot(tx => fromPostgres(tx, file)).finally(() => database.close());
   } else {
-    withSqlite(requireDatabase(settings.dataDir), source => fromSqlite(source, file));
+    withSqlite(sqliteFileIn(settings.dataDir), source => fromSqlite(source, file));
   }
   return inspect(file, 'The copy of the database');
 }

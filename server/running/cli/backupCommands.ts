@@ -11,7 +11,7 @@ interface BackupOptions {
   ifDue?: boolean;
 }
 
-const settings = (): Settings => readSettings(process.env);
+export const settings = (): Settings => readSettings(process.env);
 
 async function backUp(file: string | undefined, { bucket, ifDue }: BackupOptions): Promise<string> {
   if (bucket) {

@@ -1,10 +1,9 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
-import { readSettings, type Settings } from '../../plumbing/settings';
 import { moveToPostgres } from '../move/moveToPostgres';
 import { serve } from '../serving/serve';
 import { addSetupCommands } from '../setup/command';
-import { addBackupCommands } from './backupCommands';
+import { addBackupCommands, settings } from './backupCommands';
 import { resetCodeFor } from './resetPassword';
 
 const SETTINGS_HELP = `
@@ -12,11 +11,7 @@ Settings are environment variables, explained in docs/deployment.md:
   PORT, HOST, DATA_DIR, DATABASE_URL, SECRET_KEY, SMTP_URL, MAIL_FROM,
   TRUST_PROXY, SIGNUP, COMPANY_LIMIT_MB, BACKUP_DIR, BACKUP_KEEP, BACKUP_URL`;
 
-const settings = (): Settings => readSettings(process.env);
-
-async function runServer(): Promise<void> {
-  await serve(settings(), { backups: true });
-}
+const runServer = (): Promise<void> => serve(settings());
 
 export const program = new Command('cable-manager')
   .description('Customers, bills and collection for a cable-TV operator.')

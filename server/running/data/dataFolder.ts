@@ -1,5 +1,5 @@
 // Who may use DATA_DIR, and when.
-import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, statSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { isBusy } from '../../plumbing/db/faults';
@@ -7,7 +7,7 @@ import { sqliteFileIn } from '../../plumbing/db/sqlite';
 import type { Settings } from '../../plumbing/settings';
 import { dependingOn, StartupError } from '../../plumbing/startupError';
 
-export type Release = () => void;
+type Release = () => void;
 
 interface Lock {
   name: string;
@@ -73,14 +73,6 @@ export function requireOwner(dataDir: string): void {
   }
 }
 
-export function requireDatabase(dataDir: string): string {
-  const file = sqliteFileIn(dataDir);
-  if (!existsSync(file)) {
-    throw new StartupError(`There is no database in ${dataDir}. Check DATA_DIR.`);
-  }
-  return file;
-}
-
 export function booksNoteIn(dataDir: string): string {
   return path.join(dataDir, 'has-books.txt');
 }
@@ -99,6 +91,13 @@ export function requireNotMoved(dataDir: string): void {
   }
 }
 
+export function requireLiveSqlite(dataDir: string): void {
+  if (!existsSync(sqliteFileIn(dataDir))) {
+    throw new StartupError(`There is no database in ${dataDir}. Check DATA_DIR.`);
+  }
+  requireNotMoved(dataDir);
+}
+
 /** For a command that may run while the server does. It keeps a restore or a move away. */
 export async function besideServer<T>(
   { databaseUrl, dataDir }: Settings,
@@ -108,10 +107,18 @@ export async function besideServer<T>(
   if (databaseUrl) {
     return work();
   }
-  requireDatabase(dataDir);
-  requireNotMoved(dataDir);
+  requireLiveSqlite(dataDir);
   const release = await dependingOn('DATA_DIR', async () => shareData(dataDir));
   return work().finally(release);
+}
+
+/** The files that make up a SQLite database. A log left behind would be played into the next one. */
+export function partsOf(database: string): string[] {
+  return ['', '-wal', '-shm', '-journal'].map(suffix => database + suffix).filter(existsSync);
+}
+
+export function discard(database: string): void {
+  partsOf(database).forEach(part => rmSync(part));
 }
 
 /** Makes a file's content, or a folder's renames, outlast a power cut. */

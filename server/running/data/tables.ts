@@ -38,10 +38,6 @@ export class Tally {
   }
 }
 
-export async function hasCompany(db: Db): Promise<boolean> {
-  return Boolean(await db.selectFrom('companies').select('key').limit(1).executeTakeFirst());
-}
-
 export async function tablesOf(postgres: Db): Promise<Table[]> {
   const { rows } = await sql<Table>`
     select c.relname as name,

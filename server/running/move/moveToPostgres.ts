@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
+import { hasCompany } from '../../business/accounts/signUpPolicy';
 import { balance } from '../../business/ledger/scoping';
 import type { Database, Db } from '../../plumbing/db/database';
 import { openDatabase } from '../../plumbing/db/open';
@@ -9,15 +10,9 @@ import { lockSetup, migrate } from '../../plumbing/migrations/migrate';
 import { systemClock } from '../../plumbing/services';
 import type { Settings } from '../../plumbing/settings';
 import { failingAs, StartupError } from '../../plumbing/startupError';
-import {
-  claimData,
-  movedNoteIn,
-  requireDatabase,
-  requireNotMoved,
-  requireOwner,
-} from '../data/dataFolder';
+import { claimData, movedNoteIn, requireLiveSqlite, requireOwner } from '../data/dataFolder';
 import { loadSecretKey } from '../data/secretKey';
-import { copyTable, hasCompany, parentsFirst, tablesOf, Tally, type Table } from '../data/tables';
+import { copyTable, parentsFirst, tablesOf, Tally, type Table } from '../data/tables';
 import { requireRightBooks } from '../serving/rightBooks';
 import { openServices } from '../serving/start';
 
@@ -96,8 +91,7 @@ export function moveToPostgres(settings: Settings): Promise<Moved> {
       throw new StartupError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
     }
     requireOwner(dataDir);
-    requireDatabase(dataDir);
-    requireNotMoved(dataDir);
+    requireLiveSqlite(dataDir);
     const release = claimData(dataDir);
     try {
       const source = { ...settings, databaseUrl: null };

@@ -6,7 +6,7 @@ import type { Settings } from '../../plumbing/settings';
 import { failingAs, StartupError } from '../../plumbing/startupError';
 import { backUpByHand } from '../backups/backUp';
 import { stamp } from '../backups/names';
-import { claimData, requireDatabase, requireNotMoved, requireOwner } from '../data/dataFolder';
+import { claimData, requireLiveSqlite, requireOwner } from '../data/dataFolder';
 import { configuredKey, keyFileIn, keyFits } from '../data/secretKey';
 
 /** Clears all that needs the key, and gives the number of portal passwords among it. */
@@ -42,8 +42,7 @@ export function forgetKey(settings: Settings): Promise<{ cleared: number; backup
   return failingAs('The key was not forgotten', async () => {
     requireOwner(dataDir);
     if (!databaseUrl) {
-      requireDatabase(dataDir);
-      requireNotMoved(dataDir);
+      requireLiveSqlite(dataDir);
       // A server that still runs has the key, and would go on using it.
       claimData(dataDir)();
     }

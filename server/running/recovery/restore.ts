@@ -1,12 +1,4 @@
-import {
-  chmodSync,
-  copyFileSync,
-  existsSync,
-  mkdirSync,
-  renameSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, mkdirSync, renameSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { openSqlite, sqliteFileIn } from '../../plumbing/db/sqlite';
 import { SCHEMA_VERSION } from '../../plumbing/migrations/migrate';
@@ -17,13 +9,18 @@ import { inspect, withSqlite, type Contents } from '../backups/inspect';
 import { stamp } from '../backups/names';
 import { fetchCopy } from '../bucket/fetch';
 import { bucketOf } from '../bucket/send';
-import { booksNoteIn, claimData, movedNoteIn, requireOwner, syncToDisk } from '../data/dataFolder';
+import {
+  booksNoteIn,
+  claimData,
+  discard,
+  movedNoteIn,
+  partsOf,
+  requireOwner,
+  syncToDisk,
+} from '../data/dataFolder';
 import { configuredKey, keyFileIn, keyFits, readKeyFile, writeKeyFile } from '../data/secretKey';
 import { clearKeyed } from './forgetKey';
 import { compareWithReplaced } from './replaced';
-
-// A log left beside the restored file would be played into it.
-const SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 export interface RestoreOptions {
   /** The source is a copy in the bucket: the named one, or else the latest. */
@@ -39,14 +36,6 @@ export interface Restored extends Contents {
   keptIn: string | null;
   /** What the replaced books held beyond the backup. Null if there were none that could be read. */
   beyond: string[] | null;
-}
-
-function partsOf(database: string): string[] {
-  return SUFFIXES.map(suffix => database + suffix).filter(part => existsSync(part));
-}
-
-function discard(database: string): void {
-  partsOf(database).forEach(part => rmSync(part));
 }
 
 function copyIn(file: string | undefined, draft: string): string {

@@ -2,6 +2,7 @@
 // ones then lack. So a folder that has held a company never serves a database without one.
 import { existsSync, statSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
+import { hasCompany } from '../../business/accounts/signUpPolicy';
 import { isDamaged } from '../../plumbing/db/faults';
 import { openDatabase } from '../../plumbing/db/open';
 import { sqliteFileIn } from '../../plumbing/db/sqlite';
@@ -12,7 +13,6 @@ import { latestGoodBackupIn } from '../backups/folder';
 import { firstCompanyIn, withSqlite } from '../backups/inspect';
 import { booksNoteIn, movedNoteIn, requireNotMoved } from '../data/dataFolder';
 import { keyFileIn } from '../data/secretKey';
-import { hasCompany } from '../data/tables';
 
 const LOOK_EVERY_MS = 60_000;
 

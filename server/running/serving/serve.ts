@@ -2,17 +2,17 @@ import path from 'node:path';
 import type { Settings } from '../../plumbing/settings';
 import { StartupError } from '../../plumbing/startupError';
 import { backUpInChild, scheduleBackups } from '../backups/schedule';
-import { startServer, type RunningServer } from './start';
+import { startServer } from './start';
 
 /** Serves the API and the web app until the process is told to stop. */
-export async function serve(settings: Settings, { backups = false } = {}): Promise<RunningServer> {
+export async function serve(settings: Settings): Promise<void> {
   // This file runs as part of a bundle in dist/server.
   const server = await startServer(settings, { webRoot: path.join(__dirname, '../web') });
-  const stopBackups = backups ? scheduleBackups(server.services, backUpInChild) : null;
+  const stopBackups = scheduleBackups(server.services, backUpInChild);
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
-      stopBackups?.();
+      stopBackups();
       stopping ??= server.stop().catch(exitWith);
     });
   }
@@ -20,7 +20,6 @@ export async function serve(settings: Settings, { backups = false } = {}): Promi
   if (!settings.smtp) {
     console.log('SMTP_URL is not set, so sign-up and reset codes are printed here.');
   }
-  return server;
 }
 
 export function exitWith(error: unknown): never {
