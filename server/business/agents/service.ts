@@ -42,21 +42,23 @@ async function liveAgent(tx: Db, scope: Scope, id: string): Promise<{ key: numbe
   return { key, agent: found(await findAgent(tx, scope, id), 'agent') };
 }
 
-/** Nothing for the password that the agent has already, so that a replayed change signs nobody out. */
-async function hashIfNew(
+/** Deleted agents too, who can still sign in to hand in payments. */
+async function userOf(
   db: Db,
   scope: Scope,
   id: string,
-  password: string,
-): Promise<string | undefined> {
+): Promise<{ key: number; password_hash: string }> {
   const user = await db
     .selectFrom('users')
-    .select('password_hash')
+    .select(['key', 'password_hash'])
     .where('key', '=', keyOf('agents', scope, id))
     .executeTakeFirst();
-  return (await passwordMatches(found(user, 'agent').password_hash, password))
-    ? undefined
-    : hashPassword(password);
+  return found(user, 'agent');
+}
+
+/** Nothing for the password that the agent has already, so that a replayed change signs nobody out. */
+async function hashIfNew(stored: string, password: string): Promise<string | undefined> {
+  return (await passwordMatches(stored, password)) ? undefined : hashPassword(password);
 }
 
 async function moveWork(
@@ -122,8 +124,8 @@ export async function changeAgent(
   id: string,
   change: AgentChange,
 ): Promise<Agent> {
-  const passwordHash =
-    change.password && (await hashIfNew(database.read, scope, id, change.password));
+  const { password_hash } = await userOf(database.read, scope, id);
+  const passwordHash = change.password && (await hashIfNew(password_hash, change.password));
   return writeRecords(database, scope, async tx => {
     const { key, agent } = await liveAgent(tx, scope, id);
     const changed = { ...agent, ...change };
@@ -164,18 +166,8 @@ export function deleteAgent({ database }: Services, scope: Scope, id: string): P
   });
 }
 
-/** Deleted agents too, who can still sign in to hand in payments. */
-async function agentKey(tx: Db, scope: Scope, id: string): Promise<number> {
-  const agent = await tx
-    .selectFrom('agents')
-    .select('key')
-    .where('key', '=', keyOf('agents', scope, id))
-    .executeTakeFirst();
-  return found(agent, 'agent').key;
-}
-
 export function signOutAgent({ database }: Services, scope: Scope, id: string): Promise<void> {
-  return database.write(async tx => endTokens(tx, await agentKey(tx, scope, id)));
+  return database.write(async tx => endTokens(tx, (await userOf(tx, scope, id)).key));
 }
 
 /** Ends their tokens, even if the password is the one that they had. */
@@ -187,6 +179,6 @@ export async function setAgentPassword(
 ): Promise<void> {
   const passwordHash = await hashPassword(password);
   await database.write(async tx =>
-    replacePassword(tx, await agentKey(tx, scope, id), passwordHash),
+    replacePassword(tx, (await userOf(tx, scope, id)).key, passwordHash),
   );
 }

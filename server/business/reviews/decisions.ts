@@ -21,7 +21,7 @@ interface Decision {
   customer_id?: string;
 }
 
-async function recordReviewed(tx: Db, scope: Scope, review: Review, now: string): Promise<void> {
+async function recordReviewed(tx: Db, scope: Scope, review: Review, now: Instant): Promise<void> {
   const { collector_key, amount, method, note, paid_at, claimed_paid_at, recorded_by_name } =
     review;
   const locked = await lockForPayment(tx, scope, review.customer_id, review);
@@ -66,12 +66,8 @@ async function decide(
   now: Instant,
 ): Promise<void> {
   if (state === 'accepted') {
-    await recordReviewed(
-      tx,
-      scope,
-      { ...review, customer_id: customer_id ?? review.customer_id },
-      now,
-    );
+    const assigned = { ...review, customer_id: customer_id ?? review.customer_id };
+    await recordReviewed(tx, scope, assigned, now);
   }
   await tx
     .updateTable('payment_reviews')

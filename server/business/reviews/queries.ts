@@ -3,6 +3,7 @@ import { toAmount } from '../../../src/lib/domain/money';
 import type { PaymentReview, ReviewState } from '../../../src/lib/domain/types/cash';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { Db } from '../../plumbing/db/database';
+import { allOf } from '../../plumbing/db/expressions';
 import { newestFirst, pageOf, type PageRequest } from '../../plumbing/db/paging';
 import { found } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
@@ -72,14 +73,8 @@ async function reviewsWhere(
     .where(condition);
   const page = await pageOf(query, { order: newestFirst('v'), request, present: row => row });
   const items: PaymentReview[] = [];
-  for (const {
-    claimed_id,
-    claimed_name,
-    claimed_box,
-    balance: owed,
-    twin_key,
-    ...row
-  } of page.items) {
+  for (const item of page.items) {
+    const { claimed_id, claimed_name, claimed_box, balance: owed, twin_key, ...row } = item;
     const [twin = null] = twin_key === null ? [] : await loadPayments(db, scope, [twin_key]);
     items.push({
       ...row,
@@ -99,12 +94,8 @@ export function listReviews(
   scope: Scope,
   request: PageRequest & { state?: ReviewState },
 ): Promise<Page<PaymentReview>> {
-  return reviewsWhere(
-    db,
-    scope,
-    request.state ? sql`v.state = ${request.state}` : sql`true`,
-    request,
-  );
+  const inState = allOf([request.state && sql`v.state = ${request.state}`]);
+  return reviewsWhere(db, scope, inState, request);
 }
 
 export async function loadReview(db: Db, scope: Scope, key: number): Promise<PaymentReview> {

@@ -9,7 +9,7 @@ import { writeCustomers } from './customerSheet';
 import { writeChanges, writeVisits } from './eventSheets';
 import { extractOf, type DayRange } from './extract';
 import {
-  requireRoomForLedger,
+  requireLedgerFits,
   writeAdjustments,
   writeBills,
   writeHandovers,
@@ -33,7 +33,7 @@ const SHEETS = [
 /** `db` is a snapshot, so that the sheets agree however many payments arrive meanwhile. */
 export async function booksWorkbook(db: Db, scope: Scope, range: DayRange): Promise<Buffer> {
   const extract = extractOf(db, scope, range);
-  await requireRoomForLedger(extract);
+  await requireLedgerFits(extract);
   const count = await countRows(db.selectFrom('subscriptions as s').where(inScope(scope)));
   const books: Books = {
     ...extract,

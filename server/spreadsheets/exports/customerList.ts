@@ -17,7 +17,6 @@ export async function listWorkbook(db: Db, scope: Scope, filter: CustomerFilter)
   const workbook = new WorkbookWriter([SHEET_NAMES.customers]);
   const sheet = workbook.sheet(SHEET_NAMES.customers, [
     ...CUSTOMER_COLUMNS,
-
     dateColumn('Last paid on'),
   ]);
   const keys = await listedKeys(db, scope, filter);

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { periodOf } from '../../../src/lib/domain/calendar';
-import { ZERO } from '../../../src/lib/domain/money';
 import { inScope, isOpen } from '../../business/ledger/scoping';
 import { CUSTOMER_COLUMNS } from '../workbooks/customerColumns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
@@ -21,8 +20,9 @@ export async function writeCustomers(books: Books): Promise<void> {
       books.totals.add(periodOf(shown(created_at).day), 'opening', key, customer.old_balance);
     }
     // One who was added later is listed only if an entry of theirs is dated earlier.
-    if (balances.has(key)) {
-      sheet.addRow(customerCells({ ...customer, balance: balances.get(key) ?? ZERO }, shown));
+    const balance = balances.get(key);
+    if (balance !== undefined) {
+      sheet.addRow(customerCells({ ...customer, balance }, shown));
     }
   };
   // Closed accounts come last, so that an import gives a reissued box to its present holder.

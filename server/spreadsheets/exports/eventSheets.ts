@@ -1,12 +1,11 @@
 // What happened to customers that moved no money.
-import type { InferResult } from 'kysely';
 import { hundredths } from '../../../src/lib/domain/money';
 import type { EventField } from '../../../src/lib/domain/types/customers';
 import type { VisitOutcome } from '../../../src/lib/domain/types/visits';
 import { dateColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { Value } from '../workbooks/writer';
-import { eachRow, PAGE } from './extract';
+import { eachByKey } from './extract';
 import { inRange, LABEL_COLUMNS, labelCells, type Books } from './sheetParts';
 
 const FIELDS: Record<EventField, string> = {
@@ -34,25 +33,20 @@ export async function writeChanges(books: Books): Promise<void> {
   const events = books.db
     .selectFrom('customer_events as e')
     .selectAll()
-    .where(inRange(books, 'e', 'created_at'))
-    .orderBy('key')
-    .limit(PAGE);
-  await eachRow<InferResult<typeof events>[number]>(
-    last => events.where('key', '>', last?.key ?? 0).execute(),
-    event => {
-      const valueOf = (text: string | null): Value =>
-        text && event.field === 'price' ? { money: hundredths(Number(text)) } : text;
-      sheet.addRow([
-        books.shown(event.created_at),
-        ...labelCells(books, event.customer_key),
-        FIELDS[event.field],
-        valueOf(event.from_value),
-        valueOf(event.to_value),
-        event.reason,
-        event.recorded_by_name,
-      ]);
-    },
-  );
+    .where(inRange(books, 'e', 'created_at'));
+  await eachByKey(events, 'key', event => {
+    const valueOf = (text: string | null): Value =>
+      text && event.field === 'price' ? { money: hundredths(Number(text)) } : text;
+    sheet.addRow([
+      books.shown(event.created_at),
+      ...labelCells(books, event.customer_key),
+      FIELDS[event.field],
+      valueOf(event.from_value),
+      valueOf(event.to_value),
+      event.reason,
+      event.recorded_by_name,
+    ]);
+  });
   sheet.end();
 }
 
@@ -68,20 +62,16 @@ export async function writeVisits(books: Books): Promise<void> {
   const visits = books.db
     .selectFrom('visits as v')
     .selectAll()
-    .where(inRange(books, 'v', 'visited_at'))
-    .orderBy('key')
-    .limit(PAGE);
-  await eachRow<InferResult<typeof visits>[number]>(
-    last => visits.where('key', '>', last?.key ?? 0).execute(),
-    visit =>
-      sheet.addRow([
-        books.shown(visit.visited_at),
-        ...labelCells(books, visit.customer_key),
-        OUTCOMES[visit.outcome],
-        visit.promised_on && { day: visit.promised_on },
-        visit.note,
-        visit.recorded_by_name,
-      ]),
+    .where(inRange(books, 'v', 'visited_at'));
+  await eachByKey(visits, 'key', visit =>
+    sheet.addRow([
+      books.shown(visit.visited_at),
+      ...labelCells(books, visit.customer_key),
+      OUTCOMES[visit.outcome],
+      visit.promised_on && { day: visit.promised_on },
+      visit.note,
+      visit.recorded_by_name,
+    ]),
   );
   sheet.end();
 }

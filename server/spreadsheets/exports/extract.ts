@@ -1,4 +1,5 @@
 // The part of a company's books that one export reads, and how its entries are dated.
+import { sql, type SelectQueryBuilder } from 'kysely';
 import {
   addDays,
   addMonths,
@@ -58,4 +59,15 @@ export async function eachRow<Row>(
     rows.forEach(visit);
     last = rows[PAGE - 1];
   } while (last);
+}
+
+/** The same in the order of a unique column, which the query selects as `key`. */
+export function eachByKey<DB, TB extends keyof DB, Row extends { key: number }>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  column: string,
+  visit: (row: Row) => void,
+): Promise<void> {
+  const key = sql.ref<number>(column);
+  const page = query.orderBy(key).limit(PAGE);
+  return eachRow<Row>(last => page.where(key, '>', last?.key ?? 0).execute(), visit);
 }

@@ -10,8 +10,8 @@ import { rowCount } from '../../plumbing/db/expressions';
 import type { Flag } from '../../plumbing/db/tables/common';
 import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
-import { requireRoom, type Value } from '../workbooks/writer';
-import { eachRow, PAGE, type Extract } from './extract';
+import { requireRowsFit, type Value } from '../workbooks/writer';
+import { eachByKey, eachRow, PAGE, type Extract } from './extract';
 import { inRange, LABEL_COLUMNS, labelCells, type Books } from './sheetParts';
 
 interface VoidableAmount extends Voiding {
@@ -61,14 +61,14 @@ function runsInRange({ db, scope, start, end }: Extract): Promise<Run[]> {
 }
 
 /** Refuses a range that is too long before any of it is written. */
-export async function requireRoomForLedger(extract: Extract): Promise<void> {
+export async function requireLedgerFits(extract: Extract): Promise<void> {
   const payments = await extract.db
     .selectFrom('payments as p')
     .select(rowCount.as('count'))
     .where(inRange(extract, 'p', 'paid_at'))
     .executeTakeFirstOrThrow();
-  requireRoom(payments.count);
-  requireRoom((await runsInRange(extract)).reduce((count, run) => count + run.bill_count, 0));
+  requireRowsFit(payments.count);
+  requireRowsFit((await runsInRange(extract)).reduce((count, run) => count + run.bill_count, 0));
 }
 
 export async function writeBills(books: Books): Promise<void> {
@@ -84,32 +84,27 @@ export async function writeBills(books: Books): Promise<void> {
     const bills = books.db
       .selectFrom('bills as b')
       .innerJoin('bill_runs as r', 'r.key', 'b.run_key')
-      .select(['customer_key', 'amount', 'cancelled as voided', IS_REPLACED.as('replaced')])
+      .select(['customer_key as key', 'amount', 'cancelled as voided', IS_REPLACED.as('replaced')])
       .select([bill.billedAt.as('billed_at'), bill.billedBy.as('billed_by')])
       .select([
         bill.cancelledAt.as('voided_at'),
         bill.cancelledBy.as('voided_by_name'),
         bill.cancelReason.as('void_reason'),
       ])
-      .where('run_key', '=', run.key)
-      .orderBy('customer_key')
-      .limit(PAGE);
-    await eachRow<InferResult<typeof bills>[number]>(
-      last => bills.where('customer_key', '>', last?.customer_key ?? 0).execute(),
-      row => {
-        if (!row.voided) {
-          books.totals.add(run.period, 'bill', row.customer_key, row.amount);
-        }
-        sheet.addRow([
-          run.period,
-          books.shown(row.billed_at),
-          ...labelCells(books, row.customer_key),
-          ...amountCells(books, row, row.replaced ? 'Replaced' : 'Cancelled'),
-          run.singles ? 'Single' : 'Run',
-          row.billed_by,
-        ]);
-      },
-    );
+      .where('run_key', '=', run.key);
+    await eachByKey(bills, 'customer_key', row => {
+      if (!row.voided) {
+        books.totals.add(run.period, 'bill', row.key, row.amount);
+      }
+      sheet.addRow([
+        run.period,
+        books.shown(row.billed_at),
+        ...labelCells(books, row.key),
+        ...amountCells(books, row, row.replaced ? 'Replaced' : 'Cancelled'),
+        run.singles ? 'Single' : 'Run',
+        row.billed_by,
+      ]);
+    });
   }
   sheet.end();
 }
@@ -193,32 +188,22 @@ export async function writeAdjustments(books: Books): Promise<void> {
   const adjustments = books.db
     .selectFrom('adjustments as j')
     .select(['key', 'created_at', 'customer_key', 'kind', 'reason', 'recorded_by_name', ...ENTRY])
-    .where(inRange(books, 'j', 'created_at'))
-    .orderBy('key')
-    .limit(PAGE);
-  await eachRow<InferResult<typeof adjustments>[number]>(
-    last => adjustments.where('key', '>', last?.key ?? 0).execute(),
-    adjustment => {
-      const { kind, reason, recorded_by_name } = adjustment;
-      const recordedOn = books.shown(adjustment.created_at);
-      if (!adjustment.voided) {
-        books.totals.add(
-          periodOf(recordedOn.day),
-          kind,
-          adjustment.customer_key,
-          adjustment.amount,
-        );
-      }
-      sheet.addRow([
-        recordedOn,
-        ...labelCells(books, adjustment.customer_key),
-        KINDS[kind],
-        reason,
-        recorded_by_name,
-        ...amountCells(books, adjustment),
-      ]);
-    },
-  );
+    .where(inRange(books, 'j', 'created_at'));
+  await eachByKey(adjustments, 'key', adjustment => {
+    const { kind, reason, recorded_by_name } = adjustment;
+    const recordedOn = books.shown(adjustment.created_at);
+    if (!adjustment.voided) {
+      books.totals.add(periodOf(recordedOn.day), kind, adjustment.customer_key, adjustment.amount);
+    }
+    sheet.addRow([
+      recordedOn,
+      ...labelCells(books, adjustment.customer_key),
+      KINDS[kind],
+      reason,
+      recorded_by_name,
+      ...amountCells(books, adjustment),
+    ]);
+  });
   sheet.end();
 }
 
@@ -243,22 +228,17 @@ export async function writeHandovers(books: Books): Promise<void> {
       'expected',
       ...ENTRY,
     ])
-    .where(inRange(books, 'h', 'created_at'))
-    .orderBy('h.key')
-    .limit(PAGE);
-  await eachRow<InferResult<typeof handovers>[number]>(
-    last => handovers.where('h.key', '>', last?.key ?? 0).execute(),
-    handover => {
-      const { created_at, agent, received_by_name, note, expected } = handover;
-      sheet.addRow([
-        books.shown(created_at),
-        agent,
-        received_by_name,
-        note,
-        { money: expected },
-        ...amountCells(books, handover),
-      ]);
-    },
-  );
+    .where(inRange(books, 'h', 'created_at'));
+  await eachByKey(handovers, 'h.key', handover => {
+    const { created_at, agent, received_by_name, note, expected } = handover;
+    sheet.addRow([
+      books.shown(created_at),
+      agent,
+      received_by_name,
+      note,
+      { money: expected },
+      ...amountCells(books, handover),
+    ]);
+  });
   sheet.end();
 }

@@ -1,6 +1,7 @@
 import { addMonths, firstDayOf, lastDayOf, periodOf } from '../../../src/lib/domain/calendar';
 import { subtract, ZERO } from '../../../src/lib/domain/money';
 import { PAYMENT_METHODS } from '../../../src/lib/domain/types/ledger';
+import { getCompany } from '../../business/companies/service';
 import { dateColumn, moneyColumn, textColumn } from '../workbooks/columns';
 import { SHEET_NAMES } from '../workbooks/sheetNames';
 import type { Value } from '../workbooks/writer';
@@ -43,11 +44,7 @@ function cellsOf(before: Owed, figures: MonthSums, after: Owed): Value[] {
 
 export async function writeSummary({ db, scope, range, workbook, totals }: Books): Promise<void> {
   const { from, to } = range;
-  const company = await db
-    .selectFrom('companies')
-    .select(['name', 'currency'])
-    .where('key', '=', scope.companyKey)
-    .executeTakeFirstOrThrow();
+  const company = await getCompany(db, scope);
   const sheet = workbook.sheet(SHEET_NAMES.summary, COLUMNS);
   const opening = totals.owed();
   let carried = opening;

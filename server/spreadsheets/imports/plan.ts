@@ -68,7 +68,10 @@ function byName<T>(make: (key: string, name: string) => T): (name?: string) => T
   const made = new Map<string, T>();
   return onceEach((name = '') => {
     const key = uniqueKey(name);
-    return key ? (made.set(key, made.get(key) ?? make(key, name.trim())).get(key) as T) : null;
+    if (key && !made.has(key)) {
+      made.set(key, make(key, name.trim()));
+    }
+    return made.get(key) ?? null;
   });
 }
 

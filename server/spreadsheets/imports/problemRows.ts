@@ -35,7 +35,9 @@ export function problemRowsWorkbook(reading: ReadFile, { toFix }: Plan): Buffer 
   // A few rows are too few to show how the original wrote dates and amounts, and could show the opposite.
   const answers: ImportOptions = {
     ...options,
-    ...{ commit: undefined, sheet: undefined, sections: undefined },
+    commit: undefined,
+    sheet: undefined,
+    sections: undefined,
     columns: headingsByField(reading),
     area_agents: Object.fromEntries(
       agents.filter(([area]) => areas.has('') || areas.has(uniqueKey(area))),

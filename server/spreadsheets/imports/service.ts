@@ -34,10 +34,8 @@ export async function runImport(
     // The preview refuses a wrong agent too. One whom only the file remembers is asked for again.
     const { options } = reading;
     for (const field of ['agent_id', 'area_agents'] as const) {
-      const ids =
-        field === 'agent_id'
-          ? [options.agent_id ?? []].flat()
-          : Object.values(options[field] ?? {});
+      const chosen = options[field] ?? {};
+      const ids = typeof chosen === 'string' ? [chosen] : Object.values(chosen);
       for (const id of new Set(ids)) {
         await assignableAgent(db, scope, { id: id.toLowerCase(), field }).catch(error => {
           if (given[field] || !(error instanceof HttpError)) {

@@ -1,4 +1,5 @@
 // Imports and exports compute for seconds, so each runs in a thread while the server goes on answering.
+import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { Instant } from '../../../src/lib/domain/calendar';
@@ -32,30 +33,26 @@ export type JobOutcome<Result> =
 
 const inTurn = createQueue();
 
-function refusalWith(body: ErrorBody): HttpError {
-  return Object.assign(new HttpError(body.code, body.message), { body });
-}
-
 export function isOutOfMemory(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
 }
 
-function run<Result>(worker: Worker): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    worker.once('error', reject);
-    worker.once('exit', () => reject(new Error('The worker ended without an answer.')));
-    worker.once('message', (outcome: JobOutcome<Result>) => {
-      if ('result' in outcome) {
-        resolve(outcome.result);
-      } else {
-        reject(
-          'refusal' in outcome
-            ? refusalWith(outcome.refusal)
-            : Object.assign(new Error(), outcome.failure),
-        );
-      }
-    });
-  });
+/** Waits for the thread's end too, which gives its memory back. */
+async function resultOf<Result>(worker: Worker): Promise<Result> {
+  let outcome: JobOutcome<Result> | undefined;
+  worker.once('message', message => (outcome = message));
+  await once(worker, 'exit');
+  if (!outcome) {
+    throw new Error('The worker ended without an answer.');
+  }
+  if ('refusal' in outcome) {
+    const body = outcome.refusal;
+    throw Object.assign(new HttpError(body.code, body.message), { body });
+  }
+  if ('failure' in outcome) {
+    throw Object.assign(new Error(), outcome.failure);
+  }
+  return outcome.result;
 }
 
 /**
@@ -76,12 +73,8 @@ export async function runJob<Input, Result>(
   const job = async (): Promise<Result> => {
     gone.throwIfAborted();
     const workerData = { storage, scope, abandoned, now: clock(), input: waiting.pop() };
-    const worker = new Worker(path.join(WORKERS, `${name}.worker.js`), {
-      workerData,
-      resourceLimits: HEAP,
-    });
-    const ended = new Promise(resolve => worker.once('exit', resolve));
-    return run<Result>(worker).finally(() => ended);
+    const file = path.join(WORKERS, `${name}.worker.js`);
+    return resultOf(new Worker(file, { workerData, resourceLimits: HEAP }));
   };
   return new Promise((resolve, reject) => {
     gone.addEventListener('abort', () => {

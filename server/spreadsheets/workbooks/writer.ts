@@ -5,7 +5,7 @@ import { toAmount, type Money } from '../../../src/lib/domain/money';
 import { invalid } from '../../plumbing/httpError';
 import { columnLetters } from './columnLetters';
 import { serialOfDay } from './serialDay';
-import { packageParts, STYLE, sheetEnd, sheetStart, xmlText, type ColumnLayout } from './xml';
+import { packageParts, STYLE, SHEET_END, sheetStart, xmlText, type ColumnLayout } from './xml';
 
 /** A string is always a text cell, so nothing that a user typed can become a formula or lose a zero. */
 export type Value = string | number | null | { money: Money } | { day: Day; minutes?: number };
@@ -15,7 +15,7 @@ const MINUTES_A_DAY = 1440;
 // The last row that a spreadsheet can show.
 const MAX_ROWS = 1_048_576;
 
-export function requireRoom(rowsBelowHeadings: number): void {
+export function requireRowsFit(rowsBelowHeadings: number): void {
   if (rowsBelowHeadings >= MAX_ROWS) {
     throw invalid(
       'from',
@@ -42,7 +42,7 @@ function cellXml(address: string, value: Value, isBold: boolean, isOverFigures: 
   return `<c r="${address}" s="${value.minutes === undefined ? STYLE.day : STYLE.time}"><v>${serial}</v></c>`;
 }
 
-export class SheetWriter {
+class SheetWriter {
   private readonly letters: string[] = [];
   private xml: string;
   private rowCount = 0;
@@ -59,7 +59,7 @@ export class SheetWriter {
   }
 
   addRow(values: readonly Value[], { isBold = false } = {}): void {
-    requireRoom(this.rowCount);
+    requireRowsFit(this.rowCount);
     const row = ++this.rowCount;
     let cells = '';
     values.forEach((value, column) => {
@@ -74,7 +74,7 @@ export class SheetWriter {
   }
 
   end(): void {
-    this.part.push(Buffer.from(this.xml + sheetEnd()), true);
+    this.part.push(Buffer.from(this.xml + SHEET_END), true);
   }
 }
 

@@ -5,12 +5,11 @@ export interface ColumnLayout {
   /** In characters. */
   width: number;
   /** The style of cells that are typed in later. A text column keeps long numbers as they are typed. */
-  style?: keyof typeof STYLE;
+  style: keyof typeof STYLE;
 }
 
-/** Positions in the style sheet's `cellXfs`. */
+/** Positions in the style sheet's `cellXfs`, whose first is the default. */
 export const STYLE = {
-  general: 0,
   text: 1,
   money: 2,
   day: 3,
@@ -42,7 +41,7 @@ export function xmlText(text: string): string {
 
 export function sheetStart(columns: readonly ColumnLayout[]): string {
   const widths = columns.map(
-    ({ width, style = 'general' }, index) =>
+    ({ width, style }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${STYLE[style]}" customWidth="1"/>`,
   );
   const frozenHeadings =
@@ -51,9 +50,8 @@ export function sheetStart(columns: readonly ColumnLayout[]): string {
 }
 
 /** A printed sheet is one page wide, and as many long as it needs. */
-export function sheetEnd(): string {
-  return '</sheetData><pageSetup orientation="landscape" fitToWidth="1" fitToHeight="0"/></worksheet>';
-}
+export const SHEET_END =
+  '</sheetData><pageSetup orientation="landscape" fitToWidth="1" fitToHeight="0"/></worksheet>';
 
 function styles(): string {
   const style = (format: number, font = 0, side = 'general', indent = 0): string =>

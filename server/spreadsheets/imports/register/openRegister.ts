@@ -15,34 +15,31 @@ export interface Register {
 }
 
 export async function openRegister(file: Buffer, wantedSheet?: string): Promise<Register> {
-  const glances: { sheet: Sheet; top: Row[]; header?: Row; score: number }[] = [];
+  const sheets: { sheet: Sheet; top: Row[]; header?: Row; score: number }[] = [];
   for (const sheet of await readSheets(file, { score: headingScore, isHeader: namesCustomers })) {
     const top = await sheet.rows(TOP_ROWS);
     const header = findHeader(top);
-    glances.push({ sheet, top, header, score: header ? headingScore(header.cells) : -1 });
+    sheets.push({ sheet, top, header, score: header ? headingScore(header.cells) : -1 });
   }
-  const wanted = glances.find(({ sheet }) => sheet.name === wantedSheet);
+  const wanted = sheets.find(({ sheet }) => sheet.name === wantedSheet);
   if (wantedSheet !== undefined && !wanted) {
     throw invalid('sheet', `The file has no sheet "${wantedSheet}".`);
   }
-  const lists = glances.filter(
+  const lists = sheets.filter(
     ({ header, top }) => header && header !== top.at(-1) && namesCustomers(header.cells),
   );
   // An export repeats names and box numbers on its other sheets.
-  const exported = glances.find(({ header }) => isOwnExport(header?.cells ?? []));
+  const exported = sheets.find(({ header }) => isOwnExport(header?.cells ?? []));
   const chosen =
-    wanted ??
-    exported ??
-    lists[0] ??
-    glances.toSorted((left, right) => right.score - left.score)[0];
+    wanted ?? exported ?? lists[0] ?? sheets.toSorted((left, right) => right.score - left.score)[0];
   if (!chosen?.header) {
-    const rows = glances.flatMap(glance => glance.top);
+    const rows = sheets.flatMap(each => each.top);
     const hasColumns = rows.some(row => row.cells.filter(isFilled).length > 1);
     throw new FileError(rows.length === 0 ? 'empty' : hasColumns ? 'noHeadings' : 'notRegister');
   }
   return {
     table: tableOf(await chosen.sheet.rows(), chosen.header, chosen.sheet.separator),
-    sheets: glances.filter(glance => glance.header).flatMap(glance => glance.sheet.name ?? []),
+    sheets: sheets.filter(each => each.header).flatMap(each => each.sheet.name ?? []),
     sheet: chosen.sheet.name,
     isSheetOpen: !wanted && !exported && lists.length > 1,
   };

@@ -33,7 +33,7 @@ function commonestLength(rows: readonly Row[]): number {
   return counts.indexOf(Math.max(...counts.filter(Boolean)));
 }
 
-function amountColumns({ monthly_price, old_balance }: Guesses): number[] {
+function moneyColumns({ monthly_price, old_balance }: Guesses): number[] {
   return [monthly_price, old_balance].filter(column => column !== undefined);
 }
 
@@ -42,7 +42,7 @@ function overflowTest(rows: readonly Row[], layout: TextLayout): (row: Row) => b
   const { header, guesses, limit, separator } = layout;
   const usualLength = Math.max(header.length, commonestLength(rows));
   const width = header.findLastIndex(isFilled) + 1;
-  const splittable = amountColumns(guesses).filter(
+  const splittable = moneyColumns(guesses).filter(
     column => separator === ',' && NOTES.test(cellText(header[column + 1])),
   );
   const isPaddingUnused =
@@ -77,7 +77,7 @@ function gapTest(rows: readonly Row[], { header, guesses }: TextLayout): (row: R
     }
     return known[column]?.shapes.has(shape) ? MISFIT.sameShape : MISFIT.unlike;
   };
-  const amounts = amountColumns(guesses);
+  const amounts = moneyColumns(guesses);
   const isShortRare = full.length * 2 >= rows.length;
   return ({ cells }) => {
     if (cells.length >= width) {

@@ -85,8 +85,9 @@ function isRepeatedHeader(row: Row, header: Header, guesses: Guesses): boolean {
   const isCopyOf = ({ cells }: Row): boolean =>
     cells.every((cell, column) => cell === (row.cells[column] ?? ''));
   const hasNumbers = row.cells.some(cell => typeof cell !== 'string' || /\p{Nd}\p{Nd}/u.test(cell));
-  if (header.rows.some(isCopyOf) || hasNumbers || !namesCustomers(row.cells)) {
-    return header.rows.some(isCopyOf);
+  const isCopy = header.rows.some(isCopyOf);
+  if (isCopy || hasNumbers || !namesCustomers(row.cells)) {
+    return isCopy;
   }
   const own = guessColumns(row.cells);
   if (IMPORT_FIELDS.some(field => own[field] !== guesses[field])) {
