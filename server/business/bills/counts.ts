@@ -1,4 +1,3 @@
-// Totals of bills over all months, without reading the millions that a company may have.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { BillState } from '../../../src/lib/domain/ledger';
 import type { Db } from '../../plumbing/db/database';
@@ -6,18 +5,20 @@ import { IN_STATE } from '../ledger/billFigures';
 import { balance, totalOver } from '../ledger/scoping';
 import type { Run } from './runRows';
 
-type Condition = RawBuilder<SqlBool>;
-
-/** Money settles the oldest debt first, so this follows each debtor's bills back from their newest. */
-async function countUnpaid(
+/**
+ * How many bills of all months are in a state, without reading the millions that a company may have.
+ * Money settles the oldest debt first, so it follows each debtor's bills back from their newest.
+ */
+export async function countInState(
   db: Db,
-  customers: Condition,
+  customers: RawBuilder<SqlBool>,
   runs: Run[],
-  counted: Condition,
+  state: BillState,
 ): Promise<number> {
+  const counted = state === 'paid' ? sql`not ${IN_STATE.paid}` : IN_STATE[state];
   const isCounted = sql`case when ${counted} then 1 end`;
   const earlierRun = sql`case when s.old_balance + b.debits_before > s.credits then b.previous_run_key end`;
-  // A join is quickest for the run that most were last billed in. In the later steps, PostgreSQL would read every bill for it.
+  // Only the run that last billed most of them is joined: for other joins PostgreSQL reads every bill.
   const largest = Math.max(...runs.map(run => run.bill_count));
   const usual = runs.find(run => run.bill_count * 2 >= largest)?.key ?? 0;
   const ofBill = sql`from bills as b where b.run_key = s.next_run and b.customer_key = s.customer_key`;
@@ -34,19 +35,6 @@ async function countUnpaid(
     )
     select count(counted) as count from steps
   `.execute(db);
-  return rows[0]?.count ?? 0;
-}
-
-/** `customers` is a condition on `subscriptions as s`, and `runs` are all the live ones, newest first. */
-export async function countOfAllMonths(
-  db: Db,
-  customers: Condition,
-  runs: Run[],
-  state: BillState | undefined,
-): Promise<number> {
-  if (state && state !== 'paid') {
-    return countUnpaid(db, customers, runs, IN_STATE[state]);
-  }
-  const unpaid = state ? await countUnpaid(db, customers, runs, sql`not ${IN_STATE.paid}`) : 0;
-  return (await totalOver(db, customers, 'bill_count')) - unpaid;
+  const unpaid = rows[0]?.count ?? 0;
+  return state === 'paid' ? (await totalOver(db, customers, 'bill_count')) - unpaid : unpaid;
 }

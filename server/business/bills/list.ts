@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
 import type { BillQuery } from '../../../src/lib/domain/routes/bills';
-import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { Page } from '../../../src/lib/domain/types/http';
 import type { Bill, BillSort } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf } from '../../plumbing/db/expressions';
 import {
   countRows,
   fromAToZ,
@@ -16,11 +14,11 @@ import {
 } from '../../plumbing/db/paging';
 import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import { fewFound, isAmongFound } from '../customers/search';
+import { findCustomers } from '../customers/search';
 import { creditsSince, IN_STATE, previousBalance, totalDue } from '../ledger/billFigures';
 import { FEW_CUSTOMERS, walkedIfLong } from '../ledger/fewCustomers';
-import { isNarrowed } from '../ledger/scoping';
-import { countOfAllMonths } from './counts';
+import { totalOver } from '../ledger/scoping';
+import { countInState } from './counts';
 import { billsOf, isLiveIn, liveRuns, loadBills, type BillKey } from './queries';
 import { countLive } from './runQueries';
 import { runsWhere } from './runRows';
@@ -44,28 +42,29 @@ function orderOf({ sort, reverse, period }: BillQuery): Order {
   if (!period) {
     throw invalid('sort', 'Only the bills of one period can be sorted.');
   }
-  return [
-    reversedIf(reverse, SORTS[sort]),
-    sort === 'name' ? { ...AS_ADDED, column: 'c.key' } : AS_ADDED,
-  ];
+  // The index of names ends with the customer's own key.
+  const tie = sort === 'name' ? { ...AS_ADDED, column: 'c.key' } : AS_ADDED;
+  return [reversedIf(reverse, SORTS[sort]), tie];
 }
 
 export async function listBills(db: Db, scope: Scope, request: BillQuery): Promise<Page<Bill>> {
-  const { period, run_id, state, q, sort } = request;
+  const { period, run_id, state, sort } = request;
   const order = orderOf(request);
-  const runs = await runsWhere(db, scope.companyKey, liveRuns(request));
-  const few = await fewFound(db, scope, request);
-  const bills = billsOf(db, isAmongFound(scope, request, few, 'b.customer_key')).where(
-    allOf([state && IN_STATE[state]]),
-  );
+  const runs = await runsWhere(db, scope.companyKey, liveRuns(period, run_id));
   const inAnyRun = isLiveIn(runs.map(run => run.key));
+  const found = await findCustomers(db, scope, request);
+  const theirs = billsOf(db, found.where('b.customer_key'));
+  const bills = state ? theirs.where(IN_STATE[state]) : theirs;
   const count = async (): Promise<number> => {
-    if (!state && !isSearch(q) && !isNarrowed(scope, request)) {
+    if (!state && !found.keys) {
       return countLive(runs);
     }
-    return period || run_id
-      ? countRows(bills.where(inAnyRun))
-      : countOfAllMonths(db, isAmongFound(scope, request, few), runs, state);
+    if (period || run_id) {
+      return countRows(bills.where(inAnyRun));
+    }
+    return state
+      ? countInState(db, found.where(), runs, state)
+      : totalOver(db, found.where(), 'bill_count');
   };
   const total = await count();
   if (total === 0 && !request.cursor) {
@@ -75,7 +74,7 @@ export async function listBills(db: Db, scope: Scope, request: BillQuery): Promi
     .leftJoin('customers as c', 'c.key', 'b.customer_key')
     .leftJoin('areas', 'areas.key', 's.area_key')
     .select(['b.run_key', 'b.customer_key']);
-  const isShort = few && few.length * runs.length <= FEW_CUSTOMERS;
+  const isShort = found.few && found.few.length * runs.length <= FEW_CUSTOMERS;
   const page = await pageOf(sort === 'name' ? keys.where(walkedIfLong(scope, total)) : keys, {
     order,
     request,

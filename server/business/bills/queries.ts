@@ -7,7 +7,7 @@ import type { Db } from '../../plumbing/db/database';
 import { allOf, among, countWhere, rowCount, sumOf } from '../../plumbing/db/expressions';
 import type { Tables } from '../../plumbing/db/tables';
 import type { Scope } from '../../plumbing/scope';
-import { fewFound, isAmongFound } from '../customers/search';
+import { findCustomers } from '../customers/search';
 import {
   billedAt,
   billId,
@@ -23,17 +23,15 @@ import {
 import { balance, type CustomerChoice } from '../ledger/scoping';
 import { runKeys } from './runRows';
 
-type RunFilter = { period?: Period; run_id?: string };
-
 export type BillKey = Pick<Tables['bills'], 'run_key' | 'customer_key'>;
 
 type Joined = Tables & { b: Tables['bills']; s: Tables['subscriptions'] };
 
-export function liveRuns({ period, run_id }: RunFilter): RawBuilder<SqlBool> {
+export function liveRuns(period?: Period, id?: string): RawBuilder<SqlBool> {
   return allOf([
     sql`r.state != 'cancelled'`,
     period && sql`r.period = ${period}`,
-    run_id && sql`r.id = ${run_id}`,
+    id && sql`r.id = ${id}`,
   ]);
 }
 
@@ -58,13 +56,8 @@ export async function billTotals(
   scope: Scope,
   filter: CustomerChoice & { period: Period },
 ): Promise<BillTotals> {
-  const runs = await runKeys(db, scope.companyKey, liveRuns(filter));
-  const customers = isAmongFound(
-    scope,
-    filter,
-    await fewFound(db, scope, filter),
-    'b.customer_key',
-  );
+  const runs = await runKeys(db, scope.companyKey, liveRuns(filter.period));
+  const customers = (await findCustomers(db, scope, filter)).where('b.customer_key');
   const { count, billed, paid, pending } = await billsOf(db, customers)
     .where(isLiveIn(runs))
     .select([

@@ -26,7 +26,7 @@ import type { Scope } from '../../plumbing/scope';
 import { walkedIfLong } from '../ledger/fewCustomers';
 import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
 import { loadCustomers } from './queries';
-import { fewFound } from './search';
+import { findCustomers } from './search';
 
 type Rows = SelectQueryBuilder<Tables & { s: Tables['subscriptions'] }, 's', object>;
 
@@ -92,12 +92,12 @@ export async function listCustomers(
   request: CustomerFilter & PageRequest,
 ): Promise<CustomerPage> {
   const { q, sort = 'name' } = request;
-  const few = await fewFound(db, scope, request);
+  const { few } = await findCustomers(db, scope, request);
   const rows = passing(db, scope, request, few);
   const findsMany = !few && isSearch(q);
   const { total, due, boxes } = await (findsMany ? withTexts(rows) : rows)
     .select([rowCount.as('total'), sumOf(balance, sql`${balance} > 0`).as('due')])
-    .select((findsMany ? countWhere(hasBoxLike(q)) : sql<number>`1`).as('boxes'))
+    .select(countWhere(findsMany ? hasBoxLike(q) : sql`false`).as('boxes'))
     .executeTakeFirstOrThrow();
   if (total === 0 && !request.cursor) {
     return { items: [], total, next_cursor: null, due_total: toAmount(due) };
@@ -108,7 +108,7 @@ export async function listCustomers(
   const page = await pageOf(isByText ? keys.where(walkedIfLong(scope, total)) : keys, {
     order: [
       // With no box to put first, the order is one that an index has.
-      { column: boxes === 0 ? place : placeIn(request), type, direction: 'asc' },
+      { column: findsMany && boxes === 0 ? place : placeIn(request), type, direction: 'asc' },
       { column: isByText ? 'c.key' : 's.customer_key', type: 'number', direction: 'asc' },
     ],
     request,

@@ -7,7 +7,14 @@ import type { Scope } from '../../plumbing/scope';
 import { fewCustomers, keysOf, type CustomerKeys } from '../ledger/fewCustomers';
 import { chosen, isNarrowed, type CustomerChoice } from '../ledger/scoping';
 
-type CustomerSearch = CustomerChoice & { q?: string };
+export interface Found {
+  /** Null if they are many. */
+  few: number[] | null;
+  /** Null for the whole company. */
+  keys: CustomerKeys | null;
+  /** A condition on `subscriptions as s`. With few, the query starts from the table that has this key. */
+  where(key?: string): RawBuilder<SqlBool>;
+}
 
 /** A condition on `subscriptions as s`. */
 export function isFound(query: string | undefined): RawBuilder<SqlBool> {
@@ -16,31 +23,18 @@ export function isFound(query: string | undefined): RawBuilder<SqlBool> {
     : sql`true`;
 }
 
-/** Null for the whole company. */
-export function keysFound(scope: Scope, search: CustomerSearch): CustomerKeys | null {
-  if (isNarrowed(scope, search)) {
-    return keysOf(allOf([chosen(scope, search), isFound(search.q)]));
-  }
-  return isSearch(search.q)
-    ? sql`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', search.q)})`
-    : null;
-}
-
-export async function fewFound(
+export async function findCustomers(
   db: Db,
   scope: Scope,
-  search: CustomerSearch,
-): Promise<number[] | null> {
-  const keys = keysFound(scope, search);
-  return keys && fewCustomers(db, keys);
-}
-
-/** The same customers as a condition on `subscriptions as s`, given what `fewFound` answered. */
-export function isAmongFound(
-  scope: Scope,
-  search: CustomerSearch,
-  few: number[] | null,
-  key = 's.customer_key',
-): RawBuilder<SqlBool> {
-  return allOf([chosen(scope, search), few ? among(key, few) : isFound(search.q)]);
+  { q, ...choice }: CustomerChoice & { q?: string },
+): Promise<Found> {
+  const inChoice = chosen(scope, choice);
+  const ofCompany = isSearch(q)
+    ? sql<number>`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', q)})`
+    : null;
+  const keys = isNarrowed(scope, choice) ? keysOf(allOf([inChoice, isFound(q)])) : ofCompany;
+  const few = keys && (await fewCustomers(db, keys));
+  const where = (key = 's.customer_key'): RawBuilder<SqlBool> =>
+    allOf([inChoice, few ? among(key, few) : isFound(q)]);
+  return { few, keys, where };
 }

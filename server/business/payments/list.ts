@@ -1,6 +1,7 @@
-// A company may have millions of payments, so a list is put together from parts that each have an index.
+// A company may have millions of payments, so a list has two parts that each have an index:
+// the payments of the customers it finds, and the rest.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { sum, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import { add, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { PaymentQuery } from '../../../src/lib/domain/routes/payments';
 import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { PaymentPage, PaymentSort } from '../../../src/lib/domain/types/ledger';
@@ -16,15 +17,17 @@ import {
 } from '../../plumbing/db/paging';
 import { invalid } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
-import { fewFound, isAmongFound, isFound, keysFound } from '../customers/search';
-import { keysOf, type CustomerKeys } from '../ledger/fewCustomers';
+import { findCustomers, isFound, type Found } from '../customers/search';
+import { FEW_CUSTOMERS, keysOf } from '../ledger/fewCustomers';
 import { chosen, inScope, totalOver } from '../ledger/scoping';
 import { paidIn, paidOn } from '../ledger/timeSpans';
 import { loadPayments } from './queries';
-import { hasText, keysWithText } from './textSearch';
+import { hasText, notesFound, receiptsFound } from './textSearch';
 
 type Condition = RawBuilder<SqlBool>;
-type Tally = { part: Condition; count: number; collected: Money };
+type Tally = { count: number; collected: Money };
+
+const NONE: Tally = { count: 0, collected: ZERO };
 
 const SORTS: Record<PaymentSort, Sort> = {
   time: { column: 'p.paid_at', type: 'string', direction: 'desc' },
@@ -56,52 +59,45 @@ function hasCollector({ agent_id, office }: PaymentQuery): boolean {
   return Boolean(agent_id) || office === 'true';
 }
 
-/** The payments that pass the filters and are of these customers, or with null of any in the company. */
-function paidBy(
-  scope: Scope,
-  request: PaymentQuery,
-  keys: number[] | CustomerKeys | null,
-): Condition {
-  if (Array.isArray(keys)) {
-    return allOf([passing(scope, request), among('p.customer_key', keys)]);
-  }
+/** The payments of these customers that pass the filters. The query starts from the table in `start`. */
+function paidBy(scope: Scope, request: PaymentQuery, { few, keys }: Found, start = 'p'): Condition {
   return allOf([
     passing(scope, request),
-    // A collector's payments are all the company's, and have a better index.
-    !hasCollector(request) && sql`p.company_key = ${scope.companyKey}`,
-    // "+ 0" keeps the database from reading each of these customers' payments.
-    keys && sql`p.customer_key + 0 in ${keys}`,
+    // A few customers' payments and a collector's are all the company's, and have better indexes.
+    !few && !hasCollector(request) && sql`${sql.table(start)}.company_key = ${scope.companyKey}`,
+    // "+ 0" keeps the database from going through many customers one by one.
+    few ? among('p.customer_key', few) : keys && sql`p.customer_key + 0 in ${keys}`,
   ]);
 }
 
-/** The payments that are listed although their customer is not. */
-async function otherParts(db: Db, scope: Scope, request: PaymentQuery): Promise<Condition[]> {
+/** Those that an agent took before the customer moved, and those that a search finds by their own text. */
+async function theRest(db: Db, scope: Scope, request: PaymentQuery): Promise<Condition | null> {
   const { q, area_id, customer_id, period, date } = request;
-  const choice = { area_id, customer_id };
-  const ofPayer = (test: Condition): Condition =>
-    sql`(select ${test} from subscriptions as s where s.company_key = ${scope.companyKey} and s.customer_key = p.customer_key)`;
-  const parts: Condition[] = [];
-  if (isSearch(q)) {
-    const few = await fewFound(db, scope, choice);
-    const within =
-      few || period || date || hasCollector(request) ? paidBy(scope, request, few) : null;
-    const keys = await keysWithText(db, scope, q, few, within);
-    parts.push(
-      sql`p.key in ${keys} and ${passing(scope, request)} and ${ofPayer(sql`${chosen(scope, choice)} and not ${isFound(q)}`)}`,
-    );
-  }
-  // What an agent collected stays theirs to see after the customer has moved.
+  const sources: Condition[] = [];
+  const isMine = sql`p.collector_key = ${scope.agentKey}`;
   if (scope.agentKey !== null) {
-    const isListed = allOf([
-      chosen({ ...scope, agentKey: null }, choice),
-      isSearch(q) && anyOf([isFound(q), hasText(q)]),
-    ]);
-    parts.push(sql`p.key in (
-      select p.key from payments as p
-      where p.collector_key = ${scope.agentKey} and ${passing(scope, request)} and p.customer_key + 0 not in ${keysOf(inScope(scope))}
-    ) and ${ofPayer(isListed)}`);
+    const hasMoved = sql`p.customer_key + 0 not in ${keysOf(inScope(scope))}`;
+    sources.push(allOf([isMine, passing(scope, request), hasMoved]));
   }
-  return parts;
+  if (isSearch(q)) {
+    const payers = await findCustomers(db, scope, { area_id, customer_id });
+    const isPart = payers.few || period || date || hasCollector(request);
+    const within = isPart ? paidBy(scope, request, payers) : null;
+    sources.push(notesFound(scope, q, payers.few), await receiptsFound(db, scope, q, within));
+  }
+  if (sources.length === 0) {
+    return null;
+  }
+  const keys = sources.map(source => sql`select p.key from payments as p where ${source}`);
+  const isListed = allOf([
+    chosen({ ...scope, agentKey: null }, { area_id, customer_id }),
+    anyOf([inScope(scope), isMine]),
+    isSearch(q) && anyOf([isFound(q), hasText(q)]),
+  ]);
+  return sql`p.key in (${sql.join(keys, sql` union all `)}) and ${passing(scope, request)} and (
+    select ${isListed} and not (${inScope(scope)} and ${isFound(q)})
+    from subscriptions as s where s.company_key = ${scope.companyKey} and s.customer_key = p.customer_key
+  )`;
 }
 
 export async function listPayments(
@@ -109,48 +105,46 @@ export async function listPayments(
   scope: Scope,
   request: PaymentQuery,
 ): Promise<PaymentPage> {
-  const { q, area_id, customer_id, period, date, state } = request;
+  const { q, area_id, customer_id, period, date, state, sort } = request;
   const order = orderOf(request);
   const payments = db.selectFrom('payments as p');
   const isDated = Boolean(period || date);
   const collected = sumOf(isDated ? sql`p.amount` : sql`0`, sql`p.voided = 0`).as('collected');
-  const tally = async (part: Condition): Promise<Tally> => ({
-    part,
-    ...(await payments
+  const tally = (part: Condition): Promise<Tally> =>
+    payments
       .select([rowCount.as('count'), collected])
       .where(part)
-      .executeTakeFirstOrThrow()),
-  });
+      .executeTakeFirstOrThrow();
 
-  const search = { q, area_id, customer_id };
-  const few = await fewFound(db, scope, search);
-  const keys = few ?? keysFound(scope, search);
-  const theirs = paidBy(scope, request, keys);
-  const tallies: Tally[] = [];
-  if (isDated || hasCollector(request) || state === 'voided') {
-    tallies.push(await tally(theirs));
-  } else {
-    const ever = await totalOver(db, isAmongFound(scope, search, few), 'payment_count');
-    const voided = state && (await tally(paidBy(scope, { state: 'voided' }, keys)));
-    tallies.push({ part: theirs, count: ever - (voided?.count ?? 0), collected: ZERO });
-  }
-  for (const part of await otherParts(db, scope, request)) {
-    tallies.push(await tally(part));
-  }
+  const found = await findCustomers(db, scope, { q, area_id, customer_id });
+  const countEver = async (): Promise<number> =>
+    (await totalOver(db, found.where(), 'payment_count')) -
+    (state ? await tally(paidBy(scope, { state: 'voided' }, found)) : NONE).count;
+  const theirs =
+    isDated || hasCollector(request) || state === 'voided'
+      ? await tally(paidBy(scope, request, found))
+      : { ...NONE, count: await countEver() };
+  const rest = await theRest(db, scope, request);
+  const others = rest ? await tally(rest) : NONE;
 
-  const sortable = payments
+  const start = sort === 'name' && theirs.count > FEW_CUSTOMERS ? 'c' : 'p';
+  const keys = payments
     .leftJoin('customers as c', 'c.key', 'p.customer_key')
-    .leftJoin('agents as a', 'a.key', 'p.collector_key');
-  const page = await pageOf(sortable.select('p.key'), {
+    .leftJoin('agents as a', 'a.key', 'p.collector_key')
+    .select('p.key');
+  const page = await pageOf(keys, {
     order,
     request,
-    parts: tallies.filter(({ count }) => count > 0).map(({ part }) => part),
-    count: async () => tallies.reduce((total, { count }) => total + count, 0),
+    parts: [
+      ...(theirs.count > 0 ? [paidBy(scope, request, found, start)] : []),
+      ...(rest && others.count > 0 ? [rest] : []),
+    ],
+    count: async () => theirs.count + others.count,
     present: row => row.key,
   });
   return {
     ...page,
     items: await loadPayments(db, scope, page.items),
-    collected: isDated ? toAmount(sum(tallies.map(each => each.collected))) : null,
+    collected: isDated ? toAmount(add(theirs.collected, others.collected)) : null,
   };
 }

@@ -1,4 +1,4 @@
-// Finding payments by their own text: the note and the receipt number.
+// Finding `payments as p` by their own text: the note and the receipt number.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { receiptDigits } from '../../../src/lib/domain/ledger';
 import type { Db } from '../../plumbing/db/database';
@@ -21,34 +21,29 @@ export function hasText(query: string): Condition {
   return anyOf([matches('p.search_note', query), digits && hasReceiptDigits(digits)]);
 }
 
-/** A subquery: the keys of the payments with `hasText`. The others than `within`, or of others than `few`, may be left out. */
-export async function keysWithText(
+export function notesFound(scope: Scope, query: string, customers: number[] | null): Condition {
+  return allOf([
+    sql`p.company_key = ${scope.companyKey} and p.search_note is not null`,
+    customers && among('p.customer_key', customers),
+    matches('p.search_note', query),
+  ]);
+}
+
+/** This reads every id, `within` some payments or else in the company, so it is done only once. */
+export async function receiptsFound(
   db: Db,
   scope: Scope,
   query: string,
-  few: number[] | null,
   within: Condition | null,
-): Promise<RawBuilder<number>> {
-  const noted = allOf([
-    sql`p.company_key = ${scope.companyKey} and p.search_note is not null`,
-    few && among('p.customer_key', few),
-    matches('p.search_note', query),
-  ]);
+): Promise<Condition> {
   const digits = receiptDigits(query);
   // "+ 0" leaves SQLite the index of ids, which it can search without reading the rows.
-  const receipts = digits
-    ? await db
-        .selectFrom('payments as p')
-        .select('p.key')
-        .where(hasReceiptDigits(digits))
-        .where(within ?? sql<SqlBool>`p.company_key + 0 = ${scope.companyKey}`)
-        .execute()
+  const payments = db
+    .selectFrom('payments as p')
+    .where(within ?? sql<SqlBool>`p.company_key + 0 = ${scope.companyKey}`);
+  const rows = digits
+    ? await payments.select('p.key').where(hasReceiptDigits(digits)).execute()
     : [];
-  return sql`(
-    select p.key from payments as p where ${noted}
-    union all select p.key from payments as p where ${among(
-      'p.key',
-      receipts.map(row => row.key),
-    )}
-  )`;
+  const keys = rows.map(row => row.key);
+  return among('p.key', keys);
 }

@@ -34,7 +34,7 @@ async function billedAndPending(
   scope: Scope,
   period: Period,
 ): Promise<(Share & { steps: number; count: number })[]> {
-  const runs = await runKeys(db, scope.companyKey, liveRuns({ period }));
+  const runs = await runKeys(db, scope.companyKey, liveRuns(period));
   // From the fewest months, where most customers are.
   const steps = MONTHS_BEHIND.map(
     (months, passed) => sql`when not ${isBehind(months)} then ${sql.lit(passed)}`,
@@ -82,7 +82,7 @@ async function monthsUpTo(
     .selectFrom('bill_runs as r')
     .select(['r.period', sumOf(sql`r.total - r.cancelled_total`).as('amount')])
     .where('r.company_key', '=', scope.companyKey)
-    .where(liveRuns({}))
+    .where(liveRuns())
     .groupBy('r.period')
     .execute();
   const months: ReportMonth[] = [];
