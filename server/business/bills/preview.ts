@@ -14,7 +14,7 @@ import { allOf, among, rowCount } from '../../plumbing/db/expressions';
 import { byName, countRows, pageOf, type PageRequest } from '../../plumbing/db/paging';
 import type { Scope } from '../../plumbing/scope';
 import { isFound } from '../customers/search';
-import { fewCustomers, keysOf } from '../ledger/fewCustomers';
+import { keysIfFew, keysOf } from '../ledger/fewCustomers';
 import { price } from '../ledger/scoping';
 import { groupIn, openAccounts, requireBillablePeriod } from './eligibility';
 import { runKeys } from './runRows';
@@ -91,7 +91,7 @@ export async function listPreviewCustomers(
   ]);
   const ofMember = <Value>(value: RawBuilder<Value>): RawBuilder<Value> =>
     sql`(select ${value} from subscriptions as s where s.customer_key = c.key and ${isMember})`;
-  const few = await fewCustomers(db, keysOf(isMember));
+  const few = await keysIfFew(db, keysOf(isMember));
   const query = db
     .selectFrom('customers as c')
     .select(['c.id', 'c.name', 'c.box_number'])

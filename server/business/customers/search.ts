@@ -4,7 +4,7 @@ import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { Db } from '../../plumbing/db/database';
 import { allOf, among, matches } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
-import { fewCustomers, keysOf, type CustomerKeys } from '../ledger/fewCustomers';
+import { keysIfFew, keysOf, type CustomerKeys } from '../ledger/fewCustomers';
 import { chosen, isNarrowed, type CustomerChoice } from '../ledger/scoping';
 
 export interface Found {
@@ -33,7 +33,7 @@ export async function findCustomers(
     ? sql<number>`(select key from customers where company_key = ${scope.companyKey} and ${matches('search_text', q)})`
     : null;
   const keys = isNarrowed(scope, choice) ? keysOf(allOf([inChoice, isFound(q)])) : ofCompany;
-  const few = keys && (await fewCustomers(db, keys));
+  const few = keys && (await keysIfFew(db, keys));
   const where = (key = 's.customer_key'): RawBuilder<SqlBool> =>
     allOf([inChoice, few ? among(key, few) : isFound(q)]);
   return { few, keys, where };

@@ -13,7 +13,7 @@ export function keysOf(customers: RawBuilder<SqlBool>): CustomerKeys {
 }
 
 /** Null if they are many. Neither database can tell in advance, and a wrong guess reads millions of rows. */
-export async function fewCustomers(db: Db, keys: CustomerKeys): Promise<number[] | null> {
+export async function keysIfFew(db: Db, keys: CustomerKeys): Promise<number[] | null> {
   const first = sql<{ key: number }>`select key from ${keys} as found limit ${FEW_CUSTOMERS + 1}`;
   const { rows } = await first.execute(db);
   return rows.length > FEW_CUSTOMERS ? null : rows.map(row => row.key);

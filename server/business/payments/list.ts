@@ -1,12 +1,11 @@
-// A company may have millions of payments, so a list has two parts that each have an index:
-// the payments of the customers it finds, and the rest.
+// A company may have millions of payments, so a list is put together from parts that each have an index.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { add, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
+import { sum, toAmount, ZERO, type Money } from '../../../src/lib/domain/money';
 import type { PaymentQuery } from '../../../src/lib/domain/routes/payments';
 import { isSearch } from '../../../src/lib/domain/searchRule';
 import type { PaymentPage, PaymentSort } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, anyOf, keyOf, rowCount, sumOf } from '../../plumbing/db/expressions';
+import { allOf, among, keyOf, rowCount, sumOf } from '../../plumbing/db/expressions';
 import {
   fromAToZ,
   highestFirst,
@@ -22,12 +21,10 @@ import { FEW_CUSTOMERS, keysOf } from '../ledger/fewCustomers';
 import { chosen, inScope, totalOver } from '../ledger/scoping';
 import { paidIn, paidOn } from '../ledger/timeSpans';
 import { loadPayments } from './queries';
-import { hasText, notesFound, receiptsFound } from './textSearch';
+import { notesFound, receiptsFound } from './textSearch';
 
 type Condition = RawBuilder<SqlBool>;
-type Tally = { count: number; collected: Money };
-
-const NONE: Tally = { count: 0, collected: ZERO };
+type Part = { where: Condition; count: number; collected: Money };
 
 const SORTS: Record<PaymentSort, Sort> = {
   time: { column: 'p.paid_at', type: 'string', direction: 'desc' },
@@ -55,49 +52,70 @@ function passing(scope: Scope, { agent_id, office, period, date, state }: Paymen
   ]);
 }
 
-function hasCollector({ agent_id, office }: PaymentQuery): boolean {
-  return Boolean(agent_id) || office === 'true';
-}
+/** `taken` leaves only some of one collector's payments. */
+async function partsOf(
+  db: Db,
+  scope: Scope,
+  request: PaymentQuery,
+  taken?: Condition,
+): Promise<Part[]> {
+  const { q, area_id, customer_id, period, date, state, sort } = request;
+  const filters = allOf([passing(scope, request), taken]);
+  const isDated = period || date;
+  const hasCollector = taken || request.agent_id || request.office === 'true';
+  const paidBy = ({ few, keys }: Found, start = 'p'): Condition =>
+    allOf([
+      // A few customers' payments and a collector's are all the company's, and have better indexes.
+      !few && !hasCollector && sql`${sql.table(start)}.company_key = ${scope.companyKey}`,
+      // "+ 0" keeps the database from going through many customers one by one.
+      few ? among('p.customer_key', few) : keys && sql`p.customer_key + 0 in ${keys}`,
+    ]);
+  const collected = isDated ? sumOf(sql`p.amount`, sql`p.voided = 0`) : sql.lit(ZERO);
+  const tally = async (...conditions: Condition[]): Promise<Part> => {
+    const where = allOf(conditions);
+    const sums = db
+      .selectFrom('payments as p')
+      .select([rowCount.as('count'), collected.as('collected')]);
+    return { where, ...(await sums.where(where).executeTakeFirstOrThrow()) };
+  };
 
-/** The payments of these customers that pass the filters. The query starts from the table in `start`. */
-function paidBy(scope: Scope, request: PaymentQuery, { few, keys }: Found, start = 'p'): Condition {
-  return allOf([
-    passing(scope, request),
-    // A few customers' payments and a collector's are all the company's, and have better indexes.
-    !few && !hasCollector(request) && sql`${sql.table(start)}.company_key = ${scope.companyKey}`,
-    // "+ 0" keeps the database from going through many customers one by one.
-    few ? among('p.customer_key', few) : keys && sql`p.customer_key + 0 in ${keys}`,
-  ]);
-}
+  const found = await findCustomers(db, scope, { q, area_id, customer_id });
+  const countEver = async (): Promise<number> =>
+    (await totalOver(db, found.where(), 'payment_count')) -
+    (state ? (await tally(sql`p.voided = 1`, paidBy(found))).count : 0);
+  const sums =
+    isDated || hasCollector || state === 'voided'
+      ? await tally(filters, paidBy(found))
+      : { count: await countEver(), collected: ZERO };
+  const start = sort === 'name' && sums.count > FEW_CUSTOMERS ? 'c' : 'p';
+  const theirs = { ...sums, where: allOf([filters, paidBy(found, start)]) };
+  if (!isSearch(q)) {
+    return [theirs];
+  }
 
-/** Those that an agent took before the customer moved, and those that a search finds by their own text. */
-async function theRest(db: Db, scope: Scope, request: PaymentQuery): Promise<Condition | null> {
-  const { q, area_id, customer_id, period, date } = request;
-  const sources: Condition[] = [];
-  const isMine = sql`p.collector_key = ${scope.agentKey}`;
-  if (scope.agentKey !== null) {
-    const hasMoved = sql`p.customer_key + 0 not in ${keysOf(inScope(scope))}`;
-    sources.push(allOf([isMine, passing(scope, request), hasMoved]));
-  }
-  if (isSearch(q)) {
-    const payers = await findCustomers(db, scope, { area_id, customer_id });
-    const isPart = payers.few || period || date || hasCollector(request);
-    const within = isPart ? paidBy(scope, request, payers) : null;
-    sources.push(notesFound(scope, q, payers.few), await receiptsFound(db, scope, q, within));
-  }
-  if (sources.length === 0) {
-    return null;
-  }
-  const keys = sources.map(source => sql`select p.key from payments as p where ${source}`);
-  const isListed = allOf([
-    chosen({ ...scope, agentKey: null }, { area_id, customer_id }),
-    anyOf([inScope(scope), isMine]),
-    isSearch(q) && anyOf([isFound(q), hasText(q)]),
-  ]);
-  return sql`p.key in (${sql.join(keys, sql` union all `)}) and ${passing(scope, request)} and (
-    select ${isListed} and not (${inScope(scope)} and ${isFound(q)})
-    from subscriptions as s where s.company_key = ${scope.companyKey} and s.customer_key = p.customer_key
+  const payers = await findCustomers(db, scope, { area_id, customer_id });
+  const within = payers.few || isDated || hasCollector ? allOf([filters, paidBy(payers)]) : null;
+  const isOfOthers = sql<SqlBool>`exists (
+    select 1 from subscriptions as s
+    where s.customer_key = p.customer_key and ${chosen(scope, { area_id, customer_id })} and not ${isFound(q)}
   )`;
+  return [
+    theirs,
+    await tally(await notesFound(db, scope, q, payers.few), filters, isOfOthers),
+    await tally(await receiptsFound(db, scope, q, within), filters, isOfOthers),
+  ];
+}
+
+/** What an agent collected stays theirs to see after the customer has moved. */
+async function partsOfMoved(db: Db, scope: Scope, request: PaymentQuery): Promise<Part[]> {
+  const taken = sql<SqlBool>`p.collector_key = ${scope.agentKey} and p.customer_key + 0 not in ${keysOf(inScope(scope))}`;
+  const moved = db
+    .selectFrom('payments as p')
+    .select('p.key')
+    .where(passing(scope, request))
+    .where(taken);
+  const hasAny = scope.agentKey !== null && (await moved.limit(1).executeTakeFirst());
+  return hasAny ? partsOf(db, { ...scope, agentKey: null }, request, taken) : [];
 }
 
 export async function listPayments(
@@ -105,46 +123,27 @@ export async function listPayments(
   scope: Scope,
   request: PaymentQuery,
 ): Promise<PaymentPage> {
-  const { q, area_id, customer_id, period, date, state, sort } = request;
   const order = orderOf(request);
-  const payments = db.selectFrom('payments as p');
-  const isDated = Boolean(period || date);
-  const collected = sumOf(isDated ? sql`p.amount` : sql`0`, sql`p.voided = 0`).as('collected');
-  const tally = (part: Condition): Promise<Tally> =>
-    payments
-      .select([rowCount.as('count'), collected])
-      .where(part)
-      .executeTakeFirstOrThrow();
-
-  const found = await findCustomers(db, scope, { q, area_id, customer_id });
-  const countEver = async (): Promise<number> =>
-    (await totalOver(db, found.where(), 'payment_count')) -
-    (state ? await tally(paidBy(scope, { state: 'voided' }, found)) : NONE).count;
-  const theirs =
-    isDated || hasCollector(request) || state === 'voided'
-      ? await tally(paidBy(scope, request, found))
-      : { ...NONE, count: await countEver() };
-  const rest = await theRest(db, scope, request);
-  const others = rest ? await tally(rest) : NONE;
-
-  const start = sort === 'name' && theirs.count > FEW_CUSTOMERS ? 'c' : 'p';
-  const keys = payments
+  const parts = [
+    ...(await partsOf(db, scope, request)),
+    ...(await partsOfMoved(db, scope, request)),
+  ];
+  const keys = db
+    .selectFrom('payments as p')
     .leftJoin('customers as c', 'c.key', 'p.customer_key')
     .leftJoin('agents as a', 'a.key', 'p.collector_key')
     .select('p.key');
   const page = await pageOf(keys, {
     order,
     request,
-    parts: [
-      ...(theirs.count > 0 ? [paidBy(scope, request, found, start)] : []),
-      ...(rest && others.count > 0 ? [rest] : []),
-    ],
-    count: async () => theirs.count + others.count,
+    parts: parts.filter(part => part.count > 0).map(part => part.where),
+    count: async () => parts.reduce((total, part) => total + part.count, 0),
     present: row => row.key,
   });
   return {
     ...page,
     items: await loadPayments(db, scope, page.items),
-    collected: isDated ? toAmount(add(theirs.collected, others.collected)) : null,
+    collected:
+      request.period || request.date ? toAmount(sum(parts.map(part => part.collected))) : null,
   };
 }

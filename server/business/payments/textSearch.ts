@@ -2,8 +2,9 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { receiptDigits } from '../../../src/lib/domain/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { allOf, among, anyOf, matches } from '../../plumbing/db/expressions';
+import { allOf, among, matches } from '../../plumbing/db/expressions';
 import type { Scope } from '../../plumbing/scope';
+import { keysIfFew } from '../ledger/fewCustomers';
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -16,20 +17,22 @@ function hasReceiptDigits(digits: string): Condition {
     : sql`substr(p.id, 1, 8) like ${`%${digits.slice(0, -2)}%`} and replace(substr(p.id, 1, 11), '-', '') like ${`%${digits}%`}`;
 }
 
-export function hasText(query: string): Condition {
-  const digits = receiptDigits(query);
-  return anyOf([matches('p.search_note', query), digits && hasReceiptDigits(digits)]);
-}
-
-export function notesFound(scope: Scope, query: string, customers: number[] | null): Condition {
-  return allOf([
+export async function notesFound(
+  db: Db,
+  scope: Scope,
+  query: string,
+  customers: number[] | null,
+): Promise<Condition> {
+  const noted = allOf([
     sql`p.company_key = ${scope.companyKey} and p.search_note is not null`,
     customers && among('p.customer_key', customers),
     matches('p.search_note', query),
   ]);
+  const few = await keysIfFew(db, sql`(select p.key from payments as p where ${noted})`);
+  return few ? among('p.key', few) : noted;
 }
 
-/** This reads every id, `within` some payments or else in the company, so it is done only once. */
+/** Leaves out `notesFound`. It reads every id, `within` some payments or else in the company. */
 export async function receiptsFound(
   db: Db,
   scope: Scope,
@@ -45,5 +48,5 @@ export async function receiptsFound(
     ? await payments.select('p.key').where(hasReceiptDigits(digits)).execute()
     : [];
   const keys = rows.map(row => row.key);
-  return among('p.key', keys);
+  return sql`${among('p.key', keys)} and ${matches('p.search_note', query)} is not true`;
 }
