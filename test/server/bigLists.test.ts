@@ -1,4 +1,5 @@
 // The lists choose their queries by how many customers match, so each way is held against a plain filter.
+import { randomUUID } from 'node:crypto';
 import { FEW_CUSTOMERS } from '../../server/business/ledger/fewCustomers';
 import { searchMatcher, searchText } from '../../src/lib/domain/searchRule';
 import { openCompany, paymentOf } from '../support/company';
@@ -116,3 +117,51 @@ test.each(SEARCHES)('payments found by "%s" agree with each filter', async q => 
     }
   }
 });
+
+test.each(SEARCHES)('bills found by "%s" come in the order of the customers by name', async q => {
+  const names = await company.admin.all('/customers');
+  const billOf = new Map(
+    bills.filter(bill => bill.period === '2026-02').map(bill => [bill.customer_id, bill]),
+  );
+  const found = names.filter(({ id }) => isFound(id, q)).flatMap(({ id }) => billOf.get(id) ?? []);
+  await expectList(company.admin, '/bills', { q, period: '2026-02', sort: 'name' }, found);
+});
+
+// The tests below change the books.
+
+test('a box comes first even where its number finds nearly everybody', async () => {
+  const before = await company.admin.all('/customers?q=1');
+  const boxed = await company.addCustomer({ name: 'Zubin', box_number: '1' });
+  expect(before.length).toBeGreaterThan(FEW_CUSTOMERS);
+  await expectList(company.admin, '/customers', { q: '1' }, [boxed, ...before]);
+});
+
+test('a note on thousands of payments finds each once, also when sorted by name', async () => {
+  await server().services.database.write(async tx => {
+    const first = await tx.selectFrom('payments').selectAll().executeTakeFirstOrThrow();
+    const note = { note: 'upi', search_note: searchText({ name: 'upi' }), voided: 0 as const };
+    for (const { key } of await tx.selectFrom('customers').select('key').execute()) {
+      const copy = { ...first, ...note, key: undefined, id: randomUUID(), customer_key: key };
+      await tx.insertInto('payments').values(copy).execute();
+    }
+    await tx
+      .updateTable('subscriptions')
+      .set(row => ({ payment_count: row('payment_count', '+', 1) }))
+      .execute();
+  });
+  const names = await company.admin.all('/customers');
+  const texts = new Map<string, string>(names.map(each => [each.id, searchText(each)]));
+  const newest = await company.admin.all('/payments');
+  const nameOf = new Map<string, number>(names.map(({ name }, place) => [name, place]));
+  const byName = newest.toSorted(
+    (left, right) => nameOf.get(left.customer_name) - nameOf.get(right.customer_name),
+  );
+  // "u" also finds many customers.
+  for (const q of ['', 'upi', 'u']) {
+    const finds = searchMatcher(q);
+    const isListed = each => !q || each.note === 'upi' || finds(texts.get(each.customer_id));
+    await expectList(company.admin, '/payments', { q }, newest.filter(isListed));
+    const sorted = { q, period: '2026-03', sort: 'name' };
+    await expectList(company.admin, '/payments', sorted, byName.filter(isListed));
+  }
+}, 60_000);

@@ -12,8 +12,8 @@ export function keysOf(customers: RawBuilder<SqlBool>): CustomerKeys {
   return sql`(select s.customer_key as key from subscriptions as s where ${customers})`;
 }
 
-/** Null if they are many. Neither database can tell in advance, and a wrong guess reads millions of rows. */
-export async function keysIfFew(db: Db, keys: CustomerKeys): Promise<number[] | null> {
+/** Null if the subquery gives many. Neither database can tell in advance, and a wrong guess reads millions of rows. */
+export async function keysIfFew(db: Db, keys: RawBuilder<number>): Promise<number[] | null> {
   const first = sql<{ key: number }>`select key from ${keys} as found limit ${FEW_CUSTOMERS + 1}`;
   const { rows } = await first.execute(db);
   return rows.length > FEW_CUSTOMERS ? null : rows.map(row => row.key);

@@ -52,7 +52,10 @@ function passing(scope: Scope, { agent_id, office, period, date, state }: Paymen
   ]);
 }
 
-/** `taken` leaves only some of one collector's payments. */
+/**
+ * The payments of the customers found, and the others that a search finds by their note or receipt number.
+ * `taken` leaves only some of one collector's.
+ */
 async function partsOf(
   db: Db,
   scope: Scope,
@@ -63,6 +66,7 @@ async function partsOf(
   const filters = allOf([passing(scope, request), taken]);
   const isDated = period || date;
   const hasCollector = taken || request.agent_id || request.office === 'true';
+  // Starting from `c` walks the customers' names, which is quicker than sorting a long list by them.
   const paidBy = ({ few, keys }: Found, start = 'p'): Condition =>
     allOf([
       // A few customers' payments and a collector's are all the company's, and have better indexes.

@@ -40,13 +40,16 @@ export async function receiptsFound(
   within: Condition | null,
 ): Promise<Condition> {
   const digits = receiptDigits(query);
-  // "+ 0" leaves SQLite the index of ids, which it can search without reading the rows.
-  const payments = db
+  if (!digits) {
+    return sql`false`;
+  }
+  const rows = await db
     .selectFrom('payments as p')
-    .where(within ?? sql<SqlBool>`p.company_key + 0 = ${scope.companyKey}`);
-  const rows = digits
-    ? await payments.select('p.key').where(hasReceiptDigits(digits)).execute()
-    : [];
+    .select('p.key')
+    .where(hasReceiptDigits(digits))
+    // "+ 0" leaves SQLite the index of ids, which it can search without reading the rows.
+    .where(within ?? sql<SqlBool>`p.company_key + 0 = ${scope.companyKey}`)
+    .execute();
   const keys = rows.map(row => row.key);
   return sql`${among('p.key', keys)} and ${matches('p.search_note', query)} is not true`;
 }

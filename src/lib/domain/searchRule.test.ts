@@ -14,6 +14,16 @@ test('any name, address or box of a few words is found by typing it', () => {
   fc.assert(property, { seed: 7, numRuns: 1000 });
 });
 
+test('one letter finds a record only if a field has it', () => {
+  const text = fc.stringMatching(/^[a-f0-3 .#=^-]{0,6}$/);
+  const phone = fc.stringMatching(/^\+?[0-3]{0,4}$/);
+  const record = fc.record({ name: text, address: text, box_number: text, phone });
+  const property = fc.property(record, fc.constantFrom(...'abc012'), (fields, letter) => {
+    expect(finds(letter, fields)).toBe(Object.values(fields).join().includes(letter));
+  });
+  fc.assert(property, { seed: 7, numRuns: 1000 });
+});
+
 test('a phone is found in every way of writing it, whichever way it is stored', () => {
   const national = fc.stringMatching(/^[1-9]\d{7,9}$/);
   const property = fc.property(
