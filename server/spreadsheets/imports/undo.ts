@@ -92,7 +92,10 @@ async function removeSome(tx: Db, record: Import, after = 0): Promise<[number[],
   const theirs = among('customer_key', going);
   // Any bills of theirs are cancelled ones. Events and visits go with their customer.
   const runs = sql<number>`(select key from bill_runs where company_key = ${record.company_key})`;
-  await tx.deleteFrom('bills').where('run_key', 'in', runs).where(theirs).execute();
+  // SQLite gives their keys out again, so a bill left planned would reach a later customer.
+  for (const table of ['bills', 'planned_bills'] as const) {
+    await tx.deleteFrom(table).where('run_key', 'in', runs).where(theirs).execute();
+  }
   for (const table of ['adjustments', 'opening_edits', 'subscriptions'] as const) {
     await tx.deleteFrom(table).where(theirs).execute();
   }

@@ -90,6 +90,43 @@ test('payments that race a long undo are either kept with their customer or refu
   expect(await admin.all('/payments')).toHaveLength(paid.length);
 });
 
+test('a run that was cut short does not bill whoever comes after the undone customers', async () => {
+  const { admin, addCustomer, balanceOf, undo } = await imported();
+  const { run_id } = await admin.post('/bills/generate', { period: '2026-03' });
+  await admin.post(`/bill-runs/${run_id}/cancel`, { reason: 'Wrong' });
+  // As a full disk leaves it: planned, and not begun.
+  await server().services.database.write(async tx => {
+    const old = tx.selectFrom('bill_runs').selectAll().where('id', '=', run_id);
+    const { key, company_key, period, created_at } = await old.executeTakeFirstOrThrow();
+    const run = await tx
+      .insertInto('bill_runs')
+      .values({
+        id: randomUUID(),
+        company_key,
+        period,
+        created_at,
+        created_by_name: 'Owner',
+        state: 'billing',
+        done_through: 0,
+      })
+      .returning('key')
+      .executeTakeFirstOrThrow();
+    const bills = await tx
+      .selectFrom('bills')
+      .select(['customer_key', 'amount'])
+      .where('run_key', '=', key)
+      .execute();
+    await tx
+      .insertInto('planned_bills')
+      .values(bills.map(bill => ({ ...bill, run_key: run.key })))
+      .execute();
+  });
+  expect(await undo()).toEqual({ removed: 5, kept: 0 });
+  const newcomer = await addCustomer();
+  await admin.post('/bill-runs/finish');
+  expect(await balanceOf(newcomer)).toBe('0.00');
+});
+
 test("another company's import is not found", async () => {
   const [{ import_id }, { admin }] = [await imported(), await openCompany(server())];
   expect(await admin.all('/imports')).toEqual([]);
