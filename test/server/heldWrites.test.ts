@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { prepared } from '../../server/plumbing/db/prepared';
 import { Client } from '../support/client';
-import { openCompany, paymentOf } from '../support/company';
+import { openCompany, PASSWORD, paymentOf } from '../support/company';
 import { serverForFile } from '../support/server';
 
 const server = serverForFile();
@@ -31,6 +31,19 @@ test("a read names the user's own writes that went through, until they are relea
   expect((await read(agent, '/summary')).held_writes).toEqual([paid]);
   await agent.post('/outbox/release', { keys: [paid] });
   expect((await read(agent, '/summary')).held_writes).toEqual([]);
+});
+
+test('a route that saves in several steps refuses a key before it saves anything', async () => {
+  const { admin, addCustomer, balanceOf } = await openCompany(server());
+  const asha = await addCustomer();
+  for (const [path, body] of Object.entries({
+    '/bills/generate': { period: '2026-03' },
+    '/bills': { customer_id: asha.id, period: '2026-03' },
+    '/auth/password': { current_password: PASSWORD, password: 'another password' },
+  })) {
+    expect(await keyed(admin, randomUUID()).outcome('POST', path, body)).toBe('400 BAD_REQUEST');
+  }
+  expect(await balanceOf(asha)).toBe('0.00');
 });
 
 test('a read amid payments names exactly those that it counts', async () => {

@@ -2,6 +2,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { isUuid } from '../../../src/lib/domain/fields';
+import type { RouteName } from '../../../src/lib/domain/routes';
 import { WORKBOOK_TYPE } from '../../../src/lib/domain/routes/exports';
 import { HELD_WRITES_HEADER, WRITE_KEY_HEADER } from '../../../src/lib/domain/routes/outbox';
 import { methodAndPath, type Route, type Standing } from '../../../src/lib/domain/routes/route';
@@ -49,13 +50,26 @@ const REPLIES: Record<
   },
 };
 
-function servicesForWrite(services: Services, { caller, headers }: FastifyRequest): Services {
+/** Like the slow routes, these may take several transactions, so no one of them could note a key. */
+const SAVED_IN_STEPS: readonly string[] = [
+  'POST /auth/password',
+  'POST /bills',
+] satisfies RouteName[];
+
+function servicesForWrite(
+  services: Services,
+  { name, route }: Served,
+  { caller, headers }: FastifyRequest,
+): Services {
   const key = headers[WRITE_KEY_HEADER];
   if (key === undefined || !caller) {
     return services;
   }
   if (typeof key !== 'string' || !isUuid(key)) {
     throw new HttpError('BAD_REQUEST', 'Outbox-Key must be a UUID.');
+  }
+  if (route.slow || SAVED_IN_STEPS.includes(name)) {
+    throw new HttpError('BAD_REQUEST', 'This route saves in several steps. Send no Outbox-Key.');
   }
   const row = { user_key: caller.userKey, write_key: key, noted_at: services.clock() };
   return { ...services, database: notingWrite(services.database, row) };
@@ -70,7 +84,7 @@ export function addRoute(app: FastifyInstance, services: Services, served: Serve
   function run(request: FastifyRequest): Promise<unknown> {
     const { caller } = request;
     const call = {
-      services: method === 'GET' ? services : servicesForWrite(services, request),
+      services: method === 'GET' ? services : servicesForWrite(services, served, request),
       request,
       caller,
       scope: caller?.scope,
