@@ -12,6 +12,8 @@ export const ROW_CAUSES = {
     'This row has more cells than there are headings. Move its values under the right headings, or put quotes around a value with a comma.',
   missingCells:
     'This row has fewer cells than the others, so its values may be under the wrong headings. Add the missing cell.',
+  unknownDitto:
+    'This cell repeats a row above that must be fixed. Fix that row, or type the value here.',
   runOnRow: 'A quote in this row is never closed, so the next rows ran into it. Remove the quote.',
   cellError: 'The cell shows the spreadsheet error {{value}}. Type its value.',
   noFormulaValue: 'The formula has no saved value. Open the file in a spreadsheet and save it.',

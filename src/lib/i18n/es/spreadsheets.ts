@@ -194,6 +194,8 @@ export const spreadsheets = {
     repeatedBox: 'El decodificador {{value}} también está en la fila {{row}}.',
     twoBoxes: '"{{value}}" parecen dos decodificadores. Ponga cada uno en su propia fila.',
     takenBox: 'El decodificador {{value}} ya es de {{name}}.',
+    unknownDitto:
+      'Esta celda repite una fila de arriba que hay que corregir. Corrija esa fila o escriba aquí el valor.',
     struckOut: 'El importe {{value}} está tachado. Escriba el correcto.',
     unclearAdvance:
       'El anticipo "{{value}}" lleva signo, así que podría ser una deuda. Escríbalo sin signo.',
