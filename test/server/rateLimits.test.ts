@@ -29,6 +29,16 @@ test('ten failures lock one account from one address for 15 minutes, across serv
   expect(await login(here, email, PASSWORD)).toBe('200');
 });
 
+test('the addresses of one IPv6 network count as one, and IPv4 ones each alone', async () => {
+  const { email } = await signUp(server());
+  const guesses = (addressOf: (index: number) => string) =>
+    times(12, index => login(server().anonymous.from(addressOf(index)), email));
+  const spellings = ['2001:db8::', '2001:DB8:0:0:f:f:f:', '2001:0db8::9:0:0:'];
+  expect(limited(await guesses(index => spellings[index % 3] + index))).toBe(2);
+  expect(limited(await guesses(index => `2001:db8::${index + 1}:0:0:0:1`))).toBe(0);
+  expect(limited(await guesses(index => `::ffff:192.0.2.${index}`))).toBe(0);
+});
+
 test('what a clock that ran a year fast has set recovers with the clock', async () => {
   const YEAR = 365 * 24 * 60;
   const { email, ravi } = await openCompany(server());

@@ -1,4 +1,5 @@
 // Counted in the database, so that the limits hold across restarts and server processes.
+import { isIPv6 } from 'node:net';
 import { sql } from 'kysely';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import type { Db } from '../../plumbing/db/database';
@@ -21,17 +22,33 @@ function limit(most: number, windowMs: number, ...counted: string[]): Limit {
   return { bucket: digestOf(JSON.stringify(counted)), most, windowMs };
 }
 
+/** A machine on IPv6 can pick the last four groups of its address, so only the first four count. */
+function networkOf(address: string): string {
+  if (!isIPv6(address) || address.includes('.')) {
+    return address;
+  }
+  const [head = [], tail = []] = address
+    .replace(/%.*/, '')
+    .split('::')
+    .map(part => part.match(/[^:]+/g) ?? []);
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups
+    .slice(0, 4)
+    .map(group => parseInt(group, 16))
+    .join(':');
+}
+
 export function addressLimit(address: string): Limit {
-  return limit(100, QUARTER_HOUR, 'sign-in', address);
+  return limit(100, QUARTER_HOUR, 'sign-in', networkOf(address));
 }
 
 /** The account's limit is per address too, so that a stranger cannot lock its owner out. */
 export function signInLimits(account: string, address: string): Limit[] {
-  return [addressLimit(address), limit(10, QUARTER_HOUR, 'sign-in', address, account)];
+  return [addressLimit(address), limit(10, QUARTER_HOUR, 'sign-in', networkOf(address), account)];
 }
 
 export function codeRequestLimit(purpose: 'sign-up' | 'password reset', address: string): Limit {
-  return limit(30, HOUR, purpose, address);
+  return limit(30, HOUR, purpose, networkOf(address));
 }
 
 export function signUpMailLimit(email: string): Limit {
