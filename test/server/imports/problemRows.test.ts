@@ -30,6 +30,35 @@ test('holds the original cells as text under the original headings, with the pro
 });
 
 test.each([
+  ['a ditto mark', '-do-', {}],
+  ['a blank area', '', { fill_areas: true }],
+])(
+  '%s under a shifted row waits for that row, and follows it once fixed',
+  async (_, again, options) => {
+    const file = [
+      'Name,Box,Area,Due',
+      'Asha,B1,Hill,10',
+      `Bala,B2,${again},1,200`,
+      `Chitra,B3,${again},30`,
+      'Dev,B4,Lake,1,500',
+      `Esha,B5,${again},50`,
+    ].join('\n');
+    const { rows, answer } = await problemFile(file, options);
+    expect(answer.sample.map(row => `${row.name} ${row.area}`)).toEqual([
+      'Asha Hill',
+      'Chitra Hill',
+    ]);
+    expect(causes(answer)[2]).toEqual([6, 'area', 'unknownDitto']);
+    const fixed = await preview(csv(...rows.map(row => row.slice(0, 5))));
+    expect(fixed.sample.map(row => `${row.name} ${row.area}`)).toEqual([
+      'Bala Hill',
+      'Dev Lake',
+      'Esha Lake',
+    ]);
+  },
+);
+
+test.each([
   ['a damaged number cell', fixture('own-ledger.xlsx')],
   ['a shifted row', 'Name,Box,Balance,Note\nAsha,1,1,200,\nRavi,2,5,\nMeena,3,5,\n'],
   ['a shifted row of words alone', 'Name,Box,Area\nAsha,1,Hill\n,,Main Road,Pune\nRavi,2,Hill\n'],

@@ -64,7 +64,8 @@ export async function readRegister(
   const passedOver = new Map<Row, PassedOver['why']>();
   const remaining = (): Row[] => table.rows.filter(row => !passedOver.has(row));
   const sound = (): Row[] => remaining().filter(row => !table.slips.has(row));
-  const typed = (): Row[] => sound().filter(row => !isExported(table, row));
+  const unexported = (): Row[] => remaining().filter(row => !isExported(table, row));
+  const typed = (): Row[] => unexported().filter(row => !table.slips.has(row));
   // Rows to fix were gathered from all over their file, so they make no sums, sections or groups.
   const laidOut = (): Row[] => (table.remembered ? [] : typed());
 
@@ -88,7 +89,7 @@ export async function readRegister(
   const { columns } = choice;
   const { old_balance, advance, ...repeatable } = columns;
 
-  Object.values(repeatable).forEach(column => repeatAbove(typed(), column));
+  Object.values(repeatable).forEach(column => repeatAbove(unexported(), table.slips, column));
   applySections(table, columns, sections);
   const isStruck = ({ struck }: Row): boolean =>
     Boolean(struck?.includes(columns.name) || struck?.includes(columns.box_number));
@@ -99,7 +100,7 @@ export async function readRegister(
     keep_struck: remaining().filter(isStruck),
   };
   if (options.fill_areas && doubts.fill_areas.length > 0) {
-    repeatAbove(typed(), columns.area, cell => !isFilled(cell));
+    repeatAbove(unexported(), table.slips, columns.area, cell => !isFilled(cell));
   }
   doubts.keep_hidden.forEach(row => options.keep_hidden || passedOver.set(row, 'hidden'));
   doubts.keep_struck.forEach(row => options.keep_struck || passedOver.set(row, 'struck'));

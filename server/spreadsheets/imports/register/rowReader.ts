@@ -12,7 +12,7 @@ import type { DateReader } from './dates';
 import type { Columns } from './columns';
 import { statusOf } from './statuses';
 import type { Table } from './table';
-import { boxNumber, identifier, isBlank, oneLine, phoneOf, plainText } from './texts';
+import { boxNumber, identifier, isBlank, isDitto, oneLine, phoneOf, plainText } from './texts';
 
 type TextField = Exclude<ImportField, 'advance' | 'dr_cr' | keyof BillingTerms>;
 export type RowValues = BillingTerms & Record<TextField, string>;
@@ -136,6 +136,7 @@ export function rowReader(layout: Layout): (row: Row) => ReadRow {
       const value =
         (isAsIs ? exportedValue(field, cell) : undefined) ??
         problemOfCell(cell, table) ??
+        (field !== 'old_balance' && isDitto(cell) ? new CellProblem('unknownDitto') : undefined) ??
         (isStruck ? new CellProblem('struckOut', cellText(cell)) : readers[field](cell, row));
       const problem = value instanceof CellProblem ? value : undefined;
       const isSide = SIDE_FIELDS.includes(field) && problem?.cause !== 'runOnRow';

@@ -82,9 +82,13 @@ export function applySections(
   });
 }
 
-/** Writes the value out in the row itself, so that a row to fix still makes sense alone. */
+/**
+ * Writes the value out in the row itself, so that a row to fix still makes sense alone. What a row with
+ * slipped cells says is unknown, so those that repeat it are left with a ditto mark, which is a problem.
+ */
 export function repeatAbove(
   rows: readonly Row[],
+  slips: Table['slips'],
   column: number,
   repeats: (cell: Cell | undefined) => boolean = isDitto,
 ): void {
@@ -92,8 +96,9 @@ export function repeatAbove(
   for (const row of rows) {
     if (repeats(row.cells[column])) {
       putCell(row, column, above);
+    } else {
+      above = slips.has(row) ? '-do-' : (row.cells[column] ?? '');
     }
-    above = row.cells[column] ?? '';
   }
 }
 
