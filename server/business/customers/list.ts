@@ -24,7 +24,7 @@ import type { Tables } from '../../plumbing/db/tables';
 import { flag } from '../../plumbing/db/tables/common';
 import type { Scope } from '../../plumbing/scope';
 import { walkedIfLong } from '../ledger/fewCustomers';
-import { balance, chosen, isBehind, isOpen } from '../ledger/scoping';
+import { allInScope, balance, chosen, isBehind, isOpen } from '../ledger/scoping';
 import { loadCustomers } from './queries';
 import { findCustomers } from './search';
 
@@ -74,6 +74,7 @@ function passing(db: Db, scope: Scope, filter: CustomerFilter, few: number[] | n
     .$if(Boolean(min_months), query => query.innerJoin('packages', 'packages.key', 's.package_key'))
     .where(
       allOf([
+        !few && allInScope(scope),
         chosen(scope, filter),
         closed === 'true' ? sql`not ${isOpen}` : (closed || !(isDues || isSearch(q))) && isOpen,
         status && sql`s.connected = ${flag(status === 'connected')}`,
@@ -92,7 +93,7 @@ export async function listCustomers(
   request: CustomerFilter & PageRequest,
 ): Promise<CustomerPage> {
   const { q, sort = 'name' } = request;
-  const { few } = await findCustomers(db, scope, request);
+  const few = isSearch(q) ? (await findCustomers(db, scope, request)).few : null;
   const rows = passing(db, scope, request, few);
   const findsMany = !few && isSearch(q);
   const { total, due, boxes } = await (findsMany ? withTexts(rows) : rows)
