@@ -86,6 +86,20 @@ describe('amounts', () => {
     expect((await preview(file, { decimal_mark: '.' })).due_total).toBe('351.20');
   });
 
+  test.each([
+    ['1,2000', '.'],
+    ['12,50000', '.'],
+    ['1.2000', ','],
+  ])('"%s" is never taken for a small amount unasked', async (typed, decimal_mark) => {
+    const file = column('Balance', '350', typed);
+    expect((await preview(file)).questions).toEqual(['decimal_mark']);
+    const answer = await preview(file, { decimal_mark });
+    expect([answer.due_total, causes(answer)]).toEqual([
+      '350.00',
+      [[3, 'old_balance', 'amountMark']],
+    ]);
+  });
+
   test('one cell decides the mark for the whole file, and a cell that goes against it is a problem', async () => {
     const comma = await preview(column('Balance', '1.200', '1,200', '0,50'));
     expect([comma.due_total, causes(comma)]).toEqual([

@@ -27,6 +27,8 @@ const DASH_AS_PUNCTUATION =
   /[\p{L}\p{M}][./]?[-\u2013]|[\p{L}\p{M}\p{Sc}]\.? ?[-\u2013] +\d|\p{Sc}[-\u2013].*\/|\d ?[-\u2013] ?\//u;
 // Far more often two amounts than one of six digits.
 const TWO_AMOUNTS = /^\d{3} (?!000)\d{3}$/;
+// "1,2000" may be twelve thousand with its mark out of place, so it cannot decide the mark.
+const MISGROUPED = /^[1-9]\d?[.,]\d{4,5}$/;
 const CURRENCIES = new Set([
   ...Intl.supportedValuesOf('currency').map(code => code.toLowerCase()),
   ...wordSet(`rs, re, rupee, rupees, only, रु, रू, रुपये, रुपए, रुपया, tk, taka, টাকা, peso, pesos, sol, soles,
@@ -86,7 +88,7 @@ function marksOf(text: string): readonly DecimalMark[] {
   if (!/[.,]/.test(digits) || /^\d{1,3},\d{3}$/.test(digits)) {
     return [];
   }
-  return isAmbiguousAmount(digits)
+  return isAmbiguousAmount(digits) || MISGROUPED.test(digits)
     ? MARKS
     : MARKS.filter(mark => readDigits(digits, mark) !== null);
 }
