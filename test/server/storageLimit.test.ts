@@ -45,6 +45,7 @@ test('a full company adds no record, takes payments a while longer, and hinders 
   ).toBe('507 STORAGE_FULL');
 
   expect(await admin.outcome('POST', `/agents/${ravi.id}/sign-out`)).toBe('204');
+  expect(await admin.outcome('POST', `/imports/${customer.id}/undo`)).toBe('404 NOT_FOUND');
   expect(await other.admin.outcome('POST', '/customers', other.customerBody())).toBe('201');
 });
 

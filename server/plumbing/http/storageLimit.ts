@@ -27,13 +27,14 @@ const USES_RESERVE: readonly string[] = [
   'POST /handovers/:id/void',
 ] satisfies RouteName[];
 
-/** These add no row, and a full company must still be able to shut somebody out. */
+/** These add no row, and a full company must still be able to shut somebody out or undo an import. */
 const ALWAYS_ALLOWED: readonly string[] = [
   'POST /auth/logout',
   'POST /auth/password',
   'POST /agents/:id/password',
   'POST /agents/:id/sign-out',
   'DELETE /agents/:id',
+  'POST /imports/:id/undo',
 ] satisfies RouteName[];
 
 function isAlwaysAllowed(route: string): boolean {
