@@ -37,7 +37,8 @@ export function liveRuns(period?: Period, id?: string): RawBuilder<SqlBool> {
 
 /** Whether `bills as b` is a live bill of these runs. */
 export function isLiveIn(runs: number[]): RawBuilder<SqlBool> {
-  return sql`${among('b.run_key', runs)} and b.cancelled = 0`;
+  // No run has the key 0. Joined on a plain "false", SQLite would read every bill for each customer.
+  return sql`${among('b.run_key', runs.length > 0 ? runs : [0])} and b.cancelled = 0`;
 }
 
 /** Each bill with its customer's totals. `customers` must hold them to the scope. */
