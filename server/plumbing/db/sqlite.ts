@@ -5,8 +5,9 @@ import Sqlite from 'better-sqlite3';
 import type { Database } from './database';
 import { kyselyThrough } from './driver';
 import { GroupCommit, whenUnlocked } from './groupCommit';
-import { executeOn, SQLITE_SQL } from './sqliteConnection';
-import { snapshotsOn } from './sqliteSnapshots';
+import { executeOn, openReader } from './sqliteConnection';
+import { SQLITE_SQL } from './sqliteDialect';
+import { openSnapshots } from './sqliteSnapshots';
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'cable-manager.sqlite');
@@ -19,14 +20,6 @@ function createOwnerOnly(file: string): void {
   if (!existsSync(file)) {
     closeSync(openSync(file, 'a', 0o600));
   }
-}
-
-// The system's file cache does the rest, and each commit empties a reader's anyway.
-function openReader(file: string, cacheKiB: number): Sqlite.Database {
-  const reader = new Sqlite(file);
-  reader.pragma('query_only = ON');
-  reader.pragma(`cache_size = -${cacheKiB}`);
-  return reader;
 }
 
 /** One connection writes and others read, so a read never sees what is not yet on disk. */
@@ -47,15 +40,18 @@ export async function openSqlite(file: string): Promise<Database> {
   // An import's step changes more pages than the server ever does.
   writer.pragma(`cache_size = -${isMainThread ? 2048 : 24_576}`);
   const commits = new GroupCommit(writer, kyselyThrough(SQLITE_SQL, executeOn(writer)));
-  const [single, several] = [openReader(file, 256), openReader(file, 4096)];
+  const reader = openReader(file, 256);
+  const snapshots = openSnapshots(file, commits);
   return {
     kind: 'sqlite',
-    read: kyselyThrough(SQLITE_SQL, executeOn(single)),
-    snapshot: snapshotsOn(several, commits),
+    read: kyselyThrough(SQLITE_SQL, executeOn(reader)),
+    snapshot: snapshots.snapshot,
     write: work => commits.add(work),
     close: async () => {
       await commits.idle();
-      [single, several, writer].forEach(connection => connection.close());
+      await snapshots.close();
+      reader.close();
+      writer.close();
     },
   };
 }

@@ -1,32 +1,17 @@
-import type Sqlite from 'better-sqlite3';
-import {
-  SqliteAdapter,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
-  type QueryResult,
-  type SelectModifierNode,
-} from 'kysely';
-import type { Execute, SqlWriter } from './driver';
+import Sqlite from 'better-sqlite3';
+import type { QueryResult } from 'kysely';
+import type { Execute } from './driver';
 
 // A statement's memory follows the length of its text.
 const MAX_CACHED_LENGTH = 200_000;
 
-/** Leaves out row locks: a write transaction already holds the whole database. */
-class LocklessCompiler extends SqliteQueryCompiler {
-  protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (!/^(For|SkipLocked)/.test(node.modifier ?? '')) {
-      super.visitSelectModifier(node);
-    }
-  }
+// The system's file cache does the rest, and each commit empties a reader's anyway.
+export function openReader(file: string, cacheKiB = 4096): Sqlite.Database {
+  const reader = new Sqlite(file);
+  reader.pragma('query_only = ON');
+  reader.pragma(`cache_size = -${cacheKiB}`);
+  return reader;
 }
-
-const adapter = new SqliteAdapter();
-
-export const SQLITE_SQL: SqlWriter = {
-  createAdapter: () => adapter,
-  createIntrospector: db => new SqliteIntrospector(db),
-  createQueryCompiler: () => new LocklessCompiler(),
-};
 
 type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
 

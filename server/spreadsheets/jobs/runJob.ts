@@ -1,6 +1,5 @@
 // Imports and exports compute for seconds, so each runs in a thread while the server goes on answering.
 import { once } from 'node:events';
-import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { Instant } from '../../../src/lib/domain/calendar';
 import { createQueue } from '../../../src/lib/domain/queue';
@@ -8,12 +7,9 @@ import type { ErrorBody } from '../../../src/lib/domain/types/http';
 import { HttpError } from '../../plumbing/httpError';
 import type { Scope } from '../../plumbing/scope';
 import type { Settings } from '../../plumbing/settings';
+import { errorOf, workerFile, type Failure } from '../../plumbing/threads';
 import type { JobCall } from './places';
 
-// Tests run this file as source, and the workers from the build.
-const WORKERS = __filename.endsWith('.ts')
-  ? path.join(__dirname, '../../../dist/server')
-  : __dirname;
 const HEAP = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 24 };
 
 export interface Job<Input> {
@@ -25,11 +21,7 @@ export interface Job<Input> {
   abandoned: Int32Array;
 }
 
-/** An error loses its class and its own fields between threads, so it travels as data. */
-export type JobOutcome<Result> =
-  | { result: Result }
-  | { refusal: ErrorBody }
-  | { failure: Pick<NodeJS.ErrnoException, 'message' | 'stack' | 'code' | 'syscall'> };
+export type JobOutcome<Result> = { result: Result } | { refusal: ErrorBody } | { failure: Failure };
 
 const inTurn = createQueue();
 
@@ -50,7 +42,7 @@ async function resultOf<Result>(worker: Worker): Promise<Result> {
     throw Object.assign(new HttpError(body.code, body.message), { body });
   }
   if ('failure' in outcome) {
-    throw Object.assign(new Error(), outcome.failure);
+    throw errorOf(outcome.failure);
   }
   return outcome.result;
 }
@@ -73,7 +65,7 @@ export async function runJob<Input, Result>(
   const job = async (): Promise<Result> => {
     gone.throwIfAborted();
     const workerData = { storage, scope, abandoned, now: clock(), input: waiting.pop() };
-    const file = path.join(WORKERS, `${name}.worker.js`);
+    const file = workerFile(name);
     return resultOf(new Worker(file, { workerData, resourceLimits: HEAP }));
   };
   return new Promise((resolve, reject) => {

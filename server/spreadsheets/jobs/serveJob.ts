@@ -2,14 +2,11 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { Database, Db } from '../../plumbing/db/database';
 import { openDatabase } from '../../plumbing/db/open';
 import { HttpError } from '../../plumbing/httpError';
+import { failureOf } from '../../plumbing/threads';
 import type { Job, JobOutcome } from './runJob';
 
 function outcomeOfError(error: unknown): JobOutcome<never> {
-  if (error instanceof HttpError) {
-    return { refusal: error.body };
-  }
-  const { message, stack, code, syscall } = error as NodeJS.ErrnoException;
-  return { failure: { message, stack, code, syscall } };
+  return error instanceof HttpError ? { refusal: error.body } : { failure: failureOf(error) };
 }
 
 /** For work that only reads: its next query fails once nobody waits for the answer. */
