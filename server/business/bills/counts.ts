@@ -1,21 +1,18 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { BillState } from '../../../src/lib/domain/ledger';
 import type { Db } from '../../plumbing/db/database';
-import { IN_STATE } from '../ledger/billFigures';
-import { balance, totalOver } from '../ledger/scoping';
+import { balance } from '../ledger/scoping';
 import type { Run } from './runRows';
 
 /**
- * How many bills of all months are in a state, without reading the millions that a company may have.
+ * How many unpaid bills of all months pass `counted`, without reading the millions that a company may have.
  * Money settles the oldest debt first, so it follows each debtor's bills back from their newest.
  */
-export async function countInState(
+export async function countUnpaid(
   db: Db,
   customers: RawBuilder<SqlBool>,
   runs: Run[],
-  state: BillState,
+  counted: RawBuilder<SqlBool>,
 ): Promise<number> {
-  const counted = state === 'paid' ? sql`not ${IN_STATE.paid}` : IN_STATE[state];
   const isCounted = sql`case when ${counted} then 1 end`;
   const earlierRun = sql`case when s.old_balance + b.debits_before > s.credits then b.previous_run_key end`;
   // Only the run that last billed most of them is joined: for other joins PostgreSQL reads every bill.
@@ -35,6 +32,5 @@ export async function countInState(
     )
     select count(counted) as count from steps
   `.execute(db);
-  const unpaid = rows[0]?.count ?? 0;
-  return state === 'paid' ? (await totalOver(db, customers, 'bill_count')) - unpaid : unpaid;
+  return rows[0]?.count ?? 0;
 }

@@ -18,7 +18,7 @@ import { findCustomers } from '../customers/search';
 import { creditsSince, IN_STATE, previousBalance, totalDue } from '../ledger/billFigures';
 import { FEW_CUSTOMERS, walkedIfLong } from '../ledger/fewCustomers';
 import { totalOver } from '../ledger/scoping';
-import { countInState } from './counts';
+import { countUnpaid } from './counts';
 import { billsOf, isLiveIn, liveRuns, loadBills, type BillKey } from './queries';
 import { countLive } from './runQueries';
 import { runsWhere } from './runRows';
@@ -56,15 +56,16 @@ export async function listBills(db: Db, scope: Scope, request: BillQuery): Promi
   const theirs = billsOf(db, found.where('b.customer_key'));
   const bills = state ? theirs.where(IN_STATE[state]) : theirs;
   const count = async (): Promise<number> => {
-    if (!state && !found.keys) {
-      return countLive(runs);
-    }
-    if (period || run_id) {
+    if ((period || run_id) && (state || found.keys)) {
       return countRows(bills.where(inAnyRun));
     }
+    if (state && state !== 'paid') {
+      return countUnpaid(db, found.where(), runs, IN_STATE[state]);
+    }
+    const all = found.keys ? await totalOver(db, found.where(), 'bill_count') : countLive(runs);
     return state
-      ? countInState(db, found.where(), runs, state)
-      : totalOver(db, found.where(), 'bill_count');
+      ? all - (await countUnpaid(db, found.where(), runs, sql`not ${IN_STATE.paid}`))
+      : all;
   };
   const total = await count();
   if (total === 0 && !request.cursor) {
