@@ -7,7 +7,7 @@ import { add, type Money } from '../../../src/lib/domain/money';
 import type { Cancellation } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import { allOf, among, rowCount, sumOf } from '../../plumbing/db/expressions';
-import { runKeys, updateRun, type Run } from './runRows';
+import { runKeys, runsWithCancelled, updateRun, type Run } from './runRows';
 
 export interface KeyRange {
   first: number;
@@ -44,11 +44,7 @@ function tally(tx: Db, run: Run, range: KeyRange): Promise<{ count: number; tota
 
 /** Moves each new bill back to the place of the month's cancelled one, unless a live bill follows that. */
 async function takeCancelledPlaces(tx: Db, run: Run, range: KeyRange): Promise<void> {
-  const cancelledIn = await runKeys(
-    tx,
-    run.company_key,
-    sql`r.period = ${run.period} and r.cancelled_count > 0`,
-  );
+  const cancelledIn = await runsWithCancelled(tx, run.company_key, run.period);
   if (cancelledIn.length === 0) {
     return;
   }

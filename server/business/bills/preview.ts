@@ -17,7 +17,7 @@ import { isFound } from '../customers/search';
 import { keysIfFew, keysOf } from '../ledger/fewCustomers';
 import { price } from '../ledger/scoping';
 import { groupIn, openAccounts, requireBillablePeriod } from './eligibility';
-import { runKeys } from './runRows';
+import { runsWithCancelled } from './runRows';
 
 /** The amount of the customer's last cancelled bill for the month. Null if the month has none at all. */
 async function cancelledAmount(
@@ -25,11 +25,7 @@ async function cancelledAmount(
   scope: Scope,
   period: Period,
 ): Promise<RawBuilder<Money | null> | null> {
-  const runs = await runKeys(
-    db,
-    scope.companyKey,
-    sql`r.period = ${period} and r.cancelled_count > 0`,
-  );
+  const runs = await runsWithCancelled(db, scope.companyKey, period);
   return runs.length === 0
     ? null
     : sql`(

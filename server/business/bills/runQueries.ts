@@ -21,7 +21,7 @@ export const IS_BILLED_OVER = sql<SqlBool>`exists (
     and later.singles = 0 and later.bill_count > later.cancelled_count
 )`;
 
-export function liveCount(run: Run): number {
+function liveCount(run: Run): number {
   return run.bill_count - run.cancelled_count;
 }
 

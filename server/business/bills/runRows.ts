@@ -1,7 +1,14 @@
 // The rows of `bill_runs as r`.
 import { randomUUID } from 'node:crypto';
-import type { Insertable, RawBuilder, Selectable, SqlBool, Updateable } from 'kysely';
-import type { Instant } from '../../../src/lib/domain/calendar';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
+import type { Instant, Period } from '../../../src/lib/domain/calendar';
 import type { Cancellation } from '../../../src/lib/domain/types/ledger';
 import type { Db } from '../../plumbing/db/database';
 import type { BillRunsTable } from '../../plumbing/db/tables/ledger';
@@ -35,6 +42,11 @@ export async function runKeys(
   condition: RawBuilder<SqlBool>,
 ): Promise<number[]> {
   return (await runsWhere(db, companyKey, condition)).map(run => run.key);
+}
+
+/** The keys of the month's runs that have a cancelled bill. */
+export function runsWithCancelled(db: Db, companyKey: number, period: Period): Promise<number[]> {
+  return runKeys(db, companyKey, sql`r.period = ${period} and r.cancelled_count > 0`);
 }
 
 export function runWithKey(db: Db, key: number): Promise<Run> {

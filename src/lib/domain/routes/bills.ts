@@ -35,7 +35,7 @@ const billQuery = ledgerQuery.shape({
   reverse: yesOrNo,
 });
 
-export const billRunSchema = object({
+const billRunSchema = object({
   period,
   request_id: field.id,
   /** What the preview showed. If the run would differ, nobody is billed. */
@@ -47,7 +47,7 @@ export const billRunSchema = object({
   expected_total: anyAmount,
 });
 
-export const billSchema = object({
+const billSchema = object({
   id: field.id,
   customer_id: reference,
   period,
