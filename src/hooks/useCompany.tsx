@@ -10,8 +10,8 @@ import {
 import { companyQuery } from '../api/setUp';
 import type { Change, Marked } from '../api/sync/changes';
 import { withRecordChanges } from '../api/sync/overlay/records';
-import { deviceLocale, knowsZone } from '../lib/device/locale';
-import { dayIn, type Day } from '../lib/domain/calendar';
+import { deviceLocale } from '../lib/device/locale';
+import { dayIn, isTimeZone, type Day } from '../lib/domain/calendar';
 import type { Company } from '../lib/domain/types/company';
 import { CurrencyContext, TimeZoneContext } from '../lib/format';
 import type { Loaded } from '../lib/loading';
@@ -40,7 +40,7 @@ export function CompanyProvider({
   // An old phone may lack the company's zone, and is most likely in the same one.
   const company = useMemo(
     () =>
-      knowsZone(stored.time_zone) ? stored : { ...stored, time_zone: deviceLocale().timeZone },
+      isTimeZone(stored.time_zone) ? stored : { ...stored, time_zone: deviceLocale().timeZone },
     [stored],
   );
   const timeZone = company.time_zone;

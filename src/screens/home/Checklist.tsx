@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Heading } from '../../components/layout';
 import { Row } from '../../components/Row';
+import { checkboxIcon } from '../../components/table/Checkbox';
 import { useAgents, useAreas, usePackages } from '../../hooks/useRecords';
 import { ADD_KINDS, useAddActions } from './useAddActions';
 
@@ -30,7 +31,7 @@ export function Checklist(): ReactElement {
       {ADD_KINDS.map(kind => (
         <Row
           key={kind}
-          icon={done[kind] ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          icon={checkboxIcon(Boolean(done[kind]))}
           title={t(`home.step.${kind}`)}
           details={[done[kind] ? t('common.done') : actions[kind].hint]}
           disabled={actions[kind].hint !== null}
